@@ -1,0 +1,5 @@
+import type { devices as english } from '../en/devices.ts';
+
+export const devices: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,6 @@
+import type { messages as english } from '../en/messages.ts';
+
+export const messages: typeof english = {
+  operations: {},
+  errors: {},
+};

@@ -1,0 +1,6 @@
+import type { safety as english } from '../en/safety.ts';
+
+export const safety: typeof english = {
+  operations: {},
+  errors: {},
+};

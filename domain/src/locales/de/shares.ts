@@ -1,0 +1,5 @@
+import type { shares as english } from '../en/shares.ts';
+
+export const shares: typeof english = {
+  errors: {},
+};

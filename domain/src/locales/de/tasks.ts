@@ -1,0 +1,6 @@
+import type { tasks as english } from '../en/tasks.ts';
+
+export const tasks: typeof english = {
+  operations: {},
+  errors: {},
+};

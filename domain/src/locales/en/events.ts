@@ -1,0 +1,4 @@
+export const events = {
+  operations: {},
+  errors: {},
+};

@@ -1,0 +1,20 @@
+export const records = {
+  errors: {
+    invalid_timezone: 'Choose a time zone such as Europe/Berlin.',
+    invalid_percent: 'Enter a whole number from 0 to 100.',
+    invalid_welfare_interval: 'Enter 5 to 480 minutes.',
+    too_many_contacts: 'A site has at most 20 contacts.',
+    invalid_nfc_uid: 'An NFC tag number has 4 to 10 pairs of 0–9 and A–F.',
+    qr_value_length: 'A QR code holds 1 to 500 characters.',
+    invalid_tolerance: 'Enter 1 to 10,000 metres.',
+    tag_required: 'A checkpoint needs an NFC tag or a QR code.',
+    duplicate_tag: 'Another checkpoint already uses this tag.',
+    incomplete_coordinates: 'Enter both latitude and longitude, or neither.',
+    site_immutable: 'This cannot be moved to another site.',
+    other_site: 'This belongs to another site.',
+    route_checkpoint_count: 'A route has 1 to 100 checkpoints.',
+    route_checkpoint_repeated: 'A checkpoint can be on a route only once.',
+    invalid_round_duration: 'Enter 1 to 960 minutes.',
+    invalid_repeat_interval: 'Enter 15 to 960 minutes, and at least the time allowed for a round.',
+  },
+};

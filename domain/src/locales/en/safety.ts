@@ -1,0 +1,4 @@
+export const safety = {
+  operations: {},
+  errors: {},
+};

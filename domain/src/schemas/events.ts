@@ -1,0 +1,3 @@
+export const EVENT_PAYLOAD_SCHEMAS = {};
+
+export const EVENT_CACHE_SCHEMAS = {};

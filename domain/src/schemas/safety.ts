@@ -1,0 +1,3 @@
+export const SAFETY_PAYLOAD_SCHEMAS = {};
+
+export const SAFETY_CACHE_SCHEMAS = {};

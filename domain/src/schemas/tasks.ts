@@ -1,0 +1,3 @@
+export const TASK_PAYLOAD_SCHEMAS = {};
+
+export const TASK_CACHE_SCHEMAS = {};

@@ -1,0 +1,11 @@
+import type { PushMessage, PushSender } from '../src/adapters/push-sender.ts';
+
+export function createRecordingPushSender(): PushSender & { messages: PushMessage[] } {
+  const messages: PushMessage[] = [];
+  return {
+    messages,
+    async sendPushMessages(newMessages) {
+      messages.push(...newMessages);
+    },
+  };
+}

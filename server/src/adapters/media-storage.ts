@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+export interface MediaStorage {
+  /** Stores the whole file durably or not at all. A file that is already stored under `key` is kept. */
+  storeFile(key: string, content: Uint8Array): Promise<void>;
+  readFile(key: string): Promise<Buffer | null>;
+  deleteFile(key: string): Promise<void>;
+}
+
+/** A rejection handler that turns one expected file system error into null. */
+function ignoreErrorCode(code: string) {
+  return (error: NodeJS.ErrnoException): null => {
+    if (error.code !== code) throw error;
+    return null;
+  };
+}
+
+export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
+  const rootDirectory = path.resolve(mediaDirectory);
+
+  function getFilePath(key: string): string {
+    const filePath = path.join(rootDirectory, key);
+    if (!filePath.startsWith(rootDirectory + path.sep)) throw new RangeError(`key ${key} leaves MEDIA_DIRECTORY`);
+    return filePath;
+  }
+
+  return {
+    async storeFile(key, content) {
+      const filePath = getFilePath(key);
+      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+      await mkdir(path.dirname(filePath), { recursive: true });
+      try {
+        await writeFile(temporaryPath, content, { flush: true });
+        // Unlike rename, link never replaces its target.
+        await link(temporaryPath, filePath).catch(ignoreErrorCode('EEXIST'));
+      } finally {
+        await rm(temporaryPath, { force: true });
+      }
+      await using directory = await open(path.dirname(filePath));
+      await directory.sync();
+    },
+    readFile: (key) => readFile(getFilePath(key)).catch(ignoreErrorCode('ENOENT')),
+    deleteFile: (key) => rm(getFilePath(key), { force: true }),
+  };
+}

@@ -1,0 +1,4 @@
+import type { ServerContext } from '../../context.ts';
+import type { Api } from '../../http/api.ts';
+
+export function registerAuditRoutes(_api: Api, _context: ServerContext): void {}

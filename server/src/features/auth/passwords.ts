@@ -1,0 +1,81 @@
+import { hash, verify } from '@node-rs/argon2';
+import type { Login, SetPassword } from '@patrol/domain/schemas/auth';
+import type { ServerContext } from '../../context.ts';
+import { runWrite } from '../../database/write.ts';
+import { hashText } from '../../hash.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { insertAuditEntry } from '../audit/entries.ts';
+import { sendPasswordLinkJob, setInvitationStatus } from './password-links.ts';
+import { clearAttempts, countAttempt } from './throttle.ts';
+
+// Both limits are per email, so one guard's typing errors never lock out a site that shares an IP address.
+// The lower one keeps a single stranger from locking the owner out.
+const MAX_LOGINS_PER_EMAIL_AND_IP = 10;
+const MAX_LOGINS_PER_EMAIL = 50;
+const MAX_RESETS_PER_EMAIL = 5;
+
+/** Returns the id of the account that has this email and password. */
+export async function verifyCredentials(
+  context: ServerContext,
+  { email, password }: Login,
+  ipAddress: string,
+): Promise<string> {
+  const throttleKeys = [`login ${email} ${ipAddress}`, `login ${email}`] as const;
+  await countAttempt(context, throttleKeys[0], MAX_LOGINS_PER_EMAIL_AND_IP);
+  await countAttempt(context, throttleKeys[1], MAX_LOGINS_PER_EMAIL);
+
+  const account = await context.database
+    .selectFrom('accounts')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+  // Hashing takes as long as verifying, so the response time does not reveal which emails exist.
+  if (!account?.passwordHash) await hash(password);
+  if (!account?.passwordHash || !(await verify(account.passwordHash, password))) {
+    throw new ApiError('invalid_credentials', 'no account has this email and password');
+  }
+  await clearAttempts(context, throttleKeys);
+  return account.id;
+}
+
+export async function requestPasswordReset(context: ServerContext, email: string): Promise<void> {
+  await countAttempt(context, `reset ${email}`, MAX_RESETS_PER_EMAIL);
+  const account = await context.database
+    .selectFrom('accounts')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  // An unknown email enqueues a job too, so the response time does not reveal which emails exist.
+  await context.jobQueue.send(sendPasswordLinkJob.name, { accountId: account?.id ?? '', purpose: 'reset' });
+}
+
+/** Sets the password, and ends the account's sessions and its other codes. */
+export async function setPassword(context: ServerContext, { code, password }: SetPassword): Promise<void> {
+  const invalidCodeError = new ApiError('invalid_code', 'code is unknown, expired or already used');
+  const codeHash = hashText(code);
+  const user = await context.database
+    .selectFrom('passwordCodes')
+    .innerJoin('users', 'users.authId', 'passwordCodes.accountId')
+    .select(['orgId', 'users.id as userId', 'accountId'])
+    .where('codeHash', '=', codeHash)
+    .where('expiresAt', '>', context.getNow())
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (user === undefined) throw invalidCodeError;
+
+  const passwordHash = await hash(password);
+  await runWrite(context, user, async (write) => {
+    const { transaction } = write;
+    const deletedCodes = await transaction
+      .deleteFrom('passwordCodes')
+      .where('accountId', '=', user.accountId)
+      .returning('codeHash')
+      .execute();
+    if (!deletedCodes.some((deleted) => deleted.codeHash === codeHash)) throw invalidCodeError;
+    await transaction.updateTable('accounts').set({ passwordHash }).where('id', '=', user.accountId).execute();
+    await transaction.deleteFrom('sessions').where('accountId', '=', user.accountId).execute();
+    await setInvitationStatus(transaction, user.accountId, 'accepted');
+    await insertAuditEntry(write, { action: 'setPassword', entity: 'user', entityId: user.userId });
+    write.publishChange({ topic: 'access', id: user.userId, siteId: null, guardId: null });
+  });
+}

@@ -1,0 +1,119 @@
+import type { AuditAction, AuditEntity } from '@patrol/domain/schemas/audit';
+import type { RecordMetadata } from '@patrol/domain/schemas/primitives';
+import type { Insertable, Kysely, Selectable, Updateable } from 'kysely';
+import { nanoid } from 'nanoid';
+import type { Caller } from '../../access/caller.ts';
+import { matchScope } from '../../access/scope.ts';
+import type { Database } from '../../database/connection.ts';
+import type { Tables } from '../../database/tables.ts';
+import type { Write } from '../../database/write.ts';
+import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
+import { getChanges, insertAuditEntry } from '../audit/entries.ts';
+import type { SoftDeletable } from './tables.ts';
+
+/** The tables whose rows have a version, a soft delete and an audit trail. */
+const ENTITY_BY_TABLE = {
+  accessChips: 'accessChip',
+  assets: 'asset',
+  checkpoints: 'checkpoint',
+  clients: 'client',
+  devices: 'device',
+  reportShares: 'reportShare',
+  routes: 'route',
+  shifts: 'shift',
+  sites: 'site',
+  tasks: 'task',
+  users: 'user',
+} satisfies Record<string, AuditEntity>;
+
+type RecordTable = keyof typeof ENTITY_BY_TABLE & keyof Tables;
+type Row<Table extends RecordTable> = Selectable<Tables[Table]>;
+export type RecordValues<Table extends RecordTable> = Omit<Insertable<Tables[Table]>, keyof RecordMetadata>;
+
+// PostgreSQL accepts 65,535 parameters in one statement.
+const ROWS_PER_INSERT = 500;
+
+/** Kysely cannot type a query on a generic table, so these functions query through the columns that all share. */
+function withSharedColumns(database: Database) {
+  return database as unknown as Kysely<Record<string, SoftDeletable<RecordMetadata>>>;
+}
+
+export async function getAccessibleRecord<Table extends RecordTable>(
+  database: Database,
+  caller: Caller,
+  table: Table,
+  id: string,
+): Promise<Row<Table>> {
+  const row = await withSharedColumns(database)
+    .selectFrom(table as RecordTable)
+    .selectAll()
+    .where(matchScope(caller, table))
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (row === undefined) throw createNotFoundError(ENTITY_BY_TABLE[table], id);
+  return row as Row<Table>;
+}
+
+export function assertNotArchived(record: { archived: boolean }, field: string): void {
+  if (record.archived) throw createFieldError(field, 'record_archived');
+}
+
+export async function insertRecords<Table extends RecordTable>(
+  write: Write,
+  table: Table,
+  records: RecordValues<Table>[],
+): Promise<Row<Table>[]> {
+  const insertedRows: RecordMetadata[] = [];
+  for (let offset = 0; offset < records.length; offset += ROWS_PER_INSERT) {
+    const rows = records.slice(offset, offset + ROWS_PER_INSERT).map((values): RecordMetadata => ({
+      ...values,
+      id: nanoid(),
+      orgId: write.orgId,
+      version: 1,
+      createdAt: write.now,
+    }));
+    const insertion = withSharedColumns(write.transaction).insertInto<string>(table).values(rows).returningAll();
+    insertedRows.push(...(await insertion.execute()));
+    const entity = ENTITY_BY_TABLE[table];
+    await insertAuditEntry(write, ...rows.map(({ id }) => ({ action: 'create' as const, entity, entityId: id })));
+  }
+  return insertedRows as Row<Table>[];
+}
+
+export async function insertRecord<Table extends RecordTable>(
+  write: Write,
+  table: Table,
+  values: RecordValues<Table>,
+): Promise<Row<Table>> {
+  const [row] = await insertRecords(write, table, [values]);
+  return row as Row<Table>;
+}
+
+/** Applies `patch` if its `version` is still the stored one, and audits the fields that it changes. */
+export async function updateRecord<Table extends RecordTable>(
+  write: Write,
+  table: Table,
+  current: RecordMetadata,
+  patch: Updateable<Tables[Table]> & { version: number },
+  action: AuditAction = 'update',
+): Promise<Row<Table>> {
+  const { version, ...values }: { version: number } = patch;
+  const entity = ENTITY_BY_TABLE[table];
+  const row = await withSharedColumns(write.transaction)
+    .updateTable(table as RecordTable)
+    .set({ ...values, version: version + 1 })
+    .where('orgId', '=', write.orgId)
+    .where('id', '=', current.id)
+    .where('version', '=', version)
+    .returningAll()
+    .executeTakeFirst();
+  if (row === undefined)
+    throw new ApiError('stale_version', `${entity} ${current.id} is no longer at version ${version}`);
+  await insertAuditEntry(write, { action, entity, entityId: current.id, changes: getChanges(current, values) });
+  return row as Row<Table>;
+}
+
+export async function softDeleteRecord(write: Write, table: RecordTable, current: RecordMetadata): Promise<void> {
+  await updateRecord(write, table, current, { version: current.version, deletedAt: write.now }, 'delete');
+}

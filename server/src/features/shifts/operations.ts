@@ -1,0 +1,91 @@
+import { hasClockSkew } from '@patrol/domain/rules/pass-flags';
+import {
+  getEndChange,
+  getStartChange,
+  getStartTiming,
+  hasScheduleChanged,
+  setShiftFlag,
+} from '@patrol/domain/rules/shift-status';
+import type { Instant } from '@patrol/domain/rules/time';
+import type { ShiftFlag, StartShiftPayload } from '@patrol/domain/schemas/shifts';
+import type { Operation } from '@patrol/domain/schemas/sync';
+import type { Write } from '../../database/write.ts';
+import { ApiError, createFieldError } from '../../http/api-error.ts';
+import { insertAuditEntry } from '../audit/entries.ts';
+import type { OperationSource } from '../sync/operation.ts';
+import { recomputeProgress } from './progress.ts';
+import { lockAccessibleShift, recordShiftActivity, updateShiftState } from './queries.ts';
+import type { ShiftRow } from './tables.ts';
+
+function assertStartAllowed(shift: ShiftRow, start: StartShiftPayload): void {
+  // The guard acted on the schedule that the phone had, which the server no longer knows.
+  if (hasScheduleChanged(shift, start)) return;
+  const timing = getStartTiming(shift, start.occurredAt);
+  if (timing === 'tooEarly' || timing === 'tooLate') {
+    throw new ApiError(
+      'start_outside_window',
+      `occurredAt ${start.occurredAt} is not between 30 min before plannedStart ${shift.plannedStart} and plannedEnd ${shift.plannedEnd}`,
+    );
+  }
+  if (timing === 'needsReason' && !start.reason) throw createFieldError('reason', 'reason_required');
+}
+
+/** The route version that the guard had at Start. */
+async function getStartedRoute(write: Write, shift: ShiftRow, start: StartShiftPayload) {
+  const { routeId = shift.routeId, routeVersion } = start;
+  const startedRouteId = hasScheduleChanged(shift, start) ? routeId : shift.routeId;
+  if (startedRouteId === null) return { routeId: null, routeVersion: null };
+  const route = await write.transaction
+    .selectFrom('routes')
+    .select('version')
+    .where('orgId', '=', write.orgId)
+    .where('siteId', '=', shift.siteId)
+    .where('id', '=', startedRouteId)
+    .executeTakeFirst();
+  if (route === undefined || (routeVersion ?? 1) > route.version) {
+    throw new ApiError('unknown_route_version', `route ${startedRouteId} has no version ${routeVersion} at this site`);
+  }
+  return { routeId: startedRouteId, routeVersion: routeVersion ?? route.version };
+}
+
+function addClockSkewFlag(flags: ShiftFlag[], occurredAt: Instant, source: OperationSource): ShiftFlag[] {
+  return hasClockSkew(occurredAt, source) ? setShiftFlag(flags, 'clock_skew', true) : flags;
+}
+
+async function startShift(write: Write, source: OperationSource, { payload }: Operation<'startShift'>): Promise<void> {
+  const shift = await lockAccessibleShift(write, source.caller, payload.shiftId);
+  const change = getStartChange(shift, payload);
+  if (change !== null) {
+    assertStartAllowed(shift, payload);
+    await updateShiftState(write, shift, {
+      ...change,
+      ...(await getStartedRoute(write, shift, payload)),
+      flags: addClockSkewFlag(change.flags, payload.occurredAt, source),
+      startLat: payload.lat,
+      startLng: payload.lng,
+      lateStartReason: payload.reason,
+      cancelReason: null,
+      deletedAt: null,
+    });
+    await recomputeProgress(write, shift.id);
+  }
+  await recordShiftActivity(write, shift, payload);
+  await insertAuditEntry(write, { action: 'start', entity: 'shift', entityId: shift.id });
+}
+
+async function endShift(write: Write, source: OperationSource, { payload }: Operation<'endShift'>): Promise<void> {
+  const shift = await lockAccessibleShift(write, source.caller, payload.shiftId);
+  if (shift.actualStart === null)
+    throw new ApiError('shift_not_started', `shift ${shift.id} has status ${shift.status}`);
+  const change = getEndChange(shift, payload.occurredAt);
+  if (change !== null) {
+    const flags = addClockSkewFlag(change.flags, payload.occurredAt, source);
+    await updateShiftState(write, shift, { ...change, flags, endLat: payload.lat, endLng: payload.lng });
+    await recomputeProgress(write, shift.id);
+  }
+  if (payload.handoverNote) await updateShiftState(write, shift, { handoverNote: payload.handoverNote });
+  await recordShiftActivity(write, shift, payload);
+  await insertAuditEntry(write, { action: 'end', entity: 'shift', entityId: shift.id });
+}
+
+export const SHIFT_OPERATION_HANDLERS = { startShift, endShift };

@@ -1,0 +1,35 @@
+import { createPageSchema } from '@patrol/domain/schemas/lists';
+import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
+import { ShiftDetailSchema, ShiftListQuerySchema } from '@patrol/domain/schemas/shifts';
+import { STAFF_ROLES } from '@patrol/domain/schemas/users';
+import type { ServerContext } from '../../context.ts';
+import type { Api } from '../../http/api.ts';
+import { addSummary, getAccessibleShift, listShifts } from './queries.ts';
+
+export function registerShiftRoutes(api: Api, context: ServerContext): void {
+  api.get(
+    '/shifts',
+    {
+      config: { roles: STAFF_ROLES },
+      schema: {
+        summary: 'List shifts, latest first',
+        querystring: ShiftListQuerySchema,
+        response: { 200: createPageSchema(ShiftDetailSchema) },
+      },
+    },
+    async ({ caller, query }) => {
+      const page = await listShifts(context.database, caller, query);
+      return { ...page, items: page.items.map((shift) => addSummary(shift, context.getNow())) };
+    },
+  );
+
+  api.get(
+    '/shifts/:id',
+    {
+      config: { roles: STAFF_ROLES },
+      schema: { summary: 'Get a shift with its summary', params: IdParamsSchema, response: { 200: ShiftDetailSchema } },
+    },
+    async ({ caller, params }) =>
+      addSummary(await getAccessibleShift(context.database, caller, params.id), context.getNow()),
+  );
+}

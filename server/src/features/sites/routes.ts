@@ -1,0 +1,59 @@
+import { ArchivableListQuerySchema, createPageSchema } from '@patrol/domain/schemas/lists';
+import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
+import { SiteInputSchema, SitePatchSchema, SiteSchema } from '@patrol/domain/schemas/sites';
+import { CONTROL_ROLES } from '@patrol/domain/schemas/users';
+import type { ServerContext } from '../../context.ts';
+import { runWrite } from '../../database/write.ts';
+import type { Api } from '../../http/api.ts';
+import { getAccessibleRecord } from '../records/queries.ts';
+import { createSite, listSites, updateSite } from './service.ts';
+
+export function registerSiteRoutes(api: Api, context: ServerContext): void {
+  api.get(
+    '/sites',
+    {
+      config: { roles: CONTROL_ROLES },
+      schema: {
+        summary: 'List sites',
+        querystring: ArchivableListQuerySchema,
+        response: { 200: createPageSchema(SiteSchema) },
+      },
+    },
+    ({ caller, query }) => listSites(context.database, caller, query),
+  );
+
+  api.get(
+    '/sites/:id',
+    {
+      config: { roles: CONTROL_ROLES },
+      schema: { summary: 'Get a site', params: IdParamsSchema, response: { 200: SiteSchema } },
+    },
+    ({ caller, params }) => getAccessibleRecord(context.database, caller, 'sites', params.id),
+  );
+
+  api.post(
+    '/sites',
+    {
+      config: { roles: ['admin'] },
+      schema: { summary: 'Create a site', body: SiteInputSchema, response: { 201: SiteSchema } },
+    },
+    ({ caller, body }, reply) => {
+      reply.code(201);
+      return runWrite(context, caller, (write) => createSite(write, caller, body));
+    },
+  );
+
+  api.patch(
+    '/sites/:id',
+    {
+      config: { roles: ['admin'] },
+      schema: {
+        summary: 'Edit, archive or restore a site',
+        params: IdParamsSchema,
+        body: SitePatchSchema,
+        response: { 200: SiteSchema },
+      },
+    },
+    ({ caller, params, body }) => runWrite(context, caller, (write) => updateSite(write, caller, params.id, body)),
+  );
+}

@@ -1,0 +1,54 @@
+import type { SyncTimes } from '@patrol/domain/rules/pass-flags';
+import { IdSchema } from '@patrol/domain/schemas/primitives';
+import { type Operation, type OperationType, PAYLOAD_SCHEMAS } from '@patrol/domain/schemas/sync';
+import * as v from 'valibot';
+import type { Caller } from '../../access/caller.ts';
+import { hashText } from '../../hash.ts';
+import { ApiError, parseInput } from '../../http/api-error.ts';
+
+/** Who sent an operation, and when. */
+export interface OperationSource extends SyncTimes {
+  caller: Caller;
+}
+
+export type ReceivedOperation<Type extends OperationType = OperationType> = Operation<Type> & { payloadHash: string };
+
+const EnvelopeSchema = v.object({
+  id: IdSchema,
+  type: v.pipe(v.string(), v.maxLength(64)),
+  payload: v.looseObject({}),
+});
+
+export function isOperationType(type: unknown): type is OperationType {
+  return typeof type === 'string' && Object.hasOwn(PAYLOAD_SCHEMAS, type);
+}
+
+/**
+ * The hash is taken before validation, so that a later release with other defaults recognises a replay.
+ * It ignores key order, and the `id` that the per-entity endpoints carry inside the payload.
+ */
+function hashPayload(userId: string, type: string, payload: object): string {
+  const keys = Object.keys(payload).filter((key) => key !== 'id');
+  return hashText(`${userId} ${type} ${JSON.stringify(payload, keys.sort())}`);
+}
+
+export function parseOperation(caller: Caller, input: unknown): ReceivedOperation {
+  const { id, type, payload } = parseInput(EnvelopeSchema, input);
+  if (!isOperationType(type))
+    throw new ApiError('unknown_operation', `operation type ${JSON.stringify(type)} is unknown`);
+  const operation = { id, type, payload: parseInput(PAYLOAD_SCHEMAS[type], payload) } as Operation;
+  return { ...operation, payloadHash: hashPayload(caller.userId, type, payload) };
+}
+
+/** The answer to an operation whose id is already stored. */
+export function createReplayError({ id, payloadHash }: ReceivedOperation, storedHash: string): ApiError {
+  return payloadHash === storedHash
+    ? new ApiError('already_synced', `operation ${id} is already stored`)
+    : new ApiError('id_conflict', `id ${id} is already stored with other content`);
+}
+
+/** For a catch clause: a rejection becomes a value, and any other error fails the whole request. */
+export function toRejection(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  throw error;
+}

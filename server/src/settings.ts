@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+
+/** A mistake that the operator can fix. Entry points print its message without a stack trace. */
+export class SettingsError extends Error {}
+
+const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
+
+function isSecureUrl(text: string): boolean {
+  const url = URL.parse(text);
+  return url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK_HOSTNAME.test(url.hostname));
+}
+
+const SettingsSchema = v.object(
+  {
+    DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
+    PORT: v.optional(v.pipe(v.string(), v.digits('must be a number'), v.transform(Number), v.maxValue(65_535)), '3000'),
+    PUBLIC_URL: v.pipe(v.string(), v.check(isSecureUrl, 'must be an https URL or a loopback URL')),
+    SECRET_KEY: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),
+    MEDIA_DIRECTORY: v.pipe(v.string(), v.nonEmpty('must not be empty')),
+    SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')),
+    MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must contain an email address')),
+  },
+  'is not set',
+);
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+  const result = v.safeParse(SettingsSchema, environment);
+  if (result.success) return result.output;
+  const problems = result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`);
+  throw new SettingsError(`Invalid settings in the environment or in .env: ${problems.join('; ')}.`);
+}
