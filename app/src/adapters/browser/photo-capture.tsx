@@ -1,0 +1,3 @@
+import type { PhotoCapture } from '../photo-capture.ts';
+
+export const photoCapture: PhotoCapture = {};

@@ -1,0 +1,3 @@
+import type { PhotoStorage } from '../photo-storage.ts';
+
+export const photoStorage: PhotoStorage = {};

@@ -1,0 +1,3 @@
+import type { AlarmSignal } from '../alarm-signal.ts';
+
+export const alarmSignal: AlarmSignal = {};

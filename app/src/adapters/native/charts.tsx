@@ -1,0 +1,3 @@
+import type { Charts } from '../charts.ts';
+
+export const charts: Charts = {};

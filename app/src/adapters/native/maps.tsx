@@ -1,0 +1,3 @@
+import type { Maps } from '../maps.ts';
+
+export const maps: Maps = { MapView: () => null };

@@ -1,0 +1,3 @@
+import type { PushNotifications } from '../push-notifications.ts';
+
+export const pushNotifications: PushNotifications = {};

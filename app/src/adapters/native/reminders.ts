@@ -1,0 +1,3 @@
+import type { Reminders } from '../reminders.ts';
+
+export const reminders: Reminders = {};
