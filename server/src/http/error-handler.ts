@@ -9,8 +9,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof pg.DatabaseError) {
     // Two requests can pass the same uniqueness check before either commits.
-    if (error.code === UNIQUE_VIOLATION)
+    if (error.code === UNIQUE_VIOLATION) {
       return new ApiError('duplicate_value', `a value in ${error.table} is already in use`);
+    }
     // A path or a cursor can hold a value that PostgreSQL cannot read, such as NUL.
     if (error.code.startsWith(DATA_EXCEPTION_CLASS)) return new ApiError('validation_failed', error.message);
   }

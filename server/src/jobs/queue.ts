@@ -6,11 +6,15 @@ import { QUEUE_JOBS, SCHEDULED_JOBS } from './job-list.ts';
 /** Retries for about two hours, with delays that grow from 2 s to 5 min. */
 const RETRY_OPTIONS = { retryLimit: 30, retryDelay: 2, retryBackoff: true, retryDelayMax: 300 };
 
+/** Job data can hold names and message texts, so it is not kept for long. */
+const COMPLETED_JOB_SECONDS = 3600;
+
 export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<PgBoss> {
   const jobQueue = new PgBoss({ connectionString: databaseUrl, max: 4, useListenNotify: true });
   jobQueue.on('error', (error) => logger.warn(`job queue error: ${error.message}`));
   await jobQueue.start();
-  for (const job of QUEUE_JOBS) await jobQueue.createQueue(job.name, { notify: true, ...RETRY_OPTIONS });
+  for (const job of QUEUE_JOBS)
+    await jobQueue.createQueue(job.name, { notify: true, deleteAfterSeconds: COMPLETED_JOB_SECONDS, ...RETRY_OPTIONS });
   // The next tick repeats a scheduled job, so it needs no retry and at most one queued run.
   for (const job of SCHEDULED_JOBS) await jobQueue.createQueue(job.name, { policy: 'short', retryLimit: 0 });
   return jobQueue;
@@ -27,9 +31,13 @@ async function logFailure(logger: Logger, jobName: string, run: Promise<void>): 
 
 export async function startQueueWorkers(context: ServerContext): Promise<void> {
   for (const job of QUEUE_JOBS) {
-    await context.jobQueue.work<object>(job.name, { burstWhenBatchFull: true }, async (entries) => {
-      for (const { data } of entries) await logFailure(context.logger, job.name, job.run(context, data));
-    });
+    await context.jobQueue.work<object>(
+      job.name,
+      { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 2 },
+      async (entries) => {
+        for (const { data } of entries) await logFailure(context.logger, job.name, job.run(context, data));
+      },
+    );
   }
 }
 

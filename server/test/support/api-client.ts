@@ -42,8 +42,9 @@ export function createApiClient(
 
   async function requestBody(method: string, path: string, body?: unknown) {
     const response = await request(method, path, body);
-    if (response.status >= 300)
+    if (response.status >= 300) {
       throw new Error(`${method} ${path} answered ${response.status}: ${JSON.stringify(response.body)}`);
+    }
     return response.body;
   }
 

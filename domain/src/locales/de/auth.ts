@@ -8,7 +8,6 @@ export const auth: typeof english = {
   password: 'Passwort',
   newPassword: 'Neues Passwort',
   passwordHint: 'Mindestens 10 Zeichen.',
-  unavailable: 'Anmeldung nicht möglich, bitte erneut versuchen',
   forgotPassword: 'Passwort vergessen?',
   resetTitle: 'Passwort zurücksetzen',
   sendLink: 'Link senden',
@@ -17,7 +16,6 @@ export const auth: typeof english = {
   setPassword: 'Passwort festlegen',
   passwordSet: 'Ihr Passwort ist festgelegt. Melden Sie sich damit an.',
   noOrganisation: 'Bitten Sie Ihre Administration um Zugang',
-  noOrganisationHint: 'Ihr Konto gehört zu keiner Organisation.',
   sessionEnded:
     'Sie wurden abgemeldet. Noch nicht gesendete Einträge bleiben bis zu Ihrer nächsten Anmeldung auf diesem Telefon.',
   invitationEmail: {
@@ -28,7 +26,9 @@ export const auth: typeof english = {
     subject: 'Passwort zurücksetzen',
     text: 'Guten Tag {{name}},\n\nlegen Sie hier ein neues Passwort für {{organisation}} fest:\n\n{{url}}\n\nDer Link gilt einmal und eine Stunde lang. Falls Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail.',
   },
+  requestNewLink: 'Neuen Link anfordern',
   errors: {
+    sign_in_unavailable: 'Anmeldung nicht möglich, bitte erneut versuchen',
     invalid_credentials: 'E-Mail oder Passwort ist falsch.',
     user_deactivated: 'Ihr Konto ist deaktiviert. Wenden Sie sich an Ihre Administration.',
     too_many_attempts: 'Zu viele Versuche. Warten Sie 15 Minuten und versuchen Sie es erneut.',

@@ -42,6 +42,18 @@ export const common: typeof english = {
   name: 'Name',
   status: 'Status',
   reason: 'Grund',
+  exportCsv: 'CSV exportieren',
+  preparingFile: 'Datei wird erstellt…',
+  language: 'Sprache',
+  pickTime: 'Uhrzeit wählen',
+  picker: {
+    previous: 'Voriger Monat',
+    next: 'Nächster Monat',
+    typeInDate: 'Datum eingeben',
+    pickDateFromCalendar: 'Im Kalender wählen',
+    hour: 'Stunde',
+    minute: 'Minute',
+  },
   duration: {
     minutes: '{{minutes}} Min.',
     hours: '{{hours, number}} Std.',

@@ -60,6 +60,7 @@ export const de: typeof en = {
     ...common.errors,
     ...devices.errors,
     ...events.errors,
+    ...guard.errors,
     ...imports.errors,
     ...inventory.errors,
     ...media.errors,

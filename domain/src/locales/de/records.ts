@@ -1,6 +1,11 @@
 import type { records as english } from '../en/records.ts';
 
 export const records: typeof english = {
+  timezone: 'Zeitzone',
+  latitude: 'Breitengrad',
+  longitude: 'Längengrad',
+  noSites: 'Noch keine Objekte',
+  addFirstSite: 'Erstes Objekt anlegen',
   errors: {
     invalid_timezone: 'Wählen Sie eine Zeitzone wie Europe/Berlin.',
     invalid_percent: 'Geben Sie eine ganze Zahl von 0 bis 100 ein.',

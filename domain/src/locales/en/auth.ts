@@ -6,7 +6,6 @@ export const auth = {
   password: 'Password',
   newPassword: 'New password',
   passwordHint: 'At least 10 characters.',
-  unavailable: 'Sign-in unavailable, retry',
   forgotPassword: 'Forgot your password?',
   resetTitle: 'Reset your password',
   sendLink: 'Send link',
@@ -15,7 +14,6 @@ export const auth = {
   setPassword: 'Set password',
   passwordSet: 'Your password is set. Sign in with it.',
   noOrganisation: 'Ask your administrator for access',
-  noOrganisationHint: 'Your account does not belong to an organisation.',
   sessionEnded: 'You were signed out. Records that were waiting to send stay on this phone until you sign in again.',
   invitationEmail: {
     subject: 'Your invitation to {{organisation}}',
@@ -25,7 +23,9 @@ export const auth = {
     subject: 'Reset your password',
     text: 'Hello {{name}},\n\nSet a new password for {{organisation}} here:\n\n{{url}}\n\nThe link works once, within an hour. If you did not ask for it, ignore this email.',
   },
+  requestNewLink: 'Ask for a new link',
   errors: {
+    sign_in_unavailable: 'Sign-in unavailable, retry',
     invalid_credentials: 'The email or the password is wrong.',
     user_deactivated: 'Your account is deactivated. Ask your administrator.',
     too_many_attempts: 'Too many attempts. Wait 15 minutes and try again.',

@@ -40,6 +40,18 @@ export const common = {
   name: 'Name',
   status: 'Status',
   reason: 'Reason',
+  exportCsv: 'Export CSV',
+  preparingFile: 'Preparing the file…',
+  language: 'Language',
+  pickTime: 'Pick a time',
+  picker: {
+    previous: 'Previous month',
+    next: 'Next month',
+    typeInDate: 'Type the date',
+    pickDateFromCalendar: 'Pick from the calendar',
+    hour: 'Hour',
+    minute: 'Minute',
+  },
   duration: {
     minutes: '{{minutes}} min',
     hours: '{{hours, number}} h',

@@ -58,6 +58,7 @@ export const en = {
     ...common.errors,
     ...devices.errors,
     ...events.errors,
+    ...guard.errors,
     ...imports.errors,
     ...inventory.errors,
     ...media.errors,

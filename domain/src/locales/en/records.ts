@@ -1,4 +1,9 @@
 export const records = {
+  timezone: 'Time zone',
+  latitude: 'Latitude',
+  longitude: 'Longitude',
+  noSites: 'No sites yet',
+  addFirstSite: 'Add first site',
   errors: {
     invalid_timezone: 'Choose a time zone such as Europe/Berlin.',
     invalid_percent: 'Enter a whole number from 0 to 100.',

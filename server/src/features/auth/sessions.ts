@@ -86,8 +86,9 @@ export async function closeSession(context: ServerContext, refreshToken: string)
 export async function refreshSession(context: ServerContext, refreshToken: string) {
   const token = await findRefreshToken(context, refreshToken);
   if (token?.active === false) throw new ApiError('user_deactivated', `user ${token.userId} is deactivated`);
-  if (!token?.userId)
+  if (!token?.userId) {
     throw new ApiError('unauthorized', 'refreshToken is unknown or expired, or its account has no profile');
+  }
 
   const generation = token.generation + 1;
   const { numUpdatedRows } = await context.database

@@ -25,8 +25,9 @@ function inspectOperation(
     );
   }
   if (payload.method === 'manual') {
-    if (!shift.allowManualPass)
+    if (!shift.allowManualPass) {
       return new ApiError('manual_pass_not_allowed', `site ${shift.siteId} has allowManualPass false`);
+    }
     if (!payload.reason) return createFieldError('reason', 'reason_required');
   }
   return { id, payloadHash, toleranceM: geofence.toleranceM, ...payload, ...inspectPass(payload, geofence, source) };
@@ -66,8 +67,9 @@ export async function ingestPasses(
   if (passes.length === 0) return rejections;
 
   let activity: ShiftActivity = shift;
-  for (const { scannedAt, lat, lng } of passes)
+  for (const { scannedAt, lat, lng } of passes) {
     activity = addActivity(activity, { occurredAt: scannedAt, lat, lng }, serverTime);
+  }
   const progress = addPassesToProgress(shift, shift, passes);
   const isStored = await insertPasses(context.pool, source, { ...shift, ...activity, ...progress }, passes);
   // Another write to the shift committed first, possibly a duplicate of this request.

@@ -108,8 +108,9 @@ export async function updateRecord<Table extends RecordTable>(
     .where('version', '=', version)
     .returningAll()
     .executeTakeFirst();
-  if (row === undefined)
+  if (row === undefined) {
     throw new ApiError('stale_version', `${entity} ${current.id} is no longer at version ${version}`);
+  }
   await insertAuditEntry(write, { action, entity, entityId: current.id, changes: getChanges(current, values) });
   return row as Row<Table>;
 }

@@ -75,8 +75,9 @@ async function startShift(write: Write, source: OperationSource, { payload }: Op
 
 async function endShift(write: Write, source: OperationSource, { payload }: Operation<'endShift'>): Promise<void> {
   const shift = await lockAccessibleShift(write, source.caller, payload.shiftId);
-  if (shift.actualStart === null)
+  if (shift.actualStart === null) {
     throw new ApiError('shift_not_started', `shift ${shift.id} has status ${shift.status}`);
+  }
   const change = getEndChange(shift, payload.occurredAt);
   if (change !== null) {
     const flags = addClockSkewFlag(change.flags, payload.occurredAt, source);

@@ -34,8 +34,9 @@ function hashPayload(userId: string, type: string, payload: object): string {
 
 export function parseOperation(caller: Caller, input: unknown): ReceivedOperation {
   const { id, type, payload } = parseInput(EnvelopeSchema, input);
-  if (!isOperationType(type))
+  if (!isOperationType(type)) {
     throw new ApiError('unknown_operation', `operation type ${JSON.stringify(type)} is unknown`);
+  }
   const operation = { id, type, payload: parseInput(PAYLOAD_SCHEMAS[type], payload) } as Operation;
   return { ...operation, payloadHash: hashPayload(caller.userId, type, payload) };
 }

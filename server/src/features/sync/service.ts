@@ -31,9 +31,9 @@ function planSteps(caller: Caller, inputs: unknown[]): Step[] {
       const operation = parseOperation(caller, input);
       const lastStep = steps.at(-1);
       if (operation.type !== 'createPass') steps.push({ type: 'single', operation });
-      else if (lastStep?.type === 'passes' && lastStep.shiftId === operation.payload.shiftId)
+      else if (lastStep?.type === 'passes' && lastStep.shiftId === operation.payload.shiftId) {
         lastStep.operations.push(operation);
-      else steps.push({ type: 'passes', shiftId: operation.payload.shiftId, operations: [operation] });
+      } else steps.push({ type: 'passes', shiftId: operation.payload.shiftId, operations: [operation] });
     } catch (error) {
       steps.push({ type: 'invalid', error: toRejection(error) });
     }

@@ -12,8 +12,9 @@ import { getProfile, selectUsers } from './queries.ts';
 /** Creates a profile, and an account unless the email has one from a deleted profile. Sends no invitation. */
 export async function insertUser(write: Write, { email, ...input }: UserInput): Promise<User> {
   const { transaction } = write;
-  if (await selectUsers(transaction).where('email', '=', email).executeTakeFirst())
+  if (await selectUsers(transaction).where('email', '=', email).executeTakeFirst()) {
     throw createFieldError('email', 'email_in_use');
+  }
   const account = await transaction
     .insertInto('accounts')
     .values({ id: nanoid(), email })

@@ -1,0 +1,30 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+/** Dependencies that are published only as ES modules, which Jest has to transform. */
+const ESM_PACKAGES = [
+  'nanoid',
+  'tinybase',
+  'temporal-',
+  'color',
+  'eventsource-parser',
+  'i18next',
+  'react-i18next',
+  '@hookform',
+];
+
+function createProject({ watchPlugins: _watchPlugins, passWithNoTests: _passWithNoTests, ...preset }) {
+  const [dependencyPattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  const platform = preset.haste.defaultPlatform;
+  return {
+    ...preset,
+    rootDir: import.meta.dirname,
+    testMatch: [`<rootDir>/test/**/*.test?(.${platform}).ts?(x)`],
+    testEnvironment: '<rootDir>/test/support/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/set-up-tests.ts'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [dependencyPattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`), ...otherPatterns],
+  };
+}
+
+export default { projects: [iosPreset, androidPreset].map(createProject), testTimeout: 120_000 };

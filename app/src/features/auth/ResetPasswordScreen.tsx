@@ -1,0 +1,35 @@
+import { PasswordResetSchema } from '@patrol/domain/schemas/auth';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { readNoContent } from '../../api/http-client.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { EmailInput } from './EmailInput.tsx';
+import { PublicScreen } from './PublicScreen.tsx';
+import { useSessionManager } from './use-session.ts';
+
+export function ResetPasswordScreen() {
+  const t = useTranslate();
+  const { anonymousApi } = useSessionManager();
+  const [isSent, setIsSent] = useState(false);
+  const form = useSchemaForm({
+    schema: PasswordResetSchema,
+    defaultValues: { email: '' },
+    async onSubmit(body) {
+      await anonymousApi.sendRequest({ method: 'POST', path: '/auth/reset-password', body }, readNoContent);
+      setIsSent(true);
+    },
+  });
+
+  return (
+    <PublicScreen title={t('auth.resetTitle')}>
+      <EmailInput {...form.bindField('email')} />
+      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      {isSent && <Banner tone="success" message={t('auth.resetSent')} />}
+      <Button variant="primary" label={t('auth.sendLink')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <Button variant="text" label={t('auth.backToSignIn')} onPress={() => router.dismissTo('/sign-in')} />
+    </PublicScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { SetPasswordSchema } from '@patrol/domain/schemas/auth';
+import { router, useLocalSearchParams } from 'expo-router';
+import { readNoContent } from '../../api/http-client.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { PublicScreen } from './PublicScreen.tsx';
+import { useSessionManager } from './use-session.ts';
+
+export function SetPasswordScreen() {
+  const t = useTranslate();
+  const showToast = useToast();
+  const sessionManager = useSessionManager();
+  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  const form = useSchemaForm({
+    schema: SetPasswordSchema,
+    defaultValues: { code, password: '' },
+    async onSubmit(body) {
+      await sessionManager.anonymousApi.sendRequest(
+        { method: 'POST', path: '/auth/set-password', body },
+        readNoContent,
+      );
+      // The link may belong to someone other than the user who is signed in on this device.
+      await sessionManager.signOut();
+      showToast(t('auth.passwordSet'));
+      router.replace('/sign-in');
+    },
+  });
+
+  return (
+    <PublicScreen title={t('auth.setPassword')}>
+      <TextInput
+        label={t('auth.newPassword')}
+        hint={t('auth.passwordHint')}
+        secureTextEntry
+        autoComplete="new-password"
+        autoCapitalize="none"
+        {...form.bindField('password')}
+      />
+      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <Button variant="primary" label={t('auth.setPassword')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <Button variant="text" label={t('auth.requestNewLink')} onPress={() => router.push('/reset-password')} />
+    </PublicScreen>
+  );
+}

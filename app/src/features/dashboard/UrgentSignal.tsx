@@ -1,0 +1,3 @@
+export function UrgentSignal() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenEventsPanel() {
+  return null;
+}

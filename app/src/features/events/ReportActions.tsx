@@ -1,0 +1,5 @@
+import type { Shift } from '@patrol/domain/schemas/shifts';
+
+export function ReportActions(_props: { shift: Shift }) {
+  return null;
+}

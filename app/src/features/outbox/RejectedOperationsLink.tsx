@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { useRejectedCount } from './use-outbox.ts';
+
+export function RejectedOperationsLink() {
+  const t = useTranslate();
+  const count = useRejectedCount();
+  if (count === 0) return null;
+  return (
+    <Panel tone="danger" isFlush>
+      <ListRow
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('guard.rejected.title')}
+        subtitle={t('guard.rejected.summary', { count })}
+        onPress={() => router.push('/guard/needs-attention')}
+      />
+    </Panel>
+  );
+}

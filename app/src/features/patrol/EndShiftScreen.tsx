@@ -1,0 +1,69 @@
+import { getShiftSummary } from '@patrol/domain/rules/progress';
+import { TextSchema } from '@patrol/domain/schemas/primitives';
+import type { Shift } from '@patrol/domain/schemas/shifts';
+import { router } from 'expo-router';
+import * as v from 'valibot';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { AppError } from '../../app-error.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { FormBody } from '../../ui/forms/FormBody.tsx';
+import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useNow } from '../../ui/use-now.ts';
+import { OpenDrafts, useOpenDraftCount } from '../events/OpenDrafts.tsx';
+import { useGuardClient } from '../outbox/use-guard-client.ts';
+import { ActiveShiftGate } from './ActiveShiftGate.tsx';
+import { useLocationWatch } from './LocationWatch.tsx';
+import { useShiftProgress } from './use-local-shifts.ts';
+
+const EndFormSchema = v.object({ handoverNote: TextSchema });
+
+function EndShiftForm({ shift }: { shift: Shift }) {
+  const t = useTranslate();
+  const showToast = useToast();
+  const { clock } = useAdapters();
+  const client = useGuardClient();
+  const draftCount = useOpenDraftCount(shift);
+  const { expectedCount, missedCount } = getShiftSummary({ ...useShiftProgress(shift), status: 'ended' }, useNow());
+  useLocationWatch();
+
+  const form = useSchemaForm({
+    schema: EndFormSchema,
+    defaultValues: { handoverNote: '' },
+    async onSubmit({ handoverNote }) {
+      if (draftCount > 0) throw new AppError('open_drafts', `shift ${shift.id} has ${draftCount} open drafts`);
+      await client.enqueueFieldAction('endShift', {
+        shiftId: shift.id,
+        occurredAt: clock.getNow(),
+        handoverNote: handoverNote || null,
+      });
+      showToast(t('guard.end.done'));
+      router.dismissTo('/guard');
+    },
+  });
+
+  return (
+    <FormBody form={form} submitLabel={t('guard.end.confirm')} isLarge>
+      <Text variant="title">{shift.siteName}</Text>
+      {missedCount > 0 && (
+        <Banner tone="warning" message={t('guard.end.unscanned', { count: missedCount, total: expectedCount })} />
+      )}
+      {missedCount === 0 && expectedCount > 0 && <Banner tone="success" message={t('guard.end.allScanned')} />}
+      <OpenDrafts shift={shift} />
+      <TextInput
+        label={t('guard.end.handoverNote')}
+        hint={t('guard.end.handoverHint')}
+        multiline
+        {...form.bindField('handoverNote')}
+      />
+    </FormBody>
+  );
+}
+
+export function EndShiftScreen() {
+  const t = useTranslate();
+  return <ActiveShiftGate title={t('guard.end.title')}>{(shift) => <EndShiftForm shift={shift} />}</ActiveShiftGate>;
+}

@@ -1,0 +1,120 @@
+import type { Shift } from '@patrol/domain/schemas/shifts';
+import { useState } from 'react';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Column } from '../../ui/Layout.tsx';
+import { RowFrame } from '../../ui/ListRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { ScreenBody } from '../../ui/Screen.tsx';
+import { EmptyState } from '../../ui/States.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SyncBadge } from '../outbox/SyncBadge.tsx';
+import { ActiveShiftGate } from './ActiveShiftGate.tsx';
+import type { CurrentRound } from './local-shifts.ts';
+import { LocationWatch, useLocationWatch } from './LocationWatch.tsx';
+import { ManualPassDialog } from './ManualPassDialog.tsx';
+import { QrScanView } from './QrScanView.tsx';
+import { RoundStatus } from './RoundStatus.tsx';
+import { ScanOutcomeCard } from './ScanOutcomeCard.tsx';
+import { CheckpointStateChip } from './StateChips.tsx';
+import { useCurrentRound, useShiftSite } from './use-local-shifts.ts';
+import { useNfcScanner } from './use-nfc-scanner.ts';
+import { useScanRecorder } from './use-scan-recorder.ts';
+
+function CheckpointList({ round }: { round: CurrentRound }) {
+  const t = useTranslate();
+  return (
+    <Panel title={t('navigation.checkpoints')} isFlush>
+      {round.checkpoints.map(({ id, name, state }, index) => (
+        <RowFrame key={id}>
+          <Text variant="readout" color="muted">
+            {String(index + 1).padStart(2, '0')}
+          </Text>
+          <Column fill>
+            <Text variant="strong">{name}</Text>
+          </Column>
+          <CheckpointStateChip state={state} />
+        </RowFrame>
+      ))}
+    </Panel>
+  );
+}
+
+function RouteRun({ shift }: { shift: Shift }) {
+  const t = useTranslate();
+  const { nfcReader } = useAdapters();
+  const round = useCurrentRound(shift);
+  const site = useShiftSite(shift);
+  const [inputMode, setInputMode] = useState<'camera' | 'manual' | null>(null);
+  const { outcome, submitScan, reportReadFailure } = useScanRecorder(shift);
+  const nfc = useNfcScanner((result) => {
+    if (result.type === 'failed') reportReadFailure();
+    if (result.type === 'tag') submitTag('nfc', result.uid);
+  });
+  // Also while the camera replaces the list and its LocationWatch.
+  useLocationWatch();
+
+  function submitTag(method: 'nfc' | 'qr', tagValue: string) {
+    setInputMode(null);
+    void submitScan({ method, tagValue });
+  }
+
+  if (round === null) return <EmptyState icon="map-marker-off-outline" title={t('guard.home.noRoute')} />;
+  const closeInput = () => setInputMode(null);
+  const manualButton = site?.allowManualPass && (
+    <Button icon="gesture-tap" label={t('guard.manual.title')} onPress={() => setInputMode('manual')} />
+  );
+  if (inputMode === 'camera') {
+    return <QrScanView onScan={(value) => submitTag('qr', value)} onClose={closeInput} fallbackAction={manualButton} />;
+  }
+
+  const hasNfcTags = round.checkpoints.some(({ nfcUid }) => nfcUid !== null);
+  const isNfcReady = hasNfcTags && nfc.availability === 'ready';
+  const needsNfcButton = isNfcReady && !nfc.isContinuous;
+  const footer = (
+    <>
+      {outcome && <ScanOutcomeCard shift={shift} outcome={outcome} />}
+      {!outcome && isNfcReady && nfc.isContinuous && (
+        <Banner tone="info" icon="nfc-tap" message={t('guard.scan.holdToTag')} />
+      )}
+      <Button
+        variant={needsNfcButton ? 'secondary' : 'primary'}
+        isLarge={!needsNfcButton}
+        icon="qrcode-scan"
+        label={t('guard.scan.qr')}
+        onPress={() => setInputMode('camera')}
+      />
+      {needsNfcButton && (
+        <Button variant="primary" isLarge icon="nfc-tap" label={t('guard.scan.nfc')} onPress={nfc.requestRead} />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenBody footer={footer}>
+      <SyncBadge />
+      <Panel>
+        <RoundStatus shift={shift} round={round} />
+      </Panel>
+      <LocationWatch />
+      {hasNfcTags && nfcReader && nfc.availability === 'disabled' && (
+        <Banner
+          tone="warning"
+          icon="nfc-variant-off"
+          message={t('guard.scan.nfcDisabled')}
+          action={{ label: t('common.openSettings'), onPress: nfcReader.openNfcSettings }}
+        />
+      )}
+      <CheckpointList round={round} />
+      {manualButton}
+      {inputMode === 'manual' && <ManualPassDialog round={round} onSubmit={submitScan} onClose={closeInput} />}
+    </ScreenBody>
+  );
+}
+
+export function RouteRunScreen() {
+  const t = useTranslate();
+  return <ActiveShiftGate title={t('guard.scan.title')}>{(shift) => <RouteRun shift={shift} />}</ActiveShiftGate>;
+}

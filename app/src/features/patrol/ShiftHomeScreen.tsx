@@ -1,0 +1,139 @@
+import type { Shift } from '@patrol/domain/schemas/shifts';
+import { router } from 'expo-router';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { EmptyState } from '../../ui/States.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useNow } from '../../ui/use-now.ts';
+import { ReportActions } from '../events/ReportActions.tsx';
+import { RejectedOperationsLink } from '../outbox/RejectedOperationsLink.tsx';
+import { SyncBadge } from '../outbox/SyncBadge.tsx';
+import { useGuardClient, useHasCache } from '../outbox/use-guard-client.ts';
+import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
+import { SiteBriefing } from '../safety/SiteBriefing.tsx';
+import { WelfareCheckPanel } from '../safety/WelfareCheckPanel.tsx';
+import { LocationWatch } from './LocationWatch.tsx';
+import { RoundStatus } from './RoundStatus.tsx';
+import { canStartShift, StartShiftButton } from './StartShiftButton.tsx';
+import { ShiftStatusChip } from './StateChips.tsx';
+import { useCurrentRound, useLocalShifts } from './use-local-shifts.ts';
+
+function useScheduleFormatter(): (shift: Shift) => string {
+  const { formatDay, formatTimeRange } = useFormatter();
+  return ({ plannedStart, plannedEnd, timezone }) =>
+    `${formatDay(plannedStart, timezone)} · ${formatTimeRange(plannedStart, plannedEnd, timezone)}`;
+}
+
+/** Answers "where am I posted?". */
+function PostPanel({ shift }: { shift: Shift }) {
+  const t = useTranslate();
+  const formatSchedule = useScheduleFormatter();
+  const round = useCurrentRound(shift);
+  return (
+    <Panel>
+      <Column gap="xs">
+        <Row justify="space-between" align="flex-start">
+          <Column fill>
+            <Text variant="title">{shift.siteName}</Text>
+          </Column>
+          <ShiftStatusChip shift={shift} />
+        </Row>
+        <Text variant="readout" color="muted">
+          {formatSchedule(shift)}
+        </Text>
+        <Text color="muted">{shift.routeName ?? t('guard.home.noRoute')}</Text>
+      </Column>
+      {shift.status === 'active' && round && <RoundStatus shift={shift} round={round} />}
+    </Panel>
+  );
+}
+
+function ShiftListPanel({ title, shifts }: { title: string; shifts: Shift[] }) {
+  const formatSchedule = useScheduleFormatter();
+  if (shifts.length === 0) return null;
+  return (
+    <Panel title={title} isFlush>
+      {shifts.map((shift) => (
+        <ListRow
+          key={shift.id}
+          title={shift.siteName}
+          subtitle={formatSchedule(shift)}
+          trailing={<ShiftStatusChip shift={shift} />}
+        />
+      ))}
+    </Panel>
+  );
+}
+
+function NoShiftState() {
+  const t = useTranslate();
+  const { syncNow } = useGuardClient();
+  const textKey = useHasCache() ? 'noShifts' : 'notLoaded';
+  return (
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t(`guard.home.${textKey}`)}
+      hint={t(`guard.home.${textKey}Hint`)}
+      action={{ label: t('guard.sync.syncNow'), variant: 'secondary', onPress: syncNow }}
+    />
+  );
+}
+
+function PrimaryAction({ shift }: { shift: Shift }) {
+  const t = useTranslate();
+  if (shift.status !== 'active') return <StartShiftButton shift={shift} />;
+  if (shift.routePlan === null) {
+    return (
+      <Button
+        isLarge
+        icon="flag-checkered"
+        label={t('guard.end.title')}
+        onPress={() => router.push('/guard/end-shift')}
+      />
+    );
+  }
+  return (
+    <Button
+      variant="primary"
+      isLarge
+      icon="line-scan"
+      label={t('guard.home.scanCheckpoints')}
+      onPress={() => router.push('/guard/route-run')}
+    />
+  );
+}
+
+export function ShiftHomeScreen() {
+  const t = useTranslate();
+  const now = useNow();
+  const shifts = useLocalShifts();
+  const activeShift = shifts.find(({ status }) => status === 'active');
+  const upcomingShifts = shifts.filter(({ actualStart, plannedEnd }) => actualStart === null && plannedEnd >= now);
+  const pastShifts = shifts.filter((candidate) => candidate !== activeShift && !upcomingShifts.includes(candidate));
+  const shift = activeShift ?? upcomingShifts[0];
+
+  return (
+    <Screen title={t('navigation.shift')} footer={shift && <PrimaryAction shift={shift} />}>
+      <SyncBadge />
+      <RejectedOperationsLink />
+      {shift ? <PostPanel shift={shift} /> : <NoShiftState />}
+      {shift && (activeShift || canStartShift(shift, now)) && <LocationWatch />}
+      {activeShift && <WelfareCheckPanel shift={activeShift} />}
+      {activeShift && <ReportActions shift={activeShift} />}
+      {shift && <SiteBriefing shift={shift} />}
+      <NotificationPrompt />
+      {activeShift?.routePlan && (
+        <Button icon="flag-checkered" label={t('guard.end.title')} onPress={() => router.push('/guard/end-shift')} />
+      )}
+      <ShiftListPanel
+        title={t('guard.home.upcoming')}
+        shifts={upcomingShifts.filter((upcoming) => upcoming !== shift)}
+      />
+      <ShiftListPanel title={t('guard.home.earlier')} shifts={pastShifts} />
+    </Screen>
+  );
+}

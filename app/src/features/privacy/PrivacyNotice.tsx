@@ -1,0 +1,7 @@
+export function PrivacyNotice() {
+  return null;
+}
+
+export function RecordedDataPanel() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationPrompt() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InstructionConfirmations(_props: { siteId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SosButton() {
+  return null;
+}

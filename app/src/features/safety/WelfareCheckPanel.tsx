@@ -1,0 +1,5 @@
+import type { Shift } from '@patrol/domain/schemas/shifts';
+
+export function WelfareCheckPanel(_props: { shift: Shift }) {
+  return null;
+}

@@ -1,0 +1,85 @@
+import { CATALOGUES } from '@patrol/domain/locales/catalogues';
+import { describeErrorCode } from '@patrol/domain/locales/describe';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
+import { useConfirm } from '../../ui/ConfirmProvider.tsx';
+import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
+import { Column } from '../../ui/Layout.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { useProfile, useSessionManager, useUserSession } from '../auth/use-session.ts';
+import { RejectedOperationsLink } from '../outbox/RejectedOperationsLink.tsx';
+import { SyncBadge } from '../outbox/SyncBadge.tsx';
+import { useSyncStatus, useUnsentCount } from '../outbox/use-outbox.ts';
+import { RecordedDataPanel } from '../privacy/PrivacyNotice.tsx';
+import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
+
+function SyncPanel() {
+  const t = useTranslate();
+  const { formatDateTime } = useFormatter();
+  const { errorCode, lastSyncedAt } = useSyncStatus();
+  const [syncNow, isSyncing] = useAction(useUserSession().syncNow);
+  return (
+    <Panel title={t('guard.sync.title')}>
+      <SyncBadge />
+      {errorCode !== null && errorCode !== 'network_error' && (
+        <Text color="danger">{describeErrorCode(t, errorCode)}</Text>
+      )}
+      {lastSyncedAt !== null && (
+        <Text variant="caption">{t('guard.sync.lastSynced', { time: formatDateTime(lastSyncedAt) })}</Text>
+      )}
+      <Button icon="sync" label={t('guard.sync.syncNow')} isBusy={isSyncing} onPress={syncNow} />
+    </Panel>
+  );
+}
+
+function SignOutButton() {
+  const t = useTranslate();
+  const requestConfirmation = useConfirm();
+  const sessionManager = useSessionManager();
+  const count = useUnsentCount();
+  const [signOut, isBusy] = useAction(async () => {
+    const warning = {
+      title: t('guard.signOut.title', { count }),
+      message: t('guard.signOut.message'),
+      confirmLabel: t('guard.signOut.confirm'),
+    };
+    if (count === 0 || (await requestConfirmation(warning))) await sessionManager.signOut();
+  });
+  return <Button icon="logout" label={t('auth.signOut')} isBusy={isBusy} onPress={signOut} />;
+}
+
+export function SettingsScreen() {
+  const t = useTranslate();
+  const { user, organisation } = useProfile();
+  const [setLanguage] = useAction(useUserSession().setLanguage);
+  const languageOptions = organisation.languages.map((value) => ({ value, label: CATALOGUES[value].languageName }));
+  const isGuard = user.role === 'guard';
+  return (
+    <Screen title={t('navigation.settings')}>
+      <Panel>
+        <Column gap="none">
+          <Text variant="heading">{user.name}</Text>
+          <Text color="muted">{`${t(`common.role.${user.role}`)} · ${organisation.name}`}</Text>
+          <Text color="muted">{user.email}</Text>
+        </Column>
+      </Panel>
+      {isGuard && <RejectedOperationsLink />}
+      {isGuard && <SyncPanel />}
+      <Panel title={t('common.language')}>
+        <ChipInput
+          label={t('common.language')}
+          isLabelHidden
+          options={languageOptions}
+          value={user.language}
+          onChange={setLanguage}
+        />
+      </Panel>
+      <NotificationPrompt />
+      {isGuard && <RecordedDataPanel />}
+      <SignOutButton />
+    </Screen>
+  );
+}

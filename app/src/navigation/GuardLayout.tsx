@@ -1,0 +1,52 @@
+import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { useAdapters } from '../adapters/adapters.ts';
+import { followEventStream } from '../api/event-stream.ts';
+import { useProfile, useUserSession } from '../features/auth/use-session.ts';
+import { PrivacyNotice } from '../features/privacy/PrivacyNotice.tsx';
+import { ReminderScheduler } from '../features/safety/ReminderScheduler.tsx';
+import { SosButton } from '../features/safety/SosButton.tsx';
+import { useIsForeground } from '../ui/use-is-foreground.ts';
+import { SessionGate } from './SessionGate.tsx';
+import { UnavailableScreen } from './UnavailableScreen.tsx';
+import { useHeaderOptions } from './use-header-options.ts';
+
+/** Refreshes the cache when control changes something for this guard. */
+function useLiveCache(): void {
+  const { clock } = useAdapters();
+  const { api, guardClient } = useUserSession();
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (!isForeground) return;
+    return followEventStream(api, clock, {
+      onConnect: () => void guardClient.syncNow(),
+      onChange: () => void guardClient.refreshCache(),
+    });
+  }, [api, clock, guardClient, isForeground]);
+}
+
+function GuardStack() {
+  const headerOptions = useHeaderOptions();
+  useLiveCache();
+  return (
+    <>
+      <Stack screenOptions={{ ...headerOptions, headerRight: () => <SosButton /> }}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+      <ReminderScheduler />
+      <PrivacyNotice />
+    </>
+  );
+}
+
+function GuardRoleGate() {
+  return useProfile().user.role === 'guard' ? <GuardStack /> : <UnavailableScreen reason="noAccess" />;
+}
+
+export function GuardLayout() {
+  return (
+    <SessionGate>
+      <GuardRoleGate />
+    </SessionGate>
+  );
+}

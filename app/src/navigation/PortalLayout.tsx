@@ -1,0 +1,104 @@
+import { router, Stack, useIsFocused, usePathname } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { useProfile } from '../features/auth/use-session.ts';
+import { UrgentSignal } from '../features/dashboard/UrgentSignal.tsx';
+import { useControlUnreadCount } from '../features/messages/use-unread-count.ts';
+import { useTranslate } from '../i18n/use-translate.ts';
+import { useLiveQueries } from '../queries/use-live-queries.ts';
+import { Banner } from '../ui/Banner.tsx';
+import { useDiscardConfirmation } from '../ui/forms/UnsavedChangesProvider.tsx';
+import { Column, Row } from '../ui/Layout.tsx';
+import { HasTabBarContext } from '../ui/Screen.tsx';
+import { useIsAtLeast } from '../ui/theme.ts';
+import { findPortalItem, isItemAvailable, MORE_ITEM, PORTAL_ITEMS } from './items.ts';
+import { SessionGate } from './SessionGate.tsx';
+import { Sidebar } from './Sidebar.tsx';
+import { TabBar } from './TabBar.tsx';
+import { UnavailableScreen } from './UnavailableScreen.tsx';
+import { useHeaderOptions } from './use-header-options.ts';
+
+/** A tab starts a new stack. */
+function openTab(path: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(path);
+}
+
+/** The sidebar leads to every section, so a section's first screen has no back button. */
+function getSidebarScreenOptions(routeName: string) {
+  const isSectionRoot = PORTAL_ITEMS.some(({ path }) => [path, `${path}/index`].includes(`/${routeName}`));
+  return { animation: 'none', ...(isSectionRoot && { headerBackVisible: false, headerLeft: () => null }) } as const;
+}
+
+/** What a control room needs on every page. */
+function LiveStatus() {
+  const t = useTranslate();
+  const isConnected = useLiveQueries();
+  return (
+    <>
+      <UrgentSignal />
+      {!isConnected && <Banner tone="warning" icon="lan-disconnect" message={t('navigation.connectionLost')} />}
+    </>
+  );
+}
+
+function RouteGate({ routeName, children }: PropsWithChildren<{ routeName: string }>) {
+  const profile = useProfile();
+  const item = findPortalItem(`/${routeName}`);
+  const isFocused = useIsFocused();
+  // With a sidebar the stack is the browser's history and only grows, so covered screens are unmounted.
+  if (useIsAtLeast('tablet') && !isFocused) return null;
+  return item !== undefined && isItemAvailable(item, profile) ? children : <UnavailableScreen reason="noAccess" />;
+}
+
+function PortalShell() {
+  const profile = useProfile();
+  const headerOptions = useHeaderOptions();
+  const hasSidebar = useIsAtLeast('tablet');
+  const activeItem = findPortalItem(usePathname());
+  const badgeCounts = { '/messages': useControlUnreadCount() };
+  const runAfterDiscard = useDiscardConfirmation();
+  const tabItems = PORTAL_ITEMS.filter(
+    (item) => item.tabRoles?.includes(profile.user.role) && isItemAvailable(item, profile),
+  );
+  const activeTab = tabItems.find((item) => item === activeItem) ?? MORE_ITEM;
+  return (
+    <Row fill gap="none" align="stretch">
+      {hasSidebar && (
+        <Sidebar
+          activePath={activeItem?.path}
+          badgeCounts={badgeCounts}
+          onSelect={(path) => runAfterDiscard(() => router.push(path))}
+        />
+      )}
+      <Column fill gap="none">
+        <Column fill gap="none" role="main">
+          <HasTabBarContext value={!hasSidebar}>
+            <Stack
+              screenOptions={({ route }) => ({
+                ...headerOptions,
+                ...(hasSidebar && getSidebarScreenOptions(route.name)),
+              })}
+              screenLayout={({ route, children }) => <RouteGate routeName={route.name}>{children}</RouteGate>}
+            />
+          </HasTabBarContext>
+          {profile.user.role !== 'client' && <LiveStatus />}
+        </Column>
+        {!hasSidebar && (
+          <TabBar items={tabItems} activePath={activeTab.path} badgeCounts={badgeCounts} onSelect={openTab} />
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+function PortalRoleGate() {
+  return useProfile().user.role === 'guard' ? <UnavailableScreen reason="noAccess" /> : <PortalShell />;
+}
+
+export function PortalLayout() {
+  return (
+    <SessionGate>
+      <PortalRoleGate />
+    </SessionGate>
+  );
+}

@@ -1,0 +1,1 @@
+export { GuardTabs as default } from '../../../navigation/GuardTabs.tsx';

@@ -1,0 +1,1 @@
+export { ShiftHomeScreen as default } from '../../../features/patrol/ShiftHomeScreen.tsx';

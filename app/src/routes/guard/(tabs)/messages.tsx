@@ -1,0 +1,1 @@
+export { GuardMessagesScreen as default } from '../../../features/messages/GuardMessagesScreen.tsx';

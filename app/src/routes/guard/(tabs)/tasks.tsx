@@ -1,0 +1,1 @@
+export { GuardTasksScreen as default } from '../../../features/tasks/GuardTasksScreen.tsx';

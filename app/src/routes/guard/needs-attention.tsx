@@ -1,0 +1,1 @@
+export { RejectedOperationsScreen as default } from '../../features/outbox/RejectedOperationsScreen.tsx';

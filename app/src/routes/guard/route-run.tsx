@@ -1,0 +1,1 @@
+export { RouteRunScreen as default } from '../../features/patrol/RouteRunScreen.tsx';

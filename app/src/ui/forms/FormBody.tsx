@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../Banner.tsx';
+import { Button } from '../Button.tsx';
+import { Row } from '../Layout.tsx';
+import { ScreenBody } from '../Screen.tsx';
+import { useUnsavedChangesGuard } from './UnsavedChangesProvider.tsx';
+import type { FormStatus } from './use-schema-form.ts';
+
+interface FormBodyProps {
+  form: FormStatus;
+  submitLabel?: string;
+  /** Buttons beside the submit button, such as Delete. */
+  secondaryActions?: ReactNode;
+  /** A full-width, 64 dp submit button, for a guard's screen. */
+  isLarge?: boolean;
+}
+
+/** A ScreenBody for a form: the fields scroll, and the error and the submit button stay in view. */
+export function FormBody({ form, submitLabel, secondaryActions, isLarge, children }: PropsWithChildren<FormBodyProps>) {
+  const t = useTranslate();
+  useUnsavedChangesGuard(form.hasUnsavedChanges);
+  const submitButton = (
+    <Button
+      variant="primary"
+      label={submitLabel ?? t('common.save')}
+      isLarge={isLarge}
+      isBusy={form.isSubmitting}
+      onPress={form.submitForm}
+    />
+  );
+  return (
+    <ScreenBody
+      footer={
+        <>
+          {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+          {isLarge ? (
+            submitButton
+          ) : (
+            <Row wrap justify="flex-end">
+              {secondaryActions}
+              {submitButton}
+            </Row>
+          )}
+        </>
+      }
+    >
+      {children}
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,49 @@
+import { type PropsWithChildren, useState } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../Banner.tsx';
+import { Button, type ButtonProps } from '../Button.tsx';
+import { Dialog } from '../Dialog.tsx';
+import type { FormStatus } from './use-schema-form.ts';
+
+interface FormDialogProps {
+  title: string;
+  form: FormStatus;
+  submitLabel: string;
+  submitVariant?: ButtonProps['variant'];
+  onClose(): void;
+}
+
+/** A short form in a dialog. Escape or a tap beside it asks before discarding what was typed. */
+export function FormDialog({
+  title,
+  form,
+  submitLabel,
+  submitVariant = 'primary',
+  onClose,
+  children,
+}: PropsWithChildren<FormDialogProps>) {
+  const t = useTranslate();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  return (
+    <Dialog
+      title={title}
+      onClose={form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
+      actions={
+        <>
+          <Button label={t('common.cancel')} onPress={onClose} />
+          <Button variant={submitVariant} label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
+        </>
+      }
+    >
+      {isConfirmingDiscard && (
+        <Banner
+          tone="warning"
+          message={t('common.discardTitle')}
+          action={{ label: t('common.discard'), onPress: onClose }}
+        />
+      )}
+      {children}
+      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+    </Dialog>
+  );
+}

@@ -1,0 +1,49 @@
+import { usePreventRemove } from 'expo-router';
+import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { createObservable, type Observable } from '../../store/observable.ts';
+import { useRequiredContext } from '../../use-required-context.ts';
+import { useConfirm } from '../ConfirmProvider.tsx';
+
+/** Whether the form on screen has unsaved changes. */
+const UnsavedChangesContext = createContext<Observable<boolean> | null>(null);
+
+export function UnsavedChangesProvider({ children }: PropsWithChildren) {
+  const [hasUnsavedChanges] = useState(() => createObservable(false));
+  return <UnsavedChangesContext value={hasUnsavedChanges}>{children}</UnsavedChangesContext>;
+}
+
+/** Returns a function that runs `leaveForm` at once, or after the user has agreed to discard unsaved changes. */
+export function useDiscardConfirmation(): (leaveForm: () => void) => void {
+  const t = useTranslate();
+  const requestConfirmation = useConfirm();
+  const hasUnsavedChanges = useRequiredContext(UnsavedChangesContext, 'UnsavedChangesContext');
+  const question = {
+    title: t('common.discardTitle'),
+    message: t('common.discardMessage'),
+    confirmLabel: t('common.discard'),
+    isDestructive: true,
+  };
+  return async (leaveForm) => {
+    if (!hasUnsavedChanges.getValue() || (await requestConfirmation(question))) leaveForm();
+  };
+}
+
+/** Makes leaving the screen ask first while `hasUnsavedChanges` is true. */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+  const { setValue } = useRequiredContext(UnsavedChangesContext, 'UnsavedChangesContext');
+  const runAfterDiscard = useDiscardConfirmation();
+  const [isDiscarded, setIsDiscarded] = useState(false);
+
+  useEffect(() => {
+    setValue(hasUnsavedChanges);
+    return () => setValue(false);
+  }, [hasUnsavedChanges, setValue]);
+
+  usePreventRemove(hasUnsavedChanges && !isDiscarded, ({ repeat }) =>
+    runAfterDiscard(() => {
+      setIsDiscarded(true);
+      repeat();
+    }),
+  );
+}

@@ -1,0 +1,38 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { Icon } from '../Icon.tsx';
+import { Column } from '../Layout.tsx';
+import { Text } from '../Text.tsx';
+import { SPACING, TARGET_SIZE } from '../theme.ts';
+import { FieldFrame, type FieldProps } from './FieldFrame.tsx';
+
+interface CheckboxInputProps extends FieldProps {
+  value: boolean | undefined;
+  onChange(value: boolean): void;
+}
+
+/** A checkbox whose whole row is the target. */
+export function CheckboxInput({ value = false, onChange, label, hint, error, isDisabled }: CheckboxInputProps) {
+  return (
+    <FieldFrame label={label} error={error} isLabelHidden>
+      <Pressable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={value}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={({ pressed }) => [styles.row, (pressed || isDisabled) && styles.dimmed]}
+      >
+        <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} color={value ? 'info' : 'muted'} size={26} />
+        <Column fill gap="none">
+          <Text>{label}</Text>
+          {hint ? <Text variant="caption">{hint}</Text> : null}
+        </Column>
+      </Pressable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: TARGET_SIZE },
+  dimmed: { opacity: 0.65 },
+});

@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { IconButton } from '../Button.tsx';
+import { TextInput } from './TextInput.tsx';
+
+interface SearchInputProps {
+  /** The initial text. */
+  value: string | undefined;
+  /** Called after a pause in typing. */
+  onChange(search: string): void;
+  isInline?: boolean;
+}
+
+const DEBOUNCE_MS = 200;
+
+export function SearchInput({ value = '', onChange, isInline = true }: SearchInputProps) {
+  const t = useTranslate();
+  const [text, setText] = useState(value);
+  const reportText = useEffectEvent(() => text !== value && onChange(text));
+  useEffect(() => {
+    const timer = setTimeout(() => reportText(), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <TextInput
+      label={t('common.search')}
+      placeholder={t('common.search')}
+      isLabelHidden
+      isInline={isInline}
+      inputMode="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      value={text}
+      onChange={setText}
+      trailing={text !== '' && <IconButton icon="close" label={t('common.clear')} onPress={() => setText('')} />}
+    />
+  );
+}

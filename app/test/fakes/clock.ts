@@ -1,0 +1,37 @@
+import { addSeconds, type GetNow } from '@patrol/domain/rules/time';
+
+/** A device clock that follows `getServerTime`. Its timers run in real time, and can be made to fire early. */
+export function createFakeDeviceClock(getServerTime: GetNow) {
+  const timers = new Set<{ delayMs: number; fireTimer(): void; cancelTimer(): void }>();
+  let skewMinutes = 0;
+  return {
+    getNow: () => addSeconds(getServerTime(), skewMinutes * 60),
+    startTimer(callback: () => void, delayMs: number) {
+      const timer = {
+        delayMs,
+        cancelTimer() {
+          clearTimeout(timeout);
+          timers.delete(timer);
+        },
+        fireTimer() {
+          timer.cancelTimer();
+          callback();
+        },
+      };
+      const timeout = setTimeout(timer.fireTimer, delayMs);
+      timers.add(timer);
+      return timer.cancelTimer;
+    },
+    setSkewMinutes(minutes: number) {
+      skewMinutes = minutes;
+    },
+    getPendingDelaysMs: () => [...timers].map(({ delayMs }) => delayMs),
+    /** Fires the pending timers that were started with exactly `delayMs`. */
+    fireTimers(delayMs: number) {
+      for (const timer of [...timers]) if (timer.delayMs === delayMs) timer.fireTimer();
+    },
+    cancelTimers() {
+      for (const timer of timers) timer.cancelTimer();
+    },
+  };
+}

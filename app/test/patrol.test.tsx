@@ -1,0 +1,134 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { fillField, launchGuardApp, launchOnDuty, pressButton, scanQrCode, tapNfcTag } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+async function openRouteRun(agencyOptions = {}) {
+  const scenario = await launchOnDuty(backend, agencyOptions);
+  await pressButton('Scan checkpoints');
+  const getPasses = async () => (await scenario.admin.get(`/passes?shiftId=${scenario.shift.id}`)).items;
+  const getShift = () => scenario.admin.get(`/shifts/${scenario.shift.id}`);
+  return { ...scenario, getPasses, getShift };
+}
+
+async function scanCheckpoint({ qrValue, name }) {
+  await scanQrCode(qrValue);
+  await screen.findByText(new RegExp(`^${name} · `));
+}
+
+async function endShift() {
+  router.back();
+  await pressButton('End shift');
+  await pressButton('End shift now');
+  await screen.findByText('Shift ended');
+}
+
+test('acceptance 2: scanning all three QR codes brings progress to 100%', async () => {
+  const { checkpoints, getShift } = await openRouteRun();
+
+  for (const checkpoint of checkpoints) await scanCheckpoint(checkpoint);
+
+  expect(screen.getByText('3/3')).toBeOnTheScreen();
+  await waitFor(async () => expect((await getShift()).summary.progressPercent).toBe(100));
+});
+
+test('acceptance 3: a QR code of another site creates no pass', async () => {
+  const { admin, getPasses } = await openRouteRun();
+  const otherSite = await backend.createSiteWithRoute(admin);
+
+  await scanQrCode(otherSite.checkpoints[0].qrValue);
+
+  expect(await screen.findByText('Tag not on this route')).toBeOnTheScreen();
+  expect(screen.getByText('Everything sent')).toBeOnTheScreen();
+  expect(await getPasses()).toEqual([]);
+});
+
+test('acceptance 5: a scan 200 m from the checkpoint is flagged off_location', async () => {
+  const { phone, checkpoints, getPasses } = await openRouteRun();
+  phone.locationProvider.setLocation({ lat: checkpoints[0].lat + 0.0018, lng: checkpoints[0].lng });
+
+  await scanCheckpoint(checkpoints[0]);
+
+  await waitFor(async () => expect(await getPasses()).toMatchObject([{ flags: ['off_location'] }]));
+});
+
+test('acceptance 6: ending after two of three checkpoints gives one missed and 67% compliance', async () => {
+  const { checkpoints, getShift } = await openRouteRun();
+  await scanCheckpoint(checkpoints[0]);
+  await scanCheckpoint(checkpoints[1]);
+
+  await endShift();
+
+  await waitFor(async () =>
+    expect((await getShift()).summary).toMatchObject({ missedCount: 1, compliancePercent: 67 }),
+  );
+});
+
+test('a shift worked offline across a restart stores each pass once with its original time', async () => {
+  backend.server.clock.setTime('2027-02-01T17:00:00Z');
+  const { admin, phone, shift, checkpoints } = await launchGuardApp(backend);
+  phone.network.goOffline();
+  await pressButton('Start shift');
+  await pressButton('Scan checkpoints');
+  await scanCheckpoint(checkpoints[0]);
+  backend.server.clock.advanceMinutes(20);
+  await launchApp(phone);
+  await pressButton('Scan checkpoints');
+  await scanCheckpoint(checkpoints[1]);
+  await endShift();
+  backend.server.clock.advanceMinutes(600);
+
+  phone.network.goOnline();
+
+  await screen.findByText('Everything sent');
+  expect((await admin.get(`/passes?shiftId=${shift.id}`)).items).toMatchObject([
+    { checkpointId: checkpoints[0].id, scannedAt: '2027-02-01T17:00:00.000Z', flags: [] },
+    { checkpointId: checkpoints[1].id, scannedAt: '2027-02-01T17:20:00.000Z', flags: [] },
+  ]);
+});
+
+test('an NFC tag creates a pass with the method nfc', async () => {
+  const { phone, checkpoints, getPasses } = await openRouteRun();
+
+  await tapNfcTag(phone, checkpoints[1].nfcUid);
+
+  await waitFor(async () =>
+    expect(await getPasses()).toMatchObject([{ checkpointId: checkpoints[1].id, method: 'nfc' }]),
+  );
+});
+
+test('a repeated scan is answered with its own text and vibration', async () => {
+  const { phone, checkpoints } = await openRouteRun();
+  await scanCheckpoint(checkpoints[0]);
+
+  await scanQrCode(checkpoints[0].qrValue);
+
+  expect(await screen.findByText('Already scanned')).toBeOnTheScreen();
+  expect(phone.haptics.playPattern).toHaveBeenLastCalledWith('warning');
+});
+
+test('with the camera denied, a manual pass is stored with its reason', async () => {
+  const { phone, getPasses } = await openRouteRun({ site: { allowManualPass: true } });
+  phone.camera.permission.status = 'denied';
+  await pressButton('Scan QR code');
+  await screen.findByText('The camera is blocked');
+
+  await pressButton('Confirm by hand');
+  await fillField('Reason', 'Camera broken');
+  await pressButton('Confirm checkpoint');
+
+  await waitFor(async () => expect(await getPasses()).toMatchObject([{ flags: ['manual'], reason: 'Camera broken' }]));
+});
+
+test('scenario 13: a scan that cannot be written is shown as a failure and stays pending', async () => {
+  const { phone, checkpoints } = await openRouteRun();
+  phone.sqlite.faults.isDiskFull = true;
+
+  await scanQrCode(checkpoints[0].qrValue);
+
+  expect(await screen.findByText('Scan not saved')).toBeOnTheScreen();
+  expect(screen.getByText('0/3')).toBeOnTheScreen();
+});

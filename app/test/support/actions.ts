@@ -1,0 +1,50 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import type { Backend } from './backend.ts';
+import { createPhone, launchApp, type Phone } from './phone.tsx';
+
+export async function pressButton(name: string | RegExp, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+/** Presses the row or the card that shows this text. */
+export async function pressText(text: string | RegExp) {
+  await fireEvent.press(await screen.findByText(text));
+}
+
+export async function openTab(name: string) {
+  await pressButton(new RegExp(`^${name}`), 'tab');
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function scanQrCode(value: string) {
+  await pressButton('Scan QR code');
+  await fireEvent(await screen.findByTestId('qr-scanner'), 'scan', value);
+}
+
+export async function tapNfcTag(phone: Phone, uid: string) {
+  if (Platform.OS === 'ios') await pressButton('Scan NFC tag');
+  await waitFor(() => expect(phone.nfcReader.isReading()).toBe(true));
+  phone.nfcReader.finishRead({ type: 'tag', uid, isMifareClassic: false });
+}
+
+/** A new agency whose guard stands at the site with Shift Home open. `agencyOptions` go to createAgency. */
+export async function launchGuardApp(backend: Backend, agencyOptions = {}) {
+  const agency = await backend.createAgency(backend.server, agencyOptions);
+  const phone = createPhone(backend);
+  phone.locationProvider.setLocation(backend.SITE_COORDINATES);
+  await launchApp(phone, { signedInAs: agency.guard });
+  return { ...agency, phone };
+}
+
+/** Like launchGuardApp, with the shift started and its Start sent. */
+export async function launchOnDuty(backend: Backend, agencyOptions = {}) {
+  const scenario = await launchGuardApp(backend, agencyOptions);
+  await pressButton('Start shift');
+  await screen.findByText('On duty');
+  await screen.findByText('Everything sent');
+  return scenario;
+}

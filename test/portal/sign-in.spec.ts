@@ -1,0 +1,69 @@
+import { expect } from '@playwright/test';
+import { createAgency, generateEmail } from '../../server/test/support/agency.ts';
+import { PASSWORD } from '../../server/test/support/api-client.ts';
+import { signIn, test } from './support/fixtures.ts';
+
+test('an invited guard sets a password and reaches Shift Home', async ({ page, server }) => {
+  const { admin } = await createAgency(server);
+  const user = await admin.post('/users', { email: generateEmail(), name: 'Nina New', role: 'guard' });
+  const findInvitation = () => server.mails.find(({ to }) => to === user.email);
+  await expect.poll(findInvitation).toBeDefined();
+
+  await page.goto(findInvitation().text.match(/http\S+/)[0]);
+  await page.getByLabel('New password').fill(PASSWORD);
+  await page.getByRole('button', { name: 'Set password' }).click();
+  await expect(page).toHaveURL(/sign-in/);
+  await signIn(page, { user });
+
+  await expect(page.getByText('No shifts in the next 7 days')).toBeVisible();
+});
+
+test('a session survives a reload without a token that scripts can read', async ({ page, server }) => {
+  const { supervisor } = await createAgency(server);
+
+  await signIn(page, supervisor, '/settings');
+
+  await expect(page.getByText(supervisor.user.email)).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage) + document.cookie)).not.toMatch(/token/i);
+});
+
+test('a link that was opened without a session continues after sign-in', async ({ page, server }) => {
+  const { supervisor } = await createAgency(server);
+  await page.goto('/settings');
+
+  await page.getByLabel('Email').fill(supervisor.user.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.keyboard.press('Enter');
+
+  await expect(page).toHaveURL(/\/settings$/);
+});
+
+test('signing out returns to the sign-in page', async ({ page, server }) => {
+  const { supervisor } = await createAgency(server);
+  await signIn(page, supervisor);
+  await page.getByRole('link', { name: 'Settings' }).click();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test("the browser's back button returns to the previous section", async ({ page, server }) => {
+  const { supervisor } = await createAgency(server);
+  await signIn(page, supervisor);
+  await page.getByRole('link', { name: 'Settings' }).click();
+  await expect(page).toHaveURL(/settings/);
+
+  await page.goBack();
+
+  await expect(page).toHaveURL(/dashboard/);
+});
+
+test('acceptance 8: a guard has no access to Records and no link to them', async ({ page, server }) => {
+  const { guard } = await createAgency(server);
+
+  await signIn(page, guard, '/sites');
+
+  await expect(page.getByText('You have no access to this page')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Sites' })).toHaveCount(0);
+});
