@@ -1,1 +1,32 @@
-export interface SafetyTables {}
+import type { Instant } from '@patrol/domain/rules/time';
+import type { Alert, AlertEntry, SosSignal } from '@patrol/domain/schemas/alerts';
+import type { Generated } from 'kysely';
+
+export interface AlertRow extends Pick<
+  Alert,
+  'id' | 'type' | 'status' | 'shiftId' | 'siteId' | 'dueAt' | 'roundIndex' | 'createdAt'
+> {
+  orgId: string;
+  escalatesAt: Instant | null;
+  acknowledgedBy: string | null;
+  resolvedBy: string | null;
+}
+
+export interface SafetyTables {
+  alerts: AlertRow;
+  alertEntries: Pick<AlertEntry, 'action' | 'note' | 'at'> & {
+    orgId: string;
+    id: Generated<number>;
+    alertId: string;
+    userId: string | null;
+  };
+  sosSignals: SosSignal & { orgId: string; alertId: string; acknowledgedBy: string | null };
+  welfareChecks: SosSignal & { orgId: string; shiftId: string };
+  instructionConfirmations: {
+    orgId: string;
+    siteId: string;
+    guardId: string;
+    instructionsVersion: number;
+    confirmedAt: Instant;
+  };
+}
