@@ -1,3 +1,5 @@
 export const devices = {
-  errors: {},
+  errors: {
+    device_in_use: 'Someone is signed in on this device. It passes to the next person who signs in on it.',
+  },
 };

@@ -13,3 +13,5 @@ create table devices (
   primary key (org_id, id),
   foreign key (org_id, assigned_to) references users
 );
+create index on devices (assigned_to);
+create index on devices (session_id);

@@ -1,1 +1,6 @@
-export interface MessageTables {}
+import type { Message } from '@patrol/domain/schemas/messages';
+import type { GeneratedAlways } from 'kysely';
+
+export interface MessageTables {
+  messages: Omit<Message, 'senderName'> & { orgId: string; sequenceNumber: GeneratedAlways<number> };
+}
