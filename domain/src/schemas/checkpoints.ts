@@ -39,3 +39,6 @@ export type CheckpointPatch = v.InferOutput<typeof CheckpointPatchSchema>;
 
 export const CheckpointSchema = v.object({ ...RecordMetadataSchema.entries, ...CheckpointInputSchema.entries });
 export type Checkpoint = v.InferOutput<typeof CheckpointSchema>;
+
+export const CheckpointListItemSchema = v.object({ ...CheckpointSchema.entries, siteName: v.string() });
+export type CheckpointListItem = v.InferOutput<typeof CheckpointListItemSchema>;

@@ -13,3 +13,6 @@ export type ClientPatch = v.InferOutput<typeof ClientPatchSchema>;
 
 export const ClientSchema = v.object({ ...RecordMetadataSchema.entries, ...ClientInputSchema.entries });
 export type Client = v.InferOutput<typeof ClientSchema>;
+
+export const ClientListItemSchema = v.object({ ...ClientSchema.entries, siteCount: v.number() });
+export type ClientListItem = v.InferOutput<typeof ClientListItemSchema>;

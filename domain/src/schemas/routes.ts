@@ -34,6 +34,9 @@ export type RoutePatch = v.InferOutput<typeof RoutePatchSchema>;
 export const RouteSchema = v.object({ ...RecordMetadataSchema.entries, ...RouteInputSchema.entries });
 export type Route = v.InferOutput<typeof RouteSchema>;
 
+export const RouteListItemSchema = v.object({ ...RouteSchema.entries, siteName: v.string() });
+export type RouteListItem = v.InferOutput<typeof RouteListItemSchema>;
+
 /** The part of one route version that a shift is evaluated against. */
 export const RoutePlanSchema = v.object({
   version: v.number(),

@@ -46,3 +46,13 @@ export const SiteSchema = v.object({
   instructionsVersion: v.number(),
 });
 export type Site = v.InferOutput<typeof SiteSchema>;
+
+export const SiteListItemSchema = v.object({
+  ...SiteSchema.entries,
+  clientName: v.nullable(v.string()),
+  checkpointCount: v.number(),
+  routeCount: v.number(),
+});
+export type SiteListItem = v.InferOutput<typeof SiteListItemSchema>;
+
+export const TimeZoneListSchema = v.array(v.string());

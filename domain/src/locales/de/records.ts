@@ -18,6 +18,12 @@ export const records: typeof english = {
     duplicate_tag: 'Ein anderer Kontrollpunkt verwendet diesen Tag bereits.',
     incomplete_coordinates: 'Geben Sie Breiten- und Längengrad an oder keines von beiden.',
     site_immutable: 'Das kann nicht in ein anderes Objekt verschoben werden.',
+    site_archived: 'Das Objekt ist archiviert. Stellen Sie zuerst das Objekt wieder her.',
+    random_nfc_uid:
+      'Dieser Tag meldet jedes Mal eine andere Nummer, wie Telefone und Ausweise. Verwenden Sie einen Kontroll-Tag.',
+    checkpoint_on_route: 'Dieser Kontrollpunkt gehört zur Route „{{routeName}}“. Entfernen Sie ihn zuerst dort.',
+    route_checkpoint_archived:
+      'Ein Kontrollpunkt dieser Route ist archiviert. Entfernen Sie ihn oder stellen Sie ihn wieder her.',
     other_site: 'Das gehört zu einem anderen Objekt.',
     route_checkpoint_count: 'Eine Route hat 1 bis 100 Kontrollpunkte.',
     route_checkpoint_repeated: 'Ein Kontrollpunkt kann nur einmal auf einer Route stehen.',

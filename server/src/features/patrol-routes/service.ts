@@ -1,20 +1,48 @@
-import type { Route, RouteInput, RoutePatch } from '@patrol/domain/schemas/routes';
+import { findRouteError } from '@patrol/domain/rules/record-errors';
+import type { ArchivableListQuery, Page } from '@patrol/domain/schemas/lists';
+import type { Route, RouteInput, RouteListItem, RoutePatch } from '@patrol/domain/schemas/routes';
 import type { Caller } from '../../access/caller.ts';
+import type { Database } from '../../database/connection.ts';
+import { joinById } from '../../database/joins.ts';
+import { fetchPage, matchSearch } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
-import { assertNotArchived, getAccessibleRecord, insertRecord, updateRecord } from '../records/queries.ts';
+import {
+  getAccessibleRecord,
+  getAccessibleRecords,
+  insertRecord,
+  lockAccessibleRecord,
+  softDeleteRecord,
+  updateRecord,
+} from '../records/queries.ts';
+import {
+  assertNoFieldError,
+  assertSiteAllowsEdit,
+  assertUnreferenced,
+  assertUsableSite,
+} from '../records/validation.ts';
+import { matchSiteRecords, publishSiteChange } from '../sites/queries.ts';
 
-function assertValidTiming({ maxMinutes, repeatEveryMinutes }: RouteInput): void {
-  if (repeatEveryMinutes !== null && repeatEveryMinutes < maxMinutes) {
-    throw createFieldError('repeatEveryMinutes', 'invalid_repeat_interval');
-  }
+export function listRoutes(
+  database: Database,
+  caller: Caller,
+  query: ArchivableListQuery,
+): Promise<Page<RouteListItem>> {
+  const routes = database
+    .selectFrom('routes')
+    .innerJoin('sites', (join) => join.on(joinById('sites', 'routes.siteId')))
+    .selectAll('routes')
+    .select('sites.name as siteName')
+    .where(matchSiteRecords(caller, 'routes', query))
+    .where(matchSearch(query.search, ['routes.name', 'sites.name']));
+  return fetchPage(routes, query, { table: 'routes', field: 'name' });
 }
 
-async function assertUsableCheckpoints(write: Write, caller: Caller, siteId: string, ids: string[]): Promise<void> {
-  for (const id of ids) {
-    const checkpoint = await getAccessibleRecord(write.transaction, caller, 'checkpoints', id);
-    if (checkpoint.siteId !== siteId) throw createFieldError('checkpointIds', 'other_site');
-    assertNotArchived(checkpoint, 'checkpointIds');
+async function assertValidRoute(write: Write, caller: Caller, route: RouteInput): Promise<void> {
+  assertNoFieldError(findRouteError(route));
+  for (const checkpoint of await getAccessibleRecords(write.transaction, caller, 'checkpoints', route.checkpointIds)) {
+    if (checkpoint.siteId !== route.siteId) throw createFieldError('checkpointIds', 'other_site');
+    if (checkpoint.archived && !route.archived) throw createFieldError('checkpointIds', 'route_checkpoint_archived');
   }
 }
 
@@ -29,9 +57,8 @@ async function insertRouteVersion(write: Write, route: Route): Promise<void> {
 }
 
 export async function createRoute(write: Write, caller: Caller, input: RouteInput): Promise<Route> {
-  assertNotArchived(await getAccessibleRecord(write.transaction, caller, 'sites', input.siteId), 'siteId');
-  assertValidTiming(input);
-  await assertUsableCheckpoints(write, caller, input.siteId, input.checkpointIds);
+  await assertUsableSite(write, caller, input.siteId);
+  await assertValidRoute(write, caller, input);
   const route = await insertRecord(write, 'routes', input);
   await insertRouteVersion(write, route);
   return route;
@@ -40,11 +67,25 @@ export async function createRoute(write: Write, caller: Caller, input: RouteInpu
 export async function updateRoute(write: Write, caller: Caller, id: string, patch: RoutePatch): Promise<Route> {
   const current = await getAccessibleRecord(write.transaction, caller, 'routes', id);
   const edited = { ...current, ...patch };
-  if (edited.siteId !== current.siteId) throw createFieldError('siteId', 'site_immutable');
-  assertValidTiming(edited);
-  const addedIds = edited.checkpointIds.filter((checkpointId) => !current.checkpointIds.includes(checkpointId));
-  await assertUsableCheckpoints(write, caller, current.siteId, addedIds);
+  await assertSiteAllowsEdit(write, caller, current, edited);
+  await assertValidRoute(write, caller, edited);
   const route = await updateRecord(write, 'routes', current, patch);
   await insertRouteVersion(write, route);
+  await publishSiteChange(write, route.siteId);
   return route;
+}
+
+export async function deleteRoute(write: Write, caller: Caller, id: string): Promise<void> {
+  const { transaction, orgId } = write;
+  const route = await lockAccessibleRecord(write, caller, 'routes', id);
+  // A cancelled or deleted shift counts too, because an offline Start can reactivate it. siteId selects the index.
+  const shifts = transaction
+    .selectFrom('shifts')
+    .where('orgId', '=', orgId)
+    .where('siteId', '=', route.siteId)
+    .where('routeId', '=', id);
+  await assertUnreferenced(write, id, { shifts });
+  await softDeleteRecord(write, 'routes', route);
+  // No shift was evaluated against these versions, and they would keep the route's checkpoints in use.
+  await transaction.deleteFrom('routeVersions').where('orgId', '=', orgId).where('routeId', '=', id).execute();
 }

@@ -1,10 +1,19 @@
 import type { AuditAction, AuditEntity } from '@patrol/domain/schemas/audit';
 import type { RecordMetadata } from '@patrol/domain/schemas/primitives';
-import type { Insertable, Kysely, Selectable, Updateable } from 'kysely';
+import {
+  type Expression,
+  type Insertable,
+  type Kysely,
+  type Selectable,
+  sql,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
 import { nanoid } from 'nanoid';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
+import { matchAny } from '../../database/lists.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
@@ -30,6 +39,9 @@ type RecordTable = keyof typeof ENTITY_BY_TABLE & keyof Tables;
 type Row<Table extends RecordTable> = Selectable<Tables[Table]>;
 export type RecordValues<Table extends RecordTable> = Omit<Insertable<Tables[Table]>, keyof RecordMetadata>;
 
+/** A record of these tables can be deleted only while no other record refers to it. */
+const DELETE_RESTRICTED_TABLES: RecordTable[] = ['checkpoints', 'clients', 'routes', 'sites'];
+
 // PostgreSQL accepts 65,535 parameters in one statement.
 const ROWS_PER_INSERT = 500;
 
@@ -38,21 +50,60 @@ function withSharedColumns(database: Database) {
   return database as unknown as Kysely<Record<string, SoftDeletable<RecordMetadata>>>;
 }
 
+function selectAccessibleRecords(database: Database, caller: Caller, table: RecordTable, ids: string[]) {
+  return withSharedColumns(database)
+    .selectFrom(table)
+    .selectAll()
+    .where(matchScope(caller, table))
+    .where(matchAny('id', ids))
+    .where('deletedAt', 'is', null);
+}
+
+/**
+ * Returns the records in the order of `ids`. Within a transaction, a record of `DELETE_RESTRICTED_TABLES` cannot be
+ * deleted until the commit, so the caller may store a reference to it. The lock does not block an edit.
+ */
+export async function getAccessibleRecords<Table extends RecordTable>(
+  database: Database,
+  caller: Caller,
+  table: Table,
+  ids: string[],
+): Promise<Row<Table>[]> {
+  const query = selectAccessibleRecords(database, caller, table, ids);
+  const needsLock = database.isTransaction && DELETE_RESTRICTED_TABLES.includes(table);
+  const rows = await (needsLock ? query.forKeyShare() : query).execute();
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return ids.map((id) => {
+    if (!rowsById.has(id)) throw createNotFoundError(ENTITY_BY_TABLE[table], id);
+    return rowsById.get(id) as Row<Table>;
+  });
+}
+
 export async function getAccessibleRecord<Table extends RecordTable>(
   database: Database,
   caller: Caller,
   table: Table,
   id: string,
 ): Promise<Row<Table>> {
-  const row = await withSharedColumns(database)
-    .selectFrom(table as RecordTable)
-    .selectAll()
-    .where(matchScope(caller, table))
-    .where('id', '=', id)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
+  const [row] = await getAccessibleRecords(database, caller, table, [id]);
+  return row as Row<Table>;
+}
+
+/** Waits for the transactions that are adding a reference to the record, and blocks new ones until the commit. */
+export async function lockAccessibleRecord<Table extends RecordTable>(
+  write: Write,
+  caller: Caller,
+  table: Table,
+  id: string,
+): Promise<Row<Table>> {
+  const row = await selectAccessibleRecords(write.transaction, caller, table, [id]).forUpdate().executeTakeFirst();
   if (row === undefined) throw createNotFoundError(ENTITY_BY_TABLE[table], id);
   return row as Row<Table>;
+}
+
+/** Matches the rows of the write's organisation that are not deleted, in a query on one table. */
+export function matchUndeleted({ orgId }: Write): Expression<SqlBool> {
+  return sql`org_id = ${orgId} and deleted_at is null`;
 }
 
 export function assertNotArchived(record: { archived: boolean }, field: string): void {

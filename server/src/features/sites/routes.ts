@@ -1,14 +1,31 @@
 import { ArchivableListQuerySchema, createPageSchema } from '@patrol/domain/schemas/lists';
 import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
-import { SiteInputSchema, SitePatchSchema, SiteSchema } from '@patrol/domain/schemas/sites';
+import {
+  SiteInputSchema,
+  SiteListItemSchema,
+  SitePatchSchema,
+  SiteSchema,
+  TimeZoneListSchema,
+} from '@patrol/domain/schemas/sites';
 import { CONTROL_ROLES } from '@patrol/domain/schemas/users';
 import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import type { Api } from '../../http/api.ts';
 import { getAccessibleRecord } from '../records/queries.ts';
-import { createSite, listSites, updateSite } from './service.ts';
+import { listSites } from './queries.ts';
+import { createSite, deleteSite, updateSite } from './service.ts';
 
 export function registerSiteRoutes(api: Api, context: ServerContext): void {
+  // Hermes has no Intl.supportedValuesOf, so the app gets the list from here.
+  api.get(
+    '/time-zones',
+    {
+      config: { roles: ['admin'] },
+      schema: { summary: 'List the time zones that a site can have', response: { 200: TimeZoneListSchema } },
+    },
+    async () => [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])],
+  );
+
   api.get(
     '/sites',
     {
@@ -16,7 +33,7 @@ export function registerSiteRoutes(api: Api, context: ServerContext): void {
       schema: {
         summary: 'List sites',
         querystring: ArchivableListQuerySchema,
-        response: { 200: createPageSchema(SiteSchema) },
+        response: { 200: createPageSchema(SiteListItemSchema) },
       },
     },
     ({ caller, query }) => listSites(context.database, caller, query),
@@ -55,5 +72,17 @@ export function registerSiteRoutes(api: Api, context: ServerContext): void {
       },
     },
     ({ caller, params, body }) => runWrite(context, caller, (write) => updateSite(write, caller, params.id, body)),
+  );
+
+  api.delete(
+    '/sites/:id',
+    {
+      config: { roles: ['admin'] },
+      schema: { summary: 'Delete a site that no other record refers to', params: IdParamsSchema },
+    },
+    async ({ caller, params }, reply) => {
+      await runWrite(context, caller, (write) => deleteSite(write, caller, params.id));
+      return reply.code(204).send();
+    },
   );
 }
