@@ -1,3 +1,7 @@
+import * as v from 'valibot';
+import { BooleanParameterSchema, PageQuerySchema } from './lists.ts';
+import { IdSchema, InstantSchema, StoredInstantSchema } from './primitives.ts';
+
 export const AUDIT_ENTITIES = [
   'organisation',
   'user',
@@ -47,4 +51,50 @@ export const AUDIT_ACTIONS = [
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
 /** The old and the new value of each changed field. */
-export type AuditChanges = Record<string, { from: unknown; to: unknown }>;
+const AuditChangesSchema = v.record(
+  v.string(),
+  v.object({ from: v.optional(v.unknown()), to: v.optional(v.unknown()) }),
+);
+export type AuditChanges = v.InferOutput<typeof AuditChangesSchema>;
+
+/** How a record is called now. A record that has no name of its own carries that of its site. */
+const RecordLabelSchema = v.object({
+  name: v.string(),
+  /** The time zone of the record's site. */
+  timezone: v.optional(v.string()),
+  /** The shift that the record is, or belongs to. */
+  shiftId: v.optional(v.string()),
+  plannedStart: v.optional(StoredInstantSchema),
+  /** The number of an event. */
+  number: v.optional(v.number()),
+});
+export type RecordLabel = v.InferOutput<typeof RecordLabelSchema>;
+
+export const AuditEntrySchema = v.object({
+  id: v.string(),
+  orgId: v.string(),
+  /** Null for a scheduled job or the command line. */
+  userId: v.nullable(v.string()),
+  action: v.picklist(AUDIT_ACTIONS),
+  entity: v.picklist(AUDIT_ENTITIES),
+  entityId: v.string(),
+  changes: v.nullable(AuditChangesSchema),
+  at: StoredInstantSchema,
+  /** By id, for `userId`, `entityId` and the ids in `changes`. A record that retention has removed has none. */
+  labels: v.record(v.string(), RecordLabelSchema),
+});
+export type AuditEntry = v.InferOutput<typeof AuditEntrySchema>;
+
+export const AuditListQuerySchema = v.object({
+  ...PageQuerySchema.entries,
+  userId: v.optional(IdSchema),
+  action: v.optional(v.picklist(AUDIT_ACTIONS)),
+  entity: v.optional(v.picklist(AUDIT_ENTITIES)),
+  entityId: v.optional(IdSchema),
+  /** Inclusive. */
+  since: v.optional(InstantSchema),
+  /** Exclusive. */
+  before: v.optional(InstantSchema),
+  excludePasses: v.optional(BooleanParameterSchema, 'false'),
+});
+export type AuditListQuery = v.InferOutput<typeof AuditListQuerySchema>;

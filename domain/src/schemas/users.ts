@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 import { BooleanParameterSchema, ListQuerySchema } from './lists.ts';
 import { LanguageSchema } from './organisation.ts';
-import { defaultToNull, EmailSchema, IdSchema, NameSchema, PhoneSchema, RecordMetadataSchema } from './primitives.ts';
+import {
+  createPatchSchema,
+  defaultToNull,
+  EmailSchema,
+  IdSchema,
+  NameSchema,
+  PhoneSchema,
+  RecordMetadataSchema,
+} from './primitives.ts';
 
 export const ROLES = ['guard', 'supervisor', 'admin', 'client'] as const;
 export type Role = (typeof ROLES)[number];
@@ -20,6 +28,9 @@ export const UserInputSchema = v.object({
   language: v.optional(LanguageSchema),
 });
 export type UserInput = v.InferOutput<typeof UserInputSchema>;
+
+export const UserPatchSchema = createPatchSchema(v.object({ ...UserInputSchema.entries, active: v.boolean() }));
+export type UserPatch = v.InferOutput<typeof UserPatchSchema>;
 
 export const UserSchema = v.object({
   ...RecordMetadataSchema.entries,

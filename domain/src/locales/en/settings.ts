@@ -1,3 +1,3 @@
 export const settings = {
-  errors: {},
+  errors: { language_required: 'Choose at least one language.', category_count: 'Keep 1 to 30 categories.' },
 };

@@ -1,4 +1,20 @@
+import { AuditEntrySchema, AuditListQuerySchema } from '@patrol/domain/schemas/audit';
+import { createPageSchema } from '@patrol/domain/schemas/lists';
 import type { ServerContext } from '../../context.ts';
 import type { Api } from '../../http/api.ts';
+import { listAuditEntries } from './queries.ts';
 
-export function registerAuditRoutes(_api: Api, _context: ServerContext): void {}
+export function registerAuditRoutes(api: Api, context: ServerContext): void {
+  api.get(
+    '/audit-entries',
+    {
+      config: { roles: ['admin'] },
+      schema: {
+        summary: 'List audit entries, newest first',
+        querystring: AuditListQuerySchema,
+        response: { 200: createPageSchema(AuditEntrySchema) },
+      },
+    },
+    ({ caller, query }) => listAuditEntries(context.database, caller, query),
+  );
+}

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { createPasswordLink } from '../auth/password-links.ts';
-import { insertUser } from '../users/service.ts';
+import { insertUser } from '../users/invitations.ts';
 
 export async function createOrganisation(
   context: ServerContext,

@@ -1,55 +1,88 @@
-import { DEFAULT_LANGUAGE, type Language } from '@patrol/domain/locales/catalogues';
+import type { Language } from '@patrol/domain/locales/catalogues';
 import type { Profile } from '@patrol/domain/schemas/auth';
-import type { User, UserInput } from '@patrol/domain/schemas/users';
-import { nanoid } from 'nanoid';
+import type { User, UserPatch } from '@patrol/domain/schemas/users';
 import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
-import { sendPasswordLinkJob } from '../auth/password-links.ts';
-import { getAccessibleRecord, insertRecord, updateRecord } from '../records/queries.ts';
-import { getProfile, selectUsers } from './queries.ts';
+import { getChanges, insertAuditEntry } from '../audit/entries.ts';
+import { lockOrganisation } from '../organisation/queries.ts';
+import { softDeleteRecord, updateRecord } from '../records/queries.ts';
+import { claimAccounts, deletePasswordCodes, deleteSessions, deleteUnusedAccount } from './accounts.ts';
+import { resendInvitation } from './invitations.ts';
+import { getAccessibleUser, getProfile } from './queries.ts';
+import { assertUserUnreferenced } from './references.ts';
+import { assertLanguageEnabled, assertNotLastAdmin, assertValidRights, normaliseRights } from './validation.ts';
 
-/** Creates a profile, and an account unless the email has one from a deleted profile. Sends no invitation. */
-export async function insertUser(write: Write, { email, ...input }: UserInput): Promise<User> {
-  const { transaction } = write;
-  if (await selectUsers(transaction).where('email', '=', email).executeTakeFirst()) {
-    throw createFieldError('email', 'email_in_use');
-  }
-  const account = await transaction
-    .insertInto('accounts')
-    .values({ id: nanoid(), email })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  // A session from an earlier profile must not gain the rights of the new one.
-  await transaction.deleteFrom('sessions').where('accountId', '=', account.id).execute();
-  const { languages } = await transaction
-    .selectFrom('organisations')
-    .select('languages')
-    .where('id', '=', write.orgId)
-    .executeTakeFirstOrThrow();
-  const language = input.language ?? languages[0] ?? DEFAULT_LANGUAGE;
-  const user = await insertRecord(write, 'users', {
-    ...input,
-    language,
-    authId: account.id,
-    active: true,
-    invitationStatus: 'queued',
-  });
-  return { ...user, email };
+export { insertUser } from './invitations.ts';
+
+function publishAccessChange(write: Write, userId: string): void {
+  write.publishChange({ topic: 'access', id: userId, siteId: null, guardId: null });
 }
 
-export async function inviteUser(write: Write, caller: Caller, input: UserInput): Promise<User> {
-  if (input.role === 'client' && input.clientId === null) throw createFieldError('clientId', 'client_required');
-  if (input.clientId !== null) await getAccessibleRecord(write.transaction, caller, 'clients', input.clientId);
-  for (const siteId of input.siteIds) await getAccessibleRecord(write.transaction, caller, 'sites', siteId);
-  const user = await insertUser(write, input);
-  await write.enqueueJob(sendPasswordLinkJob, { accountId: user.authId, purpose: 'invitation' });
-  return user;
+/** Moves a profile to the account of `email`, and deletes its former account. */
+export async function replaceAccount({ transaction, orgId }: Write, user: User, email: string): Promise<void> {
+  const [claim] = await claimAccounts(transaction, [{ email }]);
+  await transaction
+    .updateTable('users')
+    .set({ authId: claim!.authId })
+    .where('orgId', '=', orgId)
+    .where('id', '=', user.id)
+    .execute();
+  await deleteUnusedAccount(transaction, user.authId);
+}
+
+/** Corrects a mistyped email. After acceptance that would let an admin write records in the user's name. */
+async function redirectInvitation(write: Write, caller: Caller, user: User, email: string): Promise<void> {
+  if (user.invitationStatus === 'accepted') throw createFieldError('email', 'email_fixed');
+  await replaceAccount(write, user, email);
+  await insertAuditEntry(write, {
+    action: 'update',
+    entity: 'user',
+    entityId: user.id,
+    changes: getChanges(user, { email }),
+  });
+  if (user.active) await resendInvitation(write, caller, user.id);
+}
+
+export async function updateUser(
+  write: Write,
+  caller: Caller,
+  id: string,
+  { email, ...patch }: UserPatch,
+): Promise<User> {
+  const { transaction } = write;
+  const organisation = await lockOrganisation(write);
+  const user = await getAccessibleUser(transaction, caller, id);
+  const edited = { ...user, ...patch };
+  assertLanguageEnabled(organisation, patch.language);
+  await assertValidRights(write, [edited]);
+  if (edited.role !== 'admin' || !edited.active) await assertNotLastAdmin(write, user);
+
+  const access = { ...normaliseRights(edited), active: edited.active };
+  await updateRecord(write, 'users', user, { ...patch, ...access });
+  if (user.active && !edited.active) await deletePasswordCodes(transaction, [user.authId]);
+  // Sessions outlive a deactivation only to tell the phone why it is signed out. A lost phone must not regain access.
+  if (!user.active && edited.active) await deleteSessions(transaction, [user.authId]);
+  if (email !== undefined && email !== user.email) await redirectInvitation(write, caller, edited, email);
+  if (Object.keys(getChanges(user, access)).length > 0) publishAccessChange(write, id);
+  return getAccessibleUser(transaction, caller, id);
+}
+
+/** Deletes the profile and keeps the account, which can be invited again. */
+export async function deleteUser(write: Write, caller: Caller, id: string): Promise<void> {
+  await lockOrganisation(write);
+  const user = await getAccessibleUser(write.transaction, caller, id);
+  await assertNotLastAdmin(write, user);
+  await assertUserUnreferenced(write, id);
+  await softDeleteRecord(write, 'users', user);
+  await deleteSessions(write.transaction, [user.authId]);
+  publishAccessChange(write, id);
 }
 
 export async function setOwnLanguage(write: Write, caller: Caller, language: Language): Promise<Profile> {
-  const { user } = await getProfile(write.transaction, caller);
+  const { user, organisation } = await getProfile(write.transaction, caller);
+  // A phone may send a choice that it made offline, before the language was removed. It would retry an error forever.
+  if (!organisation.languages.includes(language)) return { user, organisation };
   await updateRecord(write, 'users', user, { version: user.version, language });
   return getProfile(write.transaction, caller);
 }
