@@ -1,5 +1,18 @@
 import * as v from 'valibot';
-import { defaultToNull, IdSchema, InstantSchema } from './primitives.ts';
+import { countDaysBetween, WEEKDAYS } from '../rules/roster.ts';
+import {
+  createPatchSchema,
+  DateSchema,
+  defaultToNull,
+  IdSchema,
+  InstantSchema,
+  StoredInstantSchema,
+  TextSchema,
+  TimeSchema,
+} from './primitives.ts';
+import { ShiftDetailSchema } from './shifts.ts';
+
+const MAX_SERIES_DAYS = 366;
 
 export const ShiftInputSchema = v.object({
   siteId: IdSchema,
@@ -9,3 +22,97 @@ export const ShiftInputSchema = v.object({
   plannedEnd: InstantSchema,
 });
 export type ShiftInput = v.InferOutput<typeof ShiftInputSchema>;
+
+/** In the site's time zone. An `endTime` that is not after `startTime` is on the next day. */
+export const WallClockTimesSchema = v.object({ date: DateSchema, startTime: TimeSchema, endTime: TimeSchema });
+
+export const WallClockShiftSchema = v.object({
+  ...v.pick(ShiftInputSchema, ['siteId', 'routeId', 'guardId']).entries,
+  ...WallClockTimesSchema.entries,
+});
+
+export const ShiftSeriesInputSchema = v.pipe(
+  v.object({
+    ...WallClockShiftSchema.entries,
+    weekdays: v.pipe(v.array(v.picklist(WEEKDAYS)), v.nonEmpty('weekday_required'), v.maxLength(WEEKDAYS.length)),
+    untilDate: DateSchema,
+  }),
+  v.forward(
+    v.partialCheck(
+      [['date'], ['untilDate']],
+      ({ date, untilDate }) => untilDate >= date && countDaysBetween(date, untilDate) < MAX_SERIES_DAYS,
+      'invalid_series_end',
+    ),
+    ['untilDate'],
+  ),
+);
+export type ShiftSeriesInput = v.InferOutput<typeof ShiftSeriesInputSchema>;
+
+export const ShiftSeriesSchema = v.object({ id: v.string(), shiftIds: v.array(v.string()) });
+export type ShiftSeries = v.InferOutput<typeof ShiftSeriesSchema>;
+
+export const ShiftCancellationSchema = v.object({
+  /** `series` also covers the later shifts of the series that have not started. */
+  scope: v.optional(v.picklist(['shift', 'series']), 'shift'),
+  /** Required to cancel or reassign a missed shift. */
+  reason: defaultToNull(TextSchema),
+});
+export type ShiftCancellation = v.InferOutput<typeof ShiftCancellationSchema>;
+
+export const ShiftPatchSchema = v.object({
+  ...createPatchSchema(ShiftInputSchema).entries,
+  ...ShiftCancellationSchema.entries,
+});
+export type ShiftPatch = v.InferOutput<typeof ShiftPatchSchema>;
+
+export const ShiftCorrectionSchema = v.object({
+  actualStart: v.optional(InstantSchema),
+  actualEnd: v.optional(InstantSchema),
+  reason: v.pipe(TextSchema, v.nonEmpty('reason_required')),
+});
+export type ShiftCorrection = v.InferOutput<typeof ShiftCorrectionSchema>;
+
+/** The `otherShift` of a `shift_overlap` error. `id` and `siteName` are null if it is outside the caller's sites. */
+export const OverlappingShiftSchema = v.object({
+  id: v.nullable(v.string()),
+  siteName: v.nullable(v.string()),
+  timezone: v.string(),
+  plannedStart: StoredInstantSchema,
+  plannedEnd: StoredInstantSchema,
+});
+export type OverlappingShift = v.InferOutput<typeof OverlappingShiftSchema>;
+
+export const RosterQuerySchema = v.object({
+  /** Any date of the week. */
+  week: DateSchema,
+  siteId: v.optional(IdSchema),
+  guardId: v.optional(IdSchema),
+});
+export type RosterQuery = v.InferOutput<typeof RosterQuerySchema>;
+
+const RosterShiftSchema = v.object({
+  ...v.pick(ShiftDetailSchema, [
+    'id',
+    'siteId',
+    'siteName',
+    'timezone',
+    'guardId',
+    'guardName',
+    'plannedStart',
+    'plannedEnd',
+    'status',
+  ]).entries,
+  /** The date of `plannedStart` in the site's time zone. */
+  date: v.string(),
+});
+export type RosterShift = v.InferOutput<typeof RosterShiftSchema>;
+
+const NamedRecordsSchema = v.array(v.object({ id: v.string(), name: v.string() }));
+
+/** A week's shifts, and the sites and guards that more can be planned for. */
+export const RosterSchema = v.object({
+  sites: NamedRecordsSchema,
+  guards: NamedRecordsSchema,
+  shifts: v.array(RosterShiftSchema),
+});
+export type Roster = v.InferOutput<typeof RosterSchema>;

@@ -1,0 +1,1 @@
+export { PlanShiftScreen as default } from '../../../features/roster/PlanShiftScreen.tsx';

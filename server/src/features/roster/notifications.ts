@@ -1,0 +1,49 @@
+import { describeShiftTimes } from '@patrol/domain/locales/describe-shift';
+import { createFormatter } from '@patrol/domain/locales/format';
+import { matchAny } from '../../database/lists.ts';
+import type { Write } from '../../database/write.ts';
+import { enqueuePush } from '../push/service.ts';
+import { publishShiftChange } from '../shifts/queries.ts';
+import type { PlannedShift } from './plan.ts';
+
+export interface RosterChange extends Pick<PlannedShift, 'id' | 'siteId' | 'guardId' | 'plannedStart' | 'plannedEnd'> {
+  type: 'planned' | 'changed' | 'cancelled';
+}
+
+function findEarliestChange(changes: RosterChange[]): RosterChange {
+  return changes.reduce((earliest, change) => (change.plannedStart < earliest.plannedStart ? change : earliest));
+}
+
+/** Refreshes open screens, and sends each guard one push about the shifts that are not over yet. */
+export async function announceChanges(write: Write, changes: RosterChange[]): Promise<void> {
+  for (const change of changes) publishShiftChange(write, change);
+
+  const upcomingChanges = changes.filter(({ guardId, plannedEnd }) => guardId !== null && plannedEnd > write.now);
+  const changesByGuard = Map.groupBy(upcomingChanges, ({ guardId }) => guardId);
+  const earliestIds = [...changesByGuard.values()].map((guardChanges) => findEarliestChange(guardChanges).id);
+  const earliestShifts = await write.transaction
+    .selectFrom('shiftDetails')
+    .select(['id', 'guardId', 'siteName', 'timezone', 'plannedStart', 'plannedEnd'])
+    .where('orgId', '=', write.orgId)
+    .where(matchAny('id', earliestIds))
+    .$narrowType<{ guardId: string }>()
+    .execute();
+
+  for (const shift of earliestShifts) {
+    const types = (changesByGuard.get(shift.guardId) ?? []).map(({ type }) => type);
+    const commonType = types.reduce((first, second) => (first === second ? first : 'changed'));
+    const count = types.length;
+    await enqueuePush(write, {
+      userIds: [shift.guardId],
+      data: { shiftId: shift.id },
+      isUrgent: false,
+      buildText(t, language) {
+        const times = describeShiftTimes(createFormatter(language), shift);
+        return {
+          title: t(`roster.push.${commonType}`, { count }),
+          body: t('roster.push.body', { count, times, site: shift.siteName }),
+        };
+      },
+    });
+  }
+}
