@@ -1,3 +1,3 @@
 export function createFakeAlarmSignal() {
-  return {};
+  return { playSound: jest.fn(async () => undefined), desktopNotifications: null };
 }

@@ -1,3 +1,94 @@
+import { type Dashboard, DashboardSchema } from '@patrol/domain/schemas/dashboard';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useApiQuery } from '../../queries/use-queries.ts';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { QueryView } from '../../ui/States.tsx';
+import { useIsAtLeast } from '../../ui/theme.ts';
+import { useNow } from '../../ui/use-now.ts';
+import { AlertsPanel } from '../alerts/AlertsPanel.tsx';
+import { useProfile } from '../auth/use-session.ts';
+import { OpenEventsPanel } from '../events/OpenEventsPanel.tsx';
+import { SetupChecklist } from '../organisation/SetupChecklist.tsx';
+import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
+import { CountStrip } from './CountStrip.tsx';
+import { DashboardMap } from './DashboardMap.tsx';
+import { DesktopNotificationPrompt } from './DesktopNotificationPrompt.tsx';
+import { LiveShiftsPanel } from './LiveShiftsPanel.tsx';
+import { UpcomingShiftsPanel } from './UpcomingShiftsPanel.tsx';
+
+const REFETCH_INTERVAL_MS = 30_000;
+
+/** Also refetches on a timer, because a round becomes overdue without any change on the event stream. */
+function useDashboard() {
+  const { clock } = useAdapters();
+  const query = useApiQuery('/dashboard', DashboardSchema);
+  const { refetch, dataUpdatedAt, errorUpdatedAt } = query;
+  useEffect(
+    () => clock.startTimer(() => void refetch(), REFETCH_INTERVAL_MS),
+    [clock, refetch, dataUpdatedAt, errorUpdatedAt],
+  );
+  return query;
+}
+
+function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
+  const t = useTranslate();
+  const now = useNow();
+  const isDesktop = useIsAtLeast('desktop');
+  const livePanels = (
+    <>
+      <LiveShiftsPanel liveShifts={dashboard.liveShifts} now={now} />
+      <DashboardMap dashboard={dashboard} now={now} />
+    </>
+  );
+  return (
+    <>
+      <CountStrip dashboard={dashboard} />
+      <Row gap="lg" align="flex-start">
+        <Column fill gap="lg">
+          <AlertsPanel />
+          <OpenEventsPanel />
+          {!isDesktop && livePanels}
+          <UpcomingShiftsPanel title={t('dashboard.dueShifts')} shifts={dashboard.dueShifts} now={now} />
+          <UpcomingShiftsPanel title={t('dashboard.unassignedShifts')} shifts={dashboard.unassignedShifts} now={now} />
+          {dashboard.rejectedOperationCount > 0 && (
+            <Panel isFlush>
+              <ListRow
+                icon="cloud-alert-outline"
+                tone="warning"
+                title={t('dashboard.rejected.title')}
+                subtitle={t('dashboard.rejected.recent', { count: dashboard.rejectedOperationCount })}
+                onPress={() => router.push('/shifts/rejected-operations')}
+              />
+            </Panel>
+          )}
+        </Column>
+        {isDesktop && (
+          <Column fill gap="lg">
+            {livePanels}
+          </Column>
+        )}
+      </Row>
+    </>
+  );
+}
+
 export function DashboardScreen() {
-  return null;
+  const t = useTranslate();
+  const { user } = useProfile();
+  const { desktopNotifications } = useAdapters().alarmSignal;
+  const query = useDashboard();
+  return (
+    <Screen title={t('navigation.dashboard')} isFullWidth>
+      {user.role === 'admin' && <SetupChecklist />}
+      <NotificationPrompt />
+      {desktopNotifications && <DesktopNotificationPrompt permission={desktopNotifications.permission} />}
+      <QueryView query={query}>{(dashboard) => <DashboardPanels dashboard={dashboard} />}</QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,106 @@
+import { describeAge, describeDuration } from '@patrol/domain/locales/describe';
+import { toLocalDateTime } from '@patrol/domain/rules/site-time';
+import { getMinutesBetween } from '@patrol/domain/rules/time';
+import type { ShiftDetail, ShiftFlag } from '@patrol/domain/schemas/shifts';
+import { router } from 'expo-router';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { DownloadButton } from '../../ui/DownloadButton.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useNow } from '../../ui/use-now.ts';
+import { useIsModuleEnabled } from '../auth/use-session.ts';
+import { ShiftStatusChip } from '../patrol/StateChips.tsx';
+import { ShiftActions } from '../roster/ShiftActions.tsx';
+import { usePhoneCall } from '../safety/use-phone-call.ts';
+
+function ShiftFields({ shift }: { shift: ShiftDetail }) {
+  const t = useTranslate();
+  const now = useNow();
+  const { formatDate, formatTime, formatTimeRange } = useFormatter();
+  const { plannedStart, plannedEnd, actualStart, actualEnd, lastContactAt, timezone } = shift;
+  return (
+    <Column gap="xs">
+      <DetailRow label={t('common.guard')}>{shift.guardName ?? t('dashboard.shifts.unassigned')}</DetailRow>
+      <DetailRow label={t('common.route')}>{shift.routeName ?? t('dashboard.noRoute')}</DetailRow>
+      <DetailRow label={t('dashboard.shifts.planned')}>
+        {`${formatDate(plannedStart, timezone)} · ${formatTimeRange(plannedStart, plannedEnd, timezone)}`}
+      </DetailRow>
+      {actualStart !== null && (
+        <DetailRow label={t('dashboard.shifts.actual')}>
+          {actualEnd === null
+            ? t('dashboard.shifts.since', { time: formatTime(actualStart, timezone) })
+            : `${formatTimeRange(actualStart, actualEnd, timezone)} · ${describeDuration(t, getMinutesBetween(actualStart, actualEnd))}`}
+        </DetailRow>
+      )}
+      {shift.status === 'active' && lastContactAt !== null && (
+        <DetailRow label={t('dashboard.shifts.lastSeen')}>
+          {describeAge(t, getMinutesBetween(lastContactAt, now))}
+        </DetailRow>
+      )}
+      {shift.cancelledAt !== null && (
+        <DetailRow label={t('dashboard.shifts.cancelReason')}>{shift.cancelReason}</DetailRow>
+      )}
+    </Column>
+  );
+}
+
+function ShiftButtons({ shift }: { shift: ShiftDetail }) {
+  const t = useTranslate();
+  const canMessage = useIsModuleEnabled('messages') && shift.guardId !== null && shift.cancelledAt === null;
+  const callNumber = usePhoneCall();
+  const { guardPhone } = shift;
+  return (
+    <Row wrap>
+      {guardPhone !== null && (
+        <Button icon="phone" label={t('dashboard.shifts.call')} onPress={() => callNumber(guardPhone)} />
+      )}
+      {canMessage && (
+        <Button
+          icon="message-outline"
+          label={t('dashboard.shifts.message')}
+          onPress={() => router.push(`/messages/${shift.id}`)}
+        />
+      )}
+      <DownloadButton
+        icon="printer-outline"
+        label={t('dashboard.shifts.print')}
+        path={`/reports/shifts/${shift.id}`}
+        format="pdf"
+        fileName={`shift-${toLocalDateTime(shift.plannedStart, shift.timezone).date}`}
+      />
+    </Row>
+  );
+}
+
+export function ShiftHeader({ shift }: { shift: ShiftDetail }) {
+  const t = useTranslate();
+  const flagReasons: Partial<Record<ShiftFlag, string | null>> = {
+    late_start: shift.lateStartReason,
+    corrected: shift.correctionReason,
+  };
+  return (
+    <Panel>
+      <Row wrap justify="space-between">
+        <Text variant="title" role="heading" aria-level={2}>
+          {shift.siteName}
+        </Text>
+        <ShiftStatusChip shift={shift} />
+      </Row>
+      <ShiftFields shift={shift} />
+      {shift.flags.map((flag) => (
+        <Banner
+          key={flag}
+          tone="warning"
+          icon="flag"
+          message={[t(`patrol.shiftFlag.${flag}`), flagReasons[flag]].filter(Boolean).join(': ')}
+        />
+      ))}
+      <ShiftButtons shift={shift} />
+      <ShiftActions shift={shift} />
+    </Panel>
+  );
+}

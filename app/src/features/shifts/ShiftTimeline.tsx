@@ -1,0 +1,53 @@
+import type { Instant } from '@patrol/domain/rules/time';
+import type { Pass } from '@patrol/domain/schemas/passes';
+import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
+import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
+import { router } from 'expo-router';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { Icon } from '../../ui/Icon.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { RowFrame } from '../../ui/ListRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { ExpandableRows } from '../dashboard/ExpandableRows.tsx';
+import { buildTimelineEntries, type TimelineEntry } from './timeline-entries.ts';
+
+const INITIAL_ROW_COUNT = 50;
+const PREVIEW_LINE_COUNT = 3;
+
+function TimelineRow({ entry: { icon, tone, title, detail, path }, time }: { entry: TimelineEntry; time: string }) {
+  return (
+    <RowFrame onPress={path ? () => router.push(path) : undefined}>
+      <Row fill align="flex-start">
+        <Text variant="readout">{time}</Text>
+        <Icon name={icon} color={tone} />
+        <Column fill gap="none">
+          <Text variant="strong">{title}</Text>
+          {detail ? (
+            <Text variant="caption" numberOfLines={path ? PREVIEW_LINE_COUNT : undefined}>
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
+      </Row>
+      {path !== undefined && <Icon name="chevron-right" />}
+    </RowFrame>
+  );
+}
+
+export function ShiftTimeline(props: { shift: ShiftDetail; activity: ShiftActivity; passes: Pass[] }) {
+  const t = useTranslate();
+  const { formatTime } = useFormatter();
+  const formatSiteTime = (instant: Instant) => formatTime(instant, props.shift.timezone);
+  const entries = buildTimelineEntries(t, props, formatSiteTime);
+  return (
+    <Panel title={t('dashboard.timeline.title')} isFlush={entries.length > 0}>
+      {entries.length === 0 && <Text color="muted">{t('dashboard.timeline.empty')}</Text>}
+      <ExpandableRows
+        items={entries}
+        initialCount={INITIAL_ROW_COUNT}
+        renderItem={(entry) => <TimelineRow entry={entry} time={formatSiteTime(entry.occurredAt)} />}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,109 @@
+import { describeEventCategory } from '@patrol/domain/locales/describe';
+import type { Translate } from '@patrol/domain/locales/translate';
+import type { Instant } from '@patrol/domain/rules/time';
+import type { Pass } from '@patrol/domain/schemas/passes';
+import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
+import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
+import type { StatusAppearance } from '../../ui/StatusChip.tsx';
+import { ALERT_TYPE_APPEARANCES } from '../alerts/AlertSummary.tsx';
+
+export interface TimelineEntry extends StatusAppearance {
+  id: string;
+  occurredAt: Instant;
+  title: string;
+  detail?: string | null;
+  /** The portal page of the record. */
+  path?: string;
+}
+
+/** The passes of one round form one entry, which keeps a night with 60 passes readable. */
+function buildRoundEntries(t: Translate, passes: Pass[], formatTime: (instant: Instant) => string): TimelineEntry[] {
+  const roundIndexes = new Set(passes.map(({ roundIndex }) => roundIndex));
+  return [...roundIndexes].flatMap<TimelineEntry>((roundIndex) => {
+    const roundPasses = passes.filter((pass) => pass.roundIndex === roundIndex);
+    const [firstPass] = roundPasses;
+    if (firstPass === undefined) return [];
+    const roundName =
+      roundIndex === null
+        ? t('patrol.passFlag.outside_shift')
+        : t('dashboard.shifts.round', { number: roundIndex + 1 });
+    return {
+      id: firstPass.id,
+      occurredAt: firstPass.scannedAt,
+      icon: 'map-marker-check-outline',
+      tone: roundPasses.every(({ state }) => state === 'passed') ? 'success' : 'warning',
+      title: `${roundName} · ${t('dashboard.timeline.passes', { count: roundPasses.length })}`,
+      detail: roundPasses.map((pass) => `${formatTime(pass.scannedAt)} ${pass.checkpointName}`).join(' · '),
+    };
+  });
+}
+
+function buildRecordEntries(t: Translate, shiftId: string, activity: ShiftActivity): TimelineEntry[] {
+  return [
+    ...activity.events.map<TimelineEntry>((event) => ({
+      id: event.id,
+      occurredAt: event.occurredAt,
+      icon: event.type === 'visit' ? 'account-arrow-right-outline' : 'alert-outline',
+      tone: event.isUrgent ? 'danger' : 'muted',
+      title: `${t(`common.eventType.${event.type}`)} · ${event.visitorName ?? describeEventCategory(t, event.category)}`,
+      detail: event.text,
+      path: `/events/${event.id}`,
+    })),
+    ...activity.taskResults.map<TimelineEntry>(({ id, occurredAt, title, status, note }) => ({
+      id,
+      occurredAt,
+      icon: status === 'done' ? 'clipboard-check-outline' : 'clipboard-remove-outline',
+      tone: status === 'done' ? 'success' : 'warning',
+      title: t(status === 'done' ? 'dashboard.timeline.taskDone' : 'dashboard.timeline.taskDeclined', { title }),
+      detail: note,
+      path: `/tasks/${id}`,
+    })),
+    ...activity.messages.map<TimelineEntry>(({ id, occurredAt, senderName, body }) => ({
+      id,
+      occurredAt,
+      icon: 'message-outline',
+      tone: 'muted',
+      title: t('dashboard.timeline.message', { name: senderName }),
+      detail: body,
+      path: `/messages/${shiftId}`,
+    })),
+    ...activity.alerts.map<TimelineEntry>(({ id, occurredAt, type, status }) => ({
+      id,
+      occurredAt,
+      ...ALERT_TYPE_APPEARANCES[type],
+      title: t(`safety.type.${type}`),
+      detail: t(`safety.status.${status}`),
+      path: `/alerts/${id}`,
+    })),
+    ...activity.welfareChecks.map<TimelineEntry>((welfareCheck) => ({
+      ...welfareCheck,
+      icon: 'thumb-up-outline',
+      tone: 'success',
+      title: t('dashboard.timeline.welfareCheck'),
+    })),
+  ];
+}
+
+/** Everything that happened in a shift, in time order. */
+export function buildTimelineEntries(
+  t: Translate,
+  { shift, activity, passes }: { shift: ShiftDetail; activity: ShiftActivity; passes: Pass[] },
+  formatTime: (instant: Instant) => string,
+): TimelineEntry[] {
+  const entries = [...buildRoundEntries(t, passes, formatTime), ...buildRecordEntries(t, shift.id, activity)];
+  if (shift.actualStart !== null) {
+    const title = t('dashboard.timeline.started');
+    entries.unshift({ id: 'start', occurredAt: shift.actualStart, icon: 'play-circle-outline', tone: 'info', title });
+  }
+  if (shift.actualEnd !== null) {
+    entries.push({
+      id: 'end',
+      occurredAt: shift.actualEnd,
+      icon: 'stop-circle-outline',
+      tone: 'info',
+      title: t('dashboard.timeline.ended'),
+      detail: shift.handoverNote && t('dashboard.timeline.handoverNote', { note: shift.handoverNote }),
+    });
+  }
+  return entries.sort((first, second) => Date.parse(first.occurredAt) - Date.parse(second.occurredAt));
+}

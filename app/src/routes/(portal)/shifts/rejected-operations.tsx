@@ -1,0 +1,1 @@
+export { RejectedOperationListScreen as default } from '../../../features/shifts/RejectedOperationListScreen.tsx';

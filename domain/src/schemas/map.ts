@@ -1,0 +1,3 @@
+import * as v from 'valibot';
+
+export const MapSettingsSchema = v.object({ styleUrl: v.nullable(v.string()) });

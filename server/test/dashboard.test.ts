@@ -1,0 +1,178 @@
+import { addMinutes } from '@patrol/domain/rules/time';
+import { sql } from 'kysely';
+import { expect, test, vi } from 'vitest';
+import { createLoadCoalescer } from '../src/features/dashboard/coalesce.ts';
+import { createAgency, createSiteWithRoute, createUser } from './support/agency.ts';
+import { buildEvent, buildOperation, buildPass, buildStart } from './support/operations.ts';
+import { setUpServer } from './support/set-up-server.ts';
+
+const server = await setUpServer();
+const REPEATED_ROUTE = { route: { maxMinutes: 40, repeatEveryMinutes: 120 } };
+
+async function createAgencyOnDuty(options = {}) {
+  const agency = await createAgency(server, options);
+  await agency.guard.syncOperations(buildStart(agency.shift));
+  const getLiveShift = async () => (await agency.supervisor.get('/dashboard')).liveShifts.items[0];
+  return { ...agency, getLiveShift };
+}
+
+function buildSos(shift) {
+  return buildOperation('triggerSos', { shiftId: shift.id, occurredAt: server.clock.getNow() });
+}
+
+test('a live shift has its round, progress, flagged count and last position', async () => {
+  const { guard, shift, checkpoints, getLiveShift } = await createAgencyOnDuty(REPEATED_ROUTE);
+
+  await guard.syncOperations(buildPass(shift, checkpoints[0], { lat: 52.5218 }));
+
+  expect(await getLiveShift()).toMatchObject({
+    round: { number: 1, roundCount: 4, scannedCount: 1, checkpointCount: 3, dueAt: addMinutes(shift.plannedStart, 40) },
+    progressPercent: 8,
+    flaggedCount: 1,
+    lastLat: 52.5218,
+    attentionReason: null,
+  });
+});
+
+test('a shift without a route has no round and no progress', async () => {
+  const { getLiveShift } = await createAgencyOnDuty({ shift: { routeId: null } });
+
+  expect(await getLiveShift()).toMatchObject({ round: null, progressPercent: null, attentionReason: null });
+});
+
+test('an incomplete round past its due time marks the shift and its site', async () => {
+  const { supervisor } = await createAgencyOnDuty(REPEATED_ROUTE);
+
+  server.clock.advanceMinutes(41);
+
+  expect(await supervisor.get('/dashboard')).toMatchObject({
+    behindCount: 1,
+    liveShifts: { items: [{ attentionReason: 'round_overdue' }] },
+    sites: { items: [{ state: 'behind' }] },
+  });
+});
+
+test('checkpoints missed in the previous round need attention until the current round is complete', async () => {
+  const { guard, shift, checkpoints, getLiveShift } = await createAgencyOnDuty(REPEATED_ROUTE);
+  server.clock.advanceMinutes(121);
+  expect((await getLiveShift()).attentionReason).toBe('checkpoints_missed');
+
+  const scannedAt = server.clock.getNow();
+  await guard.syncOperations(...checkpoints.map((checkpoint) => buildPass(shift, checkpoint, { scannedAt })));
+
+  expect((await getLiveShift()).attentionReason).toBeNull();
+});
+
+test('a shift with an SOS comes first in a capped list', async () => {
+  const { guard, supervisor, shift } = await createAgencyOnDuty();
+  await sql`
+    insert into shifts (org_id, id, site_id, guard_id, planned_start, planned_end, actual_start, status, created_at)
+    select org_id, '00000000' || copy_number, site_id, guard_id, planned_start, planned_end, actual_start, status, created_at
+    from shifts, generate_series(1, 150) as copy_number where id = ${shift.id}`.execute(server.context.database);
+
+  await guard.syncOperations(buildSos(shift), buildEvent(shift, { severity: 3 }));
+
+  const { liveShifts } = await supervisor.get('/dashboard');
+  expect(liveShifts.items[0]).toMatchObject({ id: shift.id, attentionReason: 'sos' });
+  expect(liveShifts.items).toHaveLength(100);
+  expect(liveShifts.totalCount).toBe(151);
+});
+
+test('a missed shift counts as not started until its planned end', async () => {
+  const { supervisor } = await createAgency(server);
+  server.clock.advanceMinutes(90);
+  await server.runScheduledJobs();
+  expect((await supervisor.get('/dashboard')).notStartedCount).toBe(1);
+
+  server.clock.advanceMinutes(400);
+
+  expect((await supervisor.get('/dashboard')).notStartedCount).toBe(0);
+});
+
+test('an assigned shift is due from 2 h before its start', async () => {
+  const { supervisor } = await createAgency(server, {
+    shift: { plannedStart: addMinutes(server.clock.getNow(), 125) },
+  });
+  expect((await supervisor.get('/dashboard')).dueShifts.totalCount).toBe(0);
+
+  server.clock.advanceMinutes(5);
+
+  expect((await supervisor.get('/dashboard')).dueShifts.totalCount).toBe(1);
+});
+
+test('unassigned shifts are listed 48 h ahead', async () => {
+  const { supervisor, shift, createShift } = await createAgency(server);
+  const nearShift = await createShift({ guardId: null, plannedStart: addMinutes(shift.plannedStart, 47 * 60) });
+  await createShift({ guardId: null, plannedStart: addMinutes(shift.plannedStart, 49 * 60) });
+
+  expect((await supervisor.get('/dashboard')).unassignedShifts.items).toMatchObject([{ id: nearShift.id }]);
+});
+
+test('a rejected operation is counted for 24 h', async () => {
+  const { guard, supervisor, shift } = await createAgencyOnDuty();
+  await guard.syncOperations(buildEvent(shift, { severity: 9 }));
+  expect((await supervisor.get('/dashboard')).rejectedOperationCount).toBe(1);
+
+  server.clock.advanceMinutes(24 * 60);
+
+  expect((await supervisor.get('/dashboard')).rejectedOperationCount).toBe(0);
+});
+
+test('concurrent requests of different scopes each get their own sites and shifts', async () => {
+  const { admin, supervisor, site } = await createAgencyOnDuty();
+  const { site: otherSite } = await createSiteWithRoute(admin);
+  const otherSupervisor = await createUser(server, admin, { role: 'supervisor', siteIds: [otherSite.id] });
+  const otherAgency = await createAgency(server);
+
+  const dashboards = await Promise.all(
+    [admin, supervisor, otherSupervisor, otherAgency.admin].map((client) => client.get('/dashboard')),
+  );
+
+  expect(dashboards.map(({ liveShifts }) => liveShifts.totalCount)).toEqual([1, 1, 0, 0]);
+  expect(dashboards.map(({ sites }) => sites.items.map(({ id }) => id))).toEqual([
+    [site.id, otherSite.id],
+    [site.id],
+    [otherSite.id],
+    [otherAgency.site.id],
+  ]);
+});
+
+test('urgent records are the SOS first and then the urgent event, without minor events', async () => {
+  const { guard, supervisor, shift } = await createAgencyOnDuty();
+
+  await guard.syncOperations(buildSos(shift));
+  await guard.syncOperations(buildEvent(shift), buildEvent(shift, { severity: 3 }));
+
+  expect((await supervisor.get('/dashboard/urgent')).items).toMatchObject([
+    { reason: 'sos' },
+    { reason: 'urgent_event' },
+  ]);
+});
+
+test('a supervisor of another site gets no urgent records', async () => {
+  const { admin, guard, shift } = await createAgencyOnDuty();
+  const { site } = await createSiteWithRoute(admin);
+  const otherSupervisor = await createUser(server, admin, { role: 'supervisor', siteIds: [site.id] });
+
+  await guard.syncOperations(buildSos(shift), buildEvent(shift, { severity: 3 }));
+
+  expect((await otherSupervisor.get('/dashboard/urgent')).items).toEqual([]);
+});
+
+test('requests that arrive during a load share one later load', async () => {
+  const coalesceLoad = createLoadCoalescer();
+  const loadResult = vi.fn().mockResolvedValueOnce('first').mockResolvedValueOnce('second');
+
+  const results = await Promise.all([1, 2, 3].map(() => coalesceLoad('key', loadResult)));
+
+  expect(results).toEqual(['first', 'second', 'second']);
+});
+
+test('a failed load does not fail the queued one', async () => {
+  const coalesceLoad = createLoadCoalescer();
+  const loadResult = vi.fn().mockRejectedValueOnce(new Error('connection lost')).mockResolvedValueOnce('second');
+
+  const results = await Promise.allSettled([1, 2].map(() => coalesceLoad('key', loadResult)));
+
+  expect(results).toMatchObject([{ status: 'rejected' }, { value: 'second' }]);
+});

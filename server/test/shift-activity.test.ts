@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { createAgency, createSiteWithRoute, createUser } from './support/agency.ts';
+import { buildEvent, buildOperation, buildStart } from './support/operations.ts';
+import { setUpServer } from './support/set-up-server.ts';
+
+const server = await setUpServer();
+
+async function createShiftWithRecords() {
+  const agency = await createAgency(server);
+  const { guard, supervisor, shift, site } = agency;
+  const task = await supervisor.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock gate' });
+  const action = { shiftId: shift.id, occurredAt: server.clock.getNow() };
+  await guard.syncOperations(
+    buildStart(shift),
+    buildEvent(shift, { type: 'visit', visitorName: 'Vera Visitor' }),
+    buildOperation('completeTask', { ...action, taskId: task.id }),
+    buildOperation('createMessage', { shiftId: shift.id, body: 'All quiet', sentAt: action.occurredAt }),
+    buildOperation('createWelfareCheck', action),
+    buildOperation('triggerSos', action),
+  );
+  return agency;
+}
+
+test('the activity of a shift has every kind of record', async () => {
+  const { supervisor, shift } = await createShiftWithRecords();
+
+  expect(await supervisor.get(`/shift-activity/${shift.id}`)).toMatchObject({
+    events: [{ visitorName: 'Vera Visitor' }],
+    taskResults: [{ title: 'Lock gate', status: 'done' }],
+    messages: [{ senderName: 'Gina Guard', body: 'All quiet' }],
+    alerts: [{ type: 'sos' }],
+    welfareChecks: [{ occurredAt: expect.any(String) }],
+  });
+});
+
+test('records of disabled modules are left out', async () => {
+  const { supervisor, shift } = await createShiftWithRecords();
+
+  await server.context.database
+    .updateTable('organisations')
+    .set({ modules: [] })
+    .where('id', '=', shift.orgId)
+    .execute();
+
+  expect(await supervisor.get(`/shift-activity/${shift.id}`)).toMatchObject({
+    events: [],
+    taskResults: [],
+    messages: [],
+  });
+});
+
+test('a supervisor of another site gets 404', async () => {
+  const { admin, shift } = await createAgency(server);
+  const { site } = await createSiteWithRoute(admin);
+  const otherSupervisor = await createUser(server, admin, { role: 'supervisor', siteIds: [site.id] });
+
+  expect((await otherSupervisor.request('GET', `/shift-activity/${shift.id}`)).status).toBe(404);
+});

@@ -1,0 +1,107 @@
+import { expect } from '@playwright/test';
+import { createAgency } from '../../server/test/support/agency.ts';
+import { buildEvent, buildPass, buildStart } from '../../server/test/support/operations.ts';
+import { signIn, test } from './support/fixtures.ts';
+
+function locateMarker(page, name) {
+  return page.locator('.maplibregl-marker').getByRole('button', { name });
+}
+
+test('acceptance 2: the Dashboard reaches 100% within 10 s of the third scan', async ({ page, server }) => {
+  const { guard, supervisor, shift, checkpoints } = await createAgency(server);
+  await guard.syncOperations(buildStart(shift));
+  await signIn(page, supervisor);
+  await expect(page.getByText('0%', { exact: true })).toBeVisible();
+
+  for (const checkpoint of checkpoints) await guard.syncOperations(buildPass(shift, checkpoint));
+
+  await expect(page.getByText('100%')).toBeVisible({ timeout: 10_000 });
+});
+
+test('the Dashboard reports a lost connection and catches up afterwards', async ({ page, context, server }) => {
+  const { guard, supervisor, shift } = await createAgency(server);
+  await context.route('**/api/stream', (route) => route.abort());
+  await signIn(page, supervisor);
+  const notice = page.getByText('No connection. What you see may be out of date.');
+  await expect(notice).toBeVisible();
+  await expect(page.getByLabel('On duty: 0')).toBeVisible();
+
+  await guard.syncOperations(buildStart(shift));
+  await context.unrouteAll();
+
+  await expect(notice).toBeHidden();
+  await expect(page.getByLabel('On duty: 1')).toBeVisible();
+});
+
+test('an urgent event plays the alarm and shows a notification that opens it', async ({ page, server }) => {
+  const { guard, supervisor, shift } = await createAgency(server);
+  await page.addInitScript(() => {
+    // A headless browser displays no notification that could be clicked.
+    window.Notification = class extends EventTarget {
+      static permission = 'granted';
+      constructor(title, { body }) {
+        super();
+        window.lastNotification = Object.assign(this, { text: `${title}: ${body}`, close: () => undefined });
+      }
+    };
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = async function playAndRecord() {
+      await play.call(this);
+      window.playedDurationSeconds = this.duration;
+    };
+  });
+  await signIn(page, supervisor);
+  await page.getByRole('link', { name: 'Settings' }).click();
+  await expect(page.getByText(supervisor.user.email)).toBeVisible();
+  const urgentEvent = buildEvent(shift, { severity: 3 });
+
+  await guard.syncOperations(buildStart(shift), urgentEvent);
+
+  await expect.poll(() => page.evaluate(() => window.playedDurationSeconds)).toBeGreaterThan(1);
+  expect(await page.evaluate(() => window.lastNotification.text)).toBe('Urgent event: Harbour depot');
+  await page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
+  await expect(page).toHaveURL(`/events/${urgentEvent.id}`);
+});
+
+test('a live update does not move a map that the user has panned', async ({ page, server }) => {
+  const { guard, supervisor, shift, checkpoints } = await createAgency(server);
+  await guard.syncOperations(buildStart(shift));
+  await signIn(page, supervisor);
+  const siteMarker = locateMarker(page, 'Harbour depot');
+  await page.getByRole('region', { name: 'Map' }).press('ArrowLeft');
+  await expect(page.getByRole('button', { name: 'Show all markers' })).toBeVisible();
+  // Hovering waits until the marker has stopped moving.
+  await siteMarker.hover();
+  const { x: expectedX } = await siteMarker.boundingBox();
+
+  await guard.syncOperations(buildPass(shift, checkpoints[0], { lng: 14 }));
+
+  await expect(locateMarker(page, /^Gina Guard/)).toBeAttached();
+  expect((await siteMarker.boundingBox()).x).toBeGreaterThanOrEqual(expectedX);
+});
+
+test('markers show although the map style cannot be loaded', async ({ page, server }) => {
+  const { supervisor, site } = await createAgency(server);
+  await page.route('**/api/map-settings', (route) =>
+    route.fulfill({ json: { styleUrl: `${server.url}/api/missing` } }),
+  );
+  const styleResponse = page.waitForResponse('**/api/missing');
+  await signIn(page, supervisor);
+  await styleResponse;
+
+  await locateMarker(page, 'Harbour depot').click();
+
+  await expect(page).toHaveURL(`/sites/${site.id}`);
+});
+
+test('a browser without WebGL lists the markers instead of the map', async ({ page, server }) => {
+  const { supervisor } = await createAgency(server);
+  await page.addInitScript(() => {
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+
+  await signIn(page, supervisor);
+
+  await expect(page.getByText('This browser cannot show the map.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Harbour depot', exact: true })).toBeVisible();
+});
