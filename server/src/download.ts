@@ -6,7 +6,7 @@ const CONTENT_TYPES = {
   pdf: 'application/pdf',
 };
 
-interface Download {
+export interface Download {
   /** The file name without its extension. It may be users' text. */
   name: string;
   format: keyof typeof CONTENT_TYPES;

@@ -1,4 +1,49 @@
+import { getReportFileName } from '@patrol/domain/report-views/report';
+import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
+import { ReportQuerySchema, ReportSchema, ReportTypeSchema } from '@patrol/domain/schemas/reports';
+import { CONTROL_ROLES } from '@patrol/domain/schemas/users';
+import * as v from 'valibot';
 import type { ServerContext } from '../../context.ts';
+import { sendDownload } from '../../download.ts';
 import type { Api } from '../../http/api.ts';
+import { createLocaliser } from '../../localiser.ts';
+import { printEvent, printShift } from './printouts.ts';
+import { writeReportCsv } from './report-csv.ts';
+import { computeReport, renderReportPdf } from './service.ts';
 
-export function registerReportRoutes(_api: Api, _context: ServerContext): void {}
+export function registerReportRoutes(api: Api, context: ServerContext): void {
+  const config = { roles: CONTROL_ROLES };
+
+  api.get(
+    '/reports/:type',
+    {
+      config,
+      schema: {
+        summary: 'Get a report as JSON, CSV or PDF',
+        params: v.object({ type: ReportTypeSchema }),
+        querystring: ReportQuerySchema,
+        response: { 200: ReportSchema },
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      const { format, language = caller.language } = query;
+      const report = await computeReport(context, caller, { ...query, type: params.type, siteIds: query.siteId });
+      if (format === 'json') return report;
+      const content =
+        format === 'csv' ? writeReportCsv(report, language) : await renderReportPdf(context, report, language);
+      return sendDownload(reply, { name: getReportFileName(createLocaliser(language), report), format, content });
+    },
+  );
+
+  api.get(
+    '/reports/shifts/:id',
+    { config, schema: { summary: 'Get one shift as a PDF', params: IdParamsSchema } },
+    async ({ caller, params }, reply) => sendDownload(reply, await printShift(context, caller, params.id)),
+  );
+
+  api.get(
+    '/reports/events/:id',
+    { config, schema: { summary: 'Get one event as a PDF, with its photos and timeline', params: IdParamsSchema } },
+    async ({ caller, params }, reply) => sendDownload(reply, await printEvent(context, caller, params.id)),
+  );
+}

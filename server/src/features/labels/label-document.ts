@@ -1,0 +1,60 @@
+import type { Localiser } from '@patrol/domain/report-views/view';
+import type { TableCell, TDocumentDefinitions } from 'pdfmake/interfaces.js';
+import { createPaddedLayout } from '../../pdf/blocks.ts';
+import { COLORS, PAGE_WIDTH } from '../../pdf/theme.ts';
+
+interface Label {
+  name: string;
+  qrValue: string;
+}
+
+interface LabelDocumentInput {
+  siteName: string;
+  labels: Label[];
+}
+
+const COLUMN_COUNT = 3;
+const SHEET_MARGIN = 24;
+const LABEL_PADDING = 12;
+const LABEL_WIDTH = (PAGE_WIDTH - 2 * SHEET_MARGIN) / COLUMN_COUNT - 2 * LABEL_PADDING - 1;
+const LABEL_HEIGHT = 168;
+const CUTTING_LINE = { dash: { length: 3 } };
+
+function drawLabel(siteName: string, { name, qrValue }: Label): TableCell {
+  // pdfmake rounds a module down to whole points, so a dense code needs the label's full width.
+  const fit = Buffer.byteLength(qrValue) > 100 ? LABEL_WIDTH : 125;
+  return {
+    alignment: 'center',
+    stack: [
+      { qr: qrValue, fit, eccLevel: 'M', marginTop: 4 },
+      { text: name, bold: true, fontSize: name.length > 24 ? 9 : 12, marginTop: 12 },
+      { text: siteName, color: COLORS.muted, fontSize: 8 },
+    ],
+  };
+}
+
+/** Twelve labels on a page, with lines to cut along. */
+export function createLabelDocument({ t }: Localiser, { siteName, labels }: LabelDocumentInput): TDocumentDefinitions {
+  const body = Array.from({ length: Math.ceil(labels.length / COLUMN_COUNT) }, (_row, rowIndex) =>
+    Array.from({ length: COLUMN_COUNT }, (_column, columnIndex) => {
+      const label = labels[rowIndex * COLUMN_COUNT + columnIndex];
+      return label ? drawLabel(siteName, label) : '';
+    }),
+  );
+  return {
+    info: { title: `${t('reports.pdf.labels')}, ${siteName}` },
+    pageMargins: SHEET_MARGIN,
+    content: {
+      table: { widths: Array(COLUMN_COUNT).fill(LABEL_WIDTH), heights: LABEL_HEIGHT, dontBreakRows: true, body },
+      layout: {
+        ...createPaddedLayout(LABEL_PADDING),
+        hLineWidth: () => 0.5,
+        vLineWidth: () => 0.5,
+        hLineColor: COLORS.muted,
+        vLineColor: COLORS.muted,
+        hLineStyle: () => CUTTING_LINE,
+        vLineStyle: () => CUTTING_LINE,
+      },
+    },
+  };
+}

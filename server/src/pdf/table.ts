@@ -1,0 +1,100 @@
+import type { Localiser, ReportColumn, ReportTable } from '@patrol/domain/report-views/view';
+import type { Content, ContentText, TableCell } from 'pdfmake/interfaces.js';
+import { takeWithinBudget } from '../budget.ts';
+import { createPaddedLayout, drawHeading, drawNote } from './blocks.ts';
+import { COLORS, CONTENT_WIDTH } from './theme.ts';
+
+type Row = ReportTable['rows'][number];
+
+const CELL_PADDING = 3;
+
+// pdfmake keeps the layout of every word in memory until the document is complete.
+const MAX_ROW_COUNT = 2500;
+const MAX_CHARACTER_COUNT = 250_000;
+
+/** A shorter row certainly fits on one page. pdfmake drops an unbreakable row that does not. */
+const MAX_UNBREAKABLE_LINE_COUNT = 40;
+const MIN_CHARACTERS_PER_LINE = 25;
+
+function getCellText({ columns }: ReportTable, row: Row): string {
+  return columns.flatMap((column) => [column.getText(row), column.getDetail?.(row)]).join('');
+}
+
+function countCharacters(table: ReportTable, row: Row): number {
+  return getCellText(table, row).length + (table.getDescription?.(row).length ?? 0);
+}
+
+function estimateLineCount(text: string): number {
+  return text.split(/[\n\r\v\f\u0085\u2028\u2029]/).length + text.length / MIN_CHARACTERS_PER_LINE;
+}
+
+function getColumnStyle({ kind }: ReportColumn<Row>): Omit<ContentText, 'text'> {
+  return { alignment: kind === 'number' ? 'right' : 'left', marginLeft: kind === 'status' ? 6 : 0 };
+}
+
+function drawCell(column: ReportColumn<Row>, row: Row): TableCell {
+  const tone = column.getTone?.(row);
+  const detail = column.getDetail?.(row);
+  const lines: Content[] = [{ text: column.getText(row), color: COLORS[tone ?? 'text'], bold: tone !== undefined }];
+  if (detail) lines.push({ text: `\n${detail}`, color: COLORS.muted, fontSize: 7 });
+  return { text: lines, ...getColumnStyle(column), border: [false, true, false, false] };
+}
+
+function drawSpanningRow({ columns }: ReportTable, content: ContentText): TableCell[] {
+  return [
+    { ...content, colSpan: columns.length, border: [false, false, false, false] },
+    ...columns.slice(1).map(() => ({})),
+  ];
+}
+
+function drawRows(table: ReportTable, row: Row): TableCell[][] {
+  const cells = table.columns.map((column) => drawCell(column, row));
+  const description = table.getDescription?.(row);
+  return description ? [cells, drawSpanningRow(table, { text: description, margin: [0, -3, 0, 3] })] : [cells];
+}
+
+/** Draws nothing for a table without rows. A table past the size limits is cut off, with a note that says so. */
+export function drawTable({ t }: Localiser, table: ReportTable): Content {
+  if (table.rows.length === 0) return [];
+  const { title, columns } = table;
+  const rows = takeWithinBudget(table.rows.slice(0, MAX_ROW_COUNT), MAX_CHARACTER_COUNT, (row) =>
+    countCharacters(table, row),
+  );
+  const areRowsShort = rows.every((row) => estimateLineCount(getCellText(table, row)) <= MAX_UNBREAKABLE_LINE_COUNT);
+  const totalFlex = columns.reduce((sum, { flex }) => sum + flex, 0);
+  const labels = columns.map((column) => ({
+    text: column.label,
+    ...getColumnStyle(column),
+    bold: true,
+    fontSize: 6.5,
+    color: COLORS.muted,
+    fillColor: COLORS.panel,
+  }));
+  const counts = { shownCount: rows.length, totalCount: table.rows.length };
+  return [
+    {
+      fontSize: 8,
+      table: {
+        // As a header row, the title is repeated on each page and is never left alone at the end of one.
+        headerRows: 2,
+        keepWithHeaderRows: areRowsShort ? 1 : 0,
+        dontBreakRows: areRowsShort,
+        widths: columns.map(({ flex }) => (CONTENT_WIDTH * flex) / totalFlex - 2 * CELL_PADDING),
+        body: [
+          drawSpanningRow(table, { ...drawHeading(title), margin: [-CELL_PADDING, 0, 0, 3] }),
+          labels,
+          ...rows.flatMap((row) => drawRows(table, row)),
+        ],
+      },
+      layout: {
+        ...createPaddedLayout(CELL_PADDING),
+        defaultBorder: false,
+        hLineWidth: () => 0.5,
+        hLineColor: COLORS.border,
+      },
+      marginTop: 15,
+    },
+    counts.shownCount < counts.totalCount ? drawNote(t('reports.pdf.rowsTruncated', counts)) : [],
+    table.note ? drawNote(table.note) : [],
+  ];
+}
