@@ -1,3 +1,27 @@
 export const media = {
-  errors: {},
+  photo: 'Photo',
+  photoNumber: 'Photo {{number}}',
+  photoOf: 'Photo {{number}} of {{total}}',
+  photoCount: '{{count}} of {{max}}',
+  addPhoto: 'Add photo',
+  takePhoto: 'Take photo',
+  removePhoto: 'Remove photo',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  uploading: 'Still uploading',
+  camera: {
+    undetermined: 'Photos need the camera',
+    undeterminedHint: 'A photo goes only to your control room, and not into this phone’s gallery.',
+  },
+  rejectedHint: 'The record was sent, but this photo is only on this phone.',
+  removeTitle: 'Delete this photo?',
+  removeMessage: 'The control room has no copy of it.',
+  errors: {
+    invalid_media_key: 'This file name is not allowed.',
+    invalid_image: 'The file is not a readable JPEG, PNG or WebP image.',
+    photo_too_large: 'A photo can have at most 2 MB and 25 megapixels.',
+    photo_conflict: 'Another photo is already stored in its place.',
+    photo_missing: 'The photo is no longer on this phone.',
+    photo_capture_failed: 'The photo could not be taken. Try again.',
+  },
 };

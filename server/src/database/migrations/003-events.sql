@@ -31,3 +31,45 @@ create table events (
   foreign key (org_id, reporter_id) references users,
   foreign key (org_id, handled_by) references users
 );
+
+create index events_by_time on events (org_id, created_at, id);
+create index events_by_site on events (org_id, site_id, created_at, id);
+create index events_by_shift on events (org_id, shift_id);
+create index events_by_number on events (org_id, number);
+create index unclosed_events on events (org_id, created_at, id) where status != 'closed';
+create index active_visits on events (org_id, site_id) where type = 'visit' and checked_out_at is null;
+
+create extension if not exists pg_trgm;
+create index events_by_text on events using gin (text gin_trgm_ops, visitor_name gin_trgm_ops);
+
+-- A number is never used again, even after its event was deleted.
+create table event_counters (
+  org_id record_id not null,
+  site_id record_id not null,
+  last_number integer not null,
+  primary key (org_id, site_id),
+  foreign key (org_id, site_id) references sites
+);
+
+create table event_timeline_entries (
+  org_id record_id not null,
+  event_id record_id not null,
+  id bigint generated always as identity,
+  action text not null check (action in ('acknowledge', 'annotate', 'close', 'checkOut')),
+  user_id record_id not null,
+  note text,
+  lat double precision,
+  lng double precision,
+  at timestamptz not null,
+  primary key (org_id, event_id, id),
+  foreign key (org_id, event_id) references events on delete cascade,
+  foreign key (org_id, user_id) references users
+);
+
+-- A row commits only after its file is on disk.
+create table stored_photos (
+  org_id record_id not null references organisations,
+  key text not null,
+  upload_hash text not null,
+  primary key (org_id, key)
+);

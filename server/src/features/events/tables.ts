@@ -1,31 +1,15 @@
-import type { Instant } from '@patrol/domain/rules/time';
+import type { EventTimelineEntry, FieldEvent } from '@patrol/domain/schemas/events';
+import type { Generated } from 'kysely';
+
+export type EventRow = Omit<FieldEvent, 'siteName' | 'timezone' | 'reporterName' | 'handledByName'>;
 
 export interface EventTables {
-  events: {
+  events: EventRow;
+  eventCounters: { orgId: string; siteId: string; lastNumber: number };
+  eventTimelineEntries: Omit<EventTimelineEntry, 'userName'> & {
     orgId: string;
-    id: string;
-    siteId: string;
-    shiftId: string | null;
-    reporterId: string;
-    number: number;
-    type: 'incident' | 'visit' | 'intervention' | 'alarm';
-    category: string;
-    severity: 1 | 2 | 3;
-    isUrgent: boolean;
-    text: string;
-    visitorName: string | null;
-    checkedOutAt: Instant | null;
-    photoKeys: string[];
-    lat: number | null;
-    lng: number | null;
-    accuracyM: number | null;
-    flags: string[];
-    status: 'open' | 'acknowledged' | 'closed';
-    handledBy: string | null;
-    acknowledgedAt: Instant | null;
-    closedAt: Instant | null;
-    escalatedAt: Instant | null;
-    createdAt: Instant;
-    syncedAt: Instant;
+    id: Generated<number>;
+    eventId: string;
   };
+  storedPhotos: { orgId: string; key: string; uploadHash: string };
 }

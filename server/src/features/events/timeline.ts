@@ -1,0 +1,32 @@
+import type { EventTimelineEntry } from '@patrol/domain/schemas/events';
+import type { Database } from '../../database/connection.ts';
+import { joinById } from '../../database/joins.ts';
+import type { Write } from '../../database/write.ts';
+import { insertAuditEntry } from '../audit/entries.ts';
+import { publishEventChange } from './creation.ts';
+import type { EventRow } from './tables.ts';
+
+type NewEntry = Pick<EventTimelineEntry, 'action' | 'userId'> &
+  Partial<Pick<EventTimelineEntry, 'note' | 'lat' | 'lng' | 'at'>>;
+
+/** Also audits the action and publishes the change. */
+export async function appendTimelineEntry(write: Write, event: EventRow, entry: NewEntry): Promise<void> {
+  await write.transaction
+    .insertInto('eventTimelineEntries')
+    .values({ orgId: write.orgId, eventId: event.id, at: write.now, ...entry })
+    .execute();
+  await insertAuditEntry(write, { action: entry.action, entity: 'event', entityId: event.id });
+  publishEventChange(write, event);
+}
+
+export function listTimelineEntries(database: Database, event: EventRow): Promise<EventTimelineEntry[]> {
+  return database
+    .selectFrom('eventTimelineEntries as entries')
+    .innerJoin('users', (join) => join.on(joinById('users', 'entries.userId')))
+    .selectAll('entries')
+    .select('users.name as userName')
+    .where('entries.orgId', '=', event.orgId)
+    .where('entries.eventId', '=', event.id)
+    .orderBy('entries.id')
+    .execute();
+}
