@@ -11,7 +11,7 @@ interface AuthorisedApiOptions {
   /** Aborted at sign-out. From then on the client sends nothing, and so never uses the next user's token. */
   sessionSignal: AbortSignal;
   onSessionRejected(): void;
-  onForbidden(): void;
+  onForbidden(path: string): void;
 }
 
 /** A client for one user's session, which renews the access token when the server rejects it. */
@@ -59,7 +59,7 @@ export function createAuthorisedApi(
     try {
       return await sendHttpRequest(adapters, { ...request, accessToken }, readResponse);
     } catch (error) {
-      if (hasStatus(error, 403)) options.onForbidden();
+      if (hasStatus(error, 403)) options.onForbidden(request.path);
       if (!hasStatus(error, 401)) throw error;
       await replaceAccessToken(usedToken);
       return sendHttpRequest(adapters, { ...request, accessToken }, readResponse);

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useAdapters } from '../adapters/adapters.ts';
 import { followEventStream } from '../api/event-stream.ts';
 import { useProfile, useUserSession } from '../features/auth/use-session.ts';
-import { PrivacyNotice } from '../features/privacy/PrivacyNotice.tsx';
 import { ReminderScheduler } from '../features/safety/ReminderScheduler.tsx';
 import { SosButton } from '../features/safety/SosButton.tsx';
 import { useIsForeground } from '../ui/use-is-foreground.ts';
@@ -34,7 +33,6 @@ function GuardStack() {
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
       </Stack>
       <ReminderScheduler />
-      <PrivacyNotice />
     </>
   );
 }

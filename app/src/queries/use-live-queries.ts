@@ -9,13 +9,14 @@ import { useIsForeground } from '../ui/use-is-foreground.ts';
 
 /** The collections whose responses a change can outdate. */
 const COLLECTIONS_BY_TOPIC: Record<StreamTopic, string[]> = {
-  shifts: ['shifts', 'passes', 'alerts', 'dashboard'],
+  shifts: ['shifts', 'passes', 'alerts', 'dashboard', 'roster', 'shift-activity'],
   passes: ['shifts', 'passes', 'dashboard'],
-  events: ['events', 'shifts', 'dashboard'],
-  tasks: ['tasks'],
-  messages: ['messages', 'message-threads'],
-  alerts: ['alerts', 'dashboard'],
+  events: ['events', 'dashboard', 'shift-activity'],
+  tasks: ['tasks', 'shift-activity'],
+  messages: ['messages', 'message-threads', 'shift-activity'],
+  alerts: ['alerts', 'dashboard', 'shift-activity'],
   sites: ['sites'],
+  users: ['users'],
   'rejected-operations': ['rejected-operations', 'dashboard'],
 };
 

@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE } from '@patrol/domain/limits';
 import { createPageSchema } from '@patrol/domain/schemas/lists';
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import * as v from 'valibot';
 import { type ApiClient, createApiClient } from '../api/api-client.ts';
@@ -16,7 +16,7 @@ export interface PagedQuery<Item> {
 }
 
 /** A key starts with the path's collection, which is how the event stream finds the queries to refetch. */
-function getQueryKey(kind: 'single' | 'paged' | 'all', path: string, parameters: QueryParameters = {}) {
+function getQueryKey(kind: 'single' | 'paged' | 'all' | 'byId', path: string, parameters: QueryParameters = {}) {
   return [path.split('/')[1], kind, path, parameters];
 }
 
@@ -73,20 +73,21 @@ export function usePagedQuery<ItemSchema extends v.GenericSchema>(
   };
 }
 
-/** Every page of a list, for pickers and for views that need all rows at once. */
+/** Every page of a list, for pickers and for views that need all rows at once. A null `path` disables the query. */
 export function useAllItems<ItemSchema extends v.GenericSchema>(
-  path: string,
+  path: string | null,
   itemSchema: ItemSchema,
   parameters?: QueryParameters,
 ) {
   const api = useApi();
   return useQuery({
-    queryKey: getQueryKey('all', path, parameters),
+    queryKey: getQueryKey('all', path ?? '', parameters),
+    enabled: path !== null,
     async queryFn() {
       const items: unknown[] = [];
       for (let cursor: string | null = ''; cursor !== null;) {
         const query: QueryParameters = { ...parameters, cursor, limit: MAX_PAGE_SIZE };
-        const page = await api.get(path, createPageSchema(v.unknown()), query);
+        const page = await api.get(path ?? '', createPageSchema(v.unknown()), query);
         items.push(...page.items);
         cursor = page.nextCursor;
       }
@@ -95,4 +96,18 @@ export function useAllItems<ItemSchema extends v.GenericSchema>(
     // Callers with different schemas share the cached rows, so each parses them for itself.
     select: useCallback((items: unknown[]) => v.parse(v.array(itemSchema), items), [itemSchema]),
   });
+}
+
+/** The records of a collection with these ids, as far as they have loaded. */
+export function useRecordsById<Schema extends v.GenericSchema>(
+  path: string,
+  schema: Schema,
+  ids: string[],
+): v.InferOutput<Schema>[] {
+  const api = useApi();
+  const queries = ids.map((id) => ({
+    queryKey: getQueryKey('byId', path, { id }),
+    queryFn: () => api.get(`${path}/${id}`, schema),
+  }));
+  return useQueries({ queries }).flatMap(({ data }) => data ?? []);
 }

@@ -1,13 +1,24 @@
+import { addDays, type Instant } from '@patrol/domain/rules/time';
 import { type GuardCache, GuardCacheResponseSchema } from '@patrol/domain/schemas/guard-cache';
 import type { RowChange } from '../adapters/row-storage.ts';
 import type { ApiClient } from '../api/api-client.ts';
 import { defineTable, type LocalStore } from '../store/local-store.ts';
 import { type OutboxEntry, outboxTable, selectOperations } from './outbox.ts';
 
-/** One row per section of the guard cache, and one with the sections' hashes. */
+/** One row per section of the guard cache, and one with its CacheMetadata. */
 export const cacheTable = defineTable<unknown>('cache');
 
-const HASHES_ROW_ID = 'hashes';
+interface CacheMetadata {
+  hashes: string;
+  refreshedAt: Instant;
+}
+
+const METADATA_ROW_ID = 'metadata';
+const MAX_CACHE_AGE_DAYS = 7;
+
+function getCacheMetadata(store: LocalStore): CacheMetadata | undefined {
+  return store.getRow(cacheTable, METADATA_ROW_ID) as CacheMetadata | undefined;
+}
 
 /** Undefined until the first refresh. */
 export function getCacheSection<Name extends keyof GuardCache>(
@@ -28,10 +39,20 @@ function lacksStartedShift(shifts: GuardCache['shifts'], entries: OutboxEntry[])
   );
 }
 
-export async function refreshCache(api: ApiClient, store: LocalStore): Promise<void> {
+/** A refresh replaces old data. On a phone that stays offline it expires instead, once no cached shift needs it. */
+function getExpiryDeletions(store: LocalStore, now: Instant): RowChange[] {
+  const metadata = getCacheMetadata(store);
+  const isOld = metadata !== undefined && now > addDays(metadata.refreshedAt, MAX_CACHE_AGE_DAYS);
+  const isNeeded = getCacheSection(store, 'shifts')?.some(({ plannedEnd }) => now < addDays(plannedEnd, 1));
+  // The profile stays, because it keeps the guard signed in.
+  return isOld && !isNeeded ? getSyncedDataDeletions(store).filter(({ id }) => id !== 'profile') : [];
+}
+
+export async function refreshCache(api: ApiClient, store: LocalStore, now: Instant): Promise<void> {
+  await store.commitChanges(() => getExpiryDeletions(store, now));
   // Only what was acknowledged before the request is certain to be in the response.
   const cachedIds = new Set(getAcknowledgedEntries(store).map(({ id }) => id));
-  const knownHashes = store.getRow(cacheTable, HASHES_ROW_ID) as string | undefined;
+  const knownHashes = getCacheMetadata(store)?.hashes;
   const { hashes, changedSections } = await api.get('/guard-cache', GuardCacheResponseSchema, { hashes: knownHashes });
 
   await store.commitChanges(() => {
@@ -39,7 +60,7 @@ export async function refreshCache(api: ApiClient, store: LocalStore): Promise<v
     if (changedSections.shifts && lacksStartedShift(changedSections.shifts, newerEntries)) return [];
     return [
       ...Object.entries(changedSections).map(([name, section]) => cacheTable.putRow(name, section)),
-      ...(hashes === knownHashes ? [] : [cacheTable.putRow(HASHES_ROW_ID, hashes)]),
+      cacheTable.putRow(METADATA_ROW_ID, { hashes, refreshedAt: now }),
       ...[...cachedIds].map((id) => outboxTable.deleteRow(id)),
     ];
   });

@@ -62,7 +62,7 @@ export function createGuardClient(
   const urgentLoop = createLoop(() => sendEntries(true));
   const recordLoop = createLoop(() => sendEntries(false));
   const photoLoop = createLoop(() => uploadPhotos(api, store, adapters.photoStorage));
-  const cacheLoop = createLoop(() => refreshCache(api, store).then(markSynced));
+  const cacheLoop = createLoop(() => refreshCache(api, store, clock.getNow()).then(markSynced));
 
   /** After a restart no location is pending, and the entry is released without one. */
   async function releaseWithLocation(id: string): Promise<void> {

@@ -2,7 +2,7 @@ import type { Pass } from '../schemas/passes.ts';
 import type { RoutePlan } from '../schemas/routes.ts';
 import type { CheckpointState, Shift, ShiftSummary } from '../schemas/shifts.ts';
 import { getPercentRoundedDown, getPercentRoundedHalfUp } from './percent.ts';
-import { getRoundIndex, getRounds, type Round } from './rounds.ts';
+import { countRounds, getRoundIndex, getRounds, type Round } from './rounds.ts';
 import type { Instant } from './time.ts';
 
 /** What a shift stores about its passes, so that no summary has to read them. */
@@ -79,24 +79,25 @@ export function computeProgress(shift: PatrolShift, passes: ScannedPass[]): Shif
   return addPassesToProgress(shift, EMPTY_PROGRESS, evaluatePasses(shift, passes));
 }
 
-function countClosedRounds(shift: PatrolShift, rounds: Round[], now: Instant): number {
+function countClosedRounds(shift: PatrolShift, roundCount: number, now: Instant): number {
   switch (shift.status) {
     case 'planned':
       return 0;
     case 'active':
-      return getRoundIndex(rounds, now);
+      return getRoundIndex(getShiftRounds(shift), now);
     case 'ended':
     case 'missed':
-      return rounds.length;
+      return roundCount;
   }
 }
 
 /** The state of every expected pass, indexed by round and then by position in the route. */
 export function getCheckpointStates(shift: PatrolShift & ShiftProgress, now: Instant): CheckpointState[][] {
-  const checkpointIds = shift.routePlan?.checkpointIds ?? [];
-  const rounds = getShiftRounds(shift);
-  const closedRoundCount = countClosedRounds(shift, rounds, now);
-  return rounds.map((_round, roundIndex) =>
+  if (shift.routePlan === null) return [];
+  const { checkpointIds } = shift.routePlan;
+  const roundCount = countRounds(shift, shift.routePlan);
+  const closedRoundCount = countClosedRounds(shift, roundCount, now);
+  return Array.from({ length: roundCount }, (_round, roundIndex) =>
     checkpointIds.map((_checkpointId, checkpointIndex) => {
       const cell = shift.passGrid[roundIndex * checkpointIds.length + checkpointIndex];
       if (cell === CELLS.passed) return 'passed';

@@ -14,15 +14,20 @@ type RouteTiming = Pick<RoutePlan, 'maxMinutes' | 'repeatEveryMinutes'>;
 
 const MAX_EARLY_MINUTES = 10;
 
-export function getRounds(shift: ShiftTimes, { maxMinutes, repeatEveryMinutes }: RouteTiming): Round[] {
+export function countRounds(shift: ShiftTimes, { maxMinutes, repeatEveryMinutes }: RouteTiming): number {
+  if (repeatEveryMinutes === null) return 1;
+  const shiftMinutes = getMinutesBetween(shift.plannedStart, shift.plannedEnd);
+  return Math.max(1, Math.floor((shiftMinutes - maxMinutes) / repeatEveryMinutes) + 1);
+}
+
+export function getRounds(shift: ShiftTimes, timing: RouteTiming): Round[] {
+  const { maxMinutes, repeatEveryMinutes } = timing;
   if (repeatEveryMinutes === null) {
     const plannedAt = shift.actualStart ?? shift.plannedStart;
     return [{ opensAt: plannedAt, plannedAt, dueAt: addMinutes(plannedAt, maxMinutes) }];
   }
-  const plannedMinutes = getMinutesBetween(shift.plannedStart, shift.plannedEnd);
-  const roundCount = Math.max(1, Math.floor((plannedMinutes - maxMinutes) / repeatEveryMinutes) + 1);
   const earlyMinutes = Math.min(MAX_EARLY_MINUTES, repeatEveryMinutes - maxMinutes);
-  return Array.from({ length: roundCount }, (_, roundIndex) => {
+  return Array.from({ length: countRounds(shift, timing) }, (_, roundIndex) => {
     const plannedAt = addMinutes(shift.plannedStart, roundIndex * repeatEveryMinutes);
     return {
       opensAt: addMinutes(plannedAt, -earlyMinutes),

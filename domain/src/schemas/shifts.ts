@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { BooleanParameterSchema, ListQuerySchema } from './lists.ts';
 import {
+  DateSchema,
   defaultToNull,
   IdSchema,
   InstantSchema,
@@ -84,6 +85,8 @@ export const ShiftListQuerySchema = v.object({
   ...ListQuerySchema.entries,
   guardId: v.optional(IdSchema),
   status: v.optional(v.picklist(SHIFT_STATUSES)),
+  /** The date of `plannedStart` in the site's time zone. */
+  date: v.optional(DateSchema),
   /** With `startsBefore`, a half-open range of `plannedStart`. */
   startsFrom: v.optional(InstantSchema),
   startsBefore: v.optional(InstantSchema),

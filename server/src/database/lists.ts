@@ -19,12 +19,12 @@ function decodeCursor(cursor: string): v.InferOutput<typeof CursorSchema> {
   return result.output;
 }
 
-/** Keyset pagination over (`field`, `id`): a late page costs as little as the first. */
-export async function fetchPage<Schema, Table extends keyof Schema, Row extends { id: string | number }>(
+/** Keyset pagination over (`field`, `id`): a late page costs as little as the first. It selects one extra row. */
+export function limitToPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   { limit, cursor }: PageQuery,
   { table, field, direction = 'asc' }: SortOrder<Row>,
-): Promise<Page<Row>> {
+): SelectQueryBuilder<Schema, Table, Row> {
   const [sortColumn, idColumn] = [sql.ref(`${table}.${field}`), sql.ref(`${table}.id`)];
   let pageQuery = query
     .orderBy(sortColumn, direction)
@@ -38,9 +38,18 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row extends 
       sql`(${sortValue}, ${id})`,
     );
   }
-  const rows = (await pageQuery.execute()) as Row[];
+  return pageQuery;
+}
+
+export async function fetchPage<Schema, Table extends keyof Schema, Row extends { id: string | number }>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { limit, cursor }: PageQuery,
+  sortOrder: SortOrder<Row>,
+): Promise<Page<Row>> {
+  const rows = (await limitToPage(query, { limit, cursor }, sortOrder).execute()) as Row[];
   const lastItem = rows.length > limit ? rows[limit - 1] : undefined;
-  const nextCursor = lastItem && Buffer.from(JSON.stringify([lastItem[field], lastItem.id])).toString('base64url');
+  const nextCursor =
+    lastItem && Buffer.from(JSON.stringify([lastItem[sortOrder.field], lastItem.id])).toString('base64url');
   return { items: rows.slice(0, limit), nextCursor: nextCursor ?? null };
 }
 

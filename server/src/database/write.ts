@@ -18,6 +18,7 @@ export interface Write extends Actor {
   now: Instant;
   publishChange(change: Omit<Change, 'orgId'>): void;
   enqueueJob<Data extends object>(job: QueueJob<Data>, data: Data): Promise<void>;
+  enqueueJobs<Data extends object>(job: QueueJob<Data>, dataList: Data[]): Promise<void>;
 }
 
 export async function runWrite<Result>(
@@ -35,6 +36,10 @@ export async function runWrite<Result>(
       publishChange: (change) => changes.push({ ...change, orgId }),
       async enqueueJob(job, data) {
         await context.jobQueue.send(job.name, data, { db: fromKysely(transaction) });
+      },
+      async enqueueJobs(job, dataList) {
+        const entries = dataList.map((data) => ({ data }));
+        await context.jobQueue.insert(job.name, entries, { db: fromKysely(transaction) });
       },
     }),
   );

@@ -6,7 +6,7 @@ import { runWrite } from '../../src/database/write.ts';
 import { setInvitationStatus } from '../../src/features/auth/password-links.ts';
 import { openSession } from '../../src/features/auth/sessions.ts';
 import { createOrganisation } from '../../src/features/organisation/service.ts';
-import { insertUser } from '../../src/features/users/service.ts';
+import { insertUser } from '../../src/features/users/invitations.ts';
 import { type ApiClient, createApiClient, PASSWORD } from './api-client.ts';
 import type { TestServer } from './test-server.ts';
 

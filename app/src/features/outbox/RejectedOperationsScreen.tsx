@@ -1,6 +1,8 @@
 import { describeErrorCode } from '@patrol/domain/locales/describe';
+import { useAdapters } from '../../adapters/adapters.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { type OutboxEntry, outboxTable, retryEntry, sortByCapture } from '../../sync/outbox.ts';
+import { removeRejectedEntry } from '../../sync/photo-uploads.ts';
 import { Button } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { Row } from '../../ui/Layout.tsx';
@@ -9,12 +11,15 @@ import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { RejectedPhotos } from '../photos/RejectedPhotos.tsx';
 import { useCacheSection, useGuardClient, useLocalRows } from './use-guard-client.ts';
+import { useRejectedCount } from './use-outbox.ts';
 
 function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const requestConfirmation = useConfirm();
+  const { photoStorage } = useAdapters();
   const { store, syncNow } = useGuardClient();
   const checkpoint = useCacheSection('checkpoints').find(
     ({ id }) => entry.type === 'createPass' && id === entry.payload.checkpointId,
@@ -28,7 +33,7 @@ function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
       confirmLabel: t('common.remove'),
     };
     if (await requestConfirmation({ ...question, isDestructive: true })) {
-      await store.commitChanges(() => [outboxTable.deleteRow(entry.id)]);
+      await removeRejectedEntry(store, photoStorage, entry.id);
     }
   });
 
@@ -50,7 +55,7 @@ export function RejectedOperationsScreen() {
   const entries = sortByCapture(useLocalRows(outboxTable).filter(({ state }) => state === 'rejected'));
   return (
     <Screen title={t('guard.rejected.title')}>
-      {entries.length === 0 ? (
+      {useRejectedCount() === 0 ? (
         <EmptyState icon="check-circle-outline" title={t('guard.rejected.empty')} />
       ) : (
         <Text color="muted">{t('guard.rejected.explanation')}</Text>
@@ -58,6 +63,7 @@ export function RejectedOperationsScreen() {
       {entries.map((entry) => (
         <RejectedEntryPanel key={entry.id} entry={entry} />
       ))}
+      <RejectedPhotos />
     </Screen>
   );
 }

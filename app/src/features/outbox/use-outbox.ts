@@ -1,16 +1,18 @@
 import { useSyncExternalStore } from 'react';
 import type { SyncStatus } from '../../sync/guard-client.ts';
 import { isUnsent, outboxTable } from '../../sync/outbox.ts';
-import { photoUploadTable } from '../../sync/photo-uploads.ts';
+import { isUploadRejected, photoUploadTable } from '../../sync/photo-uploads.ts';
 import { useGuardClient, useLocalRows } from './use-guard-client.ts';
 
 /** The number of records and photos that the server does not have yet. */
 export function useUnsentCount(): number {
-  return useLocalRows(outboxTable).filter(isUnsent).length + useLocalRows(photoUploadTable).length;
+  const unsentUploads = useLocalRows(photoUploadTable).filter((upload) => !isUploadRejected(upload));
+  return useLocalRows(outboxTable).filter(isUnsent).length + unsentUploads.length;
 }
 
 export function useRejectedCount(): number {
-  return useLocalRows(outboxTable).filter(({ state }) => state === 'rejected').length;
+  const rejectedUploads = useLocalRows(photoUploadTable).filter(isUploadRejected);
+  return useLocalRows(outboxTable).filter(({ state }) => state === 'rejected').length + rejectedUploads.length;
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -26,7 +26,7 @@ function EndShiftForm({ shift }: { shift: Shift }) {
   const showToast = useToast();
   const { clock } = useAdapters();
   const client = useGuardClient();
-  const draftCount = useOpenDraftCount(shift);
+  const draftCount = useOpenDraftCount();
   const { expectedCount, missedCount } = getShiftSummary({ ...useShiftProgress(shift), status: 'ended' }, useNow());
   useLocationWatch();
 
@@ -34,7 +34,7 @@ function EndShiftForm({ shift }: { shift: Shift }) {
     schema: EndFormSchema,
     defaultValues: { handoverNote: '' },
     async onSubmit({ handoverNote }) {
-      if (draftCount > 0) throw new AppError('open_drafts', `shift ${shift.id} has ${draftCount} open drafts`);
+      if (draftCount > 0) throw new AppError('open_drafts', `draftCount is ${draftCount}`);
       await client.enqueueFieldAction('endShift', {
         shiftId: shift.id,
         occurredAt: clock.getNow(),
@@ -52,7 +52,7 @@ function EndShiftForm({ shift }: { shift: Shift }) {
         <Banner tone="warning" message={t('guard.end.unscanned', { count: missedCount, total: expectedCount })} />
       )}
       {missedCount === 0 && expectedCount > 0 && <Banner tone="success" message={t('guard.end.allScanned')} />}
-      <OpenDrafts shift={shift} />
+      <OpenDrafts />
       <TextInput
         label={t('guard.end.handoverNote')}
         hint={t('guard.end.handoverHint')}

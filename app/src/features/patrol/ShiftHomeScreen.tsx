@@ -9,10 +9,12 @@ import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useNow } from '../../ui/use-now.ts';
+import { OpenDrafts } from '../events/OpenDrafts.tsx';
 import { ReportActions } from '../events/ReportActions.tsx';
 import { RejectedOperationsLink } from '../outbox/RejectedOperationsLink.tsx';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
 import { useGuardClient, useHasCache } from '../outbox/use-guard-client.ts';
+import { PrivacyNotice } from '../privacy/PrivacyNotice.tsx';
 import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
 import { SiteBriefing } from '../safety/SiteBriefing.tsx';
 import { WelfareCheckPanel } from '../safety/WelfareCheckPanel.tsx';
@@ -118,12 +120,13 @@ export function ShiftHomeScreen() {
 
   return (
     <Screen title={t('navigation.shift')} footer={shift && <PrimaryAction shift={shift} />}>
+      <PrivacyNotice />
       <SyncBadge />
       <RejectedOperationsLink />
       {shift ? <PostPanel shift={shift} /> : <NoShiftState />}
       {shift && (activeShift || canStartShift(shift, now)) && <LocationWatch />}
       {activeShift && <WelfareCheckPanel shift={activeShift} />}
-      {activeShift && <ReportActions shift={activeShift} />}
+      {activeShift ? <ReportActions shift={activeShift} /> : <OpenDrafts />}
       {shift && <SiteBriefing shift={shift} />}
       <NotificationPrompt />
       {activeShift?.routePlan && (

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { QueryParameters } from '../../api/http-client.ts';
-import { useAllItems } from '../../queries/use-queries.ts';
+import { useAllItems, useRecordsById } from '../../queries/use-queries.ts';
 import { QueryView } from '../States.tsx';
 import { MultiSelectInput, type MultiSelectInputProps, SelectInput, type SelectInputProps } from './SelectInput.tsx';
 
@@ -12,17 +12,20 @@ interface RecordSource {
 
 const NamedRecordSchema = v.object({ id: v.string(), name: v.string() });
 
-function useRecordOptions({ path, query }: RecordSource) {
+function useRecordOptions({ path, query }: RecordSource, selectedIds: string[]) {
   const records = useAllItems(path, NamedRecordSchema, query);
+  // A selected record is not in the list once it is archived or deactivated.
+  const unlistedIds = selectedIds.filter((selectedId) => records.data?.every(({ id }) => id !== selectedId));
+  const unlistedRecords = useRecordsById(path, NamedRecordSchema, unlistedIds);
   return {
-    options: (records.data ?? []).map(({ id, name }) => ({ value: id, label: name })),
+    options: [...unlistedRecords, ...(records.data ?? [])].map(({ id, name }) => ({ value: id, label: name })),
     emptyContent: records.data === undefined ? <QueryView query={records}>{() => null}</QueryView> : undefined,
   };
 }
 
 /** Picks the id of one record. */
 export function RecordInput({ path, query, ...props }: RecordSource & Omit<SelectInputProps<string>, 'options'>) {
-  return <SelectInput {...props} {...useRecordOptions({ path, query })} />;
+  return <SelectInput {...props} {...useRecordOptions({ path, query }, props.value ? [String(props.value)] : [])} />;
 }
 
 /** Picks the ids of several records. */
@@ -31,5 +34,5 @@ export function MultiRecordInput({
   query,
   ...props
 }: RecordSource & Omit<MultiSelectInputProps<string>, 'options'>) {
-  return <MultiSelectInput {...props} {...useRecordOptions({ path, query })} />;
+  return <MultiSelectInput {...props} {...useRecordOptions({ path, query }, props.value ?? [])} />;
 }

@@ -64,11 +64,13 @@ async function sendPasswordLink(context: ServerContext, request: PasswordLinkReq
       subject,
       text: t(`auth.${request.purpose}Email.text`, values),
     });
+    await setInvitationStatus(context.database, request.accountId, 'sent');
   } catch (error) {
     await setInvitationStatus(context.database, request.accountId, 'failed');
     throw error;
+  } finally {
+    context.changeBus.publishChange({ orgId: user.orgId, topic: 'users', id: user.id, siteId: null, guardId: null });
   }
-  await setInvitationStatus(context.database, request.accountId, 'sent');
 }
 
 export const sendPasswordLinkJob: QueueJob<PasswordLinkRequest> = { name: 'send-password-link', run: sendPasswordLink };

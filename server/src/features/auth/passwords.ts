@@ -76,6 +76,8 @@ export async function setPassword(context: ServerContext, { code, password }: Se
     await transaction.deleteFrom('sessions').where('accountId', '=', user.accountId).execute();
     await setInvitationStatus(transaction, user.accountId, 'accepted');
     await insertAuditEntry(write, { action: 'setPassword', entity: 'user', entityId: user.userId });
-    write.publishChange({ topic: 'access', id: user.userId, siteId: null, guardId: null });
+    for (const topic of ['access', 'users'] as const) {
+      write.publishChange({ topic, id: user.userId, siteId: null, guardId: null });
+    }
   });
 }

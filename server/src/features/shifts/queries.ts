@@ -1,9 +1,9 @@
 import { hasCoordinates } from '@patrol/domain/rules/distance';
 import { getShiftSummary } from '@patrol/domain/rules/progress';
-import { getEarlier, getLater, type Instant } from '@patrol/domain/rules/time';
+import { addDays, getEarlier, getLater, type Instant } from '@patrol/domain/rules/time';
 import type { Page } from '@patrol/domain/schemas/lists';
 import type { Shift, ShiftDetail, ShiftListQuery } from '@patrol/domain/schemas/shifts';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
@@ -55,6 +55,13 @@ export function listShifts(database: Database, caller: Caller, query: ShiftListQ
     .where('cancelledAt', query.cancelled ? 'is not' : 'is', null)
     .where(matchFilters({ siteId: query.siteId, guardId: query.guardId, status: query.status }))
     .where(matchSearch(query.search, ['siteName', 'guardName']));
+  if (query.date !== undefined) {
+    // The wider range covers every time zone and lets the query use an index.
+    shifts = shifts
+      .where('plannedStart', '>', addDays(query.date, -1))
+      .where('plannedStart', '<', addDays(query.date, 2))
+      .where(sql`(planned_start at time zone timezone)::date`, '=', query.date);
+  }
   if (query.startsFrom !== undefined) shifts = shifts.where('plannedStart', '>=', query.startsFrom);
   if (query.startsBefore !== undefined) shifts = shifts.where('plannedStart', '<', query.startsBefore);
   return fetchPage(shifts, query, { table: 'shiftDetails', field: 'plannedStart', direction: 'desc' });

@@ -11,6 +11,8 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
     '/sync',
     {
       config: { roles: ['guard'] },
+      // The response is mostly random ids, which do not compress.
+      compress: false,
       schema: {
         summary: 'Store a batch of operations, each at most once',
         body: SyncRequestSchema,

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import { PASSWORD } from '../../server/test/support/api-client.ts';
+import { fillField, pressButton } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+async function submitSignIn({ user }, { phone = createPhone(backend), password = PASSWORD } = {}) {
+  await launchApp(phone);
+  await fillField('Email', user.email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+test.each([
+  ['guard', 'Shift'],
+  ['supervisor', 'Dashboard'],
+  ['client', 'Shared reports'],
+])('a %s lands on %s', async (role, tabName) => {
+  const { admin, client } = await backend.createAgency(backend.server);
+
+  await submitSignIn(
+    await backend.createUser(backend.server, admin, { role, clientId: role === 'client' ? client.id : null }),
+  );
+
+  expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeOnTheScreen();
+});
+
+test('a wrong password is explained', async () => {
+  await submitSignIn(await backend.createAdmin(backend.server), { password: 'wrong password' });
+
+  expect(await screen.findByText('The email or the password is wrong.')).toBeOnTheScreen();
+});
+
+test('without a connection, sign-in is unavailable', async () => {
+  const phone = createPhone(backend);
+  phone.network.goOffline();
+
+  await submitSignIn(await backend.createAdmin(backend.server), { phone });
+
+  expect(await screen.findByText('Sign-in unavailable, retry')).toBeOnTheScreen();
+});
+
+test('an account without a profile is told to ask for access', async () => {
+  const admin = await backend.createAdmin(backend.server);
+  const formerGuard = await backend.createUser(backend.server, admin);
+  await admin.delete(`/users/${formerGuard.user.id}`);
+
+  await submitSignIn(formerGuard);
+
+  expect(await screen.findByText('Ask your administrator for access')).toBeOnTheScreen();
+});
+
+test('acceptance 8: a guard has no access to Records, and no tab leads there', async () => {
+  const { guard } = await backend.createAgency(backend.server);
+  await launchApp(createPhone(backend), { signedInAs: guard, url: '/sites' });
+  await screen.findByText('You have no access to this page');
+
+  await pressButton('Go to the start page');
+
+  const tabs = await screen.findAllByRole('tab');
+  expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(['Shift', 'Tasks', 'Messages', 'Settings']);
+});

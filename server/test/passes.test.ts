@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import { createAgency } from './support/agency.ts';
+import { buildPass, buildStart } from './support/operations.ts';
+import { setUpServer } from './support/set-up-server.ts';
+
+const server = await setUpServer();
+
+async function postPass(values, agencyOptions = {}) {
+  const { guard, shift, checkpoints } = await createAgency(server, agencyOptions);
+  await guard.syncOperations(buildStart(shift));
+  const { id, payload } = buildPass(shift, checkpoints[0], values);
+  return guard.request('POST', '/passes', { id, ...payload });
+}
+
+test('the server derives distance, state and flags, and ignores them in a request', async () => {
+  const response = await postPass({ lat: 52.5218, distanceM: 0, state: 'late', flags: [] });
+
+  expect(response).toMatchObject({
+    status: 201,
+    body: { distanceM: expect.closeTo(200.15, 2), state: 'passed', flags: ['off_location'] },
+  });
+});
+
+test('an instant with an offset is stored in UTC', async () => {
+  const { body } = await postPass({ scannedAt: '2020-06-01T12:00:00+02:00' });
+
+  expect(body.scannedAt).toBe('2020-06-01T10:00:00.000Z');
+});
+
+test('a manual pass is rejected unless the site allows it', async () => {
+  const response = await postPass({ method: 'manual', reason: 'Tag missing' });
+
+  expect(response).toMatchObject({ status: 422, body: { code: 'manual_pass_not_allowed' } });
+});
+
+test('a manual pass needs a reason', async () => {
+  const response = await postPass({ method: 'manual' }, { site: { allowManualPass: true } });
+
+  expect(response).toMatchObject({ status: 422, body: { fields: { reason: 'reason_required' } } });
+});
+
+test('following the cursor lists each pass once', async () => {
+  const { guard, shift, checkpoints } = await createAgency(server);
+  const passes = checkpoints.map((checkpoint) => buildPass(shift, checkpoint));
+  await guard.syncOperations(...passes);
+
+  const firstPage = await guard.get(`/passes?shiftId=${shift.id}&limit=2`);
+  const secondPage = await guard.get(`/passes?shiftId=${shift.id}&limit=2&cursor=${firstPage.nextCursor}`);
+
+  expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(passes.map(({ id }) => id).sort());
+  expect(secondPage.nextCursor).toBeNull();
+});

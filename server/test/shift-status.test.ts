@@ -1,0 +1,203 @@
+import { addMinutes, addSeconds } from '@patrol/domain/rules/time';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createAgency } from './support/agency.ts';
+import { buildEnd, buildPass, buildStart } from './support/operations.ts';
+import { setUpServer } from './support/set-up-server.ts';
+
+const server = await setUpServer();
+const PLANNED_START = '2027-02-01T17:00:00.000Z';
+
+const getShiftTime = (minutes) => addMinutes(PLANNED_START, minutes);
+
+beforeEach(() => server.clock.setTime(PLANNED_START));
+
+async function createScenario() {
+  const agency = await createAgency(server);
+  return { ...agency, getShift: () => agency.admin.get(`/shifts/${agency.shift.id}`) };
+}
+
+async function runJobsAt(instant) {
+  server.clock.setTime(instant);
+  await server.runScheduledJobs();
+}
+
+describe('Start', () => {
+  test('30 min early is allowed', async () => {
+    const { guard, shift, getShift } = await createScenario();
+
+    await guard.syncOperations(buildStart(shift, { occurredAt: getShiftTime(-30), lat: 52.5, lng: 13.4 }));
+
+    expect(await getShift()).toMatchObject({
+      status: 'active',
+      actualStart: getShiftTime(-30),
+      startLat: 52.5,
+      flags: [],
+    });
+  });
+
+  test.each([-31, 481])('%i min after plannedStart is outside the window', async (minutes) => {
+    const { guard, shift } = await createScenario();
+
+    const [result] = await guard.syncOperations(
+      buildStart(shift, { occurredAt: getShiftTime(minutes), reason: 'Bus' }),
+    );
+
+    expect(result).toMatchObject({ status: 422, code: 'start_outside_window' });
+  });
+
+  test('after 60 min needs a reason', async () => {
+    const { guard, shift } = await createScenario();
+
+    const [result] = await guard.syncOperations(buildStart(shift, { occurredAt: getShiftTime(61) }));
+
+    expect(result).toMatchObject({ status: 422, fields: { reason: 'reason_required' } });
+  });
+
+  test('after 60 min with a reason is flagged late_start', async () => {
+    const { guard, shift, getShift } = await createScenario();
+    await runJobsAt(getShiftTime(61));
+
+    await guard.syncOperations(buildStart(shift, { occurredAt: getShiftTime(61), reason: 'Flat tyre' }));
+
+    expect(await getShift()).toMatchObject({ status: 'active', flags: ['late_start'], lateStartReason: 'Flat tyre' });
+  });
+
+  test('made offline takes precedence over missed', async () => {
+    const { guard, shift, getShift } = await createScenario();
+    await runJobsAt(getShiftTime(90));
+
+    await guard.syncOperations(buildStart(shift));
+
+    expect(await getShift()).toMatchObject({ status: 'active', flags: [] });
+  });
+
+  test('made offline takes precedence over a reschedule', async () => {
+    const { admin, guard, shift, getShift } = await createScenario();
+    await admin.patch(`/shifts/${shift.id}`, { version: shift.version, plannedStart: getShiftTime(300) });
+
+    await guard.syncOperations(buildStart(shift, { shiftVersion: shift.version }));
+
+    expect(await getShift()).toMatchObject({ status: 'active', flags: ['schedule_changed'] });
+  });
+
+  test('made offline restores a deleted shift', async () => {
+    const { admin, guard, shift, getShift } = await createScenario();
+    await admin.delete(`/shifts/${shift.id}`);
+
+    await guard.syncOperations(buildStart(shift, { shiftVersion: shift.version }));
+
+    expect(await getShift()).toMatchObject({ status: 'active', cancelledAt: null, flags: ['schedule_changed'] });
+  });
+
+  test('the earliest of several counts', async () => {
+    const { guard, shift, getShift } = await createScenario();
+
+    await guard.syncOperations(
+      ...[-5, -10, -1].map((minutes) => buildStart(shift, { occurredAt: getShiftTime(minutes) })),
+    );
+
+    expect((await getShift()).actualStart).toBe(getShiftTime(-10));
+  });
+
+  test('makes a pass count that arrived before it', async () => {
+    const { guard, shift, checkpoints, getShift } = await createScenario();
+    const pass = buildPass(shift, checkpoints[0]);
+
+    await guard.syncOperations(pass, buildStart(shift));
+
+    expect(await guard.get(`/passes/${pass.id}`)).toMatchObject({ state: 'passed', flags: [] });
+    expect((await getShift()).summary.onTimeCount).toBe(1);
+  });
+
+  test('fixes the route version that the phone had', async () => {
+    const { admin, guard, shift, route, getShift } = await createScenario();
+    await admin.patch(`/routes/${route.id}`, {
+      version: route.version,
+      checkpointIds: route.checkpointIds.slice(0, 1),
+    });
+
+    await guard.syncOperations(buildStart(shift, { routeVersion: route.version }));
+
+    expect((await getShift()).summary.expectedCount).toBe(3);
+  });
+});
+
+describe('End', () => {
+  test('without a Start is rejected', async () => {
+    const { guard, shift } = await createScenario();
+
+    expect(await guard.syncOperations(buildEnd(shift))).toMatchObject([{ status: 422, code: 'shift_not_started' }]);
+  });
+
+  test('the latest of several counts', async () => {
+    const { guard, shift, getShift } = await createScenario();
+    const ends = [100, 200, 150].map((minutes) => buildEnd(shift, { occurredAt: getShiftTime(minutes) }));
+
+    await guard.syncOperations(buildStart(shift), ...ends);
+
+    expect((await getShift()).actualEnd).toBe(getShiftTime(200));
+  });
+});
+
+describe('the missed-shift job', () => {
+  test.each([
+    [getShiftTime(60), 'planned'],
+    [addSeconds(getShiftTime(60), 1), 'missed'],
+  ])('at %s leaves the status %s', async (instant, status) => {
+    const { getShift } = await createScenario();
+
+    await runJobsAt(instant);
+
+    expect((await getShift()).status).toBe(status);
+  });
+
+  test('fixes the route version, so that a later edit does not change the KPI', async () => {
+    const { admin, route, getShift } = await createScenario();
+    await runJobsAt(getShiftTime(61));
+
+    await admin.patch(`/routes/${route.id}`, {
+      version: route.version,
+      checkpointIds: route.checkpointIds.slice(0, 1),
+    });
+
+    expect((await getShift()).summary).toMatchObject({ expectedCount: 3, missedCount: 3 });
+  });
+});
+
+describe('the auto-end job', () => {
+  async function createAbandonedShift(lastRecordMinutes = 400) {
+    const scenario = await createScenario();
+    const { guard, shift, checkpoints } = scenario;
+    server.clock.setTime(getShiftTime(lastRecordMinutes));
+    await guard.syncOperations(
+      buildStart(shift),
+      buildPass(shift, checkpoints[0], { scannedAt: getShiftTime(lastRecordMinutes) }),
+    );
+    return scenario;
+  }
+
+  test('ends a shift at its last record, 2 h after plannedEnd', async () => {
+    const { getShift } = await createAbandonedShift();
+
+    await runJobsAt(getShiftTime(600));
+
+    expect(await getShift()).toMatchObject({ status: 'ended', actualEnd: getShiftTime(400), flags: ['auto_ended'] });
+  });
+
+  test('waits while the last record is less than 2 h old', async () => {
+    const { getShift } = await createAbandonedShift(500);
+
+    await runJobsAt(getShiftTime(619));
+
+    expect((await getShift()).status).toBe('active');
+  });
+
+  test("is replaced by the guard's own End", async () => {
+    const { guard, shift, getShift } = await createAbandonedShift();
+    await runJobsAt(getShiftTime(600));
+
+    await guard.syncOperations(buildEnd(shift));
+
+    expect(await getShift()).toMatchObject({ actualEnd: shift.plannedEnd, flags: [] });
+  });
+});
