@@ -1,0 +1,92 @@
+import { type FieldEvent, FieldEventSchema } from '@patrol/domain/schemas/events';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { usePagedQuery } from '../../queries/use-queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { RecordList } from '../../ui/RecordList.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { describeEvent, EVENT_TYPE_ICONS } from './appearance.ts';
+import { EventStatusChip, SeverityChip } from './EventChips.tsx';
+import { EventFilters, useEventFilters } from './EventFilters.tsx';
+
+function EventSummary({ event }: { event: FieldEvent }) {
+  const t = useTranslate();
+  return (
+    <Column gap="none">
+      <Row>
+        <Text variant="strong">{describeEvent(t, event)}</Text>
+        {event.photoKeys.length > 0 && <Icon name="camera-outline" size={16} />}
+      </Row>
+      {event.text !== '' && (
+        <Text variant="caption" numberOfLines={2}>
+          {event.text}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function CaptionedValue({ value, caption }: { value: string; caption: string }) {
+  return (
+    <Column gap="none">
+      <Text>{value}</Text>
+      <Text variant="caption">{caption}</Text>
+    </Column>
+  );
+}
+
+export function EventList() {
+  const t = useTranslate();
+  const { formatDateTime } = useFormatter();
+  const { selectedId, openRecord } = useRecordNavigation('/events');
+  const { filters, isFiltered } = useEventFilters();
+  const formatCreation = ({ createdAt, timezone }: FieldEvent) => formatDateTime(createdAt, timezone);
+  const formatEventNumber = ({ number }: FieldEvent) => t('events.number', { number });
+  return (
+    <RecordList
+      query={usePagedQuery('/events', FieldEventSchema, filters)}
+      columns={[
+        { label: t('events.event'), flex: 3, render: (event) => <EventSummary event={event} /> },
+        {
+          label: t('common.site'),
+          flex: 1.5,
+          render: (event) => <CaptionedValue value={event.siteName} caption={formatEventNumber(event)} />,
+        },
+        {
+          label: t('events.time'),
+          flex: 1.5,
+          render: (event) => <CaptionedValue value={formatCreation(event)} caption={event.reporterName} />,
+        },
+        { label: t('events.severity'), flex: 1.2, render: (event) => <SeverityChip event={event} /> },
+        { label: t('common.status'), flex: 1.5, render: (event) => <EventStatusChip event={event} /> },
+      ]}
+      renderCard={(event) => (
+        <>
+          <EventSummary event={event} />
+          <Text variant="caption" color="text">
+            {[event.siteName, formatEventNumber(event), formatCreation(event)].join(' · ')}
+          </Text>
+          <Row wrap>
+            <EventStatusChip event={event} />
+            <SeverityChip event={event} />
+          </Row>
+        </>
+      )}
+      toolbar={
+        <EventFilters>
+          <Button
+            icon="phone-plus-outline"
+            label={t('events.phonedIn.action')}
+            onPress={() => openRecord(NEW_RECORD_ID)}
+          />
+        </EventFilters>
+      }
+      empty={{ icon: EVENT_TYPE_ICONS.incident, title: t('events.list.empty'), hint: t('events.list.emptyHint') }}
+      isFiltered={isFiltered}
+      selectedId={selectedId}
+      onPressItem={({ id }) => openRecord(id)}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { CachedEvent } from '@patrol/domain/schemas/events';
+import type { Shift } from '@patrol/domain/schemas/shifts';
+import { useState } from 'react';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { isUnsent } from '../../sync/outbox.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { RowFrame } from '../../ui/ListRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { StatusChip } from '../../ui/StatusChip.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useCacheSection, useOperations } from '../outbox/use-guard-client.ts';
+import { describeEvent, EVENT_STATUS_APPEARANCES } from './appearance.ts';
+
+interface OwnReport extends Omit<CachedEvent, 'number' | 'status'> {
+  /** Undefined until the cache holds the event. */
+  number?: number;
+  status: CachedEvent['status'] | 'unsent';
+}
+
+const COLLAPSED_REPORT_COUNT = 3;
+
+/** The shift's reports, newest first. */
+function useOwnReports(shiftId: string): OwnReport[] {
+  const cachedEvents = useCacheSection('events');
+  const queuedReports = useOperations('createEvent')
+    .filter((entry) => entry.payload.type !== 'visit' && !cachedEvents.some(({ id }) => id === entry.id))
+    .map((entry): OwnReport => ({ ...entry.payload, id: entry.id, status: isUnsent(entry) ? 'unsent' : 'open' }));
+  return [...cachedEvents, ...queuedReports].filter((report) => report.shiftId === shiftId).reverse();
+}
+
+function DeliveryChip({ status }: Pick<OwnReport, 'status'>) {
+  const t = useTranslate();
+  if (status === 'unsent') return <StatusChip icon="clock-outline" tone="warning" label={t('events.report.waiting')} />;
+  if (status === 'open') return <StatusChip icon="check" tone="muted" label={t('events.report.sent')} />;
+  return <StatusChip {...EVENT_STATUS_APPEARANCES[status]} label={t(`common.eventStatus.${status}`)} />;
+}
+
+function OwnReportRow({ report, timezone }: { report: OwnReport; timezone: string }) {
+  const t = useTranslate();
+  const { formatTime } = useFormatter();
+  const { number, text } = report;
+  return (
+    <RowFrame>
+      <Column fill gap="xs">
+        <Row wrap justify="space-between">
+          <Text variant="readout" color="muted">
+            {formatTime(report.createdAt, timezone)}
+            {number !== undefined && ` · ${t('events.number', { number })}`}
+          </Text>
+          <DeliveryChip status={report.status} />
+        </Row>
+        <Text variant="strong">{describeEvent(t, report)}</Text>
+        {text !== '' && (
+          <Text variant="caption" numberOfLines={2}>
+            {text}
+          </Text>
+        )}
+      </Column>
+    </RowFrame>
+  );
+}
+
+export function OwnReports({ shift }: { shift: Shift }) {
+  const t = useTranslate();
+  const reports = useOwnReports(shift.id);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownReports = isExpanded ? reports : reports.slice(0, COLLAPSED_REPORT_COUNT);
+  if (reports.length === 0) return null;
+  return (
+    <Panel title={t('events.report.own')} isFlush>
+      {shownReports.map((report) => (
+        <OwnReportRow key={report.id} report={report} timezone={shift.timezone} />
+      ))}
+      {shownReports.length < reports.length && (
+        <Button
+          variant="text"
+          label={t('events.showAll', { count: reports.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,43 @@
+import { EventDetailSchema, PhonedInEventSchema } from '@patrol/domain/schemas/events';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { hasStatus } from '../../app-error.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useApi } from '../../queries/use-queries.ts';
+import { FormBody } from '../../ui/forms/FormBody.tsx';
+import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
+import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
+import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { useEventOptions } from './use-event-options.ts';
+
+export function PhonedInForm() {
+  const t = useTranslate();
+  const api = useApi();
+  const options = useEventOptions();
+  const { generateId } = useAdapters();
+  const [id] = useState(() => generateId());
+  const { siteId } = useUrlFilters('siteId').filters;
+  const form = useSchemaForm({
+    schema: PhonedInEventSchema,
+    defaultValues: { id, siteId, type: 'incident', severity: 1, text: '' },
+    async onSubmit(values) {
+      await api.post('/events', EventDetailSchema, values).catch((error: unknown) => {
+        // 409 means that an earlier attempt was stored, and only its response was lost.
+        if (!hasStatus(error, 409)) throw error;
+      });
+      router.setParams({ id });
+    },
+  });
+  return (
+    <FormBody form={form}>
+      <RecordInput label={t('common.site')} path="/sites" {...form.bindField('siteId')} />
+      <ChipInput {...options.type} {...form.bindField('type')} />
+      <ChipInput {...options.category} {...form.bindField('category')} />
+      <ChipInput {...options.severity} {...form.bindField('severity')} />
+      <TextInput label={t('events.text')} hint={t('events.phonedIn.hint')} multiline {...form.bindField('text')} />
+    </FormBody>
+  );
+}

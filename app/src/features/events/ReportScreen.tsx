@@ -1,0 +1,45 @@
+import { MAX_PHOTOS_PER_EVENT } from '@patrol/domain/limits';
+import { isUrgentEvent } from '@patrol/domain/rules/events';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { FormBody } from '../../ui/forms/FormBody.tsx';
+import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
+import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { PhotoInput } from '../photos/PhotoInput.tsx';
+import type { EventDraft } from './drafts.ts';
+import { DraftScreen } from './DraftScreen.tsx';
+import { DraftStatus } from './DraftStatus.tsx';
+import { useDraftForm } from './use-draft-form.ts';
+import { useEventOptions } from './use-event-options.ts';
+
+function ReportForm({ draft }: { draft: EventDraft }) {
+  const t = useTranslate();
+  const options = useEventOptions();
+  const form = useDraftForm(draft, t('events.report.saved'));
+  return (
+    <FormBody form={form} submitLabel={t('events.report.send')} isLarge>
+      <ChipInput {...options.type} {...form.bindField('type')} />
+      <ChipInput {...options.category} {...form.bindField('category')} />
+      <ChipInput
+        {...options.severity}
+        {...form.bindField('severity')}
+        hint={isUrgentEvent(form.values) ? t('events.report.urgentHint') : undefined}
+      />
+      <TextInput label={t('events.text')} multiline {...form.bindField('text')} />
+      <PhotoInput
+        photoIds={form.values.photoIds}
+        onChange={form.bindField('photoIds').onChange}
+        maxCount={MAX_PHOTOS_PER_EVENT}
+      />
+      <DraftStatus draftId={draft.id} hasSaveFailed={form.hasSaveFailed} />
+    </FormBody>
+  );
+}
+
+export function ReportScreen() {
+  const t = useTranslate();
+  return (
+    <DraftScreen title={t('events.report.title')} newDraftType="incident">
+      {(draft) => <ReportForm draft={draft} />}
+    </DraftScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { describeEventCategory } from '@patrol/domain/locales/describe';
+import type { Translate } from '@patrol/domain/locales/translate';
+import type { EventContent, EventStatus, EventType, Severity } from '@patrol/domain/schemas/events';
+import type { IconName } from '../../ui/Icon.tsx';
+import type { StatusAppearance } from '../../ui/StatusChip.tsx';
+
+export const EVENT_TYPE_ICONS: Record<EventType, IconName> = {
+  incident: 'alert-outline',
+  alarm: 'alarm-light-outline',
+  intervention: 'wrench-outline',
+  visit: 'badge-account-outline',
+};
+
+export const EVENT_STATUS_APPEARANCES: Record<EventStatus, StatusAppearance> = {
+  open: { icon: 'circle-outline', tone: 'warning' },
+  acknowledged: { icon: 'eye-check-outline', tone: 'info' },
+  closed: { icon: 'check-circle-outline', tone: 'success' },
+};
+
+export const SEVERITY_APPEARANCES: Record<Severity, StatusAppearance> = {
+  1: { icon: 'chevron-up', tone: 'muted' },
+  2: { icon: 'chevron-double-up', tone: 'warning' },
+  3: { icon: 'chevron-triple-up', tone: 'danger' },
+};
+
+/** Such as "Incident · Break-in" or "Visit · Jo Meier". */
+export function describeEvent(
+  t: Translate,
+  { type, category, visitorName }: Pick<EventContent, 'type' | 'category'> & { visitorName?: string | null },
+): string {
+  const typeName = t(`common.eventType.${type}`);
+  const subject = type === 'visit' ? visitorName : describeEventCategory(t, category);
+  return subject && subject !== typeName ? `${typeName} · ${subject}` : typeName;
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { navigateBack } from '../../ui/ListDetailScreen.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useProfile } from '../auth/use-session.ts';
+import { useGuardClient } from '../outbox/use-guard-client.ts';
+import { useLocationWatch } from '../patrol/LocationWatch.tsx';
+import { useActiveShift } from '../patrol/use-local-shifts.ts';
+import { type DraftValues, DraftValuesSchema, type EventDraft, saveDraft, submitDraft } from './drafts.ts';
+
+/** A form that stores its draft with every change. `successMessage` is shown once the event is in the outbox. */
+export function useDraftForm(draft: EventDraft, successMessage: string) {
+  const showToast = useToast();
+  const { clock } = useAdapters();
+  const client = useGuardClient();
+  const orgId = useProfile().organisation.id;
+  const activeShiftId = useActiveShift()?.id;
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  useLocationWatch();
+
+  const form = useSchemaForm({
+    schema: DraftValuesSchema,
+    defaultValues: draft.values,
+    async onSubmit(values) {
+      await submitDraft(client, { ...draft, values }, { orgId, activeShiftId, now: clock.getNow() });
+      showToast(successMessage);
+      navigateBack('/guard');
+    },
+  });
+
+  function changeField(name: keyof DraftValues, value: unknown): void {
+    form.setFieldValue(name, value);
+    const values = { ...draft.values, ...form.values, [name]: value };
+    const updatedAt = draft.shiftId === activeShiftId ? clock.getNow() : draft.updatedAt;
+    saveDraft(client.store, { ...draft, values, updatedAt }).then(
+      () => setHasSaveFailed(false),
+      () => setHasSaveFailed(true),
+    );
+  }
+
+  return {
+    ...form,
+    hasSaveFailed,
+    hasUnsavedChanges: hasSaveFailed && !form.isSubmitting,
+    bindField: <Name extends keyof DraftValues>(name: Name) => ({
+      ...form.bindField(name),
+      onChange: (value: unknown) => changeField(name, value),
+    }),
+  };
+}
