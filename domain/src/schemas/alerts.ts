@@ -9,11 +9,15 @@ export type AlertType = (typeof ALERT_TYPES)[number];
 export const ALERT_STATUSES = ['open', 'acknowledged', 'resolved'] as const;
 export type AlertStatus = (typeof ALERT_STATUSES)[number];
 
-export const StoredLocationSchema = v.object({
+/** What the server stores of an SOS or a welfare check. */
+export const GuardSignalSchema = v.object({
+  id: v.string(),
+  occurredAt: StoredInstantSchema,
   lat: v.nullable(v.number()),
   lng: v.nullable(v.number()),
   accuracyM: v.nullable(v.number()),
 });
+export type GuardSignal = v.InferOutput<typeof GuardSignalSchema>;
 
 export const AlertSchema = v.object({
   id: v.string(),
@@ -26,8 +30,8 @@ export const AlertSchema = v.object({
   guardName: v.nullable(v.string()),
   guardPhone: v.nullable(v.string()),
   createdAt: StoredInstantSchema,
-  /** The deadline that was missed, or the device time of the first SOS. */
-  dueAt: StoredInstantSchema,
+  /** By type: the time of the first SOS, of the last record, of the planned start, or the round's `dueAt`. */
+  since: StoredInstantSchema,
   roundIndex: v.nullable(v.number()),
   sosCount: v.number(),
   lastContactAt: v.nullable(StoredInstantSchema),
@@ -46,16 +50,13 @@ const AlertEntrySchema = v.object({
 });
 export type AlertEntry = v.InferOutput<typeof AlertEntrySchema>;
 
-const SosSignalSchema = v.object({ id: v.string(), occurredAt: StoredInstantSchema, ...StoredLocationSchema.entries });
-export type SosSignal = v.InferOutput<typeof SosSignalSchema>;
-
 export const AlertDetailSchema = v.object({
   ...AlertSchema.entries,
   lastRecordAt: v.nullable(StoredInstantSchema),
   lastLat: v.nullable(v.number()),
   lastLng: v.nullable(v.number()),
   lastPositionAt: v.nullable(StoredInstantSchema),
-  sosSignals: v.array(SosSignalSchema),
+  sosSignals: v.array(GuardSignalSchema),
   history: v.array(AlertEntrySchema),
 });
 export type AlertDetail = v.InferOutput<typeof AlertDetailSchema>;

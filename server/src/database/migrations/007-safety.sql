@@ -5,8 +5,7 @@ create table alerts (
   shift_id record_id not null,
   site_id record_id not null,
   status text not null check (status in ('open', 'acknowledged', 'resolved')),
-  -- The deadline that was missed, or the device time of the first SOS.
-  due_at timestamptz not null,
+  since timestamptz not null,
   round_index integer,
   -- Null unless the alert is open and still has to escalate.
   escalates_at timestamptz,

@@ -1,10 +1,10 @@
 import type { Instant } from '@patrol/domain/rules/time';
-import type { Alert, AlertEntry, SosSignal } from '@patrol/domain/schemas/alerts';
+import type { Alert, AlertEntry, GuardSignal } from '@patrol/domain/schemas/alerts';
 import type { Generated } from 'kysely';
 
 export interface AlertRow extends Pick<
   Alert,
-  'id' | 'type' | 'status' | 'shiftId' | 'siteId' | 'dueAt' | 'roundIndex' | 'createdAt'
+  'id' | 'type' | 'status' | 'shiftId' | 'siteId' | 'since' | 'roundIndex' | 'createdAt'
 > {
   orgId: string;
   escalatesAt: Instant | null;
@@ -20,8 +20,8 @@ export interface SafetyTables {
     alertId: string;
     userId: string | null;
   };
-  sosSignals: SosSignal & { orgId: string; alertId: string; acknowledgedBy: string | null };
-  welfareChecks: SosSignal & { orgId: string; shiftId: string };
+  sosSignals: GuardSignal & { orgId: string; alertId: string; acknowledgedBy: string | null };
+  welfareChecks: GuardSignal & { orgId: string; shiftId: string };
   instructionConfirmations: {
     orgId: string;
     siteId: string;

@@ -1,0 +1,150 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchGuardApp, launchOnDuty, pressButton } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+const RECEIVED_TEXT = 'Received by the server';
+const SITE_WITH_PHONE = { site: { emergencyPhone: '+49 (0)40 555-110' } };
+
+async function holdSosButton() {
+  await fireEvent(await screen.findByRole('button', { name: 'SOS' }), 'longPress');
+}
+
+async function getAlerts(supervisor) {
+  return (await supervisor.get('/alerts')).items;
+}
+
+async function getSosSignals(supervisor) {
+  const [alert] = await getAlerts(supervisor);
+  return (await supervisor.get(`/alerts/${alert.id}`)).sosSignals;
+}
+
+async function sendAcknowledgedSos() {
+  const scenario = await launchOnDuty(backend, SITE_WITH_PHONE);
+  await holdSosButton();
+  await screen.findByText(RECEIVED_TEXT);
+  const [alert] = await getAlerts(scenario.supervisor);
+  await scenario.supervisor.post(`/alerts/${alert.id}/acknowledge`);
+  await screen.findByText('Acknowledged by Sam Supervisor');
+  return scenario;
+}
+
+test('a long press on a stacked screen sends an SOS with the location', async () => {
+  const { supervisor } = await launchOnDuty(backend);
+  await pressButton('Scan checkpoints');
+
+  await holdSosButton();
+
+  expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
+  expect(await getSosSignals(supervisor)).toMatchObject([backend.SITE_COORDINATES]);
+});
+
+test('a short press explains the button and sends nothing', async () => {
+  const { supervisor } = await launchGuardApp(backend);
+
+  await pressButton('SOS');
+
+  expect(await screen.findByText(/hold the red SOS button/)).toBeOnTheScreen();
+  expect(await getAlerts(supervisor)).toEqual([]);
+});
+
+test('an SOS can be sent without a long press', async () => {
+  await launchGuardApp(backend);
+
+  await pressButton('SOS');
+  await pressButton('Send SOS now');
+
+  expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
+});
+
+test('an SOS made offline is shown as not sent until the server has it, across a restart', async () => {
+  const { phone } = await launchOnDuty(backend);
+  phone.network.goOffline();
+  await holdSosButton();
+  await screen.findByText('Not sent yet');
+
+  await launchApp(phone, { url: '/guard/sos' });
+
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+  phone.network.goOnline();
+  expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
+});
+
+test('an SOS is sent while the request with the Start is stalled', async () => {
+  const { phone, admin, shift } = await launchGuardApp(backend);
+  phone.network.interceptRequests(({ options, forwardRequest }) =>
+    String(options.body).includes('startShift') ? new Promise(() => undefined) : forwardRequest(),
+  );
+  await pressButton('Start shift');
+
+  await holdSosButton();
+
+  expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
+  expect((await admin.get(`/shifts/${shift.id}`)).status).toBe('planned');
+});
+
+test('an SOS without a location fix is sent at once, and the location follows', async () => {
+  const { phone, supervisor } = await launchOnDuty(backend);
+  backend.server.clock.advanceMinutes(2);
+  await holdSosButton();
+  await screen.findByText(RECEIVED_TEXT);
+
+  phone.locationProvider.setLocation({ lat: 52.6, lng: 13.5 });
+
+  await waitFor(async () => expect(await getSosSignals(supervisor)).toMatchObject([{ lat: 52.6, lng: 13.5 }]));
+});
+
+test("the screen offers a call to the site's emergency number", async () => {
+  const { phone } = await launchGuardApp(backend, SITE_WITH_PHONE);
+  await holdSosButton();
+
+  await pressButton(/^Call emergency number/);
+
+  expect(phone.system.openUrl).toHaveBeenCalledWith('tel:+4940555110');
+});
+
+test('an acknowledged SOS names the supervisor and no longer offers the emergency call', async () => {
+  await sendAcknowledgedSos();
+
+  expect(screen.queryByRole('button', { name: /^Call emergency number/ })).toBeNull();
+});
+
+test('a second SOS is not shown as acknowledged because the first was', async () => {
+  await sendAcknowledgedSos();
+
+  await holdSosButton();
+
+  expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
+});
+
+test('an SOS that the phone cannot store is shown as not sent, although an earlier one was acknowledged', async () => {
+  const { phone } = await sendAcknowledgedSos();
+  phone.sqlite.faults.isDiskFull = true;
+
+  await holdSosButton();
+
+  expect(await screen.findByText('SOS not sent')).toBeOnTheScreen();
+});
+
+test('an SOS that the server rejects is shown as not accepted', async () => {
+  const { phone, shift } = await launchOnDuty(backend);
+  phone.network.interceptRequests(({ options, forwardRequest }) => {
+    options.body = options.body?.replace(shift.id, 'unknown-shift');
+    return forwardRequest();
+  });
+
+  await holdSosButton();
+
+  expect(await screen.findByText('SOS not accepted')).toBeOnTheScreen();
+});
+
+test('a guard without any shift is told so and offered the public emergency number', async () => {
+  await launchGuardApp(backend, { shift: { guardId: null } });
+
+  await holdSosButton();
+
+  expect(await screen.findByText('SOS cannot be sent')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call emergency number 112' })).toBeOnTheScreen();
+});

@@ -1,0 +1,118 @@
+import type { Language } from '@patrol/domain/locales/catalogues';
+import { describeEventCategory } from '@patrol/domain/locales/describe';
+import type { Translate } from '@patrol/domain/locales/translate';
+import { ESCALATE_AFTER_MINUTES } from '@patrol/domain/rules/alerts';
+import { addMinutes } from '@patrol/domain/rules/time';
+import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
+import { joinById } from '../../database/joins.ts';
+import { runWrite, type Write } from '../../database/write.ts';
+import { sendMailJob } from '../../jobs/send-mail.ts';
+import { getTranslator } from '../../translator.ts';
+import { insertAuditEntry } from '../audit/entries.ts';
+import { enqueuePush } from '../push/service.ts';
+import { selectUsers } from '../users/queries.ts';
+import { getAlert } from './queries.ts';
+import { buildAlertText, selectAlertsForUpdate, updateAlert } from './transitions.ts';
+
+interface Escalation {
+  data: { alertId: string } | { eventId: string };
+  url: URL;
+  buildText(t: Translate, language: Language): { title: string; body: string };
+}
+
+async function notifyAdmins(write: Write, { data, url, buildText }: Escalation): Promise<void> {
+  const admins = await selectUsers(write.transaction)
+    .where('users.orgId', '=', write.orgId)
+    .where('role', '=', 'admin')
+    .where('active', '=', true)
+    .execute();
+
+  function buildEscalationText(t: Translate, language: Language) {
+    const { title, body } = buildText(t, language);
+    return { title: t('safety.escalation.title', { title }), body };
+  }
+
+  const userIds = admins.map(({ id }) => id);
+  await enqueuePush(write, { userIds, data, isUrgent: true, buildText: buildEscalationText });
+  for (const { email, language } of admins) {
+    const t = getTranslator(language);
+    const { title, body } = buildEscalationText(t, language);
+    const text = t('safety.escalation.mail', { body, minutes: ESCALATE_AFTER_MINUTES, url: url.href });
+    await write.enqueueJob(sendMailJob, { to: email, subject: title, text });
+  }
+}
+
+async function escalateAlert(write: Write, alertId: string, publicUrl: string): Promise<void> {
+  const dueAlert = await selectAlertsForUpdate(write)
+    .where('id', '=', alertId)
+    .where('escalatesAt', '<=', write.now)
+    .executeTakeFirst();
+  // It was acknowledged since the job selected it, or another instance has escalated it.
+  if (dueAlert === undefined) return;
+  await updateAlert(write, dueAlert, { escalatesAt: null }, { action: 'escalated' });
+  const alert = await getAlert(write, alertId);
+  await notifyAdmins(write, {
+    data: { alertId },
+    url: new URL(`/alerts/${alertId}`, publicUrl),
+    buildText: (t, language) => buildAlertText(alert, t, language),
+  });
+}
+
+export async function escalateAlerts(context: ServerContext): Promise<void> {
+  const alerts = await context.database
+    .selectFrom('alerts')
+    .select(['orgId', 'id'])
+    .where('escalatesAt', '<=', context.getNow())
+    .execute();
+  for (const { orgId, id } of alerts) {
+    await runWrite(context, { orgId, userId: null }, (write) => escalateAlert(write, id, context.settings.PUBLIC_URL));
+  }
+}
+
+function selectUnescalatedEvents(database: Database) {
+  return database
+    .selectFrom('events')
+    .where('isUrgent', '=', true)
+    .where('status', '=', 'open')
+    .where('escalatedAt', 'is', null);
+}
+
+async function escalateEvent(write: Write, eventId: string, publicUrl: string): Promise<void> {
+  const { transaction, orgId, now } = write;
+  const event = await selectUnescalatedEvents(transaction)
+    .innerJoin('sites', (join) => join.on(joinById('sites', 'events.siteId')))
+    .select(['siteId', 'sites.name as siteName', 'number', 'type', 'category'])
+    .where('events.orgId', '=', orgId)
+    .where('events.id', '=', eventId)
+    .forNoKeyUpdate('events')
+    .executeTakeFirst();
+  if (event === undefined) return;
+  await transaction
+    .updateTable('events')
+    .set({ escalatedAt: now })
+    .where('orgId', '=', orgId)
+    .where('id', '=', eventId)
+    .execute();
+  await insertAuditEntry(write, { action: 'escalate', entity: 'event', entityId: eventId });
+  write.publishChange({ topic: 'events', id: eventId, siteId: event.siteId, guardId: null });
+  await notifyAdmins(write, {
+    data: { eventId },
+    url: new URL(`/events/${eventId}`, publicUrl),
+    buildText: (t) => ({
+      title: `${t('safety.escalation.event', { number: event.number })} · ${event.siteName}`,
+      body: `${t(`common.eventType.${event.type}`)} · ${describeEventCategory(t, event.category)}`,
+    }),
+  });
+}
+
+export async function escalateEvents(context: ServerContext): Promise<void> {
+  // Counted from syncedAt, because nobody could acknowledge the event while it waited on the phone.
+  const events = await selectUnescalatedEvents(context.database)
+    .select(['orgId', 'id'])
+    .where('syncedAt', '<=', addMinutes(context.getNow(), -ESCALATE_AFTER_MINUTES))
+    .execute();
+  for (const { orgId, id } of events) {
+    await runWrite(context, { orgId, userId: null }, (write) => escalateEvent(write, id, context.settings.PUBLIC_URL));
+  }
+}

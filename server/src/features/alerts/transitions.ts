@@ -1,0 +1,87 @@
+import type { Language } from '@patrol/domain/locales/catalogues';
+import { describeAlert } from '@patrol/domain/locales/describe-alert';
+import { createFormatter } from '@patrol/domain/locales/format';
+import type { Translate } from '@patrol/domain/locales/translate';
+import { type AlertCause, getEscalationTime } from '@patrol/domain/rules/alerts';
+import type { Alert, AlertEntry } from '@patrol/domain/schemas/alerts';
+import type { AuditAction } from '@patrol/domain/schemas/audit';
+import { nanoid } from 'nanoid';
+import type { Write } from '../../database/write.ts';
+import { insertAuditEntry } from '../audit/entries.ts';
+import { enqueuePush, getControlUserIds } from '../push/service.ts';
+import type { AlertRow } from '../safety/tables.ts';
+import { getAlert } from './queries.ts';
+
+type AlertReference = Pick<AlertRow, 'id' | 'siteId'>;
+type Transition = Pick<AlertEntry, 'action'> & Partial<Pick<AlertEntry, 'note'>>;
+
+const AUDIT_ACTIONS: Record<AlertEntry['action'], AuditAction> = {
+  raised: 'create',
+  repeated: 'update',
+  escalated: 'escalate',
+  acknowledged: 'acknowledge',
+  resolved: 'resolve',
+};
+
+async function recordTransition(write: Write, { id, siteId }: AlertReference, transition: Transition): Promise<void> {
+  const { transaction, orgId, userId, now } = write;
+  await transaction
+    .insertInto('alertEntries')
+    .values({ ...transition, orgId, userId, alertId: id, at: now })
+    .execute();
+  await insertAuditEntry(write, { action: AUDIT_ACTIONS[transition.action], entity: 'alert', entityId: id });
+  write.publishChange({ topic: 'alerts', id, siteId, guardId: null });
+}
+
+/** The caller holds the lock on `shift`. Returns the new alert's id. */
+export async function insertAlert(
+  write: Write,
+  shift: { id: string; siteId: string },
+  cause: AlertCause,
+): Promise<string> {
+  const alert = { ...cause, id: nanoid(), orgId: write.orgId, shiftId: shift.id, siteId: shift.siteId };
+  await write.transaction
+    .insertInto('alerts')
+    .values({ ...alert, status: 'open', createdAt: write.now, escalatesAt: getEscalationTime(cause.type, write.now) })
+    .execute();
+  await recordTransition(write, alert, { action: 'raised' });
+  return alert.id;
+}
+
+/** The caller holds the lock on `alert`. */
+export async function updateAlert(
+  write: Write,
+  alert: AlertReference,
+  values: Partial<AlertRow>,
+  transition: Transition,
+): Promise<void> {
+  await write.transaction
+    .updateTable('alerts')
+    .set(values)
+    .where('orgId', '=', write.orgId)
+    .where('id', '=', alert.id)
+    .execute();
+  await recordTransition(write, alert, transition);
+}
+
+/** Selects alerts and locks them until the transaction ends. */
+export function selectAlertsForUpdate({ transaction, orgId }: Write) {
+  return transaction.selectFrom('alerts').selectAll().where('orgId', '=', orgId).orderBy('id').forNoKeyUpdate();
+}
+
+export function buildAlertText(alert: Alert, t: Translate, language: Language) {
+  return {
+    title: `${t(`safety.type.${alert.type}`)} · ${alert.siteName}`,
+    body: describeAlert(t, createFormatter(language), alert),
+  };
+}
+
+export async function pushAlert(write: Write, alertId: string): Promise<void> {
+  const alert = await getAlert(write, alertId);
+  await enqueuePush(write, {
+    userIds: await getControlUserIds(write, alert.siteId),
+    data: { alertId },
+    isUrgent: alert.escalatesAt !== null,
+    buildText: (t, language) => buildAlertText(alert, t, language),
+  });
+}

@@ -1,0 +1,26 @@
+import { expect } from '@playwright/test';
+import { createAgency } from '../../server/test/support/agency.ts';
+import { signIn, test } from './support/fixtures.ts';
+
+test("an SOS reaches the Dashboard, and its handling reaches the guard's screen", async ({ page, browser, server }) => {
+  const { guard, supervisor } = await createAgency(server);
+  const guardPage = await browser.newPage({ baseURL: server.url });
+  await signIn(page, supervisor);
+  await signIn(guardPage, guard);
+  await expect(guardPage.getByText('Harbour depot')).toBeVisible();
+
+  await guardPage.getByRole('button', { name: 'SOS' }).hover();
+  await guardPage.mouse.down();
+  await expect(guardPage.getByText('Received by the server')).toBeVisible();
+  await guardPage.mouse.up();
+
+  await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+  await expect(guardPage.getByText('Acknowledged by Sam Supervisor')).toBeVisible();
+
+  await page.getByText('SOS · Harbour depot').click();
+  await page.getByRole('button', { name: 'Resolve', exact: true }).click();
+  await page.getByLabel('What happened, and what was done?').fill('Guard is safe');
+  await page.getByRole('button', { name: 'Resolve alert' }).click();
+  await expect(guardPage.getByText('Closed by Sam Supervisor')).toBeVisible();
+  await guardPage.close();
+});
