@@ -61,7 +61,7 @@ export type AuditChanges = v.InferOutput<typeof AuditChangesSchema>;
 const RecordLabelSchema = v.object({
   name: v.string(),
   /** The time zone of the record's site. */
-  timezone: v.optional(v.string()),
+  timezone: v.nullish(v.string()),
   /** The shift that the record is, or belongs to. */
   shiftId: v.optional(v.string()),
   plannedStart: v.optional(StoredInstantSchema),
@@ -80,8 +80,11 @@ export const AuditEntrySchema = v.object({
   entityId: v.string(),
   changes: v.nullable(AuditChangesSchema),
   at: StoredInstantSchema,
-  /** By id, for `userId`, `entityId` and the ids in `changes`. A record that retention has removed has none. */
-  labels: v.record(v.string(), RecordLabelSchema),
+  userName: v.nullable(v.string()),
+  /** Null once retention has removed the record. */
+  record: v.nullable(RecordLabelSchema),
+  /** The names of the records whose ids are in `changes`. */
+  namesById: v.record(v.string(), v.string()),
 });
 export type AuditEntry = v.InferOutput<typeof AuditEntrySchema>;
 
@@ -98,3 +101,16 @@ export const AuditListQuerySchema = v.object({
   excludePasses: v.optional(BooleanParameterSchema, 'false'),
 });
 export type AuditListQuery = v.InferOutput<typeof AuditListQuerySchema>;
+
+/** The audited fields whose values are ids. */
+export const ENTITY_BY_ID_FIELD: Record<string, AuditEntity> = {
+  assignedTo: 'user',
+  assigneeId: 'user',
+  checkpointIds: 'checkpoint',
+  clientId: 'client',
+  guardId: 'user',
+  holderId: 'user',
+  routeId: 'route',
+  siteId: 'site',
+  siteIds: 'site',
+};

@@ -1,27 +1,49 @@
 import { AUDIT_ACTIONS, AUDIT_ENTITIES, type AuditEntry, type AuditListQuery } from '@patrol/domain/schemas/audit';
 import type { Page } from '@patrol/domain/schemas/lists';
+import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, matchAny, matchFilters } from '../../database/lists.ts';
+import { fetchPage, limitToPage, matchAny, matchFilters } from '../../database/lists.ts';
+import { addLabels, type AuditRow } from './labels.ts';
+
+const NEWEST_FIRST = { table: 'auditEntries', field: 'at', direction: 'desc' } as const;
+
+function fetchAuditRows(database: Database, caller: Caller, query: AuditListQuery): Promise<Page<AuditRow>> {
+  const { userId, entityId, entity, action, excludePasses } = query;
+  const entities = entity ? [entity] : AUDIT_ENTITIES.filter((name) => name !== 'pass' || !excludePasses);
+  const actions = action ? [action] : AUDIT_ACTIONS;
+  const entries = database
+    .selectFrom('auditEntries')
+    .selectAll('auditEntries')
+    .where(matchScope(caller, 'auditEntries'))
+    .where(matchFilters({ userId, entityId }))
+    .where('at', '>=', query.since ?? '-infinity')
+    .where('at', '<', query.before ?? 'infinity');
+  if (!entity && !action && !excludePasses) return fetchPage(entries, query, NEWEST_FIRST);
+  if (userId || entityId) {
+    return fetchPage(
+      entries.where(matchAny('entity', entities)).where(matchAny('action', actions)),
+      query,
+      NEWEST_FIRST,
+    );
+  }
+
+  // The index on (entity, action, at) is in time order only within a pair, so this merges one page of each pair.
+  const pairs = sql`(select * from unnest(${entities}::text[]) as pair_entity, unnest(${actions}::text[]) as pair_action)`;
+  const pairEntries = entries.where(sql<boolean>`entity = pair_entity and action = pair_action`);
+  const mergedEntries = database
+    .selectFrom(pairs.as('pairs'))
+    .crossJoinLateral(limitToPage(pairEntries, query, NEWEST_FIRST).as('auditEntries'))
+    .selectAll('auditEntries');
+  return fetchPage(mergedEntries, query, NEWEST_FIRST);
+}
 
 export async function listAuditEntries(
   database: Database,
   caller: Caller,
   query: AuditListQuery,
 ): Promise<Page<AuditEntry>> {
-  const entities = query.entity
-    ? [query.entity]
-    : AUDIT_ENTITIES.filter((entity) => entity !== 'pass' || !query.excludePasses);
-  const entries = database
-    .selectFrom('auditEntries')
-    .selectAll()
-    .where(matchScope(caller, 'auditEntries'))
-    .where(matchFilters({ userId: query.userId, entityId: query.entityId }))
-    .where(matchAny('entity', entities))
-    .where(matchAny('action', query.action ? [query.action] : AUDIT_ACTIONS))
-    .where('at', '>=', query.since ?? '-infinity')
-    .where('at', '<', query.before ?? 'infinity');
-  const page = await fetchPage(entries, query, { table: 'auditEntries', field: 'at', direction: 'desc' });
-  return { ...page, items: page.items.map((entry) => ({ ...entry, id: String(entry.id), labels: {} })) };
+  const { items, nextCursor } = await fetchAuditRows(database, caller, query);
+  return { items: await addLabels(database, caller.orgId, items), nextCursor };
 }

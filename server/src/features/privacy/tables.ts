@@ -1,1 +1,5 @@
-export interface PrivacyTables {}
+import type { RetentionPatch } from '@patrol/domain/schemas/privacy';
+
+export interface PrivacyTables {
+  retentionPolicies: RetentionPatch & { orgId: string };
+}

@@ -36,9 +36,8 @@ export async function insertUser(write: Write, input: UserInput): Promise<User> 
 export async function inviteUsers(write: Write, inputs: UserInput[]): Promise<User[]> {
   await assertValidRights(write, inputs);
   const users = await insertUsers(write, inputs);
-  for (const user of users) {
-    await write.enqueueJob(sendPasswordLinkJob, { accountId: user.authId, purpose: 'invitation' });
-  }
+  const requests = users.map(({ authId }) => ({ accountId: authId, purpose: 'invitation' as const }));
+  await write.enqueueJobs(sendPasswordLinkJob, requests);
   return users;
 }
 

@@ -3,10 +3,15 @@ import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 
 /** The records that can be assigned to a user who has done nothing yet. */
-const ASSIGNMENTS = [['shifts', 'guardId']] as const;
+const ASSIGNMENTS = [
+  ['shifts', 'guardId'],
+  ['tasks', 'assigneeId'],
+  ['accessChips', 'holderId'],
+  ['devices', 'assignedTo'],
+] as const;
 
 /** The records that name whoever worked on them. Their audit entries are indexed by user, and they are not. */
-const ATTRIBUTED_ENTITIES: AuditEntity[] = ['event', 'task', 'message', 'alert', 'reportShare'];
+const ATTRIBUTED_ENTITIES: AuditEntity[] = ['event', 'message', 'alert', 'reportShare'];
 
 export async function assertUserUnreferenced({ transaction, orgId }: Write, userId: string): Promise<void> {
   for (const [table, column] of ASSIGNMENTS) {

@@ -6,16 +6,14 @@ import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import { getChanges, insertAuditEntry } from '../audit/entries.ts';
 import { lockOrganisation } from '../organisation/queries.ts';
-import { softDeleteRecord, updateRecord } from '../records/queries.ts';
+import { lockAccessibleRecord, softDeleteRecord, updateRecord } from '../records/queries.ts';
 import { claimAccounts, deletePasswordCodes, deleteSessions, deleteUnusedAccount } from './accounts.ts';
 import { resendInvitation } from './invitations.ts';
 import { getAccessibleUser, getProfile } from './queries.ts';
 import { assertUserUnreferenced } from './references.ts';
 import { assertLanguageEnabled, assertNotLastAdmin, assertValidRights, normaliseRights } from './validation.ts';
 
-export { insertUser } from './invitations.ts';
-
-function publishAccessChange(write: Write, userId: string): void {
+export function publishAccessChange(write: Write, userId: string): void {
   write.publishChange({ topic: 'access', id: userId, siteId: null, guardId: null });
 }
 
@@ -73,6 +71,8 @@ export async function deleteUser(write: Write, caller: Caller, id: string): Prom
   await lockOrganisation(write);
   const user = await getAccessibleUser(write.transaction, caller, id);
   await assertNotLastAdmin(write, user);
+  // This waits for any transaction that is adding a reference to the user.
+  await lockAccessibleRecord(write, caller, 'users', id);
   await assertUserUnreferenced(write, id);
   await softDeleteRecord(write, 'users', user);
   await deleteSessions(write.transaction, [user.authId]);

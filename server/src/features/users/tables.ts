@@ -5,5 +5,5 @@ import type { SoftDeletable } from '../records/tables.ts';
 
 export interface UserTables {
   organisations: Organisation;
-  users: SoftDeletable<Omit<User, 'email'>> & { lastContactAt: Instant | null };
+  users: SoftDeletable<Omit<User, 'email'>> & { lastContactAt: Instant | null; erasedAt: Instant | null };
 }

@@ -1,0 +1,167 @@
+import { expect, test } from 'vitest';
+import { createAdmin, createAgency, createSiteWithRoute, createUser, generateEmail } from './support/agency.ts';
+import { PASSWORD, sendRequest } from './support/api-client.ts';
+import { buildEvent, buildStart } from './support/operations.ts';
+import { setUpServer } from './support/set-up-server.ts';
+import { openStream } from './support/stream.ts';
+
+const server = await setUpServer();
+
+function logIn({ user }) {
+  return sendRequest(server.url, 'POST', '/auth/login', { email: user.email, password: PASSWORD });
+}
+
+function patchUser(admin, { user }, values) {
+  return admin.request('PATCH', `/users/${user.id}`, { version: user.version, ...values });
+}
+
+test('a change of sites applies to the next request', async () => {
+  const { admin, supervisor, site } = await createAgency(server);
+
+  await patchUser(admin, supervisor, { siteIds: [] });
+
+  expect((await supervisor.request('GET', `/sites/${site.id}`)).status).toBe(404);
+});
+
+test('an edit leaves the fields that it omits unchanged', async () => {
+  const { admin, supervisor, site } = await createAgency(server);
+
+  const { body } = await patchUser(admin, supervisor, { name: 'Sam Senior' });
+
+  expect(body).toMatchObject({ name: 'Sam Senior', role: 'supervisor', siteIds: [site.id], active: true, version: 2 });
+});
+
+test('a stale edit answers 412 and overwrites nothing', async () => {
+  const { admin, guard } = await createAgency(server);
+  await patchUser(admin, guard, { name: 'First' });
+
+  expect((await patchUser(admin, guard, { name: 'Second' })).status).toBe(412);
+  expect((await admin.get(`/users/${guard.user.id}`)).name).toBe('First');
+});
+
+test.each([{ role: 'guard' }, { siteIds: [] }, { active: false }])(
+  'the change %j closes the streams of that user',
+  async (values) => {
+    const { admin, supervisor } = await createAgency(server);
+    const stream = await openStream(server.url, supervisor);
+
+    await patchUser(admin, supervisor, values);
+
+    await expect.poll(() => stream.isClosed).toBe(true);
+  },
+);
+
+test('a change to the client role drops the sites', async () => {
+  const { admin, supervisor, client } = await createAgency(server);
+
+  const { body } = await patchUser(admin, supervisor, { role: 'client', clientId: client.id });
+
+  expect(body).toMatchObject({ siteIds: [], clientId: client.id });
+});
+
+test('the client role needs a client', async () => {
+  const { admin, supervisor } = await createAgency(server);
+
+  expect((await patchUser(admin, supervisor, { role: 'client' })).body.fields).toEqual({ clientId: 'client_required' });
+});
+
+test('a site of another organisation cannot be assigned', async () => {
+  const [{ admin, supervisor }, other] = [await createAgency(server), await createAgency(server)];
+
+  expect((await patchUser(admin, supervisor, { siteIds: [other.site.id] })).status).toBe(404);
+});
+
+test('a deactivated user gets 401 and can sign in again after reactivation', async () => {
+  const { admin, guard } = await createAgency(server);
+
+  await patchUser(admin, guard, { active: false });
+  expect(await guard.request('GET', '/profile')).toMatchObject({ status: 401, body: { code: 'user_deactivated' } });
+
+  await patchUser(admin, guard, { active: true, version: 2 });
+  expect((await logIn(guard)).status).toBe(200);
+});
+
+test('reactivation does not revive an earlier session', async () => {
+  const { admin, guard } = await createAgency(server);
+
+  await patchUser(admin, guard, { active: false });
+  await patchUser(admin, guard, { active: true, version: 2 });
+
+  expect((await guard.request('GET', '/profile')).status).toBe(401);
+});
+
+test.each([{ active: false }, { role: 'guard' }])(
+  'the change %j is rejected for the last active admin',
+  async (values) => {
+    const admin = await createAdmin(server);
+
+    expect(await patchUser(admin, admin, values)).toMatchObject({ status: 422, body: { code: 'last_admin' } });
+  },
+);
+
+test('the last active admin cannot be deleted', async () => {
+  const admin = await createAdmin(server);
+
+  expect(await admin.request('DELETE', `/users/${admin.user.id}`)).toMatchObject({
+    status: 422,
+    body: { code: 'last_admin' },
+  });
+});
+
+test('of several admins who demote themselves concurrently, one stays', async () => {
+  const admins = [await createAdmin(server)];
+  while (admins.length < 5) admins.push(await createUser(server, admins[0], { role: 'admin' }));
+
+  const responses = await Promise.all(admins.map((admin) => patchUser(admin, admin, { role: 'guard' })));
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 422]);
+});
+
+test('a guard with a shift cannot be deleted', async () => {
+  const { admin, guard } = await createAgency(server);
+
+  expect((await admin.request('DELETE', `/users/${guard.user.id}`)).body.code).toBe('user_in_use');
+});
+
+test('a supervisor who handled an event cannot be deleted', async () => {
+  const { admin, supervisor, guard, shift } = await createAgency(server);
+  const event = buildEvent(shift);
+  await guard.syncOperations(buildStart(shift), event);
+  await supervisor.patch(`/events/${event.id}`, { status: 'acknowledged' });
+
+  expect((await admin.request('DELETE', `/users/${supervisor.user.id}`)).body.code).toBe('user_in_use');
+});
+
+test('the account of a deleted profile signs in without an organisation', async () => {
+  const { admin, supervisor } = await createAgency(server);
+
+  await admin.delete(`/users/${supervisor.user.id}`);
+
+  expect(await logIn(supervisor)).toMatchObject({ status: 200, body: { user: null, organisation: null } });
+});
+
+test('the account of a deleted profile can be invited again', async () => {
+  const { admin, supervisor } = await createAgency(server);
+  await admin.delete(`/users/${supervisor.user.id}`);
+
+  await admin.post('/users', { email: supervisor.user.email, name: 'Sam Again', role: 'guard' });
+
+  expect((await logIn(supervisor)).body.user).toMatchObject({ name: 'Sam Again', role: 'guard' });
+});
+
+test('the email cannot be changed after the invitation was accepted', async () => {
+  const { admin, guard } = await createAgency(server);
+
+  expect((await patchUser(admin, guard, { email: generateEmail() })).body.fields).toEqual({ email: 'email_fixed' });
+});
+
+test('siteId lists the guards of that site and those of no site', async () => {
+  const { admin, site } = await createAgency(server);
+  const other = await createSiteWithRoute(admin, { site: { name: 'Airport' } });
+  await createUser(server, admin, { name: 'Here', siteIds: [site.id] });
+  await createUser(server, admin, { name: 'Elsewhere', siteIds: [other.site.id] });
+
+  const { items } = await admin.get(`/users?role=guard&siteId=${site.id}`);
+
+  expect(items.map(({ name }) => name)).toEqual(['Gina Guard', 'Here']);
+});
