@@ -12,7 +12,7 @@ import {
   TrimmedStringSchema,
 } from './primitives.ts';
 
-const DEFAULT_TOLERANCE_M = 50;
+export const DEFAULT_TOLERANCE_M = 50;
 
 const NfcUidSchema = v.pipe(
   v.string(),

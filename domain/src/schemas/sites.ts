@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { isTimeZone } from '../rules/site-time.ts';
+import { ArchivableListQuerySchema } from './lists.ts';
 import {
   createIntegerSchema,
   createPatchSchema,
@@ -14,7 +15,7 @@ import {
   TrimmedStringSchema,
 } from './primitives.ts';
 
-const MAX_CONTACT_COUNT = 20;
+export const MAX_CONTACT_COUNT = 20;
 
 const SiteContactSchema = v.object({ name: NameSchema, phone: PhoneSchema });
 
@@ -54,5 +55,8 @@ export const SiteListItemSchema = v.object({
   routeCount: v.number(),
 });
 export type SiteListItem = v.InferOutput<typeof SiteListItemSchema>;
+
+export const SiteListQuerySchema = v.object({ ...ArchivableListQuerySchema.entries, clientId: v.optional(IdSchema) });
+export type SiteListQuery = v.InferOutput<typeof SiteListQuerySchema>;
 
 export const TimeZoneListSchema = v.array(v.string());

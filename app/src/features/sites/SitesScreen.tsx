@@ -1,57 +1,79 @@
-import { SiteSchema } from '@patrol/domain/schemas/sites';
+import { SiteListItemSchema, SiteSchema } from '@patrol/domain/schemas/sites';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
-import { ListDetailScreen, NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
-import { QueryView } from '../../ui/States.tsx';
-import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { EmptyState } from '../../ui/States.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useProfile } from '../auth/use-session.ts';
+import { SITES } from '../records/collections.ts';
+import { RecordCard } from '../records/RecordCard.tsx';
+import { RecordLoader } from '../records/RecordLoader.tsx';
+import { ArchivedFilter, ImportButton, RecordToolbar } from '../records/RecordToolbar.tsx';
+import { useRecordList } from '../records/use-record-list.ts';
+import { SiteDetail } from './SiteDetail.tsx';
 import { SiteForm } from './SiteForm.tsx';
+import { formatTimeZone } from './TimeZoneInput.tsx';
 
-function SiteList() {
+function SiteList({ isAdmin }: { isAdmin: boolean }) {
   const t = useTranslate();
-  const { selectedId, openRecord } = useRecordNavigation('/sites');
-  const { filters, isFiltered, setFilters } = useUrlFilters('search');
-  const addSite = () => openRecord(NEW_RECORD_ID);
+  const { listProps, addRecord } = useRecordList(SITES, SiteListItemSchema);
   return (
     <RecordList
-      query={usePagedQuery('/sites', SiteSchema, filters)}
+      {...listProps}
       columns={[
-        { label: t('common.name'), render: (site) => site.name },
-        { label: t('records.timezone'), render: (site) => site.timezone },
+        { label: t('common.name'), flex: 2, render: (site) => site.name },
+        { label: t('common.client'), flex: 2, render: (site) => site.clientName },
+        { label: t('navigation.checkpoints'), render: (site) => <Text variant="readout">{site.checkpointCount}</Text> },
+        { label: t('navigation.routes'), render: (site) => <Text variant="readout">{site.routeCount}</Text> },
+        { label: t('records.timezone'), flex: 1.5, render: (site) => formatTimeZone(site.timezone) },
       ]}
+      renderCard={(site) => (
+        <RecordCard
+          title={site.name}
+          details={[
+            site.clientName,
+            t('records.checkpoint.count', { count: site.checkpointCount }),
+            t('records.route.count', { count: site.routeCount }),
+          ]}
+        />
+      )}
       toolbar={
-        <>
-          <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
-          <Button variant="primary" icon="plus" label={t('common.add')} onPress={addSite} />
-        </>
+        <RecordToolbar collection={SITES}>
+          <ArchivedFilter />
+          {isAdmin && <ImportButton collection={SITES} />}
+        </RecordToolbar>
       }
       empty={{
         icon: 'office-building-outline',
-        title: t('records.noSites'),
-        action: { label: t('records.addFirstSite'), onPress: addSite },
+        title: t('records.site.empty'),
+        hint: t(isAdmin ? 'records.site.emptyHint' : 'records.site.unassignedHint'),
+        action: isAdmin ? { label: t('records.site.addFirst'), onPress: addRecord } : undefined,
       }}
-      isFiltered={isFiltered}
-      selectedId={selectedId}
-      onPressItem={({ id }) => openRecord(id)}
     />
   );
 }
 
-function SiteDetail({ id }: { id: string }) {
-  return <QueryView query={useApiQuery(`/sites/${id}`, SiteSchema)}>{(site) => <SiteForm site={site} />}</QueryView>;
-}
-
 export function SitesScreen() {
   const t = useTranslate();
+  const isAdmin = useProfile().user.role === 'admin';
   return (
     <ListDetailScreen
-      basePath="/sites"
+      basePath={SITES.basePath}
       listTitle={t('navigation.sites')}
       detailTitle={t('common.site')}
-      list={<SiteList />}
-      renderDetail={(id) => (id === NEW_RECORD_ID ? <SiteForm /> : <SiteDetail id={id} />)}
+      list={<SiteList isAdmin={isAdmin} />}
+      renderDetail={(id) => (
+        <RecordLoader collection={SITES} schema={SiteSchema} id={id}>
+          {(site) => {
+            if (isAdmin) return <SiteForm site={site} />;
+            return site ? (
+              <SiteDetail site={site} />
+            ) : (
+              <EmptyState icon="lock-outline" title={t('navigation.noAccess')} />
+            );
+          }}
+        </RecordLoader>
+      )}
     />
   );
 }

@@ -60,14 +60,13 @@ async function assertValidCheckpoint(write: Write, checkpoint: CheckpointInput &
 async function assertNotOnActiveRoute(write: Write, id: string): Promise<void> {
   const route = await write.transaction
     .selectFrom('routes')
-    .select(['id', 'name'])
+    .select('id')
     .where(matchUndeleted(write))
     .where('archived', '=', false)
     .where(sql<boolean>`${id} = any(checkpoint_ids)`)
-    .orderBy('name')
     .executeTakeFirst();
   if (route !== undefined) {
-    throw new ApiError('checkpoint_on_route', `checkpoint ${id} is on route ${route.id}`, { routeName: route.name });
+    throw new ApiError('checkpoint_on_route', `checkpoint ${id} is on route ${route.id}`);
   }
 }
 

@@ -1,6 +1,6 @@
 import { addDays } from '@patrol/domain/rules/time';
 import type { ArchivableListQuery, Page } from '@patrol/domain/schemas/lists';
-import type { SiteListItem } from '@patrol/domain/schemas/sites';
+import type { SiteListItem, SiteListQuery } from '@patrol/domain/schemas/sites';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
@@ -20,7 +20,7 @@ function countSiteRecords(database: Database, table: 'checkpoints' | 'routes') {
     .$notNull();
 }
 
-export function listSites(database: Database, caller: Caller, query: ArchivableListQuery): Promise<Page<SiteListItem>> {
+export function listSites(database: Database, caller: Caller, query: SiteListQuery): Promise<Page<SiteListItem>> {
   const sites = database
     .selectFrom('sites')
     .leftJoin('clients', (join) => join.on(joinById('clients', 'sites.clientId')))
@@ -32,7 +32,9 @@ export function listSites(database: Database, caller: Caller, query: ArchivableL
     ])
     .where(matchScope(caller, 'sites'))
     .where('sites.deletedAt', 'is', null)
-    .where(matchFilters({ 'sites.id': query.siteId, 'sites.archived': query.archived }))
+    .where(
+      matchFilters({ 'sites.id': query.siteId, 'sites.clientId': query.clientId, 'sites.archived': query.archived }),
+    )
     .where(matchSearch(query.search, ['sites.name', 'clients.name']));
   return fetchPage(sites, query, { table: 'sites', field: 'name' });
 }

@@ -1,8 +1,9 @@
-import { ArchivableListQuerySchema, createPageSchema } from '@patrol/domain/schemas/lists';
+import { createPageSchema } from '@patrol/domain/schemas/lists';
 import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
 import {
   SiteInputSchema,
   SiteListItemSchema,
+  SiteListQuerySchema,
   SitePatchSchema,
   SiteSchema,
   TimeZoneListSchema,
@@ -32,7 +33,7 @@ export function registerSiteRoutes(api: Api, context: ServerContext): void {
       config: { roles: CONTROL_ROLES },
       schema: {
         summary: 'List sites',
-        querystring: ArchivableListQuerySchema,
+        querystring: SiteListQuerySchema,
         response: { 200: createPageSchema(SiteListItemSchema) },
       },
     },

@@ -1,0 +1,116 @@
+import { getDistanceM } from '@patrol/domain/rules/distance';
+import {
+  type Checkpoint,
+  CheckpointInputSchema,
+  CheckpointSchema,
+  DEFAULT_TOLERANCE_M,
+} from '@patrol/domain/schemas/checkpoints';
+import { SiteSchema } from '@patrol/domain/schemas/sites';
+import { useState } from 'react';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
+import { NumberInput } from '../../ui/inputs/NumberInput.tsx';
+import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
+import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useLocationWatch } from '../patrol/LocationWatch.tsx';
+import { QrScanView } from '../patrol/QrScanView.tsx';
+import { CHECKPOINTS } from '../records/collections.ts';
+import { CoordinatesInput, setCoordinates } from '../records/CoordinatesInput.tsx';
+import { RecordFormBody } from '../records/RecordFormBody.tsx';
+import { useLocator } from '../records/use-locator.ts';
+import { useRecordForm } from '../records/use-record-form.ts';
+import { useRecordFilters } from '../records/use-record-list.ts';
+import { getSiteMarkers } from '../sites/site-markers.ts';
+import { CheckpointRoutes } from './CheckpointRoutes.tsx';
+import { TagFields } from './TagFields.tsx';
+
+/** A tag that is registered farther from its site is being prepared elsewhere, such as in the office. */
+const MAX_SITE_DISTANCE_M = 2_000;
+
+export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefined }) {
+  const t = useTranslate();
+  const showToast = useToast();
+  const { generateId } = useAdapters();
+  const { filters } = useRecordFilters();
+  const locator = useLocator();
+  useLocationWatch();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const buildNewValues = (siteId: string | undefined) => ({
+    siteId,
+    name: '',
+    nfcUid: null,
+    qrValue: generateId(),
+    lat: null,
+    lng: null,
+    toleranceM: DEFAULT_TOLERANCE_M,
+  });
+  const form = useRecordForm({
+    collection: CHECKPOINTS,
+    schema: CheckpointInputSchema,
+    record: checkpoint,
+    newValues: buildNewValues(filters.siteId),
+  });
+  const { siteId } = form.values;
+  const { data: site } = useApiQuery(siteId ? `/sites/${siteId}` : null, SiteSchema);
+  const { data: siteCheckpoints = [] } = useAllItems(siteId ? '/checkpoints' : null, CheckpointSchema, { siteId });
+  const otherCheckpoints = siteCheckpoints.filter(({ id }) => id !== checkpoint?.id);
+  const coordinateFields = { lat: form.bindField('lat'), lng: form.bindField('lng') };
+
+  async function registerTag(field: 'nfcUid' | 'qrValue', tagValue: string): Promise<void> {
+    setIsCameraOpen(false);
+    form.setFieldValue(field, tagValue);
+    const location = await locator.measureLocation();
+    if (location === null) return showToast(t('records.checkpoint.positionMissing'), 'warning');
+    if (site && getDistanceM(site, location) > MAX_SITE_DISTANCE_M) {
+      return showToast(t('records.checkpoint.positionTooFar'), 'warning');
+    }
+    if ((location.accuracyM ?? 0) > (form.values.toleranceM ?? DEFAULT_TOLERANCE_M)) {
+      return showToast(t('records.checkpoint.positionImprecise'), 'warning');
+    }
+    setCoordinates(coordinateFields, location);
+    showToast(t('records.checkpoint.positionTaken'), 'success');
+  }
+
+  if (isCameraOpen) {
+    return <QrScanView onScan={(value) => void registerTag('qrValue', value)} onClose={() => setIsCameraOpen(false)} />;
+  }
+  return (
+    <RecordFormBody
+      // Saving waits for a position that is being measured.
+      form={{ ...form, isSubmitting: form.isSubmitting || locator.state.type === 'locating' }}
+      recordName={checkpoint?.name}
+      onSaveAndAdd={() => form.submitAndReset(buildNewValues(siteId))}
+    >
+      <RecordInput
+        path="/sites"
+        label={t('common.site')}
+        isDisabled={checkpoint !== undefined}
+        {...form.bindField('siteId')}
+      />
+      <TextInput label={t('common.name')} {...form.bindField('name')} />
+      <TagFields
+        form={form}
+        checkpoint={checkpoint}
+        onReadNfcTag={(nfcUid) => void registerTag('nfcUid', nfcUid)}
+        onOpenCamera={() => setIsCameraOpen(true)}
+      />
+      <Panel title={t('records.position.title')}>
+        <CoordinatesInput
+          fields={coordinateFields}
+          locator={locator}
+          markerLabel={checkpoint?.name ?? t('common.checkpoint')}
+          otherMarkers={site && getSiteMarkers(site, otherCheckpoints)}
+        />
+        <NumberInput
+          label={t('records.checkpoint.tolerance')}
+          hint={t('records.checkpoint.toleranceHint')}
+          {...form.bindField('toleranceM')}
+        />
+      </Panel>
+      {checkpoint && <CheckpointRoutes checkpoint={checkpoint} />}
+    </RecordFormBody>
+  );
+}

@@ -1,0 +1,76 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { FormBody } from '../../ui/forms/FormBody.tsx';
+import type { FormStatus } from '../../ui/forms/use-schema-form.ts';
+import { Row } from '../../ui/Layout.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import type { RecordEditor } from './use-record-editor.ts';
+import { useRecordRemoval } from './use-record-removal.ts';
+
+interface RecordFormBodyProps {
+  form: FormStatus & { editor: RecordEditor; reloadForm(): Promise<void> };
+  /** Names the stored record in the question before it is deleted or archived. */
+  recordName: string | undefined;
+  /** Adds a second submit button to the form of a new record. */
+  onSaveAndAdd?(): unknown;
+}
+
+/** The FormBody of a useRecordForm, with the buttons that reload, archive, restore and delete the record. */
+export function RecordFormBody({
+  form,
+  recordName = '',
+  onSaveAndAdd,
+  children,
+}: PropsWithChildren<RecordFormBodyProps>) {
+  const t = useTranslate();
+  const { record, isStale } = form.editor;
+  const [reloadForm, isReloading] = useAction(form.reloadForm);
+  const { toggleArchived, isArchiving, deleteRecord, isDeleting } = useRecordRemoval(form.editor, recordName);
+  const status: FormStatus = {
+    ...form,
+    hasUnsavedChanges: form.hasUnsavedChanges && !isDeleting,
+    submitError: isStale ? t('records.staleNotice') : form.submitError,
+  };
+  const secondaryActions = (
+    <>
+      {isStale && <Button icon="refresh" label={t('records.reload')} isBusy={isReloading} onPress={reloadForm} />}
+      {!record && onSaveAndAdd && (
+        <Button label={t('records.saveAndAdd')} isDisabled={form.isSubmitting} onPress={onSaveAndAdd} />
+      )}
+    </>
+  );
+  return (
+    <FormBody form={status} secondaryActions={secondaryActions}>
+      {record?.archived === true && (
+        <Banner
+          tone="warning"
+          icon="archive-outline"
+          message={t('records.archivedNotice')}
+          action={{ label: t('records.restore'), isBusy: isArchiving, onPress: toggleArchived }}
+        />
+      )}
+      {children}
+      {record && (
+        <Row wrap>
+          {record.archived === false && (
+            <Button
+              icon="archive-outline"
+              label={t('records.moveToArchive')}
+              isBusy={isArchiving}
+              onPress={toggleArchived}
+            />
+          )}
+          <Button
+            variant="danger"
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            isBusy={isDeleting}
+            onPress={deleteRecord}
+          />
+        </Row>
+      )}
+    </FormBody>
+  );
+}

@@ -1,0 +1,14 @@
+export interface Collection {
+  /** The collection's name in the API. */
+  name: string;
+  /** The URL of its list in the portal. */
+  basePath: string;
+}
+
+export const CLIENTS: Collection = { name: 'clients', basePath: '/clients' };
+export const SITES: Collection = { name: 'sites', basePath: '/sites' };
+export const CHECKPOINTS: Collection = { name: 'checkpoints', basePath: '/checkpoints' };
+export const ROUTES: Collection = { name: 'routes', basePath: '/routes' };
+// The web build serves its static files under /assets.
+export const ASSETS: Collection = { name: 'assets', basePath: '/inventory' };
+export const ACCESS_CHIPS: Collection = { name: 'access-chips', basePath: '/access-chips' };

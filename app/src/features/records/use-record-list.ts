@@ -1,0 +1,29 @@
+import type * as v from 'valibot';
+import { usePagedQuery } from '../../queries/use-queries.ts';
+import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import type { Collection } from './collections.ts';
+
+export function useRecordFilters() {
+  return useUrlFilters('search', 'siteId', 'archived', 'status');
+}
+
+/** `listProps` connect a RecordList to the collection, filtered as the URL says. */
+export function useRecordList<Item extends { id: string }>(
+  collection: Collection,
+  itemSchema: v.GenericSchema<unknown, Item>,
+) {
+  const { selectedId, openRecord } = useRecordNavigation(collection.basePath);
+  const { filters } = useRecordFilters();
+  const query = usePagedQuery(`/${collection.name}`, itemSchema, filters);
+  return {
+    addRecord: () => openRecord(NEW_RECORD_ID),
+    listProps: {
+      query,
+      selectedId,
+      // siteId is left out, so that a site without records offers to add its first one.
+      isFiltered: Boolean(filters.search ?? filters.archived ?? filters.status),
+      onPressItem: ({ id }: Item) => openRecord(id),
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { getErrorCode } from '../../app-error.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useConfirm } from '../../ui/ConfirmProvider.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import type { RecordEditor } from './use-record-editor.ts';
+
+/** Delete, archive and restore, with their questions to the user. */
+export function useRecordRemoval(editor: RecordEditor, name: string) {
+  const t = useTranslate();
+  const showToast = useToast();
+  const requestConfirmation = useConfirm();
+
+  async function confirmAndArchive(message: string): Promise<void> {
+    const title = t('records.archiveTitle', { name });
+    if (!(await requestConfirmation({ title, message, confirmLabel: t('records.archive') }))) return;
+    await editor.saveRecord({ archived: true });
+    showToast(t('records.archiveDone'), 'success');
+  }
+
+  const [toggleArchived, isArchiving] = useAction(async () => {
+    if (!editor.record?.archived) return confirmAndArchive(t('records.archiveMessage'));
+    await editor.saveRecord({ archived: false });
+    showToast(t('records.restoreDone'), 'success');
+  });
+
+  const [deleteRecord, isDeleting] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('records.deleteTitle', { name }),
+      message: t('records.deleteMessage'),
+      confirmLabel: t('records.confirmDelete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await editor.deleteRecord();
+    } catch (error) {
+      if (getErrorCode(error) !== 'record_in_use' || editor.record?.archived) throw error;
+      return confirmAndArchive(`${t('errors.record_in_use')} ${t('records.archiveMessage')}`);
+    }
+    showToast(t('records.deleteDone'), 'success');
+    editor.closeRecord();
+  });
+
+  return { toggleArchived, isArchiving, deleteRecord, isDeleting };
+}

@@ -1,0 +1,120 @@
+import { hasCoordinates } from '@patrol/domain/rules/distance';
+import { type Checkpoint, CheckpointSchema } from '@patrol/domain/schemas/checkpoints';
+import { useState } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useAllItems } from '../../queries/use-queries.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { OptionDialog } from '../../ui/inputs/OptionDialog.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { QueryView } from '../../ui/States.tsx';
+import { type Marker, MarkerMap } from '../map/MarkerMap.tsx';
+import { LinkRow } from '../records/LinkRow.tsx';
+import { RouteCheckpointRow } from './RouteCheckpointRow.tsx';
+
+interface RouteCheckpointsInputProps {
+  siteId: string;
+  value: string[];
+  onChange(checkpointIds: string[]): void;
+  error: string | undefined;
+}
+
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
+
+/** Tags are usually registered along the walk. Imported checkpoints share one time, and "Gate 2" precedes "Gate 10". */
+function compareByCreation(a: Checkpoint, b: Checkpoint): number {
+  return Date.parse(a.createdAt) - Date.parse(b.createdAt) || nameCollator.compare(a.name, b.name);
+}
+
+function getRouteMarkers(routeCheckpoints: Checkpoint[]): Marker[] {
+  return routeCheckpoints
+    .map(({ id, name, lat, lng }, index) => ({ id, lat, lng, label: `${index + 1} · ${name}` }))
+    .filter(hasCoordinates);
+}
+
+function CheckpointOrderEditor({
+  siteId,
+  value,
+  onChange,
+  error,
+  checkpoints,
+}: RouteCheckpointsInputProps & { checkpoints: Checkpoint[] }) {
+  const t = useTranslate();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const routeCheckpoints = value.flatMap((id) => checkpoints.find((checkpoint) => checkpoint.id === id) ?? []);
+  const usableCheckpoints = checkpoints.filter(({ archived }) => !archived).sort(compareByCreation);
+  const unusedIds = usableCheckpoints.map(({ id }) => id).filter((id) => !value.includes(id));
+  const markers = getRouteMarkers(routeCheckpoints);
+  const getIdsWithout = (removedId: string) => value.filter((id) => id !== removedId);
+
+  function moveCheckpoint(id: string, targetIndex: number): void {
+    const ids = getIdsWithout(id);
+    ids.splice(targetIndex, 0, id);
+    onChange(ids);
+  }
+
+  return (
+    <>
+      <Panel title={t('records.route.checkpointOrder')} isFlush>
+        {routeCheckpoints.map((checkpoint, index) => (
+          <RouteCheckpointRow
+            key={checkpoint.id}
+            checkpoint={checkpoint}
+            index={index}
+            isLast={index === routeCheckpoints.length - 1}
+            onMove={(targetIndex) => moveCheckpoint(checkpoint.id, targetIndex)}
+            onRemove={() => onChange(getIdsWithout(checkpoint.id))}
+          />
+        ))}
+        {usableCheckpoints.length === 0 && (
+          <LinkRow icon="plus" title={t('records.checkpoint.addFirst')} url={`/checkpoints/new?siteId=${siteId}`} />
+        )}
+        <Column padding="lg">
+          {error ? <Banner tone="danger" message={error} /> : null}
+          <Row wrap>
+            <Button
+              icon="format-list-checks"
+              label={t('records.route.chooseCheckpoints')}
+              onPress={() => setIsPickerOpen(true)}
+            />
+            {unusedIds.length > 0 && (
+              <Button
+                icon="playlist-plus"
+                label={t('records.route.addAll', { count: unusedIds.length })}
+                onPress={() => onChange([...value, ...unusedIds])}
+              />
+            )}
+          </Row>
+        </Column>
+      </Panel>
+      {markers.length > 0 && <MarkerMap markers={markers} />}
+      {isPickerOpen && (
+        <OptionDialog
+          role="checkbox"
+          title={t('navigation.checkpoints')}
+          options={usableCheckpoints.map(({ id, name }) => ({ value: id, label: name }))}
+          selectedValues={value}
+          onSelect={(id) => onChange(value.includes(id) ? getIdsWithout(id) : [...value, id])}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Chooses and orders a route's checkpoints among those of the site. */
+export function RouteCheckpointsInput(props: RouteCheckpointsInputProps) {
+  const { siteId } = props;
+  const activeQuery = useAllItems('/checkpoints', CheckpointSchema, { siteId });
+  // An archived route can still name an archived checkpoint.
+  const { data: archivedCheckpoints = [] } = useAllItems('/checkpoints', CheckpointSchema, {
+    siteId,
+    archived: 'true',
+  });
+  return (
+    <QueryView query={activeQuery}>
+      {(checkpoints) => <CheckpointOrderEditor {...props} checkpoints={[...checkpoints, ...archivedCheckpoints]} />}
+    </QueryView>
+  );
+}

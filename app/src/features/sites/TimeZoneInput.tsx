@@ -1,0 +1,24 @@
+import { TimeZoneListSchema } from '@patrol/domain/schemas/sites';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useApiQuery } from '../../queries/use-queries.ts';
+import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
+
+interface TimeZoneInputProps {
+  value: string;
+  onChange(timezone: string | null): void;
+  error: string | undefined;
+}
+
+export function formatTimeZone(timezone: string): string {
+  return timezone.replaceAll('_', ' ');
+}
+
+export function TimeZoneInput(props: TimeZoneInputProps) {
+  const t = useTranslate();
+  const { data: timezones = [] } = useApiQuery('/time-zones', TimeZoneListSchema);
+  // The current value comes first. It may be an alias that the server's list lacks.
+  const options = [...new Set([props.value, ...timezones])].map((value) => ({ value, label: formatTimeZone(value) }));
+  return (
+    <SelectInput label={t('records.timezone')} hint={t('records.site.timezoneHint')} options={options} {...props} />
+  );
+}

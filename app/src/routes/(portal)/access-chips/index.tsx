@@ -1,0 +1,1 @@
+export { AccessChipsScreen as default } from '../../../features/access-chips/AccessChipsScreen.tsx';
