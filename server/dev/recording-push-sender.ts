@@ -6,6 +6,8 @@ export function createRecordingPushSender(): PushSender & { messages: PushMessag
     messages,
     async sendPushMessages(newMessages) {
       messages.push(...newMessages);
+      return { tickets: [], unregisteredPushIds: [] };
     },
+    getUnregisteredPushIds: async () => [],
   };
 }

@@ -5,10 +5,12 @@ import {
   defaultToNull,
   IdSchema,
   InstantSchema,
+  LocationSchema,
   NameSchema,
   RecordMetadataSchema,
   StoredInstantSchema,
   TextSchema,
+  VersionSchema,
 } from './primitives.ts';
 
 export const TASK_STATUSES = ['assigned', 'done', 'declined'] as const;
@@ -58,6 +60,22 @@ export const TaskListQuerySchema = v.object({
 });
 export type TaskListQuery = v.InferOutput<typeof TaskListQuerySchema>;
 
-export const TASK_PAYLOAD_SCHEMAS = {};
+const TaskResultSchema = v.object({
+  taskId: IdSchema,
+  /** The version that the guard saw. It defaults to the current one. */
+  taskVersion: v.optional(VersionSchema),
+  shiftId: defaultToNull(IdSchema),
+  occurredAt: InstantSchema,
+  ...LocationSchema.entries,
+});
 
-export const TASK_CACHE_SCHEMAS = {};
+export const TASK_PAYLOAD_SCHEMAS = {
+  completeTask: v.object({
+    ...TaskResultSchema.entries,
+    note: defaultToNull(TextSchema),
+    photoKey: defaultToNull(v.string()),
+  }),
+  declineTask: v.object({ ...TaskResultSchema.entries, reason: v.pipe(TextSchema, v.nonEmpty('reason_required')) }),
+};
+
+export const TASK_CACHE_SCHEMAS = { tasks: v.array(TaskSchema) };

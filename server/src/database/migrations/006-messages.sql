@@ -18,3 +18,4 @@ create table messages (
 create index on messages (sequence_number);
 create index on messages (shift_id, sequence_number);
 create index on messages (shift_id) where is_from_guard and read_at is null;
+create index on messages (read_at) where not is_from_guard;

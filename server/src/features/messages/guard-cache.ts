@@ -1,6 +1,23 @@
+import { addDays } from '@patrol/domain/rules/time';
 import type { Database } from '../../database/connection.ts';
+import { matchAny } from '../../database/lists.ts';
 import type { CacheScope } from '../guard-cache/cache-scope.ts';
+import { selectAccessibleMessages, selectMessagesWithSender } from './queries.ts';
+import { THREAD_SHIFT_COLUMNS } from './threads.ts';
 
-export async function loadMessageSections(_database: Database, _scope: CacheScope) {
-  return {};
+/** Control can write in any shift. Such a thread stays on the phone until a day after the guard has read it. */
+export async function loadMessageSections(database: Database, { caller, now, shiftIds }: CacheScope) {
+  const otherThreadShifts = await selectAccessibleMessages(database, caller)
+    .select(THREAD_SHIFT_COLUMNS)
+    .distinct()
+    .where((eb) => eb.not(matchAny('shiftId', shiftIds)))
+    .where('isFromGuard', '=', false)
+    .where((eb) => eb('readAt', 'is', null).or('readAt', '>', addDays(now, -1)))
+    .orderBy('shiftDetails.id')
+    .execute();
+  const messages = await selectMessagesWithSender(database, caller)
+    .where(matchAny('shiftId', [...shiftIds, ...otherThreadShifts.map(({ id }) => id)]))
+    .orderBy('sequenceNumber')
+    .execute();
+  return { messages, otherThreadShifts };
 }

@@ -1,28 +1,24 @@
 import type { Language } from '@patrol/domain/locales/catalogues';
 import type { Translate } from '@patrol/domain/locales/translate';
 import type { PushMessage } from '../../adapters/push-sender.ts';
-import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { getTranslator } from '../../translator.ts';
 import { sendPushJob } from './jobs.ts';
+import { selectRecipientDevices } from './recipients.ts';
 
 interface PushRequest extends Pick<PushMessage, 'data' | 'isUrgent'> {
   userIds: string[];
   buildText(t: Translate, language: Language): Pick<PushMessage, 'title' | 'body'>;
 }
 
-function selectActiveUsers({ transaction, orgId }: Write) {
-  return transaction
-    .selectFrom('users')
-    .where('orgId', '=', orgId)
-    .where('active', '=', true)
-    .where('deletedAt', 'is', null);
-}
-
 /** The site's supervisors, or the admins if it has none. */
 export async function getControlUserIds(write: Write, siteId: string): Promise<string[]> {
-  const users = await selectActiveUsers(write)
+  const users = await write.transaction
+    .selectFrom('users')
     .select(['id', 'role', 'siteIds'])
+    .where('orgId', '=', write.orgId)
+    .where('active', '=', true)
+    .where('deletedAt', 'is', null)
     .where('role', 'in', ['supervisor', 'admin'])
     .execute();
   const supervisors = users.filter(({ role, siteIds }) => role === 'supervisor' && siteIds.includes(siteId));
@@ -32,7 +28,10 @@ export async function getControlUserIds(write: Write, siteId: string): Promise<s
 
 /** Sends after the write commits, to each user in their own language. */
 export async function enqueuePush(write: Write, { userIds, buildText, ...content }: PushRequest): Promise<void> {
-  const recipients = await selectActiveUsers(write).select(['id', 'language']).where(matchAny('id', userIds)).execute();
+  const recipients = await selectRecipientDevices(write.transaction, write.orgId, userIds)
+    .select(['users.id', 'language'])
+    .distinct()
+    .execute();
   for (const [language, users] of Map.groupBy(recipients, (user) => user.language)) {
     const message = { ...content, ...buildText(getTranslator(language), language) };
     await write.enqueueJob(sendPushJob, { orgId: write.orgId, userIds: users.map(({ id }) => id), message });
