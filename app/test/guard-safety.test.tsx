@@ -39,8 +39,8 @@ describe('welfare checks', () => {
     await pressButton("I'm OK");
 
     await waitFor(async () => {
-      const { items } = await supervisor.get(`/shifts/${shift.id}/welfare-checks`);
-      expect(items).toMatchObject([{ occurredAt: '2027-02-01T17:00:00.000Z' }]);
+      const { welfareChecks } = await supervisor.get(`/shift-activity/${shift.id}`);
+      expect(welfareChecks).toMatchObject([{ occurredAt: '2027-02-01T17:00:00.000Z' }]);
     });
   });
 

@@ -8,8 +8,13 @@ const backend = setUpBackend();
 const RECEIVED_TEXT = 'Received by the server';
 const SITE_WITH_PHONE = { site: { emergencyPhone: '+49 (0)40 555-110' } };
 
+/** The native stack renders its hidden header too, after the visible one of the tabs. */
+async function findSosButton() {
+  return (await screen.findAllByRole('button', { name: 'SOS' }))[0];
+}
+
 async function holdSosButton() {
-  await fireEvent(await screen.findByRole('button', { name: 'SOS' }), 'longPress');
+  await fireEvent(await findSosButton(), 'longPress');
 }
 
 async function getAlerts(supervisor) {
@@ -44,7 +49,7 @@ test('a long press on a stacked screen sends an SOS with the location', async ()
 test('a short press explains the button and sends nothing', async () => {
   const { supervisor } = await launchGuardApp(backend);
 
-  await pressButton('SOS');
+  await fireEvent.press(await findSosButton());
 
   expect(await screen.findByText(/hold the red SOS button/)).toBeOnTheScreen();
   expect(await getAlerts(supervisor)).toEqual([]);
@@ -53,7 +58,7 @@ test('a short press explains the button and sends nothing', async () => {
 test('an SOS can be sent without a long press', async () => {
   await launchGuardApp(backend);
 
-  await pressButton('SOS');
+  await fireEvent.press(await findSosButton());
   await pressButton('Send SOS now');
 
   expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
@@ -146,5 +151,5 @@ test('a guard without any shift is told so and offered the public emergency numb
   await holdSosButton();
 
   expect(await screen.findByText('SOS cannot be sent')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Call emergency number 112' })).toBeOnTheScreen();
+  expect(screen.getByText('Emergency number: 112')).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ export const ALERT_STATUSES = ['open', 'acknowledged', 'resolved'] as const;
 export type AlertStatus = (typeof ALERT_STATUSES)[number];
 
 /** What the server stores of an SOS or a welfare check. */
-export const GuardSignalSchema = v.object({
+const GuardSignalSchema = v.object({
   id: v.string(),
   occurredAt: StoredInstantSchema,
   lat: v.nullable(v.number()),

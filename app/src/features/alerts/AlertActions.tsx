@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { ResponseError } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, IconButton } from '../../ui/Button.tsx';
 import { FormDialog } from '../../ui/forms/FormDialog.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePhoneCall } from '../safety/use-phone-call.ts';
+import { isUnresolvedSos } from './AlertSummary.tsx';
 
 /** Returns a handler for a catch clause. It names the colleague who was first, and rethrows any other error. */
 function useConflictHandler(): (error: unknown) => void {
@@ -22,11 +23,14 @@ function useConflictHandler(): (error: unknown) => void {
   };
 }
 
-export function CallGuardButton({ alert: { guardPhone } }: { alert: Alert }) {
+export function CallGuardButton({ alert, isCompact }: { alert: Alert; isCompact?: boolean }) {
   const t = useTranslate();
   const callPhone = usePhoneCall();
+  const { guardPhone } = alert;
   if (guardPhone === null) return null;
-  return <Button icon="phone" label={t('safety.alerts.callGuard')} onPress={() => callPhone(guardPhone)} />;
+  const action = { label: t('safety.alerts.callGuard'), onPress: () => callPhone(guardPhone) };
+  if (isCompact) return <IconButton icon="phone" color={isUnresolvedSos(alert) ? 'onAlarm' : 'info'} {...action} />;
+  return <Button icon="phone" {...action} />;
 }
 
 export function AcknowledgeButton({ alert }: { alert: Alert }) {

@@ -33,7 +33,7 @@ function AlertRow({ alert }: { alert: Alert }) {
         <AlertSummary alert={alert} />
       </Pressable>
       <Row wrap justify="flex-end" style={styles.actions}>
-        <CallGuardButton alert={alert} />
+        <CallGuardButton alert={alert} isCompact />
         <AcknowledgeButton alert={alert} />
         {alert.status === 'acknowledged' && <Button label={t('safety.alerts.details')} onPress={openAlert} />}
       </Row>
@@ -46,7 +46,7 @@ export function AlertsPanel() {
   const t = useTranslate();
   const { data: alerts = [], error, refetch } = useAllItems('/alerts', AlertSchema, { status: 'unresolved' });
   if (alerts.length === 0) {
-    // A failed request must not look like a quiet night.
+    // A failed request must not look like an empty list.
     return (
       error && (
         <Panel title={t('navigation.alerts')}>

@@ -18,6 +18,7 @@ export function SosButton() {
   const { state } = useSosStatus();
   const triggerSos = useSosTrigger();
   const isScreenOpen = usePathname() === SOS_PATH;
+  const isStatusShown = !isScreenOpen && state !== 'idle' && state !== 'resolved';
   const [holdProgress] = useState(() => new Animated.Value(0));
 
   function openScreen(failure: SosFailure | null): void {
@@ -46,9 +47,7 @@ export function SosButton() {
       style={[styles.button, { backgroundColor: colors.alarm }]}
     >
       <Animated.View style={[styles.progress, { width: progressWidth, backgroundColor: colors.backdrop }]} />
-      {state !== 'idle' && state !== 'resolved' && (
-        <Icon name={SOS_APPEARANCES[state].icon} color="onAlarm" size={18} />
-      )}
+      {isStatusShown && <Icon name={SOS_APPEARANCES[state].icon} color="onAlarm" size={18} />}
       <Text variant="heading" color="onAlarm" maxFontSizeMultiplier={1.5}>
         {t('safety.sos.title')}
       </Text>

@@ -77,7 +77,7 @@ export function SosScreen() {
 
   const phone = site?.emergencyPhone ?? PUBLIC_EMERGENCY_PHONE;
   const isIdle = status.state === 'idle' || status.state === 'resolved';
-  const callAction = { label: t('safety.sos.callEmergency', { phone }), onPress: () => callPhone(phone) };
+  const callAction = { label: t('safety.sos.callEmergency'), onPress: () => callPhone(phone) };
   const footer = isIdle ? (
     <>
       <Button icon="phone" {...callAction} />
@@ -93,6 +93,9 @@ export function SosScreen() {
   return (
     <Screen title={t('safety.sos.title')} footer={footer}>
       <SosStatusCard status={status} timezone={site?.timezone} />
+      <Text variant="strong" isCentered selectable>
+        {t('safety.sos.emergencyPhone', { phone })}
+      </Text>
       <ContactsPanel contacts={site?.contacts ?? []} />
     </Screen>
   );

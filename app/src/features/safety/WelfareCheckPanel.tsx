@@ -4,7 +4,7 @@ import type { Permission } from '../../adapters/permission.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
@@ -40,20 +40,18 @@ function NextWelfareCheck({ shift, status }: { shift: Shift; status: WelfareStat
   return (
     <Panel tone={isOverdue ? 'danger' : undefined}>
       <Row wrap justify="space-between">
-        <Column gap="xs">
-          <Text variant="label">{t('safety.welfare.title')}</Text>
-          <Text variant="readout" color={isOverdue ? 'danger' : 'text'}>
-            {t(isOverdue ? 'safety.welfare.overdue' : 'safety.welfare.due', { time })}
-          </Text>
-        </Column>
-        <Button
-          variant={isOverdue ? 'primary' : 'secondary'}
-          icon="thumb-up-outline"
-          label={t('safety.welfare.confirm')}
-          isBusy={isSubmitting}
-          onPress={submitCheck}
-        />
+        <Text variant="label">{t('safety.welfare.title')}</Text>
+        <Text variant="readout" color={isOverdue ? 'danger' : 'text'}>
+          {t(isOverdue ? 'safety.welfare.overdue' : 'safety.welfare.due', { time })}
+        </Text>
       </Row>
+      <Button
+        variant={isOverdue ? 'primary' : 'secondary'}
+        icon="thumb-up-outline"
+        label={t('safety.welfare.confirm')}
+        isBusy={isSubmitting}
+        onPress={submitCheck}
+      />
       {isOffline && status.hasUnsentRecord ? (
         <Text variant="caption" color="warning">
           {t('safety.welfare.unsentHint')}

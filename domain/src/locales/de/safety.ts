@@ -66,7 +66,8 @@ export const safety: typeof english = {
     send: 'SOS jetzt senden',
     sendAgain: 'Erneut SOS senden',
     triggeredAt: 'SOS vom {{time}}',
-    callEmergency: 'Notrufnummer {{phone}} anrufen',
+    callEmergency: 'Notrufnummer anrufen',
+    emergencyPhone: 'Notrufnummer: {{phone}}',
     state: {
       idle: 'Kein SOS gesendet',
       noShift: 'SOS kann nicht gesendet werden',

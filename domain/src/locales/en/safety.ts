@@ -64,7 +64,8 @@ export const safety = {
     send: 'Send SOS now',
     sendAgain: 'Send another SOS',
     triggeredAt: 'SOS of {{time}}',
-    callEmergency: 'Call emergency number {{phone}}',
+    callEmergency: 'Call emergency number',
+    emergencyPhone: 'Emergency number: {{phone}}',
     state: {
       idle: 'No SOS sent',
       noShift: 'SOS cannot be sent',

@@ -4,6 +4,7 @@ create table alerts (
   type text not null,
   shift_id record_id not null,
   site_id record_id not null,
+  guard_id record_id,
   status text not null check (status in ('open', 'acknowledged', 'resolved')),
   since timestamptz not null,
   round_index integer,
@@ -15,6 +16,7 @@ create table alerts (
   primary key (org_id, id),
   foreign key (org_id, shift_id) references shifts,
   foreign key (org_id, site_id) references sites,
+  foreign key (org_id, guard_id) references users,
   foreign key (org_id, acknowledged_by) references users,
   foreign key (org_id, resolved_by) references users
 );
@@ -23,6 +25,7 @@ create index on alerts (shift_id);
 create index on alerts (created_at, id);
 create index on alerts (site_id, created_at);
 create index on alerts (type, created_at);
+create index on alerts (guard_id) where type = 'sos';
 create index on alerts (escalates_at) where escalates_at is not null;
 
 create table alert_entries (

@@ -17,7 +17,7 @@ function selectAlerts(database: Database) {
     .leftJoin('users as acknowledgers', (join) => join.on(joinById('acknowledgers', 'alerts.acknowledgedBy')))
     .leftJoin('users as resolvers', (join) => join.on(joinById('resolvers', 'alerts.resolvedBy')))
     .selectAll('alerts')
-    .select(['siteName', 'timezone', 'guardId', 'guardName', 'guardPhone', 'shiftDetails.lastContactAt'])
+    .select(['siteName', 'timezone', 'guardName', 'guardPhone', 'shiftDetails.lastContactAt'])
     .select(['acknowledgers.name as acknowledgedByName', 'resolvers.name as resolvedByName'])
     .select((eb) =>
       eb
@@ -41,8 +41,19 @@ export function listAlerts(database: Database, caller: Caller, query: AlertListQ
   const { siteId, shiftId, type, status, search } = query;
   let alerts = selectAlerts(database)
     .where(matchScope(caller, 'alerts'))
-    .where(matchFilters({ 'alerts.siteId': siteId, 'alerts.shiftId': shiftId, 'alerts.type': type }))
-    .where(matchSearch(search, ['siteName', 'guardName']));
+    .where(matchFilters({ 'alerts.siteId': siteId, 'alerts.shiftId': shiftId, 'alerts.type': type }));
+  if (search) {
+    // Searching the joined names instead would read the shift of every alert.
+    const selectMatchingIds = (table: 'sites' | 'users') =>
+      database
+        .selectFrom(table)
+        .select('id')
+        .where('orgId', '=', caller.orgId)
+        .where(matchSearch(search, ['name']));
+    alerts = alerts.where((eb) =>
+      eb('alerts.siteId', 'in', selectMatchingIds('sites')).or('alerts.guardId', 'in', selectMatchingIds('users')),
+    );
+  }
   if (status === 'unresolved') alerts = alerts.where('alerts.status', '<>', 'resolved');
   else if (status !== undefined) alerts = alerts.where('alerts.status', '=', status);
   return fetchPage(alerts, query, { table: 'alerts', field: 'createdAt', direction: 'desc' });
@@ -78,7 +89,7 @@ export function selectMonitoredShifts(database: Database) {
   return database
     .selectFrom('shiftDetails as shift')
     .innerJoin('sites', (join) => join.on(joinById('sites', 'shift.siteId')))
-    .select(['shift.orgId', 'shift.id', 'siteId', 'status', 'flags', 'cancelledAt', 'shift.deletedAt'])
+    .select(['shift.orgId', 'shift.id', 'siteId', 'guardId', 'status', 'flags', 'cancelledAt', 'shift.deletedAt'])
     .select(['plannedStart', 'plannedEnd', 'actualStart', 'actualEnd', 'lastRecordAt'])
     .select(['routePlan', 'passGrid', 'flaggedCount', 'sites.welfareCheckMinutes']);
 }

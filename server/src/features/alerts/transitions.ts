@@ -5,6 +5,7 @@ import type { Translate } from '@patrol/domain/locales/translate';
 import { type AlertCause, getEscalationTime } from '@patrol/domain/rules/alerts';
 import type { Alert, AlertEntry } from '@patrol/domain/schemas/alerts';
 import type { AuditAction } from '@patrol/domain/schemas/audit';
+import type { Shift } from '@patrol/domain/schemas/shifts';
 import { nanoid } from 'nanoid';
 import type { Write } from '../../database/write.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
@@ -36,10 +37,10 @@ async function recordTransition(write: Write, { id, siteId }: AlertReference, tr
 /** The caller holds the lock on `shift`. Returns the new alert's id. */
 export async function insertAlert(
   write: Write,
-  shift: { id: string; siteId: string },
+  { id: shiftId, siteId, guardId }: Pick<Shift, 'id' | 'siteId' | 'guardId'>,
   cause: AlertCause,
 ): Promise<string> {
-  const alert = { ...cause, id: nanoid(), orgId: write.orgId, shiftId: shift.id, siteId: shift.siteId };
+  const alert = { ...cause, id: nanoid(), orgId: write.orgId, shiftId, siteId, guardId };
   await write.transaction
     .insertInto('alerts')
     .values({ ...alert, status: 'open', createdAt: write.now, escalatesAt: getEscalationTime(cause.type, write.now) })

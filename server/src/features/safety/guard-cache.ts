@@ -1,7 +1,6 @@
 import { addDays } from '@patrol/domain/rules/time';
 import type { CachedSos, Handover } from '@patrol/domain/schemas/safety';
 import type { NotNull } from 'kysely';
-import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
 import { matchAny } from '../../database/lists.ts';
@@ -14,12 +13,13 @@ function loadSosSignals(database: Database, { caller, shiftIds }: CacheScope): P
   return database
     .selectFrom('sosSignals')
     .innerJoin('alerts', (join) => join.on(joinById('alerts', 'sosSignals.alertId')))
-    .innerJoin('shifts', (join) => join.on(joinById('shifts', 'alerts.shiftId')))
     .leftJoin('users as acknowledgers', (join) => join.on(joinById('acknowledgers', 'sosSignals.acknowledgedBy')))
     .leftJoin('users as resolvers', (join) => join.on(joinById('resolvers', 'alerts.resolvedBy')))
     .select(['sosSignals.id', 'occurredAt'])
     .select(['acknowledgers.name as acknowledgedByName', 'resolvers.name as resolvedByName'])
-    .where(matchScope(caller, 'shifts'))
+    .where('alerts.orgId', '=', caller.orgId)
+    .where('alerts.guardId', '=', caller.userId)
+    .where('alerts.type', '=', 'sos')
     .where((eb) => eb('alerts.status', '<>', 'resolved').or(matchAny('alerts.shiftId', shiftIds)))
     .orderBy('occurredAt')
     .orderBy('sosSignals.id')
@@ -28,13 +28,14 @@ function loadSosSignals(database: Database, { caller, shiftIds }: CacheScope): P
 
 /** A note is current until a shift that follows its own at the site has been worked to its end. */
 function loadHandovers(database: Database, { caller, siteIds, now }: CacheScope): Promise<Handover[]> {
+  const cutoff = addDays(now, -MAX_HANDOVER_AGE_DAYS);
   return database
     .selectFrom('shifts')
     .innerJoin('users', (join) => join.on(joinById('users', 'shifts.guardId')))
     .select(['shifts.id as shiftId', 'siteId', 'name as guardName', 'actualEnd as endedAt', 'handoverNote as note'])
     .where('shifts.orgId', '=', caller.orgId)
     .where(matchAny('siteId', siteIds))
-    .where('plannedStart', '>', addDays(now, -MAX_HANDOVER_AGE_DAYS))
+    .where('plannedStart', '>', cutoff)
     .where('actualEnd', 'is not', null)
     .where('handoverNote', 'is not', null)
     .where(({ not, exists, selectFrom }) =>
@@ -45,6 +46,8 @@ function loadHandovers(database: Database, { caller, siteIds, now }: CacheScope)
             .whereRef('successors.orgId', '=', 'shifts.orgId')
             .whereRef('successors.siteId', '=', 'shifts.siteId')
             .whereRef('successors.plannedStart', '>=', 'shifts.plannedEnd')
+            .where(matchAny('successors.siteId', siteIds))
+            .where('successors.plannedStart', '>', cutoff)
             .where('successors.status', '=', 'ended'),
         ),
       ),

@@ -1,4 +1,3 @@
-import { GuardSignalSchema } from '@patrol/domain/schemas/alerts';
 import { createPageSchema, PageQuerySchema } from '@patrol/domain/schemas/lists';
 import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
 import { InstructionConfirmationSchema } from '@patrol/domain/schemas/safety';
@@ -7,7 +6,6 @@ import type { ServerContext } from '../../context.ts';
 import type { Api } from '../../http/api.ts';
 import { getAccessibleRecord } from '../records/queries.ts';
 import { listInstructionConfirmations } from './instructions.ts';
-import { listWelfareChecks } from './welfare-checks.ts';
 
 export function registerSafetyRoutes(api: Api, context: ServerContext): void {
   api.get(
@@ -25,19 +23,5 @@ export function registerSafetyRoutes(api: Api, context: ServerContext): void {
       const site = await getAccessibleRecord(context.database, caller, 'sites', params.id);
       return listInstructionConfirmations(context.database, site, query, context.getNow());
     },
-  );
-
-  api.get(
-    '/shifts/:id/welfare-checks',
-    {
-      config: { roles: CONTROL_ROLES },
-      schema: {
-        summary: "List a shift's welfare checks, earliest first",
-        params: IdParamsSchema,
-        querystring: PageQuerySchema,
-        response: { 200: createPageSchema(GuardSignalSchema) },
-      },
-    },
-    ({ caller, params, query }) => listWelfareChecks(context.database, caller, params.id, query),
   );
 }

@@ -7,6 +7,8 @@ export interface AlertRow extends Pick<
   'id' | 'type' | 'status' | 'shiftId' | 'siteId' | 'since' | 'roundIndex' | 'createdAt'
 > {
   orgId: string;
+  /** The shift's guard when the alert was raised. */
+  guardId: string | null;
   escalatesAt: Instant | null;
   acknowledgedBy: string | null;
   resolvedBy: string | null;
