@@ -1,3 +1,5 @@
+import { useLocalTasks } from './local-tasks.ts';
+
 export function useOpenTaskCount(): number {
-  return 0;
+  return useLocalTasks().filter(({ status }) => status === 'assigned').length;
 }

@@ -1,0 +1,80 @@
+import { MessageSchema, type MessageThread, MessageThreadSchema } from '@patrol/domain/schemas/messages';
+import { router } from 'expo-router';
+import { readNoContent } from '../../api/http-client.ts';
+import { hasStatus } from '../../app-error.ts';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { useApi, useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
+import { IconButton } from '../../ui/Button.tsx';
+import { useDiscardConfirmation } from '../../ui/forms/UnsavedChangesProvider.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { QueryView } from '../../ui/States.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { usePhoneCall } from '../safety/use-phone-call.ts';
+import { Chat } from './Chat.tsx';
+import type { OutgoingMessage } from './Composer.tsx';
+import { formatShiftTimes } from './thread-labels.ts';
+
+function ThreadHeader({ thread }: { thread: MessageThread }) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const callPhone = usePhoneCall();
+  const { guardPhone } = thread;
+  const runAfterDiscard = useDiscardConfirmation();
+  const openShift = () => runAfterDiscard(() => router.push(`/shifts/${thread.id}`));
+  return (
+    <Row gap="none">
+      <Column fill gap="none">
+        <Text variant="strong">{[thread.guardName, thread.siteName].filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{formatShiftTimes(formatter, thread)}</Text>
+      </Column>
+      {guardPhone !== null && (
+        <IconButton
+          icon="phone-outline"
+          color="info"
+          label={t('messages.call')}
+          onPress={() => callPhone(guardPhone)}
+        />
+      )}
+      <IconButton icon="shield-account-outline" color="info" label={t('messages.openShift')} onPress={openShift} />
+    </Row>
+  );
+}
+
+export function ControlThread({ shiftId }: { shiftId: string }) {
+  const api = useApi();
+  const threadQuery = useApiQuery(`/message-threads/${shiftId}`, MessageThreadSchema);
+  const messagesQuery = usePagedQuery('/messages', MessageSchema, { shiftId });
+
+  async function sendMessage(message: OutgoingMessage): Promise<void> {
+    try {
+      await api.post('/messages', MessageSchema, { ...message, shiftId });
+    } catch (error) {
+      // 409 means that an earlier attempt was stored and only its response was lost.
+      if (!hasStatus(error, 409)) throw error;
+      await messagesQuery.refetch();
+    }
+  }
+
+  function markRead(messageIds: string[]): Promise<unknown> {
+    return api.sendRequest({ method: 'POST', path: '/messages/read', body: { messageIds } }, readNoContent);
+  }
+
+  return (
+    <QueryView query={threadQuery}>
+      {(thread) => (
+        <QueryView query={messagesQuery}>
+          {(messages) => (
+            <Chat
+              shift={thread}
+              messages={messages}
+              header={<ThreadHeader thread={thread} />}
+              onSend={sendMessage}
+              onRead={markRead}
+              onLoadOlder={messagesQuery.hasMore ? messagesQuery.loadMore : undefined}
+            />
+          )}
+        </QueryView>
+      )}
+    </QueryView>
+  );
+}

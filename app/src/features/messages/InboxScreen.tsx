@@ -1,0 +1,101 @@
+import { describeAge } from '@patrol/domain/locales/describe';
+import { getMinutesBetween } from '@patrol/domain/rules/time';
+import { type InboxEntry, InboxEntrySchema } from '@patrol/domain/schemas/messages';
+import { useState } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { usePagedQuery } from '../../queries/use-queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { CountBadge } from '../../ui/CountBadge.tsx';
+import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
+import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
+import { Row } from '../../ui/Layout.tsx';
+import { ListDetailScreen, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { RecordList } from '../../ui/RecordList.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useNow } from '../../ui/use-now.ts';
+import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { ControlThread } from './ControlThread.tsx';
+import { RecipientDialog } from './RecipientDialog.tsx';
+
+function MessagePreview({ entry }: { entry: InboxEntry }) {
+  const t = useTranslate();
+  const isUnread = entry.unreadCount > 0;
+  return (
+    <Row>
+      <CountBadge count={entry.unreadCount} />
+      <Text variant={isUnread ? 'strong' : 'body'} color={isUnread ? 'text' : 'muted'} numberOfLines={1}>
+        {entry.isLastFromGuard ? entry.preview : t('messages.controlPreview', { text: entry.preview })}
+      </Text>
+    </Row>
+  );
+}
+
+function ThreadList() {
+  const t = useTranslate();
+  const now = useNow();
+  const { selectedId, openRecord } = useRecordNavigation('/messages');
+  const { filters, isFiltered, setFilters } = useUrlFilters('search', 'unread');
+  const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
+  const describeEntryAge = (entry: InboxEntry) => describeAge(t, getMinutesBetween(entry.lastSentAt, now));
+
+  function startThread(shiftId: string) {
+    setIsChoosingRecipient(false);
+    openRecord(shiftId);
+  }
+
+  const toolbar = (
+    <>
+      <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
+      <CheckboxInput
+        label={t('messages.unreadOnly')}
+        value={filters.unread === 'true'}
+        onChange={(isChecked) => setFilters({ unread: isChecked ? 'true' : null })}
+      />
+      <Button
+        variant="primary"
+        icon="plus"
+        label={t('messages.newMessage')}
+        onPress={() => setIsChoosingRecipient(true)}
+      />
+    </>
+  );
+  return (
+    <>
+      <RecordList
+        query={usePagedQuery('/message-threads', InboxEntrySchema, filters)}
+        columns={[
+          { label: t('common.guard'), flex: 2, render: (entry) => entry.guardName },
+          { label: t('common.site'), flex: 2, render: (entry) => entry.siteName },
+          { label: t('messages.lastMessage'), flex: 5, render: (entry) => <MessagePreview entry={entry} /> },
+          { label: t('messages.time'), flex: 1.5, render: describeEntryAge },
+        ]}
+        renderCard={(entry) => (
+          <>
+            <Text variant="strong">{entry.guardName}</Text>
+            <Text variant="caption">{`${entry.siteName} · ${describeEntryAge(entry)}`}</Text>
+            <MessagePreview entry={entry} />
+          </>
+        )}
+        toolbar={toolbar}
+        empty={{ icon: 'message-outline', title: t('messages.emptyInbox'), hint: t('messages.emptyInboxHint') }}
+        isFiltered={isFiltered}
+        selectedId={selectedId}
+        onPressItem={({ id }) => openRecord(id)}
+      />
+      {isChoosingRecipient && <RecipientDialog onSelect={startThread} onClose={() => setIsChoosingRecipient(false)} />}
+    </>
+  );
+}
+
+export function InboxScreen() {
+  const t = useTranslate();
+  return (
+    <ListDetailScreen
+      basePath="/messages"
+      listTitle={t('navigation.messages')}
+      detailTitle={t('messages.thread')}
+      list={<ThreadList />}
+      renderDetail={(id) => <ControlThread shiftId={id} />}
+    />
+  );
+}

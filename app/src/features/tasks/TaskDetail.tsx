@@ -1,0 +1,78 @@
+import { hasCoordinates } from '@patrol/domain/rules/distance';
+import type { Task } from '@patrol/domain/schemas/tasks';
+import { useState } from 'react';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { useApi } from '../../queries/use-queries.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { useConfirm } from '../../ui/ConfirmProvider.tsx';
+import { DetailRow } from '../../ui/DetailRow.tsx';
+import { useDiscardConfirmation } from '../../ui/forms/UnsavedChangesProvider.tsx';
+import { Row } from '../../ui/Layout.tsx';
+import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ScreenBody } from '../../ui/Screen.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { MarkerMap } from '../map/MarkerMap.tsx';
+import { StoredPhotos } from '../photos/StoredPhotos.tsx';
+import { TaskForm } from './TaskForm.tsx';
+import { TaskDescription, TaskResultPanel } from './TaskParts.tsx';
+
+function DeleteTaskButton({ task }: { task: Task }) {
+  const t = useTranslate();
+  const api = useApi();
+  const requestConfirmation = useConfirm();
+  const { closeRecord } = useRecordNavigation('/tasks');
+  const [deleteTask, isBusy] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('tasks.deleteTitle'),
+      message: t('tasks.deleteMessage', { title: task.title, name: task.assigneeName }),
+      confirmLabel: t('tasks.deleteConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await api.delete(`/tasks/${task.id}`).then(closeRecord);
+  });
+  return <Button variant="danger" label={t('common.delete')} isBusy={isBusy} onPress={deleteTask} />;
+}
+
+function ResultLocation({ task }: { task: Task }) {
+  const t = useTranslate();
+  if (!hasCoordinates(task)) return <DetailRow label={t('tasks.location')}>{t('tasks.noLocation')}</DetailRow>;
+  return <MarkerMap height={200} markers={[{ id: task.id, label: task.assigneeName, lat: task.lat, lng: task.lng }]} />;
+}
+
+export function TaskDetail({ task }: { task: Task }) {
+  const t = useTranslate();
+  const { formatDateTime } = useFormatter();
+  const { openRecord } = useRecordNavigation('/tasks');
+  const runAfterDiscard = useDiscardConfirmation();
+  const [mode, setMode] = useState<'view' | 'edit' | 'copy'>('view');
+  const cancelForm = () => runAfterDiscard(() => setMode('view'));
+
+  if (mode === 'edit') return <TaskForm editedTask={task} onSaved={() => setMode('view')} onCancel={cancelForm} />;
+  if (mode === 'copy') {
+    const { siteId, title, detail } = task;
+    return (
+      <TaskForm initialValues={{ siteId, title, detail }} onSaved={({ id }) => openRecord(id)} onCancel={cancelForm} />
+    );
+  }
+  return (
+    <ScreenBody>
+      <TaskDescription task={task}>
+        <DetailRow label={t('common.guard')}>{task.assigneeName}</DetailRow>
+        <DetailRow label={t('tasks.createdAt')}>{formatDateTime(task.createdAt, task.timezone)}</DetailRow>
+      </TaskDescription>
+      <TaskResultPanel task={task}>
+        {task.isResultOutdated && <Banner tone="warning" message={t('tasks.outdatedResult')} />}
+        {task.photoKey !== null && <StoredPhotos mediaKeys={[task.photoKey]} />}
+        <ResultLocation task={task} />
+      </TaskResultPanel>
+      <Row wrap>
+        {task.status === 'assigned' && (
+          <Button icon="pencil-outline" label={t('common.edit')} onPress={() => setMode('edit')} />
+        )}
+        <Button icon="content-copy" label={t('tasks.assignCopy')} onPress={() => setMode('copy')} />
+        {task.status === 'assigned' && <DeleteTaskButton task={task} />}
+      </Row>
+    </ScreenBody>
+  );
+}

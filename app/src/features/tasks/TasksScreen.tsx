@@ -1,0 +1,95 @@
+import { NO_VALUE } from '@patrol/domain/locales/format';
+import { TASK_STATUSES, TaskSchema } from '@patrol/domain/schemas/tasks';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
+import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
+import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
+import { ListDetailScreen, NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { RecordList } from '../../ui/RecordList.tsx';
+import { QueryView } from '../../ui/States.tsx';
+import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { TaskDetail } from './TaskDetail.tsx';
+import { TaskForm } from './TaskForm.tsx';
+import { TaskCard, TaskStatusChips } from './TaskParts.tsx';
+
+function TaskList() {
+  const t = useTranslate();
+  const { formatDateTime } = useFormatter();
+  const { selectedId, openRecord } = useRecordNavigation('/tasks');
+  const { filters, isFiltered, setFilters } = useUrlFilters('search', 'siteId', 'status');
+  const addTask = () => openRecord(NEW_RECORD_ID);
+  const toolbar = (
+    <>
+      <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
+      <RecordInput
+        isInline
+        label={t('common.site')}
+        path="/sites"
+        nullLabel={t('common.all')}
+        value={filters.siteId}
+        onChange={(siteId) => setFilters({ siteId })}
+      />
+      <SelectInput
+        isInline
+        label={t('common.status')}
+        options={TASK_STATUSES.map((value) => ({ value, label: t(`tasks.status.${value}`) }))}
+        nullLabel={t('common.all')}
+        value={filters.status}
+        onChange={(status) => setFilters({ status })}
+      />
+      <Button variant="primary" icon="plus" label={t('tasks.newTask')} onPress={addTask} />
+    </>
+  );
+  return (
+    <RecordList
+      query={usePagedQuery('/tasks', TaskSchema, filters)}
+      columns={[
+        { label: t('tasks.task'), flex: 2, render: (task) => task.title },
+        { label: t('common.guard'), render: (task) => task.assigneeName },
+        { label: t('common.site'), render: (task) => task.siteName },
+        {
+          label: t('tasks.due'),
+          render: ({ dueAt, timezone }) => (dueAt ? formatDateTime(dueAt, timezone) : NO_VALUE),
+        },
+        { label: t('common.status'), render: (task) => <TaskStatusChips task={task} /> },
+      ]}
+      renderCard={(task) => <TaskCard task={task} subtitle={`${task.assigneeName} · ${task.siteName}`} />}
+      toolbar={toolbar}
+      empty={{
+        icon: 'clipboard-check-outline',
+        title: t('tasks.empty'),
+        hint: t('tasks.emptyHint'),
+        action: { label: t('tasks.addFirst'), onPress: addTask },
+      }}
+      isFiltered={isFiltered}
+      selectedId={selectedId}
+      onPressItem={({ id }) => openRecord(id)}
+    />
+  );
+}
+
+function NewTaskForm() {
+  const { openRecord } = useRecordNavigation('/tasks');
+  const { filters } = useUrlFilters('siteId');
+  return <TaskForm initialValues={filters} onSaved={({ id }) => openRecord(id)} />;
+}
+
+function StoredTask({ id }: { id: string }) {
+  return <QueryView query={useApiQuery(`/tasks/${id}`, TaskSchema)}>{(task) => <TaskDetail task={task} />}</QueryView>;
+}
+
+export function TasksScreen() {
+  const t = useTranslate();
+  const { selectedId } = useRecordNavigation('/tasks');
+  return (
+    <ListDetailScreen
+      basePath="/tasks"
+      listTitle={t('navigation.tasks')}
+      detailTitle={t(selectedId === NEW_RECORD_ID ? 'tasks.newTask' : 'tasks.task')}
+      list={<TaskList />}
+      renderDetail={(id) => (id === NEW_RECORD_ID ? <NewTaskForm /> : <StoredTask id={id} />)}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { describeErrorCode } from '@patrol/domain/locales/describe';
+import { getTaskPhotoKey } from '@patrol/domain/rules/tasks';
+import type { Task } from '@patrol/domain/schemas/tasks';
+import { useAdapters } from '../../adapters/adapters.ts';
+import { getErrorCode } from '../../app-error.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { buildUploadChange, deletePhotos } from '../../sync/photo-uploads.ts';
+import { navigateBack } from '../../ui/ListDetailScreen.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useGuardClient } from '../outbox/use-guard-client.ts';
+import { useActiveShift } from '../patrol/use-local-shifts.ts';
+import { type TaskDraft, taskDraftTable } from './local-tasks.ts';
+
+type DraftValues = Omit<TaskDraft, 'task'>;
+
+/** What a guard can do with an open task. Each action that finishes it also closes its screen. */
+export function useTaskActions(task: Task) {
+  const t = useTranslate();
+  const showToast = useToast();
+  const { clock, generateId, photoStorage } = useAdapters();
+  const { store, enqueueFieldAction } = useGuardClient();
+  const target = { taskId: task.id, taskVersion: task.version, shiftId: useActiveShift()?.id ?? null };
+
+  function getDraft(): DraftValues {
+    const { note = '', photoIds = [] } = store.getRow(taskDraftTable, task.id) ?? {};
+    return { note, photoIds };
+  }
+
+  function saveDraft(values: DraftValues): void {
+    store
+      .commitChanges(() => [taskDraftTable.putRow(task.id, { ...values, task })])
+      .catch((error) => showToast(describeErrorCode(t, getErrorCode(error)), 'danger'));
+  }
+
+  async function discardDraft(): Promise<void> {
+    await deletePhotos(store, photoStorage, getDraft().photoIds, [taskDraftTable.deleteRow(task.id)]);
+    navigateBack('/guard/tasks');
+  }
+
+  async function completeTask({ note, photoIds }: DraftValues): Promise<void> {
+    const operationId = generateId();
+    const mediaKey = getTaskPhotoKey(task);
+    const uploads = photoIds.map((photoId) => buildUploadChange({ photoId, mediaKey, operationId }));
+    await enqueueFieldAction(
+      'completeTask',
+      { ...target, occurredAt: clock.getNow(), note, photoKey: uploads.length > 0 ? mediaKey : null },
+      { id: operationId, otherChanges: [...uploads, taskDraftTable.deleteRow(task.id)] },
+    );
+    showToast(t('tasks.markedDone'));
+    navigateBack('/guard/tasks');
+  }
+
+  async function declineTask({ reason }: { reason: string }): Promise<void> {
+    await enqueueFieldAction('declineTask', { ...target, occurredAt: clock.getNow(), reason });
+    showToast(t('tasks.markedDeclined'));
+    await discardDraft();
+  }
+
+  return { getDraft, saveDraft, discardDraft, completeTask, declineTask };
+}

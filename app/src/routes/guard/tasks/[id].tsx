@@ -1,0 +1,1 @@
+export { GuardTaskScreen as default } from '../../../features/tasks/GuardTaskScreen.tsx';

@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getPushPath } from '../src/features/push/push-paths.ts';
+import { pressButton } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp, terminateApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+async function createPushPhone() {
+  const agency = await backend.createAgency(backend.server);
+  const phone = createPhone(backend);
+  phone.pushNotifications.pushId = `ExponentPushToken[${randomUUID()}]`;
+  const expectRegisteredFor = ({ user }) =>
+    waitFor(async () =>
+      expect((await agency.admin.get('/devices')).items).toMatchObject([{ assignedTo: user.id, receivesPush: true }]),
+    );
+  return { ...agency, phone, expectRegisteredFor };
+}
+
+async function launchByTap(phone, user, data) {
+  await launchApp(phone, { signedInAs: user });
+  await terminateApp();
+  phone.pushNotifications.tapNotification(data);
+  await launchApp(phone);
+}
+
+test('the phone registers once the user allows notifications', async () => {
+  const { phone, guard, expectRegisteredFor } = await createPushPhone();
+  phone.pushNotifications.permission.status = 'undetermined';
+  await launchApp(phone, { signedInAs: guard });
+
+  await pressButton('Allow notifications');
+
+  await expectRegisteredFor(guard);
+  expect(screen.queryByRole('button', { name: 'Allow notifications' })).toBeNull();
+});
+
+test('a denied permission leads to the system settings', async () => {
+  const { phone, guard } = await createPushPhone();
+  phone.pushNotifications.permission.status = 'denied';
+  await launchApp(phone, { signedInAs: guard });
+
+  await pressButton('Open settings');
+
+  expect(phone.system.openAppSettings).toHaveBeenCalled();
+});
+
+test('a failed registration is repeated without blocking the app', async () => {
+  const { phone, guard, expectRegisteredFor } = await createPushPhone();
+  jest.spyOn(phone.pushNotifications, 'getRegistration').mockRejectedValueOnce(new Error('no network'));
+  await launchApp(phone, { signedInAs: guard });
+  await screen.findByRole('button', { name: 'Start shift' });
+
+  phone.clock.fireTimers(5000);
+
+  await expectRegisteredFor(guard);
+});
+
+test('scenario 23: the token passes to the next user after an offline sign-out', async () => {
+  const { phone, guard, supervisor, expectRegisteredFor } = await createPushPhone();
+  const sessionManager = await launchApp(phone, { signedInAs: guard });
+  await expectRegisteredFor(guard);
+  phone.network.goOffline();
+  await sessionManager.signOut();
+  phone.network.goOnline({ firesEvent: false });
+
+  await launchApp(phone, { signedInAs: supervisor });
+
+  await expectRegisteredFor(supervisor);
+});
+
+test("a client viewer's sign-in stops the pushes to the phone", async () => {
+  const { phone, admin, client } = await createPushPhone();
+  const viewer = await backend.createUser(backend.server, admin, { role: 'client', clientId: client.id });
+
+  await launchApp(phone, { signedInAs: viewer, url: '/settings' });
+
+  await waitFor(() => expect(phone.pushNotifications.pushId).toBeNull());
+});
+
+test("a tap that starts the guard's app opens the task", async () => {
+  const { phone, admin, guard, site } = await createPushPhone();
+  const task = await admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Check the boiler' });
+
+  await launchByTap(phone, guard, { taskId: task.id });
+
+  expect(await screen.findByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
+});
+
+test("a tap that starts the supervisor's app opens the thread", async () => {
+  const { phone, supervisor, shift } = await createPushPhone();
+
+  await launchByTap(phone, supervisor, { threadId: shift.id });
+
+  expect(await screen.findByText('No messages in this shift yet')).toBeOnTheScreen();
+});
+
+test("a tap while the app runs opens the guard's thread", async () => {
+  const { phone, guard, shift } = await createPushPhone();
+  await launchApp(phone, { signedInAs: guard });
+  await screen.findByRole('button', { name: 'Start shift' });
+
+  phone.pushNotifications.tapNotification({ threadId: shift.id });
+
+  expect(await screen.findByText('No messages in this shift yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['supervisor', { eventId: 'event-01' }, '/events/event-01'],
+  ['admin', { alertId: 'alert-01', shiftId: 'shift-01' }, '/alerts/alert-01'],
+  ['supervisor', { shiftId: 'shift-01' }, '/shifts/shift-01'],
+  ['guard', { shiftId: 'shift-01' }, '/guard'],
+  ['supervisor', { eventId: '../sign-in' }, null],
+  ['client', { eventId: 'event-01' }, null],
+])('for a %s, the push data %j opens %s', (role, data, expectedPath) => {
+  expect(getPushPath(data, role)).toBe(expectedPath);
+});

@@ -1,0 +1,143 @@
+import { addMinutes } from '@patrol/domain/rules/time';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, openTab, pressButton, pressText } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+async function assignTask(values = {}) {
+  const agency = await backend.createAgency(backend.server);
+  const input = { siteId: agency.site.id, assigneeId: agency.guard.user.id, title: 'Check the boiler', ...values };
+  const task = await agency.supervisor.post('/tasks', input);
+  const phone = createPhone(backend);
+  phone.locationProvider.setLocation(backend.SITE_COORDINATES);
+  return { ...agency, task, phone, getTask: () => agency.supervisor.get(`/tasks/${task.id}`) };
+}
+
+async function openTaskAsGuard() {
+  const scenario = await assignTask();
+  await launchApp(scenario.phone, { signedInAs: scenario.guard });
+  await openTab('Tasks 1');
+  await pressText('Check the boiler');
+  await screen.findByLabelText('Note');
+  return scenario;
+}
+
+async function openTaskAsSupervisor() {
+  const scenario = await assignTask();
+  await launchApp(scenario.phone, { signedInAs: scenario.supervisor, url: '/tasks' });
+  await pressText('Check the boiler');
+  return scenario;
+}
+
+test('a task that was done offline reaches the server with its note, location and photo', async () => {
+  const { phone, supervisor, getTask } = await openTaskAsGuard();
+  phone.network.goOffline();
+  await fillField('Note', 'Pressure is 1.8 bar');
+  await pressButton('Add photo');
+  await pressButton('Take photo');
+  await screen.findByRole('button', { name: 'Photo 1' });
+  await pressButton('Mark done');
+  await screen.findByText('Nothing to do');
+
+  phone.network.goOnline();
+
+  await waitFor(() => expect(phone.photoStorage.photos.size).toBe(0));
+  const task = await getTask();
+  expect(task).toMatchObject({ status: 'done', note: 'Pressure is 1.8 bar', ...backend.SITE_COORDINATES });
+  expect((await supervisor.request('GET', `/media/${task.photoKey}`)).status).toBe(200);
+});
+
+test('a guard declines a task with a reason', async () => {
+  const { getTask } = await openTaskAsGuard();
+
+  await pressButton('Decline');
+  await fillField('Reason', 'No key');
+  await pressButton('Decline task');
+
+  await waitFor(async () => expect(await getTask()).toMatchObject({ status: 'declined', note: 'No key' }));
+});
+
+test('a note survives a restart of the app', async () => {
+  const { phone, task } = await openTaskAsGuard();
+  await fillField('Note', 'Half done');
+
+  await launchApp(phone, { url: `/guard/tasks/${task.id}` });
+
+  expect(await screen.findByDisplayValue('Half done')).toBeOnTheScreen();
+});
+
+test('a guard can finish a task that control deletes while the note is being typed', async () => {
+  const { supervisor, task, getTask } = await openTaskAsGuard();
+  await fillField('Note', 'Already done');
+  await supervisor.delete(`/tasks/${task.id}`);
+  await screen.findByText('The control room has removed this task.');
+
+  await pressButton('Mark done');
+
+  await waitFor(async () => expect(await getTask()).toMatchObject({ status: 'done', note: 'Already done' }));
+});
+
+test('a result that the phone cannot store is not confirmed', async () => {
+  const { phone } = await openTaskAsGuard();
+  phone.sqlite.faults.isDiskFull = true;
+
+  await pressButton('Mark done');
+
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
+});
+
+test('an open task past its due time is shown as overdue', async () => {
+  const { phone, guard } = await assignTask({ dueAt: addMinutes(backend.server.clock.getNow(), -1) });
+
+  await launchApp(phone, { signedInAs: guard, url: '/guard/tasks' });
+
+  expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+});
+
+test('a supervisor assigns the first task', async () => {
+  const { supervisor, guard } = await backend.createAgency(backend.server);
+  await launchApp(createPhone(backend), { signedInAs: supervisor, url: '/tasks' });
+
+  await pressButton('Add first task');
+  await fillField('What needs doing', 'Lock gate 2');
+  await pressButton('Site: Choose…');
+  await pressButton('Harbour depot', 'radio');
+  await pressButton('Guard: Choose…');
+  await pressButton('Gina Guard', 'radio');
+  await pressButton('Set a due time', 'checkbox');
+  await pressButton('Assign task');
+
+  await screen.findByRole('button', { name: 'Edit' });
+  expect((await guard.get('/tasks')).items).toMatchObject([{ title: 'Lock gate 2', dueAt: expect.any(String) }]);
+});
+
+test('a supervisor edits a task', async () => {
+  await openTaskAsSupervisor();
+
+  await pressButton('Edit');
+  await fillField('Details', 'The key is in the gatehouse');
+  await pressButton('Save');
+
+  expect(await screen.findByText('The key is in the gatehouse')).toBeOnTheScreen();
+});
+
+test('a supervisor deletes a task after confirming', async () => {
+  await openTaskAsSupervisor();
+
+  await pressButton('Delete');
+  await pressButton('Delete task');
+
+  expect(await screen.findByText('No tasks yet')).toBeOnTheScreen();
+});
+
+test("a supervisor sees the guard's result arrive", async () => {
+  const { guard, task } = await openTaskAsSupervisor();
+  await screen.findByRole('button', { name: 'Edit' });
+  const payload = { taskId: task.id, occurredAt: task.createdAt, reason: 'No key' };
+
+  await guard.syncOperations({ id: `decline-${task.id}`, type: 'declineTask', payload });
+
+  expect(await screen.findByText('No key')).toBeOnTheScreen();
+});
