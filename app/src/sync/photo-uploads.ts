@@ -93,12 +93,19 @@ async function sendPhoto(api: ApiClient, photoStorage: PhotoStorage, upload: Pho
   }
 }
 
+async function uploadPhoto(api: ApiClient, store: LocalStore, photoStorage: PhotoStorage, upload: PhotoUpload) {
+  const errorCode = await sendPhoto(api, photoStorage, upload);
+  if (errorCode === null) await deletePhotos(store, photoStorage, [upload.photoId]);
+  else await store.commitChanges(() => [buildUploadChange({ ...upload, errorCode })]);
+}
+
 /** Uploads one photo at a time, so that each has the whole bandwidth that its timeout assumes. */
 export async function uploadPhotos(api: ApiClient, store: LocalStore, photoStorage: PhotoStorage): Promise<void> {
   await deleteMarkedFiles(store, photoStorage);
+  const errors: unknown[] = [];
   for (const upload of store.getRows(photoUploadTable).filter((row) => isUploadDue(store, row))) {
-    const errorCode = await sendPhoto(api, photoStorage, upload);
-    if (errorCode === null) await deletePhotos(store, photoStorage, [upload.photoId]);
-    else await store.commitChanges(() => [buildUploadChange({ ...upload, errorCode })]);
+    // A failure can concern one photo only, such as a proxy's size limit, so the others are still tried.
+    await uploadPhoto(api, store, photoStorage, upload).catch((error: unknown) => errors.push(error));
   }
+  if (errors.length > 0) throw errors[0];
 }

@@ -49,7 +49,6 @@ function ReportPanel({ event }: { event: EventDetail }) {
           icon="printer-outline"
           label={t('events.detail.print')}
           path={`/reports/events/${event.id}`}
-          query={{ format: 'pdf' }}
           fileName={t('events.detail.fileName', { site: event.siteName, number: event.number })}
           format="pdf"
         />

@@ -3,6 +3,7 @@ import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
+import { ListExportButton } from '../../ui/DownloadButton.tsx';
 import { DateInput } from '../../ui/inputs/DateInput.tsx';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
@@ -56,6 +57,7 @@ function FilterPickers({ hasValues }: { hasValues: boolean }) {
         nullLabel={nullLabel}
         {...bindFilter('severity')}
       />
+      <ListExportButton collection="events" query={filters} />
       {hasValues && <Button variant="text" label={t('events.list.clearFilters')} onPress={clearFilters} />}
     </Row>
   );

@@ -1,0 +1,114 @@
+import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildEvent } from '../../server/test/support/operations.ts';
+import { JPEG_BYTES } from './fakes/jpeg.ts';
+import { fillField, pressButton } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+/** Opens the portal as the supervisor of one incident whose photo is not uploaded yet. The default URL is its detail. */
+async function launchWithIncident(url?: string) {
+  const agency = await backend.createAgency(backend.server);
+  const { id, payload } = buildEvent(agency.shift);
+  const event = await agency.guard.post('/events', {
+    id,
+    ...payload,
+    photoKeys: [buildEventPhotoKey(agency.site.orgId, id, 1)],
+  });
+  const phone = createPhone(backend);
+  await launchApp(phone, { signedInAs: agency.supervisor, url: url ?? `/events/${id}` });
+  await screen.findByText('Gate left open');
+  return { ...agency, event, phone };
+}
+
+test('one tap on the Dashboard acknowledges an incident', async () => {
+  const { admin, supervisor, event } = await launchWithIncident('/dashboard');
+
+  await pressButton('Acknowledge');
+
+  await screen.findByText('Acknowledged');
+  expect((await admin.get(`/events/${event.id}`)).handledBy).toBe(supervisor.user.id);
+});
+
+test('a note appears in the timeline and empties its field', async () => {
+  await launchWithIncident();
+
+  await fillField('Note', 'Police called');
+  await pressButton('Add note');
+
+  expect(await screen.findByText('Police called')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+});
+
+test('closing records the outcome', async () => {
+  await launchWithIncident();
+
+  await pressButton('Close event');
+  await fillField('Outcome', 'Gate locked');
+  await pressButton('Close now');
+
+  expect(await screen.findByText('Closed by Sam Supervisor')).toBeOnTheScreen();
+  expect(screen.getByText('Gate locked')).toBeOnTheScreen();
+});
+
+test('the second user to close an event is told who was first and keeps the typed text', async () => {
+  const { admin, event } = await launchWithIncident();
+  await pressButton('Close event');
+  await fillField('Outcome', 'Gate locked');
+  await admin.patch(`/events/${event.id}`, { status: 'closed' });
+
+  await pressButton('Close now');
+
+  expect(await screen.findByText('Ada Admin has already closed this.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Gate locked')).toBeOnTheScreen();
+});
+
+test('a photo replaces its placeholder once it is uploaded', async () => {
+  const { guard, event, phone } = await launchWithIncident();
+  await screen.findByText('Still uploading');
+
+  await guard.put(`/media/${event.photoKeys[0]}`, JPEG_BYTES);
+
+  const { source } = (await screen.findByLabelText('Photo')).props;
+  expect((await phone.fetch(source.uri, {})).headers.get('content-type')).toBe('image/jpeg');
+});
+
+test('a flag is explained in a sentence', async () => {
+  await launchWithIncident();
+
+  expect(screen.getByText('The phone had no location when this was reported.')).toBeOnTheScreen();
+});
+
+test('printing saves the event as a PDF', async () => {
+  const { phone } = await launchWithIncident();
+
+  await pressButton('Print (PDF)');
+
+  await waitFor(() => expect(phone.files.savedFiles).toMatchObject([{ name: 'Event 1 Harbour depot.pdf' }]));
+});
+
+test('a filter narrows the list', async () => {
+  await launchWithIncident('/events');
+
+  await pressButton('Filters');
+  await pressButton('Status: All');
+  await pressButton('Closed', 'radio');
+
+  expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});
+
+test('a phoned-in event opens once it is saved', async () => {
+  await launchWithIncident('/events');
+  await pressButton('Record event');
+  await pressButton(/^Site: /);
+  await pressButton('Harbour depot', 'radio');
+  await pressButton('Fire', 'radio');
+  await fillField('What happened?', 'A neighbour sees smoke');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('No. 2')).toBeOnTheScreen();
+  expect(screen.getByText('Call taken by')).toBeOnTheScreen();
+});
