@@ -143,7 +143,7 @@ test('urgent records are the SOS first and then the urgent event, without minor 
   await guard.syncOperations(buildSos(shift));
   await guard.syncOperations(buildEvent(shift), buildEvent(shift, { severity: 3 }));
 
-  expect((await supervisor.get('/dashboard/urgent')).items).toMatchObject([
+  expect((await supervisor.get('/urgent-records')).items).toMatchObject([
     { reason: 'sos' },
     { reason: 'urgent_event' },
   ]);
@@ -156,7 +156,7 @@ test('a supervisor of another site gets no urgent records', async () => {
 
   await guard.syncOperations(buildSos(shift), buildEvent(shift, { severity: 3 }));
 
-  expect((await otherSupervisor.get('/dashboard/urgent')).items).toEqual([]);
+  expect((await otherSupervisor.get('/urgent-records')).items).toEqual([]);
 });
 
 test('requests that arrive during a load share one later load', async () => {

@@ -7,14 +7,15 @@ import type { Instant } from './time.ts';
 export function getCurrentRound(shift: PatrolShift & ShiftProgress, now: Instant): CurrentRound | null {
   const rounds = getShiftRounds(shift);
   const roundIndex = getRoundIndex(rounds, now);
-  const states = getCheckpointStates(shift, now);
+  // With this status every unscanned checkpoint is `missed`, and the rounds are not computed a second time.
+  const states = getCheckpointStates({ ...shift, status: 'ended' }, now);
   const [round, roundStates, previousStates = []] = [rounds[roundIndex], states[roundIndex], states[roundIndex - 1]];
   if (round === undefined || roundStates === undefined) return null;
   return {
     number: roundIndex + 1,
     roundCount: rounds.length,
     dueAt: round.dueAt,
-    scannedCount: roundStates.filter((state) => state === 'passed' || state === 'late').length,
+    scannedCount: roundStates.filter((state) => state !== 'missed').length,
     checkpointCount: roundStates.length,
     previousMissedCount: previousStates.filter((state) => state === 'missed').length,
   };

@@ -34,7 +34,7 @@ export function UrgentSignal() {
   const showToast = useToast();
   const runAfterDiscard = useDiscardConfirmation();
   const isDashboardOpen = usePathname() === '/dashboard';
-  const { data } = useApiQuery('/dashboard/urgent', UrgentRecordsSchema);
+  const { data } = useApiQuery('/urgent-records', UrgentRecordsSchema);
 
   function openRecord({ id, reason }: UrgentRecord): void {
     runAfterDiscard(() => router.push(reason === 'urgent_event' ? `/events/${id}` : `/alerts/${id}`));

@@ -64,7 +64,7 @@ export function MarkerMap({ markers, height = 280, onPressMap }: MarkerMapProps)
       ...marker,
       icon,
       tone,
-      isProminent: tone === 'danger' || tone === 'warning',
+      isProminent: tone === 'danger',
     }))
     .sort((first, second) => TONE_PRIORITIES.indexOf(first.tone) - TONE_PRIORITIES.indexOf(second.tone));
 

@@ -3,7 +3,7 @@ import type { MapBounds } from '../../adapters/maps.ts';
 
 interface LabelledPoint extends Coordinates {
   label: string;
-  /** Its label may cover the pins of later points. */
+  /** If its label has no room, the later points under the label join its cluster. */
   isProminent?: boolean;
 }
 
@@ -25,6 +25,10 @@ export interface Cluster<Point> {
   members: [Point, ...Point[]];
   /** Undefined if the label fits nowhere. */
   labelLayout: LabelLayout | undefined;
+}
+
+interface PinGroup<Point = LabelledPoint> extends Pick<Cluster<Point>, 'members'> {
+  pinBox: Box;
 }
 
 export const PIN_SIZE = 26;
@@ -68,7 +72,7 @@ function getPinBox({ lat, lng }: Coordinates, zoom: number): Box {
   return { x: (worldSize * lng) / 360, y: (-worldSize * mercatorY) / (2 * Math.PI), width: PIN_SIZE, height: PIN_SIZE };
 }
 
-function getLabelBox(pinBox: Box, members: LabelledPoint[], { side, lineCount }: LabelLayout): Box {
+function getLabelBox({ pinBox, members }: PinGroup, { side, lineCount }: LabelLayout): Box {
   const lineLengths = members.slice(0, lineCount).map(({ label }) => label.length);
   const width = Math.min(MAX_LABEL_WIDTH, Math.max(...lineLengths) * AVERAGE_CHARACTER_WIDTH);
   const height = lineLengths.length * LABEL_LINE_HEIGHT;
@@ -83,9 +87,25 @@ function isOverlapping(first: Box, second: Box): boolean {
   );
 }
 
+function findFreeLayout(group: PinGroup, layouts: LabelLayout[], occupiedBoxes: Box[], otherGroups: PinGroup[]) {
+  const boxes = [...occupiedBoxes, ...otherGroups.map(({ pinBox }) => pinBox)];
+  return layouts.find((layout) => {
+    const labelBox = getLabelBox(group, layout);
+    return !boxes.some((box) => isOverlapping(box, labelBox));
+  });
+}
+
+function selectLabelLayout(group: PinGroup, occupiedBoxes: Box[], laterGroups: PinGroup[]): LabelLayout | undefined {
+  const layout = findFreeLayout(group, LABEL_LAYOUTS, occupiedBoxes, laterGroups);
+  if (layout !== undefined || !group.members[0].isProminent) return layout;
+  const singleLineLayouts = LABEL_LAYOUTS.filter(({ lineCount }) => lineCount === 1);
+  const prominentGroups = laterGroups.filter(({ members }) => members[0].isProminent);
+  return findFreeLayout(group, singleLineLayouts, occupiedBoxes, prominentGroups);
+}
+
 /** Merges points whose pins would overlap at `zoom`, and hides labels that would. Earlier points take precedence. */
 export function clusterPoints<Point extends LabelledPoint>(points: Point[], zoom: number): Cluster<Point>[] {
-  const groups: { pinBox: Box; members: Cluster<Point>['members'] }[] = [];
+  const groups: PinGroup<Point>[] = [];
   for (const point of points) {
     const pinBox = getPinBox(point, zoom);
     const group = groups.find((candidate) => isOverlapping(candidate.pinBox, pinBox));
@@ -93,17 +113,22 @@ export function clusterPoints<Point extends LabelledPoint>(points: Point[], zoom
     else group.members.push(point);
   }
 
-  const pinBoxes = groups.map(({ pinBox }) => pinBox);
-  const labelBoxes: Box[] = [];
-  return groups.map(({ pinBox, members }, index) => {
-    const findLayout = (occupiedBoxes: Box[]) =>
-      LABEL_LAYOUTS.find((layout) => {
-        const labelBox = getLabelBox(pinBox, members, layout);
-        return !occupiedBoxes.some((box) => isOverlapping(box, labelBox));
-      });
-    let labelLayout = findLayout([...labelBoxes, ...pinBoxes]);
-    if (members[0].isProminent) labelLayout ??= findLayout([...labelBoxes, ...pinBoxes.slice(0, index)]);
-    if (labelLayout !== undefined) labelBoxes.push(getLabelBox(pinBox, members, labelLayout));
-    return { members, labelLayout };
-  });
+  const clusters: Cluster<Point>[] = [];
+  const occupiedBoxes: Box[] = [];
+  const pendingGroups = new Set(groups);
+  for (const group of pendingGroups) {
+    pendingGroups.delete(group);
+    const labelLayout = selectLabelLayout(group, occupiedBoxes, [...pendingGroups]);
+    occupiedBoxes.push(group.pinBox);
+    if (labelLayout !== undefined) {
+      const labelBox = getLabelBox(group, labelLayout);
+      occupiedBoxes.push(labelBox);
+      for (const coveredGroup of [...pendingGroups].filter(({ pinBox }) => isOverlapping(pinBox, labelBox))) {
+        pendingGroups.delete(coveredGroup);
+        group.members.push(...coveredGroup.members);
+      }
+    }
+    clusters.push({ members: group.members, labelLayout });
+  }
+  return clusters;
 }

@@ -29,7 +29,7 @@ export function registerDashboardRoutes(api: Api, context: ServerContext): void 
   );
 
   api.get(
-    '/dashboard/urgent',
+    '/urgent-records',
     {
       config: { roles: CONTROL_ROLES },
       schema: {

@@ -1,0 +1,99 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildEvent, buildOperation, buildPass, buildStart } from '../../server/test/support/operations.ts';
+import { pressButton, pressText } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+async function launchPortal(url = '/dashboard') {
+  const agency = await backend.createAgency(backend.server);
+  const phone = createPhone(backend);
+  await launchApp(phone, { signedInAs: agency.supervisor, url });
+  return { ...agency, phone };
+}
+
+/** Opens a page other than the Dashboard while one urgent event is unacknowledged. */
+async function launchWithUrgentEvent() {
+  const agency = await backend.createAgency(backend.server);
+  const urgentEvent = buildEvent(agency.shift, { severity: 3 });
+  await agency.guard.syncOperations(buildStart(agency.shift), urgentEvent);
+  const phone = createPhone(backend);
+  await launchApp(phone, { signedInAs: agency.supervisor, url: '/settings' });
+  await screen.findByText('Urgent event · Harbour depot');
+  return { ...agency, phone, urgentEvent };
+}
+
+test('a shift that has not started is listed as due', async () => {
+  await launchPortal();
+
+  expect(await screen.findByText('Due to start')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Not started: 1')).toBeOnTheScreen();
+  expect(screen.getByText('Nobody is on duty')).toBeOnTheScreen();
+});
+
+test('a pass updates the round and the progress of its live shift', async () => {
+  const { guard, shift, checkpoints } = await launchPortal();
+  await screen.findByText('Nobody is on duty');
+
+  await guard.syncOperations(buildStart(shift), buildPass(shift, checkpoints[0]));
+
+  expect(await screen.findByText('33%')).toBeOnTheScreen();
+  expect(screen.getByText(/^Round 1 of 1 · 1\/3 · due/)).toBeOnTheScreen();
+});
+
+test("a guard's marker that overlaps the site's is reached through a list", async () => {
+  const { guard, shift } = await launchPortal();
+  await guard.syncOperations(buildStart(shift, backend.SITE_COORDINATES));
+
+  await pressButton('Harbour depot and 1 more');
+  await pressText(/^Gina Guard · (just now|\d+ min ago)$/);
+
+  expect(await screen.findByText('Checkpoints by round')).toBeOnTheScreen();
+});
+
+test('the map stops fitting its markers after the user has moved it, until asked to', async () => {
+  const { guard, shift } = await launchPortal();
+  await fireEvent(await screen.findByTestId('map'), 'userMove');
+
+  await guard.syncOperations(buildStart(shift, { lat: 53, lng: 14 }));
+  await screen.findByLabelText(/^Gina Guard · /);
+  expect(screen.getByTestId('map').props.bounds).toBeNull();
+
+  await pressButton('Show all markers');
+  expect(screen.getByTestId('map').props.bounds).toEqual([13.405, 52.52, 14, 53].map((value) => expect.closeTo(value)));
+});
+
+test('rejected operations are reached from the Dashboard', async () => {
+  const { guard, shift } = await launchPortal();
+  await guard.syncOperations(buildStart(shift), buildEvent(shift, { severity: 9, text: 'Fence is cut' }));
+
+  await pressText('Records not accepted');
+
+  expect(await screen.findByText('Fence is cut')).toBeOnTheScreen();
+});
+
+test('an event that was urgent before the app opened plays no sound', async () => {
+  const { phone } = await launchWithUrgentEvent();
+
+  expect(phone.alarmSignal.playSound).not.toHaveBeenCalled();
+});
+
+test('a new SOS plays the sound once, although the list changes again', async () => {
+  const { phone, guard, supervisor, shift, urgentEvent } = await launchWithUrgentEvent();
+
+  await guard.syncOperations(buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart }));
+  await screen.findByText('+1 more');
+  await supervisor.patch(`/events/${urgentEvent.id}`, { status: 'acknowledged' });
+  await waitFor(() => expect(screen.queryByText('+1 more')).toBeNull());
+
+  expect(phone.alarmSignal.playSound).toHaveBeenCalledTimes(1);
+});
+
+test('the urgent bar opens its event', async () => {
+  await launchWithUrgentEvent();
+
+  await pressText('Urgent event · Harbour depot');
+
+  expect(await screen.findByText('Gate left open')).toBeOnTheScreen();
+});
