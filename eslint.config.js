@@ -44,6 +44,8 @@ export default defineConfig(
     rules: {
       curly: ['error', 'multi-line'],
       eqeqeq: 'error',
+      // It concerns bundled code, and app/src reads no environment variable.
+      'expo/no-env-var-destructuring': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // The compiler checks these, and parsing every dependency for them triples the run time.
       'import/named': 'off',
@@ -79,7 +81,16 @@ export default defineConfig(
     files: ['app/src/**', 'domain/src/**'],
     ignores: ['app/src/adapters/browser/**'],
     rules: {
-      'no-restricted-globals': ['error', 'Buffer', 'crypto', 'document', 'localStorage', 'navigator', 'window'],
+      'no-restricted-globals': [
+        'error',
+        'Buffer',
+        'crypto',
+        'document',
+        'localStorage',
+        'navigator',
+        'process',
+        'window',
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted' },

@@ -2,7 +2,7 @@ import { addMinutes } from '@patrol/domain/rules/time';
 import { expect, test } from 'vitest';
 import { SITE_COORDINATES } from '../server/test/support/agency.ts';
 import { setUpServer } from '../server/test/support/set-up-server.ts';
-import { startPatrol } from './support/guard-app.ts';
+import { startPatrol } from './support/patrol.ts';
 
 const server = await setUpServer();
 

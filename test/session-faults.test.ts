@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createUser } from '../server/test/support/agency.ts';
 import { setUpServer } from '../server/test/support/set-up-server.ts';
-import { startPatrol } from './support/guard-app.ts';
+import { startPatrol } from './support/patrol.ts';
 
 const server = await setUpServer();
 

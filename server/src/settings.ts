@@ -14,11 +14,19 @@ const SettingsSchema = v.object(
   {
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
     PORT: v.optional(v.pipe(v.string(), v.digits('must be a number'), v.transform(Number), v.maxValue(65_535)), '3000'),
+    HOST: v.optional(v.string(), 'localhost'),
+    /** The addresses of the proxies whose X-Forwarded-For header is believed, separated by commas. */
+    TRUSTED_PROXIES: v.optional(v.string(), 'loopback'),
     PUBLIC_URL: v.pipe(v.string(), v.check(isSecureUrl, 'must be an https URL or a loopback URL')),
     SECRET_KEY: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),
     MEDIA_DIRECTORY: v.pipe(v.string(), v.nonEmpty('must not be empty')),
     SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')),
     MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must contain an email address')),
+    MAP_STYLE_URL: v.nullish(v.pipe(v.string(), v.check(isSecureUrl, 'must be an https URL or a loopback URL')), null),
+    EXPO_ACCESS_TOKEN: v.optional(v.string()),
+    APP_IDENTIFIER: v.optional(v.string()),
+    APPLE_TEAM_ID: v.optional(v.string()),
+    ANDROID_CERTIFICATE_SHA256: v.optional(v.string()),
   },
   'is not set',
 );

@@ -12,15 +12,13 @@ import * as v from 'valibot';
 import { assertModuleEnabled, assertRole, authenticateCaller, type Caller } from '../access/caller.ts';
 import type { ServerContext } from '../context.ts';
 import { parseInput } from './api-error.ts';
+import { API_HEADERS } from './security-headers.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. An API route without `roles` rejects everyone. */
     roles?: readonly Role[] | 'anonymous';
     module?: Module;
-  }
-  interface FastifySchema {
-    summary?: string;
   }
   interface FastifyRequest {
     /** Set on every API route that is not anonymous. */
@@ -55,7 +53,7 @@ export function createApi(instance: FastifyInstance, context: ServerContext): Ap
 
   instance.decorateRequest('caller');
   instance.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(API_HEADERS);
     const { roles = [], module } = request.routeOptions.config;
     if (roles === 'anonymous') return;
     request.caller = await authenticateCaller(context, request.headers.authorization);

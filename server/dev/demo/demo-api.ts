@@ -1,0 +1,47 @@
+import { getSystemTime, type Instant } from '@patrol/domain/rules/time';
+import type { User } from '@patrol/domain/schemas/users';
+import type { ServerContext } from '../../src/context.ts';
+import { openSession } from '../../src/features/auth/sessions.ts';
+import { createHttpServer } from '../../src/http/http-server.ts';
+
+export type DemoApi = Awaited<ReturnType<typeof createDemoApi>>;
+
+/** Calls the real API in process, as any user and at any past time, so that the demo data obeys every rule. */
+export async function createDemoApi(context: ServerContext) {
+  let simulatedTime: Instant | null = null;
+  const server = await createHttpServer({ ...context, getNow: () => simulatedTime ?? getSystemTime() });
+  const accessTokens = new Map<string, string>();
+
+  async function sendRequest<Body>(
+    user: User,
+    method: 'GET' | 'POST' | 'PUT' | 'PATCH',
+    path: string,
+    payload?: object,
+  ): Promise<Body> {
+    const contentType = Buffer.isBuffer(payload) ? { 'content-type': 'image/jpeg' } : {};
+    const injectRequest = () =>
+      server.inject({
+        method,
+        url: `/api${path}`,
+        payload,
+        headers: { authorization: `Bearer ${accessTokens.get(user.id)}`, ...contentType },
+      });
+    let response = await injectRequest();
+    if (response.statusCode === 401) {
+      accessTokens.set(user.id, (await openSession(context, user.authId)).accessToken);
+      response = await injectRequest();
+    }
+    if (response.statusCode >= 300) {
+      throw new Error(`${method} ${path} answered ${response.statusCode}: ${response.body}`);
+    }
+    return response.json();
+  }
+
+  return {
+    sendRequest,
+    /** Null returns to the system time. */
+    setTime(instant: Instant | null): void {
+      simulatedTime = instant;
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { addCalendarDays, fromLocalDateTime } from '@patrol/domain/rules/site-time';
+import { addDays, addMinutes, getSystemTime } from '@patrol/domain/rules/time';
+import type { Page } from '@patrol/domain/schemas/lists';
+import type { Route } from '@patrol/domain/schemas/routes';
+import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
+import type { User } from '@patrol/domain/schemas/users';
+import type { DemoApi } from './demo-api.ts';
+
+const HISTORY_DAYS = 31;
+const PLANNED_DAYS = 7;
+
+function getBerlinInstant(date: string, time: string): string {
+  return fromLocalDateTime({ date, time }, 'Europe/Berlin');
+}
+
+/** Continues a site's day and night shifts after the latest one, up to a week ahead. Its guards take turns. */
+export async function planSiteShifts(api: DemoApi, admin: User, route: Route, guards: User[]): Promise<void> {
+  const { items } = await api.sendRequest<Page<ShiftDetail>>(admin, 'GET', `/shifts?siteId=${route.siteId}&limit=1`);
+  const [latestShift] = items;
+  let guardIndex = guards.findIndex(({ id }) => id === latestShift?.guardId);
+  for (let dayOffset = -HISTORY_DAYS; dayOffset <= PLANNED_DAYS; dayOffset += 1) {
+    const date = addDays(getSystemTime(), dayOffset).slice(0, 10);
+    const dayShift = { plannedStart: getBerlinInstant(date, '06:00'), plannedEnd: getBerlinInstant(date, '18:00') };
+    const nightShift = {
+      plannedStart: dayShift.plannedEnd,
+      plannedEnd: getBerlinInstant(addCalendarDays(date, 1), '06:00'),
+    };
+    for (const times of [dayShift, nightShift]) {
+      if (latestShift !== undefined && times.plannedStart < latestShift.plannedEnd) continue;
+      guardIndex = (guardIndex + 1) % guards.length;
+      await api.sendRequest(admin, 'POST', '/shifts', {
+        siteId: route.siteId,
+        routeId: route.id,
+        guardId: guards[guardIndex]?.id,
+        ...times,
+      });
+    }
+  }
+}
+
+/** Gives the guard a shift that starts now, unless one is running. */
+export async function planStartableShift(api: DemoApi, admin: User, route: Route, guard: User): Promise<void> {
+  const now = getSystemTime();
+  const { items } = await api.sendRequest<Page<ShiftDetail>>(
+    admin,
+    'GET',
+    `/shifts?guardId=${guard.id}&startsBefore=${now}`,
+  );
+  if (items.some(({ status, plannedEnd }) => status === 'active' && plannedEnd > now)) return;
+  for (const { id } of items.filter(({ actualStart }) => actualStart === null)) {
+    await api.sendRequest(admin, 'POST', `/shifts/${id}/cancel`, { reason: 'Replaced by a newer demo shift' });
+  }
+  await api.sendRequest(admin, 'POST', '/shifts', {
+    siteId: route.siteId,
+    routeId: route.id,
+    guardId: guard.id,
+    plannedStart: now,
+    plannedEnd: addMinutes(now, 8 * 60),
+  });
+}

@@ -1,0 +1,115 @@
+import { hash } from 'node:crypto';
+import { getShiftRounds } from '@patrol/domain/rules/progress';
+import { addMinutes, type Instant } from '@patrol/domain/rules/time';
+import type { Checkpoint } from '@patrol/domain/schemas/checkpoints';
+import type { Shift } from '@patrol/domain/schemas/shifts';
+import type { OperationType } from '@patrol/domain/schemas/sync';
+
+export interface ScriptedOperation {
+  id: string;
+  type: OperationType;
+  payload: { type?: string; photoKeys?: string[] } & Record<string, unknown>;
+  occurredAt: Instant;
+}
+
+const REPORTS = [
+  { type: 'incident', category: 'damage', severity: 1, text: 'Fence panel bent next to the gate. No gap.' },
+  {
+    type: 'incident',
+    category: 'intrusion',
+    severity: 3,
+    text: 'Side door forced. Nobody found inside. Police informed.',
+  },
+  { type: 'alarm', category: 'alarm', severity: 2, text: 'Motion alarm in zone 3. Checked: a loose tarpaulin.' },
+  { type: 'intervention', category: 'technical', severity: 1, text: 'Barrier stuck open. Reset at the control box.' },
+  { type: 'incident', category: 'other', severity: 2, text: 'Fire exit wedged open. Closed and locked.' },
+];
+const VISITOR_NAMES = ['Karl Meyer', 'Fatima Osman', 'Tom Berger', 'Julia Stein'];
+
+/** A number in [0, 1) that is the same on every run, so that a running shift continues where it stopped. */
+function drawNumber(shift: Shift, purpose: string): number {
+  return hash('sha256', `${shift.id} ${purpose}`, 'buffer').readUInt32BE() / 2 ** 32;
+}
+
+function buildOperation(
+  shift: Shift,
+  name: string,
+  type: OperationType,
+  occurredAt: Instant,
+  values: object,
+): ScriptedOperation {
+  return { id: `${shift.id}-${name}`, type, occurredAt, payload: { shiftId: shift.id, ...values } };
+}
+
+function scriptPasses(shift: Shift, checkpoints: Checkpoint[]): ScriptedOperation[] {
+  // Most shifts are faultless, and the others have gaps.
+  const faultRate = drawNumber(shift, 'diligence') < 0.7 ? 0 : 0.12;
+  return getShiftRounds(shift).flatMap((round, roundIndex) =>
+    checkpoints.flatMap(({ id, lat, lng }, index) => {
+      const name = `pass-${roundIndex}-${index}`;
+      const hasFault = (fault: string, share = 1) => drawNumber(shift, `${name} ${fault}`) < faultRate * share;
+      if (hasFault('missed')) return [];
+      const scannedAt = addMinutes(
+        round.plannedAt,
+        6 + 5 * index + 3 * drawNumber(shift, name) + (hasFault('late', 0.5) ? 40 : 0),
+      );
+      const location = { lat: lat && lat + (hasFault('distant', 0.05) ? 0.001 : 0.0001), lng, accuracyM: 9 };
+      return buildOperation(shift, name, 'createPass', scannedAt, {
+        checkpointId: id,
+        scannedAt,
+        method: 'nfc',
+        ...location,
+      });
+    }),
+  );
+}
+
+function scriptEvents(shift: Shift, location: object): ScriptedOperation[] {
+  const operations = [];
+  const report = REPORTS[Math.floor(drawNumber(shift, 'report') * REPORTS.length * 6)];
+  if (report !== undefined) {
+    const createdAt = addMinutes(shift.plannedStart, 30 + 600 * drawNumber(shift, 'report time'));
+    const photoKeys = report.type === 'incident' ? [`org/${shift.orgId}/events/${shift.id}-report/1.jpg`] : [];
+    operations.push(
+      buildOperation(shift, 'report', 'createEvent', createdAt, { ...report, createdAt, photoKeys, ...location }),
+    );
+  }
+  const visitorName = VISITOR_NAMES[Math.floor(drawNumber(shift, 'visit') * VISITOR_NAMES.length * 4)];
+  if (visitorName !== undefined) {
+    const [createdAt, occurredAt] = [
+      addMinutes(shift.plannedStart, 75),
+      addMinutes(shift.plannedStart, 100 + 90 * drawNumber(shift, 'stay')),
+    ];
+    const visit = { type: 'visit', category: 'other', severity: 1, text: 'Maintenance', visitorName, createdAt };
+    operations.push(
+      buildOperation(shift, 'visit', 'createEvent', createdAt, { ...visit, ...location }),
+      buildOperation(shift, 'check-out', 'checkOutVisit', occurredAt, {
+        eventId: `${shift.id}-visit`,
+        occurredAt,
+        ...location,
+      }),
+    );
+  }
+  return operations;
+}
+
+/** Everything that a simulated guard does in a shift, in time order. */
+export function scriptShift(shift: Shift, checkpoints: Checkpoint[]): ScriptedOperation[] {
+  const location = { lat: checkpoints[0]?.lat, lng: checkpoints[0]?.lng };
+  const startedAt = addMinutes(
+    shift.plannedStart,
+    drawNumber(shift, 'delay') < 0.04 ? 18 : -10 * drawNumber(shift, 'start'),
+  );
+  const endedAt = addMinutes(shift.plannedEnd, 5 * drawNumber(shift, 'end'));
+  return [
+    buildOperation(shift, 'start', 'startShift', startedAt, { occurredAt: startedAt, ...location }),
+    ...[...scriptPasses(shift, checkpoints), ...scriptEvents(shift, location)].filter(
+      ({ occurredAt }) => occurredAt > startedAt && occurredAt < endedAt,
+    ),
+    buildOperation(shift, 'end', 'endShift', endedAt, {
+      occurredAt: endedAt,
+      handoverNote: 'Quiet shift. The spare radio is charging.',
+      ...location,
+    }),
+  ].sort((first, second) => first.occurredAt.localeCompare(second.occurredAt));
+}

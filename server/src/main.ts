@@ -1,0 +1,12 @@
+import { runCommand } from './command.ts';
+import { startSchedules } from './jobs/queue.ts';
+import { openProductionContext } from './production.ts';
+import { createServer } from './server.ts';
+
+await runCommand(async () => {
+  const context = await openProductionContext();
+  const server = await createServer(context);
+  await startSchedules(context);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  await server.listen({ host: context.settings.HOST, port: context.settings.PORT });
+});
