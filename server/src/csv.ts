@@ -13,12 +13,16 @@ function formatCell(cell: CsvCell, decimalMark: string): string {
   return FORMULA_START.test(cell) ? `\t${cell}` : cell;
 }
 
+/** Lines for a part of a file: no byte order mark, and no line break after the last one. */
+export function formatCsvRows(rows: CsvCell[][], language: Language): string {
+  const decimalMark = (0.5).toLocaleString(CATALOGUES[language].locale).charAt(1);
+  return Papa.unparse(
+    rows.map((row) => row.map((cell) => formatCell(cell, decimalMark))),
+    { delimiter: decimalMark === ',' ? ';' : ',', quotes: (cell: string) => /[\t;]/.test(cell) },
+  );
+}
+
 /** A file that Excel opens correctly in `language`. The first of `rows` is the header. */
 export function writeCsv(rows: CsvCell[][], language: Language): Buffer {
-  const decimalMark = (0.5).toLocaleString(CATALOGUES[language].locale).charAt(1);
-  const text = Papa.unparse(
-    rows.map((row) => row.map((cell) => formatCell(cell, decimalMark))),
-    { delimiter: decimalMark === ',' ? ';' : ',', quotes: (cell: string) => /[\t,;]/.test(cell) },
-  );
-  return Buffer.from(BYTE_ORDER_MARK + text);
+  return Buffer.from(BYTE_ORDER_MARK + formatCsvRows(rows, language));
 }

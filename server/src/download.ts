@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 
 const CONTENT_TYPES = {
@@ -10,7 +11,7 @@ export interface Download {
   /** The file name without its extension. It may be users' text. */
   name: string;
   format: keyof typeof CONTENT_TYPES;
-  content: Uint8Array;
+  content: Uint8Array | Readable;
 }
 
 /** ASCII letters, digits and hyphens are valid in a header and on every file system. */

@@ -7,6 +7,7 @@ import { describeMinutes } from './describe.ts';
 import type { Localiser, ReportColumn, ReportTable, ReportView } from './view.ts';
 
 type IncidentRow = IncidentReport['rows'][number];
+type VisitRow = VisitorReport['rows'][number];
 
 const SEVERITY_TONES = { 1: 'info', 2: 'warning', 3: 'danger' } as const;
 const EVENT_STATUS_TONES = { open: 'danger', acknowledged: 'warning', closed: 'success' } as const;
@@ -23,7 +24,7 @@ export function createEventColumn(
     kind: 'text',
     flex: 2.2,
     getText: (row) => describeEventTitle(localiser, row),
-    getDetail: (row) => (row.type === 'visit' ? undefined : describeEventCategory(localiser.t, row.category)),
+    getDetail: (row) => describeEventCategory(localiser.t, row.category),
   };
 }
 
@@ -121,30 +122,39 @@ export function createIncidentView(localiser: Localiser, report: IncidentReport)
   };
 }
 
-function createVisitTable(localiser: Localiser, report: VisitorReport): ReportTable {
+export function createVisitorColumn({ t }: Localiser): ReportColumn<Pick<VisitRow, 'visitorName' | 'text'>> {
+  return {
+    label: t('reports.visitor'),
+    kind: 'text',
+    flex: 3.5,
+    getText: (row) => row.visitorName ?? NO_VALUE,
+    getDetail: (row) => row.text,
+  };
+}
+
+export function createCheckOutColumn(localiser: Localiser): ReportColumn<Pick<VisitRow, 'checkedOutAt' | 'timezone'>> {
   const { t, formatDay, formatTime } = localiser;
+  return {
+    label: t('reports.checkedOut'),
+    kind: 'text',
+    flex: 2,
+    getText: (row) => (row.checkedOutAt ? formatDay(row.checkedOutAt, row.timezone) : t('reports.notCheckedOut')),
+    getDetail: (row) => (row.checkedOutAt ? formatTime(row.checkedOutAt, row.timezone) : undefined),
+    getTone: (row) => (row.checkedOutAt ? undefined : 'warning'),
+  };
+}
+
+function createVisitTable(localiser: Localiser, report: VisitorReport): ReportTable {
+  const { t } = localiser;
   return createTable(report.rows, {
     title: t('reports.visits'),
     collection: 'events',
     columns: [
-      {
-        label: t('reports.visitor'),
-        kind: 'text',
-        flex: 3.5,
-        getText: (row) => row.visitorName ?? NO_VALUE,
-        getDetail: (row) => row.text,
-      },
+      createVisitorColumn(localiser),
       ...createSiteColumns(localiser, report),
       ...createGuardColumns(localiser, report),
       createTimeColumn(localiser, t('reports.checkedIn')),
-      {
-        label: t('reports.checkedOut'),
-        kind: 'text',
-        flex: 2,
-        getText: (row) => (row.checkedOutAt ? formatDay(row.checkedOutAt, row.timezone) : t('reports.notCheckedOut')),
-        getDetail: (row) => (row.checkedOutAt ? formatTime(row.checkedOutAt, row.timezone) : undefined),
-        getTone: (row) => (row.checkedOutAt ? undefined : 'warning'),
-      },
+      createCheckOutColumn(localiser),
       {
         label: t('reports.duration'),
         kind: 'number',

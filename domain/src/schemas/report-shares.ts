@@ -3,7 +3,7 @@ import { LanguageSchema } from './organisation.ts';
 import { IdSchema, RecordMetadataSchema, StoredInstantSchema } from './primitives.ts';
 import { createPeriodSchema, ReportTypeSchema } from './reports.ts';
 
-/** Several times the size of the largest PDF that the server issues. */
+/** More than the size of the largest PDF that the server issues. */
 export const MAX_VERIFIED_FILE_BYTES = 50 * 1024 * 1024;
 
 export const ReportShareInputSchema = createPeriodSchema({

@@ -26,7 +26,7 @@ function drawGridLine(y: number): CanvasLine {
 function drawLegendEntry(label: string, symbol: CanvasElement): Column[] {
   return [
     { width: 'auto', canvas: [symbol] },
-    { width: 'auto', text: label, fontSize: 8, margin: [4, 0, 14, 0] },
+    { width: 'auto', text: label, noWrap: true, fontSize: 8, margin: [4, 0, 14, 0] },
   ];
 }
 

@@ -34,7 +34,7 @@ function drawLetterhead({ organisationName, title, subtitle }: DocumentParts): C
       color: COLORS.onChrome,
       columns: [
         { text: title, bold: true, fontSize: 26 },
-        { text: subtitle, width: 'auto', fontSize: 11, marginTop: 15 },
+        { text: subtitle, width: 'auto', noWrap: true, fontSize: 11, marginTop: 15 },
       ],
       marginBottom: 44,
     },
@@ -54,7 +54,10 @@ export function createDocument({ t, formatDateTime }: Localiser, parts: Document
     info: { title: `${title}, ${subtitle}`, author: organisationName },
     pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, 54],
     footer: (page, pageCount) => ({
-      columns: [origin.join(' · '), { text: t('reports.pdf.pageNumber', { page, pageCount }), width: 'auto' }],
+      columns: [
+        origin.join(' · '),
+        { text: t('reports.pdf.pageNumber', { page, pageCount }), width: 'auto', noWrap: true },
+      ],
       columnGap: 16,
       color: COLORS.muted,
       fontSize: 7,

@@ -10,7 +10,7 @@ const CELL_PADDING = 3;
 
 // pdfmake keeps the layout of every word in memory until the document is complete.
 const MAX_ROW_COUNT = 2500;
-const MAX_CHARACTER_COUNT = 250_000;
+const MAX_LINE_COUNT = 12_000;
 
 /** A shorter row certainly fits on one page. pdfmake drops an unbreakable row that does not. */
 const MAX_UNBREAKABLE_LINE_COUNT = 40;
@@ -18,10 +18,6 @@ const MIN_CHARACTERS_PER_LINE = 25;
 
 function getCellText({ columns }: ReportTable, row: Row): string {
   return columns.flatMap((column) => [column.getText(row), column.getDetail?.(row)]).join('');
-}
-
-function countCharacters(table: ReportTable, row: Row): number {
-  return getCellText(table, row).length + (table.getDescription?.(row).length ?? 0);
 }
 
 function estimateLineCount(text: string): number {
@@ -57,8 +53,8 @@ function drawRows(table: ReportTable, row: Row): TableCell[][] {
 export function drawTable({ t }: Localiser, table: ReportTable): Content {
   if (table.rows.length === 0) return [];
   const { title, columns } = table;
-  const rows = takeWithinBudget(table.rows.slice(0, MAX_ROW_COUNT), MAX_CHARACTER_COUNT, (row) =>
-    countCharacters(table, row),
+  const rows = takeWithinBudget(table.rows.slice(0, MAX_ROW_COUNT), MAX_LINE_COUNT, (row) =>
+    estimateLineCount(getCellText(table, row) + (table.getDescription?.(row) ?? '')),
   );
   const areRowsShort = rows.every((row) => estimateLineCount(getCellText(table, row)) <= MAX_UNBREAKABLE_LINE_COUNT);
   const totalFlex = columns.reduce((sum, { flex }) => sum + flex, 0);

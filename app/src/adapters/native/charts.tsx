@@ -1,3 +1,4 @@
 import type { Charts } from '../charts.ts';
+import { BarChart } from '../shared/BarChart.tsx';
 
-export const charts: Charts = {};
+export const charts: Charts = { BarChart };

@@ -21,12 +21,14 @@ const LABEL_HEIGHT = 168;
 const CUTTING_LINE = { dash: { length: 3 } };
 
 function drawLabel(siteName: string, { name, qrValue }: Label): TableCell {
+  // pdfmake encodes a string wrongly beyond U+FFFF. It also accepts bytes, although its types do not say so.
+  const bytes = [...Buffer.from(qrValue)];
   // pdfmake rounds a module down to whole points, so a dense code needs the label's full width.
-  const fit = Buffer.byteLength(qrValue) > 100 ? LABEL_WIDTH : 125;
+  const fit = bytes.length > 100 ? LABEL_WIDTH : 125;
   return {
     alignment: 'center',
     stack: [
-      { qr: qrValue, fit, eccLevel: 'M', marginTop: 4 },
+      { qr: bytes as unknown as string, fit, eccLevel: 'M', marginTop: 4 },
       { text: name, bold: true, fontSize: name.length > 24 ? 9 : 12, marginTop: 12 },
       { text: siteName, color: COLORS.muted, fontSize: 8 },
     ],

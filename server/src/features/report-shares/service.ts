@@ -81,7 +81,7 @@ export async function createReportShare(
   const verificationUrl = new URL(`/verify?code=${verificationCode}`, PUBLIC_URL).href;
   const files = {
     pdf: await renderReportPdf(context, report, language, verificationUrl),
-    csv: writeReportCsv(report, language),
+    csv: await writeReportCsv(report, language),
     json: Buffer.from(JSON.stringify(report)),
   };
 

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { MAX_VERIFIED_FILE_BYTES, type Verification } from '@patrol/domain/schemas/report-shares';
 import type { Database } from '../../database/connection.ts';
-import { matchFilters } from '../../database/lists.ts';
 import { ApiError } from '../../http/api-error.ts';
 
 function assertFileSize(sizeBytes: number): void {
@@ -27,18 +26,13 @@ export async function hashRequestBody(request: IncomingMessage): Promise<string>
   return hash.digest('hex');
 }
 
-/** Without `verificationCode`, an altered file cannot be told from one that was never issued. */
-export async function verifyPdfHash(
-  database: Database,
-  pdfHash: string,
-  verificationCode: string | undefined,
-): Promise<Verification> {
-  const share = await database
-    .selectFrom('reportShares')
-    .select(['pdfHash', 'createdAt', 'deletedAt'])
-    .where(matchFilters(verificationCode ? { verificationCode } : { pdfHash }))
-    .executeTakeFirst();
-  if (share === undefined) return { status: 'unknown' };
-  if (share.pdfHash !== pdfHash) return { status: 'altered', issuedAt: share.createdAt };
-  return { status: share.deletedAt === null ? 'authentic' : 'revoked', issuedAt: share.createdAt };
+/** The hash identifies an issued file. `verificationCode` tells an altered file from one that was never issued. */
+export async function verifyPdfHash(database: Database, pdfHash: string, verificationCode = ''): Promise<Verification> {
+  const shares = database.selectFrom('reportShares').select(['createdAt', 'deletedAt']);
+  const share = await shares.where('pdfHash', '=', pdfHash).executeTakeFirst();
+  if (share !== undefined) {
+    return { status: share.deletedAt === null ? 'authentic' : 'revoked', issuedAt: share.createdAt };
+  }
+  const linkedShare = await shares.where('verificationCode', '=', verificationCode).executeTakeFirst();
+  return linkedShare === undefined ? { status: 'unknown' } : { status: 'altered', issuedAt: linkedShare.createdAt };
 }

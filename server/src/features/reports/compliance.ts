@@ -22,8 +22,20 @@ const MAX_MOST_MISSED_COUNT = 10;
 const MAX_EXPLAINED_SHIFT_COUNT = 300;
 const MAX_EXPLAINED_PASS_COUNT = 3000;
 
-function listShifts(source: ReportSource) {
-  return selectReportShifts(source).select(['routeName', 'routePlan', 'passGrid']).execute();
+/** Each route plan is read once and shared by its shifts, because it is larger than the rest of a shift's row. */
+async function listShifts(source: ReportSource) {
+  const shifts = await selectReportShifts(source)
+    .select(['routeName', 'passGrid', sql<string | null>`route_id || ' ' || (route_plan ->> 'version')`.as('planKey')])
+    .execute();
+  const planKey = sql<string | null>`route_id || ' ' || version`;
+  const routeVersions = await source.database
+    .selectFrom('routeVersions')
+    .select(['plan', planKey.as('planKey')])
+    .where('orgId', '=', source.caller.orgId)
+    .where(sql<boolean>`${planKey} = any(${[...new Set(shifts.map((shift) => shift.planKey))]})`)
+    .execute();
+  const plansByKey = new Map(routeVersions.map((version) => [version.planKey, version.plan]));
+  return shifts.map((shift) => Object.assign(shift, { routePlan: plansByKey.get(shift.planKey) ?? null }));
 }
 
 function createRow(source: ReportSource, shift: ReportShift): ComplianceRow {

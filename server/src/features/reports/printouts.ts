@@ -1,4 +1,5 @@
 import { describeEventTitle } from '@patrol/domain/report-views/events';
+import { toLocalDateTime } from '@patrol/domain/rules/site-time';
 import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Download } from '../../download.ts';
@@ -11,7 +12,6 @@ import { selectAccessiblePasses } from '../passes/queries.ts';
 import { addSummary, getAccessibleShift } from '../shifts/queries.ts';
 import { getCheckpointNames } from './queries.ts';
 import { getOrganisationName } from './service.ts';
-import { getLocalDate } from './wall-clock.ts';
 
 export async function printShift(context: ServerContext, caller: Caller, id: string): Promise<Download> {
   const { database } = context;
@@ -19,6 +19,7 @@ export async function printShift(context: ServerContext, caller: Caller, id: str
   const shift = addSummary(await getAccessibleShift(database, caller, id), generatedAt);
   const events = await selectAccessibleEvents(database, caller)
     .where('events.shiftId', '=', id)
+    .$if(!caller.modules.includes('visitors'), (query) => query.where('events.type', '!=', 'visit'))
     .orderBy('events.createdAt')
     .execute();
   const content = await renderPdf('shift', caller.language, {
@@ -34,7 +35,7 @@ export async function printShift(context: ServerContext, caller: Caller, id: str
     photos: await loadPhotos(context.mediaStorage, events, 'small'),
   });
   const { t } = createLocaliser(caller.language);
-  const date = getLocalDate(shift.plannedStart, shift.timezone);
+  const { date } = toLocalDateTime(shift.plannedStart, shift.timezone);
   return { name: `${t('reports.pdf.shiftReport')} ${shift.siteName} ${date}`, format: 'pdf', content };
 }
 

@@ -10,7 +10,8 @@ import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
 import { selectAccessibleEvents } from '../events/queries.ts';
 import { selectAccessibleShifts } from '../shifts/queries.ts';
-import { getLocalDate } from './wall-clock.ts';
+import type { ShiftRow } from '../shifts/tables.ts';
+import type { ReadWallClock } from './wall-clock.ts';
 
 /** What one report is computed from. */
 export interface ReportSource {
@@ -18,6 +19,7 @@ export interface ReportSource {
   caller: Caller;
   header: ReportHeader;
   sites: Site[];
+  readWallClock: ReadWallClock;
 }
 
 interface SiteRecord {
@@ -43,12 +45,20 @@ function selectShiftsInPeriod(source: ReportSource) {
   return selectAccessibleShifts(source.database, source.caller).where(matchPeriod(source, 'siteId', 'plannedStart'));
 }
 
+/** PostgreSQL formats the timestamps of a year several times faster than the driver's parser does. */
+function selectInstant<Column extends keyof ShiftRow>(column: Column) {
+  return sql<ShiftRow[Column]>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(
+    column,
+  );
+}
+
 export function selectReportShifts(source: ReportSource) {
   return selectShiftsInPeriod(source)
     .select(['id', 'siteId', 'siteName', 'timezone', 'guardName', 'status', 'flags', 'flaggedCount'])
-    .select(['plannedStart', 'plannedEnd', 'actualStart', 'actualEnd'])
+    .select([selectInstant('plannedStart'), selectInstant('plannedEnd')])
+    .select([selectInstant('actualStart'), selectInstant('actualEnd')])
     .where('cancelledAt', 'is', null)
-    .orderBy('plannedStart')
+    .orderBy('shiftDetails.plannedStart')
     .orderBy('siteName')
     .orderBy('id');
 }
@@ -87,13 +97,13 @@ export async function getCheckpointNames(
 }
 
 /** The fields that a row of every report has. `instant` decides the date that the row belongs to. */
-export function getRowFields({ header }: ReportSource, record: SiteRecord, instant: Instant) {
+export function getRowFields({ header, readWallClock }: ReportSource, record: SiteRecord, instant: Instant) {
   return {
     id: record.id,
     siteId: record.siteId,
     siteName: record.siteName,
     timezone: record.timezone,
-    date: getLocalDate(instant, record.timezone),
+    date: readWallClock(instant, record.timezone).date,
     guardName: header.includeGuardNames ? record.guardName : undefined,
   };
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Language } from '@patrol/domain/locales/catalogues';
 import { describeEventCategory } from '@patrol/domain/locales/describe';
 import type { TranslationKey } from '@patrol/domain/locales/translate';
@@ -9,23 +10,17 @@ import type {
   Report,
   VisitorReport,
 } from '@patrol/domain/schemas/reports';
-import { type CsvCell, writeCsv } from '../../csv.ts';
+import { type CsvCell, formatCsvRows, writeCsv } from '../../csv.ts';
 import { getTranslator } from '../../translator.ts';
-import { formatWallClock } from './wall-clock.ts';
+import { memoise } from './memoise.ts';
+import { createWallClock } from './wall-clock.ts';
 
-type GetLabel = (key: TranslationKey) => string;
 type CsvColumn<Source extends Report> = [
   header: TranslationKey,
-  getCell: (row: Source['rows'][number], t: GetLabel) => CsvCell,
+  getCell: (row: Source['rows'][number], formatter: ReturnType<typeof createCellFormatter>) => CsvCell,
 ];
 
-function formatInstant(instant: Instant | null, timezone: string): CsvCell {
-  return instant && formatWallClock(instant, timezone);
-}
-
-function formatBoolean(value: boolean, t: GetLabel): string {
-  return t(value ? 'common.yes' : 'common.no');
-}
+const ROWS_PER_CHUNK = 1000;
 
 const COMMON_COLUMNS: CsvColumn<Report>[] = [
   ['reports.csv.date', (row) => row.date],
@@ -33,18 +28,18 @@ const COMMON_COLUMNS: CsvColumn<Report>[] = [
   ['reports.timezone', (row) => row.timezone],
 ];
 
-const GUARD_COLUMN: CsvColumn<Report> = ['common.guard', (row, t) => row.guardName ?? t('reports.unassigned')];
+const GUARD_COLUMN: CsvColumn<Report> = ['common.guard', (row, { t }) => row.guardName ?? t('reports.unassigned')];
 
 const PLANNED_COLUMNS: CsvColumn<ComplianceReport | AttendanceReport>[] = [
-  ['reports.csv.plannedStart', (row) => formatInstant(row.plannedStart, row.timezone)],
-  ['reports.csv.plannedEnd', (row) => formatInstant(row.plannedEnd, row.timezone)],
+  ['reports.csv.plannedStart', (row, { formatInstant }) => formatInstant(row.plannedStart, row.timezone)],
+  ['reports.csv.plannedEnd', (row, { formatInstant }) => formatInstant(row.plannedEnd, row.timezone)],
 ];
 
 const COMPLIANCE_COLUMNS: CsvColumn<ComplianceReport>[] = [
   ['common.route', (row) => row.routeName],
   ...PLANNED_COLUMNS,
-  ['common.status', (row, t) => t(`patrol.shiftStatus.${row.status}`)],
-  ['reports.csv.counted', (row, t) => formatBoolean(row.isCounted, t)],
+  ['common.status', (row, { t }) => t(`patrol.shiftStatus.${row.status}`)],
+  ['reports.csv.counted', (row, { formatBoolean }) => formatBoolean(row.isCounted)],
   ['reports.expected', (row) => row.expectedCount],
   ['reports.onTime', (row) => row.onTimeCount],
   ['reports.late', (row) => row.lateCount],
@@ -56,25 +51,25 @@ const COMPLIANCE_COLUMNS: CsvColumn<ComplianceReport>[] = [
 
 const ATTENDANCE_COLUMNS: CsvColumn<AttendanceReport>[] = [
   ...PLANNED_COLUMNS,
-  ['reports.csv.actualStart', (row) => formatInstant(row.actualStart, row.timezone)],
-  ['reports.csv.actualEnd', (row) => formatInstant(row.actualEnd, row.timezone)],
-  ['reports.attendance', (row, t) => t(`reports.${row.attendance}`)],
-  ['reports.csv.counted', (row, t) => formatBoolean(row.isCounted, t)],
+  ['reports.csv.actualStart', (row, { formatInstant }) => formatInstant(row.actualStart, row.timezone)],
+  ['reports.csv.actualEnd', (row, { formatInstant }) => formatInstant(row.actualEnd, row.timezone)],
+  ['reports.attendance', (row, { t }) => t(`reports.${row.attendance}`)],
+  ['reports.csv.counted', (row, { formatBoolean }) => formatBoolean(row.isCounted)],
   ['reports.delayMinutes', (row) => row.delayMinutes],
   ['reports.hoursWorked', (row) => row.workedHours],
-  ['reports.csv.hoursUnconfirmed', (row, t) => formatBoolean(row.flags.includes('auto_ended'), t)],
+  ['reports.csv.hoursUnconfirmed', (row, { formatBoolean }) => formatBoolean(row.flags.includes('auto_ended'))],
   ['reports.flaggedScans', (row) => row.flaggedCount],
-  ['reports.explanation', (row, t) => row.flags.map((flag) => t(`patrol.shiftFlag.${flag}`)).join('. ')],
+  ['reports.explanation', (row, { t }) => row.flags.map((flag) => t(`patrol.shiftFlag.${flag}`)).join('. ')],
   ['common.reason', (row) => row.lateStartReason],
 ];
 
 const INCIDENT_COLUMNS: CsvColumn<IncidentReport>[] = [
   ['reports.csv.number', (row) => row.number],
-  ['reports.reported', (row) => formatInstant(row.createdAt, row.timezone)],
-  ['reports.csv.type', (row, t) => t(`common.eventType.${row.type}`)],
-  ['reports.category', (row, t) => describeEventCategory(t, row.category)],
+  ['reports.reported', (row, { formatInstant }) => formatInstant(row.createdAt, row.timezone)],
+  ['reports.csv.type', (row, { t }) => t(`common.eventType.${row.type}`)],
+  ['reports.category', (row, { t }) => describeEventCategory(t, row.category)],
   ['reports.severity', (row) => row.severity],
-  ['common.status', (row, t) => t(`common.eventStatus.${row.status}`)],
+  ['common.status', (row, { t }) => t(`common.eventStatus.${row.status}`)],
   ['reports.csv.minutesToAcknowledge', (row) => row.minutesToAcknowledge],
   ['reports.csv.minutesToClose', (row) => row.minutesToClose],
   ['reports.photos', (row) => row.photoKeys.length],
@@ -84,31 +79,47 @@ const INCIDENT_COLUMNS: CsvColumn<IncidentReport>[] = [
 const VISITOR_COLUMNS: CsvColumn<VisitorReport>[] = [
   ['reports.csv.number', (row) => row.number],
   ['reports.visitor', (row) => row.visitorName],
-  ['reports.checkedIn', (row) => formatInstant(row.createdAt, row.timezone)],
-  ['reports.checkedOut', (row) => formatInstant(row.checkedOutAt, row.timezone)],
+  ['reports.checkedIn', (row, { formatInstant }) => formatInstant(row.createdAt, row.timezone)],
+  ['reports.checkedOut', (row, { formatInstant }) => formatInstant(row.checkedOutAt, row.timezone)],
   ['reports.csv.durationMinutes', (row) => row.durationMinutes],
   ['reports.description', (row) => row.text],
 ];
 
-/** Translates each key once: i18next would take a second for the cells of a year. */
-function createLabelCache(language: Language): GetLabel {
-  const t = getTranslator(language);
-  const labels: Partial<Record<TranslationKey, string>> = {};
-  return (key) => (labels[key] ??= t(key));
+function createCellFormatter(language: Language) {
+  // Each key is translated once, because i18next would take a second for the cells of a year.
+  const t = memoise(getTranslator(language));
+  const readWallClock = createWallClock();
+  return {
+    t,
+    formatBoolean: (value: boolean) => t(value ? 'common.yes' : 'common.no'),
+    /** A spreadsheet reads `YYYY-MM-DD HH:MM` as a date in every language. */
+    formatInstant(instant: Instant | null, timezone: string): CsvCell {
+      if (instant === null) return null;
+      const { date, time } = readWallClock(instant, timezone);
+      return `${date} ${time}`;
+    },
+  };
 }
 
-function writeColumns<Source extends Report>(
+async function writeColumns<Source extends Report>(
   report: Source,
   ownColumns: CsvColumn<Source>[],
   language: Language,
-): Buffer {
-  const t = createLabelCache(language);
+): Promise<Buffer> {
+  const formatter = createCellFormatter(language);
   const columns = [...COMMON_COLUMNS, ...(report.includeGuardNames ? [GUARD_COLUMN] : []), ...ownColumns];
-  const rows = report.rows.map((row) => columns.map(([, getCell]) => getCell(row, t)));
-  return writeCsv([columns.map(([header]) => t(header)), ...rows], language);
+  const chunks = [writeCsv([columns.map(([header]) => formatter.t(header))], language)];
+  for (let offset = 0; offset < report.rows.length; offset += ROWS_PER_CHUNK) {
+    const rows = report.rows.slice(offset, offset + ROWS_PER_CHUNK);
+    const cells = rows.map((row) => columns.map(([, getCell]) => getCell(row, formatter)));
+    chunks.push(Buffer.from(`\r\n${formatCsvRows(cells, language)}`));
+    // Lets the server answer other requests.
+    await setImmediate();
+  }
+  return Buffer.concat(chunks);
 }
 
-export function writeReportCsv(report: Report, language: Language): Buffer {
+export function writeReportCsv(report: Report, language: Language): Promise<Buffer> {
   switch (report.type) {
     case 'compliance':
       return writeColumns(report, COMPLIANCE_COLUMNS, language);

@@ -29,8 +29,9 @@ export function registerReportRoutes(api: Api, context: ServerContext): void {
       const { format, language = caller.language } = query;
       const report = await computeReport(context, caller, { ...query, type: params.type, siteIds: query.siteId });
       if (format === 'json') return report;
-      const content =
-        format === 'csv' ? writeReportCsv(report, language) : await renderReportPdf(context, report, language);
+      const content = await (format === 'csv'
+        ? writeReportCsv(report, language)
+        : renderReportPdf(context, report, language));
       return sendDownload(reply, { name: getReportFileName(createLocaliser(language), report), format, content });
     },
   );

@@ -13,6 +13,7 @@ import { computeAttendanceReport } from './attendance.ts';
 import { computeComplianceReport } from './compliance.ts';
 import { computeIncidentReport, computeVisitorReport } from './events.ts';
 import type { ReportSource } from './queries.ts';
+import { createWallClock } from './wall-clock.ts';
 
 interface ReportRequest extends Period {
   type: ReportType;
@@ -71,7 +72,7 @@ export function computeReport(context: ServerContext, caller: Caller, request: R
       sites: sites.map(({ id, name, timezone }) => ({ id, name, timezone })),
       includeGuardNames: request.includeGuardNames,
     };
-    return COMPUTE_BY_TYPE[request.type]({ database, caller, header, sites });
+    return COMPUTE_BY_TYPE[request.type]({ database, caller, header, sites, readWallClock: createWallClock() });
   });
 }
 

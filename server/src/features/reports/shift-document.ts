@@ -4,10 +4,12 @@ import { createExplanationColumn, createTable } from '@patrol/domain/report-view
 import { createSummaryMetrics } from '@patrol/domain/report-views/compliance';
 import { describeFlaggedPass } from '@patrol/domain/report-views/describe';
 import {
+  createCheckOutColumn,
   createEventColumn,
   createEventStatusColumn,
   createSeverityColumn,
   createTimeColumn,
+  createVisitorColumn,
 } from '@patrol/domain/report-views/events';
 import type { Fact, Localiser, ReportTable } from '@patrol/domain/report-views/view';
 import { getCheckpointStates, getShiftRounds } from '@patrol/domain/rules/progress';
@@ -109,7 +111,8 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
       createExplanationColumn(localiser, (pass) => describeFlaggedPass(localiser, pass)),
     ],
   });
-  const eventTable = createTable(events, {
+  const incidents = events.filter((event) => event.type !== 'visit');
+  const eventTable = createTable(incidents, {
     title: t('reports.events'),
     columns: [
       createEventColumn(localiser),
@@ -117,7 +120,16 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
       createSeverityColumn(localiser),
       createEventStatusColumn(localiser),
     ],
-    getDescription: (event) => [event.visitorName, event.text].filter(Boolean).join(': '),
+    getDescription: (event) => event.text,
+  });
+  const visits = events.filter((event) => event.type === 'visit');
+  const visitTable = createTable(visits, {
+    title: t('reports.visits'),
+    columns: [
+      createVisitorColumn(localiser),
+      createTimeColumn(localiser, t('reports.checkedIn')),
+      createCheckOutColumn(localiser),
+    ],
   });
   return createDocument(localiser, {
     organisationName: input.organisationName,
@@ -134,6 +146,7 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
       ),
       drawParagraph(t('reports.pdf.handoverNote'), shift.handoverNote),
       drawTable(localiser, eventTable),
+      drawTable(localiser, visitTable),
       drawTable(localiser, flagTable),
       drawTable(localiser, createRoundTable(localiser, input)),
       drawPhotos(localiser, events, photos),

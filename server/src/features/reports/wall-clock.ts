@@ -1,36 +1,39 @@
-import type { Instant } from '@patrol/domain/rules/time';
-import { LRUCache } from 'lru-cache';
+import { type LocalDateTime, toLocalDateTime } from '@patrol/domain/rules/site-time';
+import { type Instant, toInstant } from '@patrol/domain/rules/time';
 import { Temporal } from 'temporal-polyfill';
+import { memoise } from './memoise.ts';
 
-const MS_PER_DAY = 24 * 60 * 60_000;
+export type ReadWallClock = typeof toLocalDateTime;
 
-// Temporal is too slow to call for every row of a year, and a zone's offset is constant on all but two days of it.
-const offsetsByUtcDay = new LRUCache<string, number>({ max: 20_000 });
+const MS_PER_MINUTE = 60_000;
+const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
-function computeOffsetMs(timeMs: number, timezone: string): number {
-  return Temporal.Instant.fromEpochMilliseconds(timeMs).toZonedDateTimeISO(timezone).offsetNanoseconds / 1e6;
+function createZoneClock(timezone: string): (instant: Instant) => LocalDateTime {
+  const getOffsetMs = memoise(
+    (utcDayIndex: number) =>
+      Temporal.Instant.fromEpochMilliseconds(utcDayIndex * MS_PER_DAY).toZonedDateTimeISO(timezone).offsetNanoseconds /
+      1e6,
+  );
+  const formatDate = memoise((dayIndex: number) => toInstant(dayIndex * MS_PER_DAY).slice(0, 10));
+  const formatTime = memoise((minuteOfDay: number) => toInstant(minuteOfDay * MS_PER_MINUTE).slice(11, 16));
+  return (instant) => {
+    const timeMs = Date.parse(instant);
+    const utcDayIndex = Math.floor(timeMs / MS_PER_DAY);
+    const offsetMs = getOffsetMs(utcDayIndex);
+    if (offsetMs !== getOffsetMs(utcDayIndex + 1)) return toLocalDateTime(instant, timezone);
+    const localMs = timeMs + offsetMs;
+    return {
+      date: formatDate(Math.floor(localMs / MS_PER_DAY)),
+      time: formatTime(Math.floor((localMs % MS_PER_DAY) / MS_PER_MINUTE)),
+    };
+  };
 }
 
-function getOffsetMs(timeMs: number, timezone: string): number {
-  const dayIndex = Math.floor(timeMs / MS_PER_DAY);
-  const cacheKey = `${dayIndex} ${timezone}`;
-  const cachedOffsetMs = offsetsByUtcDay.get(cacheKey);
-  if (cachedOffsetMs !== undefined) return cachedOffsetMs;
-
-  const offsetMs = computeOffsetMs(dayIndex * MS_PER_DAY, timezone);
-  const isTransitionDay = offsetMs !== computeOffsetMs((dayIndex + 1) * MS_PER_DAY, timezone);
-  if (isTransitionDay) return computeOffsetMs(timeMs, timezone);
-  offsetsByUtcDay.set(cacheKey, offsetMs);
-  return offsetMs;
-}
-
-/** `YYYY-MM-DD HH:MM` in the time zone, which a spreadsheet reads as a date in every language. */
-export function formatWallClock(instant: Instant, timezone: string): string {
-  const timeMs = Date.parse(instant);
-  const text = new Date(timeMs + getOffsetMs(timeMs, timezone)).toISOString();
-  return `${text.slice(0, 10)} ${text.slice(11, 16)}`;
-}
-
-export function getLocalDate(instant: Instant, timezone: string): string {
-  return formatWallClock(instant, timezone).slice(0, 10);
+/**
+ * A `toLocalDateTime` for the rows of one report. Temporal is too slow to call for each row of a year,
+ * and a zone's offset is constant on all but two days of it.
+ */
+export function createWallClock(): ReadWallClock {
+  const getZoneClock = memoise(createZoneClock);
+  return (instant, timezone) => getZoneClock(timezone)(instant);
 }

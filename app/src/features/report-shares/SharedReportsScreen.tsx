@@ -1,0 +1,56 @@
+import { describePeriod, describeSites } from '@patrol/domain/report-views/describe';
+import { type ReportShare, ReportShareSchema } from '@patrol/domain/schemas/report-shares';
+import { router } from 'expo-router';
+import { usePagedQuery } from '../../queries/use-queries.ts';
+import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
+import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
+import { type ListColumn, RecordList } from '../../ui/RecordList.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { useProfile } from '../auth/use-session.ts';
+import { useLocaliser } from '../reports/use-localiser.ts';
+
+export function SharedReportsScreen() {
+  const localiser = useLocaliser();
+  const { t, formatDateTime } = localiser;
+  const isClient = useProfile().user.role === 'client';
+  const { filters, isFiltered, setFilters } = useUrlFilters('search', 'siteId');
+  const clientColumn: ListColumn<ReportShare> = { label: t('common.client'), render: (share) => share.clientName };
+  const toolbar = (
+    <>
+      <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
+      <RecordInput
+        isInline
+        isLabelHidden
+        label={t('common.site')}
+        path="/sites"
+        nullLabel={t('reports.allSites')}
+        value={filters.siteId}
+        onChange={(siteId) => setFilters({ siteId })}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('navigation.sharedReports')} isScrollable={false}>
+      <RecordList
+        query={usePagedQuery('/report-shares', ReportShareSchema, filters)}
+        columns={[
+          { label: t('reports.report'), render: (share) => t(`reports.type.${share.type}`) },
+          ...(isClient ? [] : [clientColumn]),
+          { label: t('reports.sites'), render: (share) => describeSites(localiser, share.siteNames) },
+          { label: t('reports.period'), render: (share) => describePeriod(localiser, share) },
+          { label: t('shares.issued'), render: (share) => formatDateTime(share.createdAt) },
+        ]}
+        toolbar={!isClient && toolbar}
+        empty={{
+          icon: 'file-check-outline',
+          title: t('shares.noShares'),
+          hint: t(isClient ? 'shares.noSharesClientHint' : 'shares.noSharesStaffHint'),
+          action: isClient ? undefined : { label: t('shares.openReports'), onPress: () => router.push('/reports') },
+        }}
+        isFiltered={isFiltered}
+        onPressItem={({ id }) => router.push(`/shared-reports/${id}`)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { createReportView } from '@patrol/domain/report-views/report';
+import type { Report } from '@patrol/domain/schemas/reports';
+import { useMemo } from 'react';
+import { Row } from '../../ui/Layout.tsx';
+import { MetricTile } from '../../ui/MetricTile.tsx';
+import { EmptyState } from '../../ui/States.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { ReportChart } from './ReportChart.tsx';
+import { ReportTablePanel } from './ReportTablePanel.tsx';
+import { useLocaliser } from './use-localiser.ts';
+
+/** With `canOpenRecords`, a row leads to its shift or event. */
+export function ReportContent({ report, canOpenRecords = false }: { report: Report; canOpenRecords?: boolean }) {
+  const localiser = useLocaliser();
+  const { t } = localiser;
+  const { metrics, notes, chart, tables } = useMemo(() => createReportView(localiser, report), [localiser, report]);
+  // Another report starts on the first page of each table, but a refetch of the same one does not.
+  const reportKey = [report.type, report.from, report.to, ...report.sites.map((site) => site.id)].join();
+  return (
+    <>
+      <Row wrap align="stretch">
+        {metrics.map((metric) => (
+          <MetricTile key={metric.label} {...metric} />
+        ))}
+      </Row>
+      <Text variant="caption">{notes.join(' ')}</Text>
+      {report.rows.length === 0 ? (
+        <EmptyState
+          icon="chart-bar"
+          title={t('reports.noRows')}
+          hint={canOpenRecords ? t('reports.noRowsHint') : undefined}
+        />
+      ) : (
+        <ReportChart chart={chart} />
+      )}
+      {tables
+        .filter((table) => table.rows.length > 0)
+        .map((table) => (
+          <ReportTablePanel key={`${reportKey} ${table.title}`} table={table} canOpenRecords={canOpenRecords} />
+        ))}
+    </>
+  );
+}

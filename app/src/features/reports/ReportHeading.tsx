@@ -1,0 +1,28 @@
+import type { ReportType } from '@patrol/domain/schemas/reports';
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useIsAtLeast } from '../../ui/theme.ts';
+
+/** The children are the report's buttons. */
+export function ReportHeading({ type, subtitle, children }: PropsWithChildren<{ type: ReportType; subtitle: string }>) {
+  const t = useTranslate();
+  const isTablet = useIsAtLeast('tablet');
+  return (
+    <Row wrap gap="md" justify="space-between">
+      <Column gap="none" style={styles.shrink}>
+        <Text variant="title" role="heading" aria-level={2}>
+          {t(`reports.type.${type}`)}
+        </Text>
+        <Text color="muted">{subtitle}</Text>
+      </Column>
+      <Row wrap style={[styles.shrink, !isTablet && styles.grow]}>
+        {Children.map(children, (button) => button && <View style={styles.grow}>{button}</View>)}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, grow: { flexGrow: 1, maxWidth: '100%' } });

@@ -1,0 +1,63 @@
+import { describePeriod } from '@patrol/domain/report-views/describe';
+import { getReportFileName } from '@patrol/domain/report-views/report';
+import { getPeriodError } from '@patrol/domain/rules/report-periods';
+import { ReportSchema } from '@patrol/domain/schemas/reports';
+import { router } from 'expo-router';
+import { useApiQuery } from '../../queries/use-queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { DownloadButton } from '../../ui/DownloadButton.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { QueryView } from '../../ui/States.tsx';
+import { ReportContent } from './ReportContent.tsx';
+import { ReportFilters } from './ReportFilters.tsx';
+import { ReportHeading } from './ReportHeading.tsx';
+import { useLocaliser } from './use-localiser.ts';
+import { useReportFilters } from './use-report-filters.ts';
+
+function SelectedReport() {
+  const localiser = useLocaliser();
+  const { t } = localiser;
+  const { type, siteId, period } = useReportFilters();
+  const path = `/reports/${type}`;
+  const query = { ...period, siteId };
+  const fileName = getReportFileName(localiser, { type, ...period });
+  const reportQuery = useApiQuery(path, ReportSchema, query);
+  return (
+    <>
+      <ReportHeading type={type} subtitle={describePeriod(localiser, period)}>
+        <DownloadButton
+          label={t('common.exportCsv')}
+          format="csv"
+          path={path}
+          query={{ ...query, format: 'csv' }}
+          fileName={fileName}
+        />
+        <DownloadButton
+          label={t('reports.downloadPdf')}
+          format="pdf"
+          path={path}
+          query={{ ...query, format: 'pdf' }}
+          fileName={fileName}
+        />
+        <Button
+          variant="primary"
+          icon="share-variant-outline"
+          label={t('shares.shareWithClient')}
+          onPress={() => router.push({ pathname: '/reports/share', params: { type, ...query } })}
+        />
+      </ReportHeading>
+      <QueryView query={reportQuery}>{(report) => <ReportContent report={report} canOpenRecords />}</QueryView>
+    </>
+  );
+}
+
+export function ReportsScreen() {
+  const { t } = useLocaliser();
+  const periodError = getPeriodError(useReportFilters().period);
+  return (
+    <Screen title={t('navigation.reports')} isFullWidth>
+      <ReportFilters periodError={periodError ? t(`errors.${periodError}`) : undefined} />
+      {periodError === null && <SelectedReport />}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ShareReportScreen as default } from '../../../features/report-shares/ShareReportScreen.tsx';

@@ -1,0 +1,1 @@
+export { SharedReportsScreen as default } from '../../../features/report-shares/SharedReportsScreen.tsx';

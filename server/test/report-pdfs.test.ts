@@ -1,0 +1,130 @@
+import sharp from 'sharp';
+import { extractImages } from 'unpdf';
+import { expect, test } from 'vitest';
+import { createAdmin, createAgency, createUser } from './support/agency.ts';
+import { buildEvent, buildPass } from './support/operations.ts';
+import { readPdfText } from './support/report-files.ts';
+import { createReportAgency, getReportPath } from './support/reports.ts';
+import { setUpServer } from './support/set-up-server.ts';
+
+const server = await setUpServer();
+
+async function reportEventWithPhoto({ guard, shift }) {
+  const event = buildEvent(shift);
+  const photoKey = `org/${guard.user.orgId}/events/${event.id}/1.jpg`;
+  event.payload.photoKeys = [photoKey];
+  await guard.syncOperations(event);
+  return photoKey;
+}
+
+test('a report names agency, client, site, period, time zone, target and page', async () => {
+  const { admin } = await createReportAgency(server, { site: { contractTargetPercent: 95 } });
+
+  const text = await readPdfText(await admin.get(getReportPath('compliance', { format: 'pdf' })));
+
+  expect(text).toMatch(
+    /^Nordwacht .* Client Hanse Logistics Site Harbour depot Period 10 Jun 2026 Time zone Europe\/Berlin Compliance 67% Target of 95% not met .* Page 1 of 1$/,
+  );
+});
+
+test.each(['compliance', 'attendance', 'incidents', 'visitors'])(
+  "an empty %s report says so in the caller's language",
+  async (type) => {
+    const germanAdmin = await createUser(server, await createAdmin(server), { role: 'admin', language: 'de' });
+
+    const text = await readPdfText(await germanAdmin.get(getReportPath(type, { format: 'pdf' })));
+
+    expect(text).toContain('In diesem Zeitraum wurde nichts erfasst');
+  },
+);
+
+test('scenario 20: a photo that was taken sideways is upright in the PDF', async () => {
+  const agency = await createReportAgency(server);
+  const sidewaysPhoto = sharp({ create: { width: 80, height: 40, channels: 3, background: 'red' } });
+  const photo = await sidewaysPhoto.withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  await agency.guard.put(`/media/${await reportEventWithPhoto(agency)}`, photo);
+
+  const pdf = await agency.admin.get(getReportPath('incidents', { format: 'pdf' }));
+
+  expect(await extractImages(new Uint8Array(pdf), 1)).toMatchObject([{ width: 40, height: 80 }]);
+});
+
+test('a photo that has not been uploaded is stated as missing', async () => {
+  const agency = await createReportAgency(server);
+  await reportEventWithPhoto(agency);
+
+  const text = await readPdfText(await agency.admin.get(getReportPath('incidents', { format: 'pdf' })));
+
+  expect(text).toContain('1 photo is not in this PDF.');
+});
+
+test('a row that is taller than a page is printed to its end', async () => {
+  const { admin, guard, shift, checkpoints } = await createReportAgency(server, { site: { allowManualPass: true } });
+  await guard.syncOperations(
+    buildPass(shift, checkpoints[2], { method: 'manual', reason: `${'line\n'.repeat(200)}last line` }),
+  );
+
+  const text = await readPdfText(await admin.get(getReportPath('compliance', { format: 'pdf' })));
+
+  expect(text).toContain('last line');
+});
+
+test('a table past the size limit is cut off with a note', async () => {
+  const { admin, guard, shift } = await createReportAgency(server);
+  const text = 'unauthorised '.repeat(769);
+  await guard.syncOperations(...Array.from({ length: 35 }, () => buildEvent(shift, { text })));
+
+  const pdf = await admin.get(getReportPath('incidents', { format: 'pdf' }));
+
+  expect(await readPdfText(pdf)).toContain('This PDF has room for the first 30 of 35 rows');
+});
+
+test('a printed shift lists each expected pass with its state', async () => {
+  const { supervisor, shift } = await createReportAgency(server);
+
+  const text = await readPdfText(await supervisor.get(`/reports/shifts/${shift.id}`));
+
+  expect(text).toContain('1 Loading dock 19:00 18:01 QR code Passed 1 Server room 19:00 – – Missed');
+});
+
+test('a printed event has its text and its timeline', async () => {
+  const { supervisor, guard, shift } = await createReportAgency(server);
+  const event = buildEvent(shift, { text: 'Gate at Café Łódź left open' });
+  await guard.syncOperations(event);
+  await supervisor.patch(`/events/${event.id}`, { status: 'closed', note: 'Locked again' });
+
+  const text = await readPdfText(await supervisor.get(`/reports/events/${event.id}`));
+
+  expect(text).toMatch(
+    /Gate at Café Łódź left open .* Reported by Gina Guard .* Closed by Sam Supervisor Locked again/,
+  );
+});
+
+test("a shift or an event outside the caller's sites cannot be printed", async () => {
+  const { admin, guard, shift } = await createReportAgency(server);
+  const event = buildEvent(shift);
+  await guard.syncOperations(event);
+  const otherSupervisor = await createUser(server, admin, { role: 'supervisor' });
+
+  expect((await otherSupervisor.request('GET', `/reports/shifts/${shift.id}`)).status).toBe(404);
+  expect((await otherSupervisor.request('GET', `/reports/events/${event.id}`)).status).toBe(404);
+});
+
+test('the label sheet has a label for each active checkpoint with a QR code, by name', async () => {
+  const { admin, site } = await createAgency(server, { checkpointNames: ['Gate 10', 'Gate 2'] });
+  await admin.post('/checkpoints', { siteId: site.id, name: 'Tag only', nfcUid: '04A22B1A' });
+  await admin.post('/checkpoints', { siteId: site.id, name: 'Old gate', qrValue: 'old', archived: true });
+
+  const text = await readPdfText(await admin.get(`/sites/${site.id}/labels`));
+
+  expect(text).toBe('Gate 2 Harbour depot Gate 10 Harbour depot');
+});
+
+test('a site without QR codes has no label sheet', async () => {
+  const admin = await createAdmin(server);
+  const site = await admin.post('/sites', { name: 'Pier', timezone: 'Europe/Berlin', lat: 0, lng: 0 });
+
+  const response = await admin.request('GET', `/sites/${site.id}/labels`);
+
+  expect(response).toMatchObject({ status: 422, body: { code: 'no_qr_checkpoints' } });
+});
