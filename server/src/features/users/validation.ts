@@ -24,6 +24,8 @@ async function assertRecordsExist(write: Write, entity: 'site' | 'client', ids: 
     .where('orgId', '=', write.orgId)
     .where('deletedAt', 'is', null)
     .where(matchAny('id', ids))
+    // The lock keeps a concurrent request from deleting them before this one commits.
+    .forKeyShare()
     .execute();
   const existingIds = new Set(rows.map(({ id }) => id));
   const unknownId = ids.find((id) => !existingIds.has(id));

@@ -1,0 +1,35 @@
+import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
+import { FieldFrame, type FieldProps } from '../../ui/inputs/FieldFrame.tsx';
+import { Column } from '../../ui/Layout.tsx';
+
+interface CheckboxGroupProps<Value> extends FieldProps {
+  options: { value: Value; label: string; hint?: string }[];
+  value: Value[];
+  onChange(values: Value[]): void;
+}
+
+/** Several choices, all visible. A newly checked value goes to the end of `value`. */
+export function CheckboxGroup<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: CheckboxGroupProps<Value>) {
+  return (
+    <FieldFrame isLabelHidden {...fieldProps}>
+      <Column gap="xs" role="group" aria-label={fieldProps.label}>
+        {options.map((option) => (
+          <CheckboxInput
+            key={option.value}
+            label={option.label}
+            hint={option.hint}
+            value={value.includes(option.value)}
+            onChange={(isChecked) =>
+              onChange(isChecked ? [...value, option.value] : value.filter((checked) => checked !== option.value))
+            }
+          />
+        ))}
+      </Column>
+    </FieldFrame>
+  );
+}

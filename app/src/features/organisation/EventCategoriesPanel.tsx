@@ -1,0 +1,51 @@
+import { MAX_NAME_LENGTH } from '@patrol/domain/limits';
+import { describeEventCategory } from '@patrol/domain/locales/describe';
+import { DEFAULT_EVENT_CATEGORIES } from '@patrol/domain/schemas/organisation';
+import { useState } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { IconButton } from '../../ui/Button.tsx';
+import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { CheckboxGroup } from './CheckboxGroup.tsx';
+
+interface EventCategoriesPanelProps {
+  value: string[];
+  error: string | undefined;
+  onChange(categories: string[]): void;
+}
+
+export function EventCategoriesPanel({ value, error, onChange }: EventCategoriesPanelProps) {
+  const t = useTranslate();
+  const [text, setText] = useState('');
+  // An unchecked category stays listed, so that a slip can be undone.
+  const [categories, setCategories] = useState(() => [...new Set([...DEFAULT_EVENT_CATEGORIES, ...value])]);
+  const options = categories.map((category) => ({ value: category, label: describeEventCategory(t, category) }));
+
+  function addCategory() {
+    const name = text.trim();
+    if (name === '') return;
+    const category = options.find(({ label }) => label.toLowerCase() === name.toLowerCase())?.value ?? name;
+    if (!categories.includes(category)) setCategories([...categories, category]);
+    if (!value.includes(category)) onChange([...value, category]);
+    setText('');
+  }
+
+  return (
+    <Panel title={t('settings.eventCategories')}>
+      <CheckboxGroup
+        label={t('settings.eventCategories')}
+        hint={t('settings.eventCategoriesHint')}
+        {...{ options, value, error, onChange }}
+      />
+      <TextInput
+        label={t('settings.newCategory')}
+        maxLength={MAX_NAME_LENGTH}
+        value={text}
+        onChange={setText}
+        onSubmitEditing={addCategory}
+        onBlur={addCategory}
+        trailing={<IconButton icon="plus" label={t('settings.addCategory')} onPress={addCategory} />}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,96 @@
+import { CATALOGUES, type Language, LANGUAGES } from '@patrol/domain/locales/catalogues';
+import {
+  MODULES,
+  type Organisation,
+  OrganisationInputSchema,
+  OrganisationSchema,
+} from '@patrol/domain/schemas/organisation';
+import { useState } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useApi, useApiQuery } from '../../queries/use-queries.ts';
+import { FormBody } from '../../ui/forms/FormBody.tsx';
+import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
+import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { useScreenTitle } from '../../ui/Screen.tsx';
+import { QueryView } from '../../ui/States.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useUserSession } from '../auth/use-session.ts';
+import { CheckboxGroup } from './CheckboxGroup.tsx';
+import { EventCategoriesPanel } from './EventCategoriesPanel.tsx';
+
+function toLanguageOption(value: Language) {
+  return { value, label: CATALOGUES[value].languageName };
+}
+
+function OrganisationForm({ organisation }: { organisation: Organisation }) {
+  const t = useTranslate();
+  const api = useApi();
+  const showToast = useToast();
+  const { syncNow } = useUserSession();
+  // A refetch must not advance the version, or a stale edit would overwrite a newer one.
+  const [version, setVersion] = useState(organisation.version);
+  const form = useSchemaForm({
+    schema: OrganisationInputSchema,
+    defaultValues: organisation,
+    async onSubmit(values) {
+      const saved = await api.patch('/organisation', OrganisationSchema, { ...values, version });
+      setVersion(saved.version);
+      // The navigation reads the modules from the profile.
+      await syncNow();
+      showToast(t('common.saved'));
+    },
+  });
+  const { languages } = form.values;
+
+  return (
+    <FormBody form={form}>
+      <TextInput
+        label={t('settings.organisationName')}
+        hint={t('settings.organisationNameHint')}
+        {...form.bindField('name')}
+      />
+      <Panel title={t('settings.modules')}>
+        <CheckboxGroup
+          label={t('settings.modules')}
+          hint={t('settings.modulesHint')}
+          options={MODULES.map((value) => ({
+            value,
+            label: t(`settings.module.${value}`),
+            hint: t(`settings.moduleHint.${value}`),
+          }))}
+          {...form.bindField('modules')}
+        />
+      </Panel>
+      <Panel title={t('settings.languages')}>
+        <CheckboxGroup
+          label={t('settings.languages')}
+          hint={t('settings.languagesHint')}
+          options={LANGUAGES.map(toLanguageOption)}
+          {...form.bindField('languages')}
+        />
+        {languages.length > 1 && (
+          <ChipInput
+            label={t('settings.defaultLanguage')}
+            hint={t('settings.defaultLanguageHint')}
+            options={LANGUAGES.filter((language) => languages.includes(language)).map(toLanguageOption)}
+            value={languages[0]}
+            onChange={(language) => form.setFieldValue('languages', [...new Set([language, ...languages])])}
+          />
+        )}
+      </Panel>
+      <EventCategoriesPanel {...form.bindField('eventCategories')} />
+    </FormBody>
+  );
+}
+
+export function OrganisationScreen() {
+  const t = useTranslate();
+  useScreenTitle(t('navigation.organisation'));
+  return (
+    <QueryView query={useApiQuery('/organisation', OrganisationSchema)}>
+      {(organisation) => <OrganisationForm organisation={organisation} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,100 @@
+import type { DataSubjectDetail } from '@patrol/domain/schemas/privacy';
+import { router } from 'expo-router';
+import { readNoContent } from '../../api/http-client.ts';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { useApi } from '../../queries/use-queries.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { useConfirm } from '../../ui/ConfirmProvider.tsx';
+import { DownloadButton } from '../../ui/DownloadButton.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useAction } from '../../ui/use-action.ts';
+
+// An erasure searches all free text of the organisation.
+const ERASURE_TIMEOUT_MS = 5 * 60_000;
+
+function RemainingShares({ shares }: { shares: DataSubjectDetail['reportShares'] }) {
+  const t = useTranslate();
+  const { formatCalendarDate } = useFormatter();
+  if (shares.length === 0) return <Text variant="caption">{t('privacy.subject.noShares')}</Text>;
+  return (
+    <>
+      <Banner tone="warning" message={t('privacy.subject.shares', { count: shares.length })} />
+      <Panel isFlush>
+        {shares.map(({ id, clientName, from, to }) => (
+          <ListRow
+            key={id}
+            icon="file-document-outline"
+            title={clientName}
+            subtitle={`${formatCalendarDate(from)} – ${formatCalendarDate(to)}`}
+            onPress={() => router.push(`/shared-reports/${id}`)}
+          />
+        ))}
+      </Panel>
+    </>
+  );
+}
+
+interface DataSubjectViewProps {
+  subject: DataSubjectDetail;
+  /** The subject's path in the API. */
+  path: string;
+  onErased(): void;
+}
+
+export function DataSubjectView({ subject, path, onErased }: DataSubjectViewProps) {
+  const t = useTranslate();
+  const api = useApi();
+  const showToast = useToast();
+  const requestConfirmation = useConfirm();
+  const [eraseSubject, isErasing] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('privacy.subject.eraseTitle', { name: subject.name }),
+      message: t('privacy.subject.eraseMessage'),
+      confirmLabel: t('privacy.subject.eraseConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await api.sendRequest({ method: 'DELETE', path, timeoutMs: ERASURE_TIMEOUT_MS }, readNoContent);
+    showToast(t('privacy.subject.erased'));
+    onErased();
+  });
+
+  return (
+    <>
+      <Column gap="none">
+        <Text variant="heading">{subject.name}</Text>
+        <Text color="muted">{subject.email ?? t('privacy.subject.visitorHint')}</Text>
+      </Column>
+      <Text>{t(`privacy.subject.effect.${subject.type}`)}</Text>
+      <Text variant="caption">{t('privacy.subject.limits')}</Text>
+      <RemainingShares shares={subject.reportShares} />
+      {!subject.isErasable && (
+        <Banner
+          tone="info"
+          message={t('privacy.subject.deactivateFirst')}
+          action={{ label: t('privacy.subject.openUser'), onPress: () => router.push(`/users/${subject.id}`) }}
+        />
+      )}
+      <Row wrap>
+        <DownloadButton
+          label={t('privacy.subject.export')}
+          path={`${path}/export`}
+          fileName="personal-data"
+          format="json"
+        />
+        <Button
+          variant="danger"
+          label={t('privacy.subject.erase')}
+          isDisabled={!subject.isErasable}
+          isBusy={isErasing}
+          onPress={eraseSubject}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { type User, UserSchema } from '@patrol/domain/schemas/users';
+import { router } from 'expo-router';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useApi } from '../../queries/use-queries.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { useConfirm } from '../../ui/ConfirmProvider.tsx';
+import { Row } from '../../ui/Layout.tsx';
+import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { getUserStatus, USER_STATUS_APPEARANCES } from './UserStatusChip.tsx';
+
+/** Explains why a user cannot sign in yet, and offers to resend the invitation. */
+export function UserStatusBanner({ user }: { user: User }) {
+  const t = useTranslate();
+  const api = useApi();
+  const showToast = useToast();
+  const [resendInvitation, isBusy] = useAction(async () => {
+    await api.post(`/users/${user.id}/invitation`, UserSchema, {});
+    showToast(t('users.invitationQueued', { email: user.email }));
+  });
+  const status = getUserStatus(user);
+  if (status === 'accepted') return null;
+  return (
+    <Banner
+      {...USER_STATUS_APPEARANCES[status]}
+      message={t(`users.statusHint.${status}`)}
+      action={user.active ? { label: t('users.resend'), isBusy, onPress: resendInvitation } : undefined}
+    />
+  );
+}
+
+export function UserActions({ user }: { user: User }) {
+  const { id, name, version } = user;
+  const t = useTranslate();
+  const api = useApi();
+  const showToast = useToast();
+  const requestConfirmation = useConfirm();
+  const { closeRecord } = useRecordNavigation('/users');
+
+  function confirmAction(action: 'deactivate' | 'delete'): Promise<boolean> {
+    return requestConfirmation({
+      title: t(`users.${action}Title`, { name }),
+      message: t(`users.${action}Message`),
+      confirmLabel: t(`users.${action}Confirm`),
+      isDestructive: true,
+    });
+  }
+
+  const [toggleActive, isToggling] = useAction(async () => {
+    if (user.active && !(await confirmAction('deactivate'))) return;
+    await api.patch(`/users/${id}`, UserSchema, { active: !user.active, version });
+    showToast(t(user.active ? 'users.deactivated' : 'users.reactivated', { name }));
+    closeRecord();
+  });
+
+  const [deleteUser, isDeleting] = useAction(async () => {
+    if (!(await confirmAction('delete'))) return;
+    await api.delete(`/users/${id}`);
+    showToast(t('users.deleted', { name }));
+    closeRecord();
+  });
+
+  return (
+    <>
+      <Panel isFlush>
+        <ListRow
+          icon="history"
+          title={t('users.showActivity')}
+          onPress={() => router.push(`/activity-log?userId=${id}`)}
+        />
+        <ListRow
+          icon="shield-account-outline"
+          title={t('users.personalData')}
+          onPress={() => router.push(`/privacy?userId=${id}`)}
+        />
+      </Panel>
+      <Row wrap>
+        <Button
+          icon={user.active ? 'account-off-outline' : 'account-check-outline'}
+          label={t(user.active ? 'users.deactivate' : 'users.reactivate')}
+          isBusy={isToggling}
+          onPress={toggleActive}
+        />
+        <Button variant="danger" label={t('common.delete')} isBusy={isDeleting} onPress={deleteUser} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { CATALOGUES } from '@patrol/domain/locales/catalogues';
+import { ROLES, type User, UserInputSchema, UserSchema } from '@patrol/domain/schemas/users';
+import { useState } from 'react';
+import { useTranslate } from '../../i18n/use-translate.ts';
+import { useApi } from '../../queries/use-queries.ts';
+import { FormBody } from '../../ui/forms/FormBody.tsx';
+import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
+import { MultiRecordInput, RecordInput } from '../../ui/inputs/RecordInput.tsx';
+import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { useProfile, useUserSession } from '../auth/use-session.ts';
+import { UserActions, UserStatusBanner } from './UserActions.tsx';
+
+export function UserForm({ user }: { user?: User }) {
+  const t = useTranslate();
+  const api = useApi();
+  const showToast = useToast();
+  const { syncNow } = useUserSession();
+  const { user: currentUser, organisation } = useProfile();
+  const { closeRecord } = useRecordNavigation('/users');
+  // A refetch must not advance the version, or a stale edit would overwrite a newer one.
+  const [version] = useState(user?.version);
+  const form = useSchemaForm({
+    schema: UserInputSchema,
+    defaultValues: user ?? { name: '', email: '', role: 'guard', siteIds: [], language: organisation.languages[0] },
+    async onSubmit(values) {
+      await (user
+        ? api.patch(`/users/${user.id}`, UserSchema, { ...values, version })
+        : api.post('/users', UserSchema, values));
+      showToast(user ? t('common.saved') : t('users.invitationQueued', { email: values.email }));
+      closeRecord();
+      if (user?.id === currentUser.id) await syncNow();
+    },
+  });
+  const { role } = form.values;
+  const isEmailFixed = user?.invitationStatus === 'accepted';
+
+  return (
+    <FormBody form={form} submitLabel={user ? undefined : t('users.sendInvitation')}>
+      {user && <UserStatusBanner user={user} />}
+      <TextInput label={t('common.name')} autoCapitalize="words" {...form.bindField('name')} />
+      <TextInput
+        label={t('users.email')}
+        hint={t(isEmailFixed ? 'errors.email_fixed' : 'users.emailHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        isDisabled={isEmailFixed}
+        {...form.bindField('email')}
+      />
+      <TextInput
+        label={t('users.phone')}
+        inputMode="tel"
+        {...form.bindField('phone')}
+        onChange={(phone) => form.setFieldValue('phone', phone || null)}
+      />
+      <ChipInput
+        label={t('users.role')}
+        hint={t(`users.roleHint.${role}`)}
+        options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
+        {...form.bindField('role')}
+      />
+      {(role === 'guard' || role === 'supervisor') && (
+        <MultiRecordInput
+          label={t('users.sites')}
+          hint={t(`users.sitesHint.${role}`)}
+          path="/sites"
+          {...form.bindField('siteIds')}
+        />
+      )}
+      {role === 'client' && <RecordInput label={t('common.client')} path="/clients" {...form.bindField('clientId')} />}
+      {organisation.languages.length > 1 && (
+        <ChipInput
+          label={t('common.language')}
+          options={organisation.languages.map((value) => ({ value, label: CATALOGUES[value].languageName }))}
+          {...form.bindField('language')}
+        />
+      )}
+      {user && <UserActions user={user} />}
+    </FormBody>
+  );
+}

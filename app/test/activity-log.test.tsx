@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildPass, buildStart } from '../../server/test/support/operations.ts';
+import { pressButton, pressText } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+async function openActivityLog(query = '') {
+  const { admin, guard, site, shift, checkpoints } = await backend.createAgency(backend.server);
+  await guard.syncOperations(buildStart(shift), buildPass(shift, checkpoints[0]));
+  await admin.patch(`/sites/${site.id}`, { welfareCheckMinutes: 90, version: site.version });
+  await launchApp(createPhone(backend), { url: `/activity-log${query}`, signedInAs: admin });
+}
+
+test('an entry reads as a sentence and shows what changed', async () => {
+  await openActivityLog();
+
+  expect(await screen.findByText('Ada Admin changed the site Harbour depot')).toBeOnTheScreen();
+  expect(screen.getByText('Welfare check every: – → 1 h 30 min')).toBeOnTheScreen();
+});
+
+test('passes are listed only when their record type is chosen', async () => {
+  await openActivityLog();
+  await screen.findByText(/^Gina Guard started/);
+  expect(screen.queryByText(/scanned/)).toBeNull();
+
+  await pressButton('Record type: All except scans');
+  await pressButton('Scan', 'radio');
+
+  expect(await screen.findByText('Gina Guard scanned the checkpoint North gate')).toBeOnTheScreen();
+});
+
+test('an entry leads to the history of its record', async () => {
+  await openActivityLog();
+
+  await pressText('Ada Admin changed the site Harbour depot');
+  await pressButton('History of this record');
+
+  await waitFor(() => expect(screen.getAllByText(/^Ada Admin /)).toHaveLength(2));
+});
+
+test('a date range before the first entry matches nothing', async () => {
+  await openActivityLog('?from=2020-01-01&to=2020-01-31');
+
+  expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});

@@ -1,0 +1,86 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+async function launchNewAdmin(url) {
+  const admin = await backend.createAdmin(backend.server);
+  await launchApp(createPhone(backend), { url, signedInAs: admin });
+  return admin;
+}
+
+async function saveForm() {
+  await pressButton('Save');
+  await screen.findByText('Saved');
+}
+
+test('a module that is switched off disappears from the menu', async () => {
+  await launchNewAdmin('/organisation');
+
+  await pressButton('Assets', 'checkbox');
+  await saveForm();
+  await openTab('More');
+
+  await screen.findByText('Activity log');
+  expect(screen.getByText('Access chips')).toBeOnTheScreen();
+  expect(screen.queryByText('Assets')).toBeNull();
+});
+
+test('an admin removes one event category and adds another', async () => {
+  const admin = await launchNewAdmin('/organisation');
+
+  await pressButton('Medical', 'checkbox');
+  await fillField('New category', ' Water leak ');
+  await pressButton('Add category');
+  await saveForm();
+
+  expect((await admin.get('/organisation')).eventCategories).toEqual([
+    'alarm',
+    'intrusion',
+    'damage',
+    'fire',
+    'technical',
+    'other',
+    'Water leak',
+  ]);
+});
+
+test("a step of a new organisation's checklist opens its form", async () => {
+  await launchNewAdmin('/dashboard');
+  await screen.findByText('0 of 6 done');
+
+  await pressText('Invite a guard');
+
+  expect(await screen.findByRole('button', { name: 'Send invitation' })).toBeOnTheScreen();
+});
+
+test('the checklist disappears with its last step', async () => {
+  const { admin } = await backend.createAgency(backend.server);
+  await launchApp(createPhone(backend), { url: '/dashboard', signedInAs: admin });
+
+  await pressText('Choose how long data is kept');
+  await pressButton('Save periods');
+  await pressButton('Apply periods');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Set up your organisation', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
+test('acceptance 12: choosing German in Settings changes the labels of every tab', async () => {
+  const { guard } = await launchGuardApp(backend);
+  await openTab('Settings');
+
+  await pressButton('Deutsch', 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Jetzt synchronisieren' })).toBeOnTheScreen();
+  for (const name of [/^Aufgaben/, /^Nachrichten/, /^Einstellungen/]) {
+    expect(screen.getByRole('tab', { name })).toBeOnTheScreen();
+  }
+  await openTab('Schicht');
+  expect(await screen.findByText('Was diese App aufzeichnet')).toBeOnTheScreen();
+  expect(screen.queryByText(/\b(shift|sign out|settings)\b/i, { includeHiddenElements: true })).toBeNull();
+  await waitFor(async () => expect((await guard.get('/profile')).user.language).toBe('de'));
+});

@@ -1,0 +1,97 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { PASSWORD } from '../../server/test/support/api-client.ts';
+import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+async function openUsers(url = '/users') {
+  const agency = await backend.createAgency(backend.server);
+  await launchApp(createPhone(backend), { url, signedInAs: agency.admin });
+  return agency;
+}
+
+test('an admin invites a supervisor for a site', async () => {
+  const { admin, site } = await openUsers('/users/new');
+  const email = backend.generateEmail();
+
+  await fillField('Name', 'Nina New');
+  await fillField('Email', email);
+  await pressButton('Supervisor', 'radio');
+  await pressButton(/^Sites: /);
+  await pressButton(site.name, 'checkbox');
+  await pressButton('Done');
+  await pressButton('Send invitation');
+
+  await screen.findByText(`The invitation to ${email} is on its way.`);
+  expect((await admin.get('/users?search=Nina')).items).toMatchObject([
+    { email, role: 'supervisor', siteIds: [site.id] },
+  ]);
+});
+
+test('an email that is in use is reported at its field', async () => {
+  const { guard } = await openUsers('/users/new');
+
+  await fillField('Name', 'Nina New');
+  await fillField('Email', guard.user.email);
+  await pressButton('Send invitation');
+
+  expect(await screen.findByText('Someone already uses this email address.')).toBeOnTheScreen();
+});
+
+test('the role filter narrows the list', async () => {
+  await openUsers();
+  await screen.findByText('Sam Supervisor');
+
+  await pressButton('Role: All');
+  await pressButton('Guard', 'radio');
+
+  await waitFor(() => expect(screen.queryByText('Sam Supervisor')).toBeNull());
+  expect(screen.getByText('Gina Guard')).toBeOnTheScreen();
+});
+
+test('the last admin is told why they cannot be deactivated', async () => {
+  await openUsers();
+
+  await pressText('Ada Admin');
+  await pressButton('Deactivate');
+  await pressButton('Deactivate person');
+
+  expect(await screen.findByText(/needs one active administrator/)).toBeOnTheScreen();
+});
+
+test('a deleted user who signs in is told to ask for access', async () => {
+  const { supervisor } = await openUsers();
+  await pressText('Sam Supervisor');
+  await pressButton('Delete');
+  await pressButton('Delete person');
+  await screen.findByText('Sam Supervisor is deleted.');
+
+  await launchApp(createPhone(backend));
+  await fillField('Email', supervisor.user.email);
+  await fillField('Password', PASSWORD);
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Ask your administrator for access')).toBeOnTheScreen();
+});
+
+test('acceptance 11: a deactivated guard is signed out at the next sync, and the queued record is kept', async () => {
+  const { admin, guard, shift, phone } = await launchGuardApp(backend);
+  const getShiftStatus = async () => (await admin.get(`/shifts/${shift.id}`)).status;
+  phone.network.goOffline();
+  await pressButton('Start shift');
+  await screen.findByText('On duty');
+  await admin.patch(`/users/${guard.user.id}`, { active: false, version: 1 });
+
+  await openTab('Settings');
+  phone.network.goOnline({ firesEvent: false });
+  await pressButton('Sync now');
+
+  expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen();
+  expect(await getShiftStatus()).toBe('planned');
+
+  await admin.patch(`/users/${guard.user.id}`, { active: true, version: 2 });
+  await launchApp(phone, { signedInAs: guard });
+  await waitFor(async () => expect(await getShiftStatus()).toBe('active'));
+});
