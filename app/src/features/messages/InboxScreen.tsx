@@ -2,7 +2,7 @@ import { describeAge } from '@patrol/domain/locales/describe';
 import { getMinutesBetween } from '@patrol/domain/rules/time';
 import { type InboxEntry, InboxEntrySchema } from '@patrol/domain/schemas/messages';
 import { useState } from 'react';
-import { useTranslate } from '../../i18n/use-translate.ts';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { CountBadge } from '../../ui/CountBadge.tsx';
@@ -33,9 +33,11 @@ function MessagePreview({ entry }: { entry: InboxEntry }) {
 function ThreadList() {
   const t = useTranslate();
   const now = useNow();
+  const { formatDay } = useFormatter();
   const { selectedId, openRecord } = useRecordNavigation('/messages');
   const { filters, isFiltered, setFilters } = useUrlFilters('search', 'unread');
   const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
+  const describeShift = (entry: InboxEntry) => `${entry.siteName} · ${formatDay(entry.plannedStart, entry.timezone)}`;
   const describeEntryAge = (entry: InboxEntry) => describeAge(t, getMinutesBetween(entry.lastSentAt, now));
 
   function startThread(shiftId: string) {
@@ -65,14 +67,17 @@ function ThreadList() {
         query={usePagedQuery('/message-threads', InboxEntrySchema, filters)}
         columns={[
           { label: t('common.guard'), flex: 2, render: (entry) => entry.guardName },
-          { label: t('common.site'), flex: 2, render: (entry) => entry.siteName },
+          { label: t('common.shift'), flex: 2.5, render: describeShift },
           { label: t('messages.lastMessage'), flex: 5, render: (entry) => <MessagePreview entry={entry} /> },
           { label: t('messages.time'), flex: 1.5, render: describeEntryAge },
         ]}
         renderCard={(entry) => (
           <>
-            <Text variant="strong">{entry.guardName}</Text>
-            <Text variant="caption">{`${entry.siteName} · ${describeEntryAge(entry)}`}</Text>
+            <Row justify="space-between">
+              <Text variant="strong">{entry.guardName}</Text>
+              <Text variant="caption">{describeEntryAge(entry)}</Text>
+            </Row>
+            <Text variant="caption">{describeShift(entry)}</Text>
             <MessagePreview entry={entry} />
           </>
         )}

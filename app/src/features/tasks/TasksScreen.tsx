@@ -3,13 +3,14 @@ import { TASK_STATUSES, TaskSchema } from '@patrol/domain/schemas/tasks';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
+import { ListExportButton } from '../../ui/DownloadButton.tsx';
 import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
 import { ListDetailScreen, NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { SiteFilter } from '../records/RecordToolbar.tsx';
 import { TaskDetail } from './TaskDetail.tsx';
 import { TaskForm } from './TaskForm.tsx';
 import { TaskCard, TaskStatusChips } from './TaskParts.tsx';
@@ -23,23 +24,18 @@ function TaskList() {
   const toolbar = (
     <>
       <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
-      <RecordInput
-        isInline
-        label={t('common.site')}
-        path="/sites"
-        nullLabel={t('common.all')}
-        value={filters.siteId}
-        onChange={(siteId) => setFilters({ siteId })}
-      />
+      <SiteFilter />
       <SelectInput
         isInline
+        isLabelHidden
         label={t('common.status')}
         options={TASK_STATUSES.map((value) => ({ value, label: t(`tasks.status.${value}`) }))}
-        nullLabel={t('common.all')}
+        nullLabel={t('tasks.anyStatus')}
         value={filters.status}
         onChange={(status) => setFilters({ status })}
       />
       <Button variant="primary" icon="plus" label={t('tasks.newTask')} onPress={addTask} />
+      <ListExportButton collection="tasks" query={filters} />
     </>
   );
   return (

@@ -17,6 +17,7 @@ export const tasks: typeof english = {
   location: 'Standort',
   noLocation: 'Nicht verfügbar',
   status: { assigned: 'Offen', overdue: 'Überfällig', done: 'Erledigt', declined: 'Abgelehnt' },
+  anyStatus: 'Jeder Status',
   assign: 'Aufgabe zuweisen',
   assignedTo: 'Aufgabe an {{name}} vergeben',
   assignCopy: 'Kopie zuweisen',
