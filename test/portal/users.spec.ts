@@ -7,7 +7,7 @@ test('an invited person is listed as invited once the mail server has the email'
   const email = generateEmail();
   await signIn(page, admin, '/users');
 
-  await page.getByRole('button', { name: 'Invite person' }).click();
+  await page.getByRole('button', { name: 'Invite', exact: true }).click();
   await page.getByLabel('Name').fill('Nina New');
   await page.getByLabel('Email').fill(email);
   await page.keyboard.press('Enter');

@@ -1,4 +1,5 @@
 import { describeAuditChanges, describeAuditEntry } from '@patrol/domain/locales/describe-audit';
+import { NO_VALUE } from '@patrol/domain/locales/format';
 import { addCalendarDays } from '@patrol/domain/rules/site-time';
 import { type Instant, toInstant } from '@patrol/domain/rules/time';
 import { type AuditEntry, AuditEntrySchema } from '@patrol/domain/schemas/audit';
@@ -12,6 +13,8 @@ import { Column } from '../../ui/Layout.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsAtLeast } from '../../ui/theme.ts';
+import { SecondaryControls } from '../users/SecondaryControls.tsx';
 import { AuditEntryDialog } from './AuditEntryDialog.tsx';
 import { AuditFilters, useAuditFilters } from './AuditFilters.tsx';
 
@@ -28,7 +31,7 @@ function EntrySummary({ entry }: { entry: AuditEntry }) {
       <Text>{describeAuditEntry(t, formatter, entry)}</Text>
       {describeAuditChanges(t, formatter, entry).map(({ label, from, to }) => (
         <Text key={label} variant="caption" numberOfLines={2}>
-          {`${label}: ${from} → ${to}`}
+          {from === NO_VALUE ? `${label}: ${to}` : `${label}: ${from} → ${to}`}
         </Text>
       ))}
     </Column>
@@ -40,6 +43,7 @@ export function ActivityLogScreen() {
   const { formatDateTime } = useFormatter();
   const { filters, isFiltered } = useAuditFilters();
   const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
+  const isWide = useIsAtLeast('desktop');
   const { from, to, ...recordFilters } = filters;
   const parameters = { ...recordFilters, since: getDayStart(from, 0), before: getDayStart(to, 1), excludePasses: true };
   const entries = usePagedQuery('/audit-entries', AuditEntrySchema, parameters);
@@ -67,10 +71,10 @@ export function ActivityLogScreen() {
           </>
         )}
         toolbar={
-          <>
+          <SecondaryControls isWide={isWide} isInitiallyExpanded={isFiltered}>
             <AuditFilters />
             <ListExportButton collection="audit-entries" query={parameters} />
-          </>
+          </SecondaryControls>
         }
         empty={{ icon: 'history', title: t('audit.empty'), hint: t('audit.emptyHint') }}
         isFiltered={isFiltered}

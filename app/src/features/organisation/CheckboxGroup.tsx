@@ -17,7 +17,7 @@ export function CheckboxGroup<Value extends string>({
 }: CheckboxGroupProps<Value>) {
   return (
     <FieldFrame isLabelHidden {...fieldProps}>
-      <Column gap="xs" role="group" aria-label={fieldProps.label}>
+      <Column gap="sm" role="group" aria-label={fieldProps.label}>
         {options.map((option) => (
           <CheckboxInput
             key={option.value}

@@ -42,7 +42,7 @@ export function SetupChecklist() {
         />
       ))}
       {openSteps.includes('shift') && (
-        <ListRow icon="upload" title={t('settings.setup.import')} onPress={() => router.push('/import')} />
+        <ListRow icon="table-arrow-up" title={t('settings.setup.import')} onPress={() => router.push('/import')} />
       )}
     </Panel>
   );

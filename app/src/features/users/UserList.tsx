@@ -13,7 +13,9 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsAtLeast } from '../../ui/theme.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { SecondaryControls } from './SecondaryControls.tsx';
 import { UserStatusChip } from './UserStatusChip.tsx';
 
 const MAX_LISTED_SITE_COUNT = 2;
@@ -48,6 +50,8 @@ export function UserList() {
   const { selectedId, openRecord } = useRecordNavigation('/users');
   const { filters, isFiltered, setFilters } = useUrlFilters('search', 'role', 'siteId', 'active');
   const addUser = () => openRecord(NEW_RECORD_ID);
+  const isWide = useIsAtLeast('desktop') && selectedId === undefined;
+  const inviteButton = <Button variant="primary" icon="plus" label={t('users.invite')} onPress={addUser} />;
   const filterProps = { isInline: true, nullLabel: t('common.all') };
   return (
     <RecordList
@@ -70,33 +74,40 @@ export function UserList() {
       toolbar={
         <>
           <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
-          <SelectInput
-            {...filterProps}
-            label={t('users.role')}
-            options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
-            value={filters.role}
-            onChange={(role) => setFilters({ role })}
-          />
-          <RecordInput
-            {...filterProps}
-            label={t('common.site')}
-            path="/sites"
-            value={filters.siteId}
-            onChange={(siteId) => setFilters({ siteId })}
-          />
-          <SelectInput
-            {...filterProps}
-            label={t('common.status')}
-            options={[
-              { value: 'true', label: t('users.status.accepted') },
-              { value: 'false', label: t('users.status.deactivated') },
-            ]}
-            value={filters.active}
-            onChange={(active) => setFilters({ active })}
-          />
-          <Button icon="upload" label={t('users.import')} onPress={() => router.push('/import?collection=users')} />
-          <ListExportButton collection="users" query={filters} />
-          <Button variant="primary" icon="plus" label={t('users.invite')} onPress={addUser} />
+          {!isWide && inviteButton}
+          <SecondaryControls isWide={isWide} isInitiallyExpanded={isFiltered}>
+            <SelectInput
+              {...filterProps}
+              label={t('users.role')}
+              options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
+              value={filters.role}
+              onChange={(role) => setFilters({ role })}
+            />
+            <RecordInput
+              {...filterProps}
+              label={t('common.site')}
+              path="/sites"
+              value={filters.siteId}
+              onChange={(siteId) => setFilters({ siteId })}
+            />
+            <SelectInput
+              {...filterProps}
+              label={t('common.status')}
+              options={[
+                { value: 'true', label: t('users.status.accepted') },
+                { value: 'false', label: t('users.status.deactivated') },
+              ]}
+              value={filters.active}
+              onChange={(active) => setFilters({ active })}
+            />
+            <Button
+              icon="table-arrow-up"
+              label={t('users.import')}
+              onPress={() => router.push('/import?collection=users')}
+            />
+            <ListExportButton collection="users" query={filters} />
+          </SecondaryControls>
+          {isWide && inviteButton}
         </>
       }
       empty={{
