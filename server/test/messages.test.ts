@@ -161,3 +161,14 @@ test('the guard cache holds an unread message of a shift outside the cached days
     otherThreadShifts: [{ id: distantShift.id }],
   });
 });
+
+test.each([
+  ['gina', 1],
+  ['harbour', 1],
+  ['airport', 0],
+])('searching the inbox for %s finds %i threads', async (search, expectedCount) => {
+  const { guard, supervisor, shift } = await createAgency(server);
+  await sendMessage(guard, shift);
+
+  expect((await supervisor.get(`/message-threads?search=${search}`)).items).toHaveLength(expectedCount);
+});
