@@ -1,7 +1,7 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { expect, test } from 'vitest';
 import { createAgency, createSiteWithRoute, createUser } from './support/agency.ts';
-import { buildStart } from './support/operations.ts';
+import { buildEnd, buildStart } from './support/operations.ts';
 import { buildTimes, createRosterAgency, formatTimes } from './support/roster.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -79,6 +79,14 @@ test('a shift may start when the guard’s previous one ends', async () => {
   const { requestShift } = await createRosterAgency(server);
 
   expect((await requestShift(buildTimes('2027-03-02', '02:00', '08:00'))).status).toBe(201);
+});
+
+test('a guard who ended a shift early can be planned for the rest of its time', async () => {
+  const { guard, shift, requestShift } = await createRosterAgency(server);
+  const times = buildTimes('2027-03-01', '22:00', '06:00');
+  await guard.syncOperations(buildStart(shift), buildEnd(shift, { occurredAt: times.plannedStart }));
+
+  expect((await requestShift(times)).status).toBe(201);
 });
 
 test('of concurrent overlapping requests exactly one succeeds', async () => {

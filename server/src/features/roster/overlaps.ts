@@ -15,6 +15,7 @@ export interface Overlap {
 
 type Booking = ShiftInput & { index: number; shiftId: string | undefined };
 
+/** A shift that ended early occupies its guard only until then. */
 async function findStoredOverlaps(write: Write, caller: Caller, bookings: Booking[]): Promise<Overlap[]> {
   const isInScope = matchScope(caller, 'shifts');
   const movedShiftIds = bookings.flatMap(({ shiftId }) => shiftId ?? []);
@@ -29,7 +30,8 @@ async function findStoredOverlaps(write: Write, caller: Caller, bookings: Bookin
       join sites on (sites.org_id, sites.id) = (shifts.org_id, shifts.site_id)
       where shifts.org_id = ${write.orgId} and shifts.guard_id = booking."guardId"
         and shifts.planned_start > booking."plannedStart" - make_interval(mins => ${MAX_SHIFT_MINUTES})
-        and shifts.planned_start < booking."plannedEnd" and shifts.planned_end > booking."plannedStart"
+        and shifts.planned_start < booking."plannedEnd"
+        and least(shifts.planned_end, shifts.actual_end) > booking."plannedStart"
         and shifts.cancelled_at is null and shifts.deleted_at is null and shifts.id <> all(${movedShiftIds})
       order by shifts.planned_start
       limit 1

@@ -115,6 +115,7 @@ async function hasRecords({ transaction, orgId }: Write, shift: ShiftRow): Promi
 }
 
 export async function deleteShift(write: Write, caller: Caller, id: string): Promise<void> {
+  await lockRoster(write);
   const shift = await lockAccessibleShift(write, caller, id);
   if (await hasRecords(write, shift)) {
     throw new ApiError('shift_has_records', `shift ${id} with status ${shift.status} has records`);

@@ -1,0 +1,47 @@
+import type { ShiftListQuery } from '@patrol/domain/schemas/shifts';
+import type { UserListQuery } from '@patrol/domain/schemas/users';
+import type { Caller } from '../../access/caller.ts';
+import { matchScope } from '../../access/scope.ts';
+import type { Database } from '../../database/connection.ts';
+import { matchAny } from '../../database/lists.ts';
+import { listShifts } from '../shifts/queries.ts';
+import { listUsers, selectUsers } from '../users/queries.ts';
+
+export type ExportedUser = Awaited<ReturnType<typeof listUsersWithNames>>['items'][number];
+export type ExportedShift = Awaited<ReturnType<typeof listShiftsWithEmails>>['items'][number];
+
+async function loadNamesById(database: Database, caller: Caller, table: 'sites' | 'clients', ids: string[]) {
+  const records = await database
+    .selectFrom(table)
+    .select(['id', 'name'])
+    .where(matchScope(caller, table))
+    .where(matchAny('id', ids))
+    .execute();
+  return new Map<string | null, string>(records.map(({ id, name }) => [id, name]));
+}
+
+export async function listUsersWithNames(database: Database, caller: Caller, query: UserListQuery) {
+  const page = await listUsers(database, caller, query);
+  const siteIds = page.items.flatMap((user) => user.siteIds);
+  const clientIds = page.items.flatMap((user) => user.clientId ?? []);
+  const siteNames = await loadNamesById(database, caller, 'sites', siteIds);
+  const clientNames = await loadNamesById(database, caller, 'clients', clientIds);
+  const items = page.items.map((user) => ({
+    ...user,
+    siteNames: user.siteIds.flatMap((id) => siteNames.get(id) ?? []),
+    clientName: clientNames.get(user.clientId) ?? null,
+  }));
+  return { ...page, items };
+}
+
+/** The email tells an import which of two guards with the same name is meant. */
+export async function listShiftsWithEmails(database: Database, caller: Caller, query: ShiftListQuery) {
+  const page = await listShifts(database, caller, query);
+  const guardIds = page.items.flatMap(({ guardId }) => guardId ?? []);
+  const guards = await selectUsers(database)
+    .where(matchScope(caller, 'users'))
+    .where(matchAny('users.id', guardIds))
+    .execute();
+  const emails = new Map<string | null, string>(guards.map(({ id, email }) => [id, email]));
+  return { ...page, items: page.items.map((shift) => ({ ...shift, guardEmail: emails.get(shift.guardId) ?? null })) };
+}

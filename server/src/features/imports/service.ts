@@ -1,0 +1,45 @@
+import { createFormatter } from '@patrol/domain/locales/format';
+import type { ImportQuery, ImportResult } from '@patrol/domain/schemas/imports';
+import type { Caller } from '../../access/caller.ts';
+import type { ServerContext } from '../../context.ts';
+import { runWrite } from '../../database/write.ts';
+import { getTranslator } from '../../translator.ts';
+import { lockOrganisation } from '../organisation/queries.ts';
+import { getAccessibleRecord } from '../records/queries.ts';
+import { planCheckpointImport } from './checkpoints.ts';
+import { readTable } from './read-table.ts';
+import { assertNoErrors, collectErrors, summarisePlans } from './report.ts';
+import { planShiftImport } from './shifts.ts';
+import { planSiteImport } from './sites.ts';
+import { planUserImport } from './users.ts';
+import type { ImportFile } from './worker.ts';
+
+const PLANNERS = {
+  sites: planSiteImport,
+  checkpoints: planCheckpointImport,
+  users: planUserImport,
+  shifts: planShiftImport,
+};
+
+/** Stores every row of the file or none. */
+export async function importFile(
+  context: ServerContext,
+  caller: Caller,
+  file: ImportFile,
+  { siteId, dryRun }: ImportQuery,
+): Promise<ImportResult> {
+  if (siteId !== undefined) await getAccessibleRecord(context.database, caller, 'sites', siteId);
+  const locale = { t: getTranslator(caller.language), formatter: createFormatter(caller.language) };
+  const table = await readTable(file);
+  assertNoErrors(locale, table.structureErrors);
+  const rows = table.rows.map(({ number, cells }) => ({ number, cells: { siteId, ...cells }, errors: {} }));
+
+  return runWrite(context, caller, async (write) => {
+    // Names are not unique in the database, so two concurrent copies of a file would both create its records.
+    await lockOrganisation(write);
+    const { rowPlans, storeRecords } = await PLANNERS[file.collection]({ ...locale, write, caller }, rows);
+    assertNoErrors(locale, collectErrors(locale, table, rows));
+    if (!dryRun) await storeRecords();
+    return summarisePlans(locale, table, rowPlans);
+  });
+}
