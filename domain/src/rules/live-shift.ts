@@ -1,22 +1,21 @@
 import type { AttentionReason, CurrentRound } from '../schemas/dashboard.ts';
-import { getCheckpointStates, getShiftRounds, type PatrolShift, type ShiftProgress } from './progress.ts';
-import { getRoundIndex } from './rounds.ts';
+import { getRoundStates, type PatrolShift, type ShiftProgress } from './progress.ts';
+import { countRounds, getRound, getRoundIndex } from './rounds.ts';
 import type { Instant } from './time.ts';
 
 /** Returns null for a shift without a route. */
 export function getCurrentRound(shift: PatrolShift & ShiftProgress, now: Instant): CurrentRound | null {
-  const rounds = getShiftRounds(shift);
-  const roundIndex = getRoundIndex(rounds, now);
-  // With this status every unscanned checkpoint is `missed`, and the rounds are not computed a second time.
-  const states = getCheckpointStates({ ...shift, status: 'ended' }, now);
-  const [round, roundStates, previousStates = []] = [rounds[roundIndex], states[roundIndex], states[roundIndex - 1]];
-  if (round === undefined || roundStates === undefined) return null;
+  const { routePlan } = shift;
+  if (routePlan === null) return null;
+  const roundIndex = getRoundIndex(shift, routePlan, now);
+  const states = getRoundStates(shift, roundIndex, false);
+  const previousStates = roundIndex === 0 ? [] : getRoundStates(shift, roundIndex - 1, true);
   return {
     number: roundIndex + 1,
-    roundCount: rounds.length,
-    dueAt: round.dueAt,
-    scannedCount: roundStates.filter((state) => state !== 'missed').length,
-    checkpointCount: roundStates.length,
+    roundCount: countRounds(shift, routePlan),
+    dueAt: getRound(shift, routePlan, roundIndex).dueAt,
+    scannedCount: states.filter((state) => state !== 'pending').length,
+    checkpointCount: states.length,
     previousMissedCount: previousStates.filter((state) => state === 'missed').length,
   };
 }

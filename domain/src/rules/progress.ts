@@ -46,7 +46,7 @@ export function evaluatePasses<Input extends ScannedPass>(
   const rounds = getShiftRounds(shift);
   return passes.map((pass) => {
     const flags = pass.flags.filter((flag) => flag !== 'outside_shift');
-    const roundIndex = getRoundIndex(rounds, pass.scannedAt);
+    const roundIndex = shift.routePlan === null ? 0 : getRoundIndex(shift, shift.routePlan, pass.scannedAt);
     const round = rounds[roundIndex];
     if (round === undefined || isOutsideShift(shift, pass.scannedAt)) {
       return { ...pass, roundIndex: null, state: null, flags: [...flags, 'outside_shift'] };
@@ -79,31 +79,39 @@ export function computeProgress(shift: PatrolShift, passes: ScannedPass[]): Shif
   return addPassesToProgress(shift, EMPTY_PROGRESS, evaluatePasses(shift, passes));
 }
 
-function countClosedRounds(shift: PatrolShift, roundCount: number, now: Instant): number {
+/** The states of one round's expected passes, in route order. In a closed round, what is unscanned is missed. */
+export function getRoundStates(
+  shift: PatrolShift & ShiftProgress,
+  roundIndex: number,
+  isClosed: boolean,
+): CheckpointState[] {
+  const checkpointIds = shift.routePlan?.checkpointIds ?? [];
+  return checkpointIds.map((_checkpointId, checkpointIndex) => {
+    const cell = shift.passGrid[roundIndex * checkpointIds.length + checkpointIndex];
+    if (cell === CELLS.passed) return 'passed';
+    if (cell === CELLS.late) return 'late';
+    return isClosed ? 'missed' : 'pending';
+  });
+}
+
+function countClosedRounds(shift: PatrolShift, routePlan: RoutePlan, now: Instant): number {
   switch (shift.status) {
     case 'planned':
       return 0;
     case 'active':
-      return getRoundIndex(getShiftRounds(shift), now);
+      return getRoundIndex(shift, routePlan, now);
     case 'ended':
     case 'missed':
-      return roundCount;
+      return countRounds(shift, routePlan);
   }
 }
 
 /** The state of every expected pass, indexed by round and then by position in the route. */
 export function getCheckpointStates(shift: PatrolShift & ShiftProgress, now: Instant): CheckpointState[][] {
   if (shift.routePlan === null) return [];
-  const { checkpointIds } = shift.routePlan;
-  const roundCount = countRounds(shift, shift.routePlan);
-  const closedRoundCount = countClosedRounds(shift, roundCount, now);
-  return Array.from({ length: roundCount }, (_round, roundIndex) =>
-    checkpointIds.map((_checkpointId, checkpointIndex) => {
-      const cell = shift.passGrid[roundIndex * checkpointIds.length + checkpointIndex];
-      if (cell === CELLS.passed) return 'passed';
-      if (cell === CELLS.late) return 'late';
-      return roundIndex < closedRoundCount ? 'missed' : 'pending';
-    }),
+  const closedRoundCount = countClosedRounds(shift, shift.routePlan, now);
+  return Array.from({ length: countRounds(shift, shift.routePlan) }, (_round, roundIndex) =>
+    getRoundStates(shift, roundIndex, roundIndex < closedRoundCount),
   );
 }
 

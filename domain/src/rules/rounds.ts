@@ -3,8 +3,6 @@ import type { Shift } from '../schemas/shifts.ts';
 import { addMinutes, getLater, getMinutesBetween, type Instant } from './time.ts';
 
 export interface Round {
-  /** The time from which scans belong to this round. The first round also takes every earlier scan. */
-  opensAt: Instant;
   plannedAt: Instant;
   dueAt: Instant;
 }
@@ -20,25 +18,29 @@ export function countRounds(shift: ShiftTimes, { maxMinutes, repeatEveryMinutes 
   return Math.max(1, Math.floor((shiftMinutes - maxMinutes) / repeatEveryMinutes) + 1);
 }
 
-export function getRounds(shift: ShiftTimes, timing: RouteTiming): Round[] {
-  const { maxMinutes, repeatEveryMinutes } = timing;
-  if (repeatEveryMinutes === null) {
-    const plannedAt = shift.actualStart ?? shift.plannedStart;
-    return [{ opensAt: plannedAt, plannedAt, dueAt: addMinutes(plannedAt, maxMinutes) }];
-  }
-  const earlyMinutes = Math.min(MAX_EARLY_MINUTES, repeatEveryMinutes - maxMinutes);
-  return Array.from({ length: countRounds(shift, timing) }, (_, roundIndex) => {
-    const plannedAt = addMinutes(shift.plannedStart, roundIndex * repeatEveryMinutes);
-    return {
-      opensAt: addMinutes(plannedAt, -earlyMinutes),
-      plannedAt,
-      dueAt: addMinutes(getLater(plannedAt, shift.actualStart), maxMinutes),
-    };
-  });
+export function getRound(
+  shift: ShiftTimes,
+  { maxMinutes, repeatEveryMinutes }: RouteTiming,
+  roundIndex: number,
+): Round {
+  const plannedAt =
+    repeatEveryMinutes === null
+      ? (shift.actualStart ?? shift.plannedStart)
+      : addMinutes(shift.plannedStart, roundIndex * repeatEveryMinutes);
+  return { plannedAt, dueAt: addMinutes(getLater(plannedAt, shift.actualStart), maxMinutes) };
 }
 
-/** The index of the round that is open at `instant`. */
-export function getRoundIndex(rounds: Round[], instant: Instant): number {
-  const roundIndex = rounds.findLastIndex((round) => round.opensAt <= instant);
-  return Math.max(0, roundIndex);
+export function getRounds(shift: ShiftTimes, timing: RouteTiming): Round[] {
+  return Array.from({ length: countRounds(shift, timing) }, (_round, roundIndex) =>
+    getRound(shift, timing, roundIndex),
+  );
+}
+
+/** The index of the round that is open at `instant`. A round opens a little early, for a guard who sets out early. */
+export function getRoundIndex(shift: ShiftTimes, timing: RouteTiming, instant: Instant): number {
+  const { maxMinutes, repeatEveryMinutes } = timing;
+  if (repeatEveryMinutes === null) return 0;
+  const earlyMinutes = Math.min(MAX_EARLY_MINUTES, repeatEveryMinutes - maxMinutes);
+  const roundIndex = Math.floor((getMinutesBetween(shift.plannedStart, instant) + earlyMinutes) / repeatEveryMinutes);
+  return Math.min(Math.max(roundIndex, 0), countRounds(shift, timing) - 1);
 }

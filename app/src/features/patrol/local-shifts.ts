@@ -52,8 +52,9 @@ export function getRouteCheckpoints(shift: Shift, checkpoints: Checkpoint[]): Ch
 
 /** Null for a shift without a route. */
 export function getCurrentRound(shift: LocalShift, checkpoints: Checkpoint[], now: Instant): CurrentRound | null {
+  if (shift.routePlan === null) return null;
   const rounds = getShiftRounds(shift);
-  const roundIndex = getRoundIndex(rounds, now);
+  const roundIndex = getRoundIndex(shift, shift.routePlan, now);
   const round = rounds[roundIndex];
   if (round === undefined) return null;
   const states = getCheckpointStates(shift, now)[roundIndex] ?? [];
