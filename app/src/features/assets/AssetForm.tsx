@@ -1,9 +1,9 @@
 import { type Asset, AssetInputSchema } from '@patrol/domain/schemas/assets';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { ASSETS } from '../records/collections.ts';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
+import { SiteInput } from '../records/SiteInput.tsx';
 import { useRecordForm } from '../records/use-record-form.ts';
 import { useRecordFilters } from '../records/use-record-list.ts';
 
@@ -24,7 +24,7 @@ export function AssetForm({ asset }: { asset: Asset | undefined }) {
       recordName={asset?.name}
       onSaveAndAdd={() => form.submitAndReset({ ...EMPTY_VALUES, siteId: form.values.siteId })}
     >
-      <RecordInput path="/sites" label={t('common.site')} {...form.bindField('siteId')} />
+      <SiteInput {...form.bindField('siteId')} />
       <TextInput label={t('common.name')} {...form.bindField('name')} />
       <TextInput
         label={t('inventory.asset.serial')}

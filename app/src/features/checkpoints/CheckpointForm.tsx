@@ -11,7 +11,6 @@ import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
 import { NumberInput } from '../../ui/inputs/NumberInput.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
@@ -20,6 +19,7 @@ import { QrScanView } from '../patrol/QrScanView.tsx';
 import { CHECKPOINTS } from '../records/collections.ts';
 import { CoordinatesInput, setCoordinates } from '../records/CoordinatesInput.tsx';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
+import { SiteInput } from '../records/SiteInput.tsx';
 import { useLocator } from '../records/use-locator.ts';
 import { useRecordForm } from '../records/use-record-form.ts';
 import { useRecordFilters } from '../records/use-record-list.ts';
@@ -84,12 +84,7 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
       recordName={checkpoint?.name}
       onSaveAndAdd={() => form.submitAndReset(buildNewValues(siteId))}
     >
-      <RecordInput
-        path="/sites"
-        label={t('common.site')}
-        isDisabled={checkpoint !== undefined}
-        {...form.bindField('siteId')}
-      />
+      <SiteInput isDisabled={checkpoint !== undefined} {...form.bindField('siteId')} />
       <TextInput label={t('common.name')} {...form.bindField('name')} />
       <TagFields
         form={form}

@@ -10,7 +10,7 @@ import type { RecordEditor } from './use-record-editor.ts';
 import { useRecordRemoval } from './use-record-removal.ts';
 
 interface RecordFormBodyProps {
-  form: FormStatus & { editor: RecordEditor; reloadForm(): Promise<void> };
+  form: FormStatus & { editor: RecordEditor; resetCount: number; reloadForm(): Promise<void> };
   /** Names the stored record in the question before it is deleted or archived. */
   recordName: string | undefined;
   /** Adds a second submit button to the form of a new record. */
@@ -42,7 +42,8 @@ export function RecordFormBody({
     </>
   );
   return (
-    <FormBody form={status} secondaryActions={secondaryActions}>
+    // The key starts the next record at the top of the form, without the previous record's messages.
+    <FormBody key={form.resetCount} form={status} secondaryActions={secondaryActions}>
       {record?.archived === true && (
         <Banner
           tone="warning"

@@ -33,7 +33,7 @@ export function RecordToolbar({ collection, filter, children }: PropsWithChildre
 
   const searchInput = <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />;
   const addButton = isAdmin && (
-    <Button variant="primary" icon="plus" label={t('common.add')} onPress={() => openRecord(NEW_RECORD_ID)} />
+    <Button variant="primary" icon="plus" label={t('records.add')} onPress={() => openRecord(NEW_RECORD_ID)} />
   );
   const secondaryControls = (
     <>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
 import type * as v from 'valibot';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -30,6 +30,7 @@ export function useRecordForm<Input extends FieldValues, Output extends object>(
   const showToast = useToast();
   const editor = useRecordEditor(collection, record);
   const onSavedRef = useRef<(() => void) | null>(null);
+  const [resetCount, setResetCount] = useState(0);
   const form = useSchemaForm({
     schema,
     defaultValues: record ?? newValues,
@@ -59,9 +60,13 @@ export function useRecordForm<Input extends FieldValues, Output extends object>(
     ...form,
     editor,
     reloadForm,
+    resetCount,
     /** Saves a new record and keeps the form open with `nextValues`. */
     async submitAndReset(nextValues: DefaultValues<Input>): Promise<void> {
-      onSavedRef.current = () => form.resetForm(nextValues);
+      onSavedRef.current = () => {
+        form.resetForm(nextValues);
+        setResetCount(resetCount + 1);
+      };
       await form.submitForm();
       onSavedRef.current = null;
     },

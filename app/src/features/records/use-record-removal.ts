@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { getErrorCode } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
@@ -10,6 +11,7 @@ export function useRecordRemoval(editor: RecordEditor, name: string) {
   const t = useTranslate();
   const showToast = useToast();
   const requestConfirmation = useConfirm();
+  const [isDeleted, setIsDeleted] = useState(false);
 
   async function confirmAndArchive(message: string): Promise<void> {
     const title = t('records.archiveTitle', { name });
@@ -38,9 +40,11 @@ export function useRecordRemoval(editor: RecordEditor, name: string) {
       if (getErrorCode(error) !== 'record_in_use' || editor.record?.archived) throw error;
       return confirmAndArchive(`${t('errors.record_in_use')} ${t('records.archiveMessage')}`);
     }
+    setIsDeleted(true);
     showToast(t('records.deleteDone'), 'success');
     editor.closeRecord();
   });
 
-  return { toggleArchived, isArchiving, deleteRecord, isDeleting };
+  // The router closes the form only after the action has ended.
+  return { toggleArchived, isArchiving, deleteRecord, isDeleting: isDeleting || isDeleted };
 }

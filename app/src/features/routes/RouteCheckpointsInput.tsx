@@ -27,9 +27,10 @@ function compareByCreation(a: Checkpoint, b: Checkpoint): number {
   return Date.parse(a.createdAt) - Date.parse(b.createdAt) || nameCollator.compare(a.name, b.name);
 }
 
+/** The map hides labels that overlap, so a marker shows only its number in the list. */
 function getRouteMarkers(routeCheckpoints: Checkpoint[]): Marker[] {
   return routeCheckpoints
-    .map(({ id, name, lat, lng }, index) => ({ id, lat, lng, label: `${index + 1} · ${name}` }))
+    .map(({ id, lat, lng }, index) => ({ id, lat, lng, label: String(index + 1) }))
     .filter(hasCoordinates);
 }
 

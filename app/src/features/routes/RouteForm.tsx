@@ -1,11 +1,11 @@
 import { type Route, RouteInputSchema } from '@patrol/domain/schemas/routes';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { NumberInput } from '../../ui/inputs/NumberInput.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ROUTES } from '../records/collections.ts';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
+import { SiteInput } from '../records/SiteInput.tsx';
 import { useRecordForm } from '../records/use-record-form.ts';
 import { useRecordFilters } from '../records/use-record-list.ts';
 import { RoundsPreview } from './RoundsPreview.tsx';
@@ -38,9 +38,7 @@ export function RouteForm({ route }: { route: Route | undefined }) {
 
   return (
     <RecordFormBody form={form} recordName={route?.name}>
-      <RecordInput
-        path="/sites"
-        label={t('common.site')}
+      <SiteInput
         hint={siteId ? undefined : t('records.route.siteHint')}
         isDisabled={route !== undefined}
         {...form.bindField('siteId')}
