@@ -101,6 +101,6 @@ export function CardCells({ columns: [titleColumn, ...columns], row }: RowProps)
 const styles = StyleSheet.create({
   status: { maxWidth: '55%' },
   fields: { columnGap: 0 },
-  numberField: { minWidth: '25%', paddingRight: SPACING.xs },
+  numberField: { minWidth: '25%', paddingRight: SPACING.md },
   textField: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import type { Localiser } from '@patrol/domain/report-views/view';
 import type { TableCell, TDocumentDefinitions } from 'pdfmake/interfaces.js';
 import { createPaddedLayout } from '../../pdf/blocks.ts';
+import { drawQrCode } from '../../pdf/qr-code.ts';
 import { COLORS, PAGE_WIDTH } from '../../pdf/theme.ts';
 
 interface Label {
@@ -18,18 +19,15 @@ const SHEET_MARGIN = 24;
 const LABEL_PADDING = 12;
 const LABEL_WIDTH = (PAGE_WIDTH - 2 * SHEET_MARGIN) / COLUMN_COUNT - 2 * LABEL_PADDING - 1;
 const LABEL_HEIGHT = 168;
+const QR_CODE_WIDTH = 132;
 const CUTTING_LINE = { dash: { length: 3 } };
 
 function drawLabel(siteName: string, { name, qrValue }: Label): TableCell {
-  // pdfmake encodes a string wrongly beyond U+FFFF. It also accepts bytes, although its types do not say so.
-  const bytes = [...Buffer.from(qrValue)];
-  // pdfmake rounds a module down to whole points, so a dense code needs the label's full width.
-  const fit = bytes.length > 100 ? LABEL_WIDTH : 125;
   return {
     alignment: 'center',
     stack: [
-      { qr: bytes as unknown as string, fit, eccLevel: 'M', marginTop: 4 },
-      { text: name, bold: true, fontSize: name.length > 24 ? 9 : 12, marginTop: 12 },
+      drawQrCode(qrValue, QR_CODE_WIDTH),
+      { text: name, bold: true, fontSize: name.length > 24 ? 9 : 12 },
       { text: siteName, color: COLORS.muted, fontSize: 8 },
     ],
   };

@@ -8,6 +8,7 @@ import { drawChart } from '../../pdf/chart.ts';
 import { createDocument } from '../../pdf/document.ts';
 import type { Photos } from '../../pdf/load-photos.ts';
 import { drawPhotos } from '../../pdf/photo-grid.ts';
+import { drawQrCode } from '../../pdf/qr-code.ts';
 import { drawTable } from '../../pdf/table.ts';
 import { COLORS } from '../../pdf/theme.ts';
 
@@ -22,7 +23,7 @@ function drawVerification({ t }: Localiser, url: string): Content {
   return drawPanel({
     columnGap: 14,
     columns: [
-      { width: 'auto', qr: url, fit: 100, eccLevel: 'M', padding: 3 },
+      drawQrCode(url, 84),
       [
         { text: t('shares.verify.pdfTitle'), bold: true, fontSize: 11, marginTop: 4 },
         { text: t('shares.verify.pdfHint'), color: COLORS.muted, margin: [0, 4] },
