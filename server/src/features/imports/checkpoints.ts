@@ -22,6 +22,7 @@ import {
   type ImportPlan,
   loadRecords,
   planRows,
+  refreshStatistics,
   selectCreations,
   selectUpdates,
 } from './import-plan.ts';
@@ -83,6 +84,7 @@ export async function planCheckpointImport(context: ImportContext, rows: ImportR
     for (const siteId of new Set(updates.map(({ current }) => current.siteId))) await publishSiteChange(write, siteId);
     const creations = selectCreations(checkpointPlans);
     const newCheckpoints = await insertRecords(write, 'checkpoints', creations);
+    await refreshStatistics(write, 'checkpoints', newCheckpoints.length);
     const newIds = new Map(newCheckpoints.map(({ id }, index) => [creations[index], id]));
     await storeRoutes(context, routePlans, ({ current, next }) => current?.id ?? (newIds.get(next) as string));
   }

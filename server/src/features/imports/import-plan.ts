@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Formatter } from '@patrol/domain/locales/format';
 import type { Translate } from '@patrol/domain/locales/translate';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -33,6 +33,7 @@ export interface ImportPlan {
 }
 
 const ROWS_PER_EVENT_LOOP_TURN = 50;
+const MIN_ANALYSED_ROW_COUNT = 500;
 
 /** Plans the rows that `planRow` accepts, and lets other requests run in between. */
 export async function planRows<Row, Plan>(rows: Row[], planRow: (row: Row) => Plan | undefined): Promise<Plan[]> {
@@ -73,4 +74,14 @@ export async function loadRecords<Table extends 'checkpoints' | 'clients' | 'rou
     .forKeyShare()
     .execute();
   return rows as Selectable<Tables[Table]>[];
+}
+
+/** Until autovacuum runs, PostgreSQL would plan for an organisation without rows, which makes a list take seconds. */
+export async function refreshStatistics(
+  write: Write,
+  table: 'checkpoints' | 'shifts',
+  newRowCount: number,
+): Promise<void> {
+  if (newRowCount < MIN_ANALYSED_ROW_COUNT) return;
+  await sql`analyze (skip_locked) ${sql.table(table)}`.execute(write.transaction);
 }

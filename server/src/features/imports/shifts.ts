@@ -16,6 +16,7 @@ import {
   type ImportPlan,
   loadRecords,
   planRows,
+  refreshStatistics,
   type RowPlan,
 } from './import-plan.ts';
 import { indexByName, indexRecords, indexSiteRecords } from './names.ts';
@@ -119,7 +120,8 @@ export async function planShiftImport(context: ImportContext, rows: ImportRow[])
   return {
     rowPlans,
     async storeRecords() {
-      await storePlans(write, plans);
+      const newIds = await storePlans(write, plans);
+      await refreshStatistics(write, 'shifts', newIds.length);
     },
   };
 }
