@@ -49,7 +49,7 @@ export function ActivityLogScreen() {
   const entries = usePagedQuery('/audit-entries', AuditEntrySchema, parameters);
   return (
     <Screen title={t('navigation.activityLog')} isScrollable={false}>
-      <RecordList
+      <RecordList<AuditEntry>
         query={entries}
         columns={[
           {
