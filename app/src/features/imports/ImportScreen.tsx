@@ -41,8 +41,6 @@ function ImportOptions() {
         onChange={(value) => setFilters({ collection: value })}
       />
       <Panel title={t('imports.prepare')}>
-        <Text>{t(`imports.guide.${collection}`)}</Text>
-        <Text variant="caption">{t('imports.rules')}</Text>
         <Row>
           <DownloadButton
             label={t('imports.downloadTemplate')}
@@ -51,6 +49,8 @@ function ImportOptions() {
             format="csv"
           />
         </Row>
+        <Text>{t(`imports.guide.${collection}`)}</Text>
+        <Text variant="caption">{t('imports.rules')}</Text>
       </Panel>
       {hasSiteColumn && (
         <RecordInput

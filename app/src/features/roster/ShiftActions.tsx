@@ -4,8 +4,9 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
-import { Row } from '../../ui/Layout.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
 import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { useIsAtLeast } from '../../ui/theme.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { CorrectTimesDialog } from './CorrectTimesDialog.tsx';
@@ -37,6 +38,7 @@ export function ShiftActions({ shift }: { shift: ShiftDetail }) {
   const showToast = useToast();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const openDialog = (Component: OpenDialog['Component']) => setDialog({ Component, shift });
+  const isWide = useIsAtLeast('tablet');
   const hasStarted = shift.actualStart !== null;
   if (shift.cancelledAt !== null && dialog === null) return null;
 
@@ -45,8 +47,8 @@ export function ShiftActions({ shift }: { shift: ShiftDetail }) {
     showToast(message);
   }
 
-  return (
-    <Row wrap>
+  const buttons = (
+    <>
       {!hasStarted && (
         <Button
           variant={shift.guardId === null ? 'primary' : 'secondary'}
@@ -68,7 +70,12 @@ export function ShiftActions({ shift }: { shift: ShiftDetail }) {
         />
       )}
       {shift.status === 'planned' && shift.lastRecordAt === null && <DeleteShiftButton shiftId={shift.id} />}
+    </>
+  );
+  return (
+    <>
+      {isWide ? <Row wrap>{buttons}</Row> : <Column gap="sm">{buttons}</Column>}
       {dialog && <dialog.Component shift={dialog.shift} onSaved={finishDialog} onClose={() => setDialog(null)} />}
-    </Row>
+    </>
   );
 }

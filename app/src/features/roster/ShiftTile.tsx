@@ -42,7 +42,7 @@ export function ShiftTile({ shift, view }: { shift: RosterShift; view: RosterVie
         {formatTimeRange(shift.plannedStart, shift.plannedEnd, shift.timezone)}
       </Text>
       {name !== null && (
-        <Text variant="caption" color="text" numberOfLines={1}>
+        <Text variant="caption" color="text" numberOfLines={2}>
           {name}
         </Text>
       )}

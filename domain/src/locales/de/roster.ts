@@ -47,7 +47,6 @@ export const roster: typeof english = {
   assign: 'Wachperson einteilen',
   reassign: 'Umbesetzen',
   reassignHint: 'Die Schicht von {{name}} wird abgesagt und eine neue geplant. Die Betroffenen werden benachrichtigt.',
-  reassigned: 'Besetzung geändert',
   cancel: 'Schicht absagen',
   cancelHint: 'Eine abgesagte Schicht zählt in keiner Kennzahl. Die Wachperson wird benachrichtigt.',
   confirmCancel: 'Absage bestätigen',

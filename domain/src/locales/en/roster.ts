@@ -45,7 +45,6 @@ export const roster = {
   assign: 'Assign guard',
   reassign: 'Reassign',
   reassignHint: 'The shift of {{name}} is cancelled and a new one is planned. Each guard is told.',
-  reassigned: 'Guard changed',
   cancel: 'Cancel shift',
   cancelHint: 'A cancelled shift counts in no report figure. Its guard is told.',
   confirmCancel: 'Confirm cancellation',
