@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { MailSender } from './adapters/mail-sender.ts';
 import type { MediaStorage } from './adapters/media-storage.ts';
 import type { PushSender } from './adapters/push-sender.ts';
+import type { RunBatched } from './database/batched-statement.ts';
 import type { ChangeBus } from './database/change-bus.ts';
 import type { Database } from './database/connection.ts';
 import type { Settings } from './settings.ts';
@@ -21,8 +22,11 @@ export interface ServerDependencies {
 
 export interface ServerContext extends ServerDependencies {
   database: Database;
-  /** The pool under `database`, for the prepared statements that run with every pass. */
+  /** The pool under `database`. */
   pool: pg.Pool;
+  /** The pool under `runBatched`. It is separate, so that slow reports never keep a scan waiting. */
+  batchPool: pg.Pool;
+  runBatched: RunBatched;
   changeBus: ChangeBus;
   jobQueue: PgBoss;
   mailSender: MailSender;

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { createSmtpMailSender } from './adapters/mail-sender.ts';
 import { createDiskMediaStorage } from './adapters/media-storage.ts';
 import type { ServerContext, ServerDependencies } from './context.ts';
+import { BATCH_POOL_OPTIONS, createBatchRunner } from './database/batched-statement.ts';
 import { openChangeBus } from './database/change-bus.ts';
 import { connectPool, createDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
@@ -14,10 +15,13 @@ export async function openContext(dependencies: ServerDependencies): Promise<Ser
   const pool = await connectPool(settings.DATABASE_URL, logger);
   const database = createDatabase(pool);
   await migrateDatabase(database);
+  const batchPool = await connectPool(settings.DATABASE_URL, logger, BATCH_POOL_OPTIONS);
   return {
     ...dependencies,
     pool,
     database,
+    batchPool,
+    runBatched: createBatchRunner(batchPool),
     changeBus: await openChangeBus(settings.DATABASE_URL, logger),
     jobQueue: await openJobQueue(settings.DATABASE_URL, logger),
     mailSender: createSmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM),
@@ -28,6 +32,7 @@ export async function openContext(dependencies: ServerDependencies): Promise<Ser
 export async function closeContext(context: ServerContext): Promise<void> {
   await context.jobQueue.stop();
   await context.changeBus.close();
+  await context.batchPool.end();
   await context.pool.end();
 }
 

@@ -8,24 +8,30 @@ import type { Tables } from './tables.ts';
 /** A transaction is a Database too, so a query function works inside and outside one. */
 export type Database = Kysely<Tables>;
 
-const POOL_SIZE = 20;
+const DEFAULT_POOL_OPTIONS = { size: 12, sessionSettings: [] as string[] };
+// Date can parse PostgreSQL's timestamps in UTC. Compiling a query takes longer than any of ours runs.
+const SHARED_SESSION_SETTINGS = ['timezone=UTC', 'jit=off'];
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Makes rows match the wire format: instants and dates as strings, counts as numbers. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { builtins } = pg.types;
   const types = new pg.TypeOverrides();
-  const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
-  types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => toInstant(parseTimestamp(text)));
+  types.setTypeParser(builtins.TIMESTAMPTZ, toInstant);
   types.setTypeParser(builtins.DATE, String);
   types.setTypeParser(builtins.INT8, Number);
   return types;
 }
 
-export async function connectPool(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
+export async function connectPool(
+  databaseUrl: string,
+  logger: Logger,
+  { size, sessionSettings } = DEFAULT_POOL_OPTIONS,
+): Promise<pg.Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: size,
+    options: [...SHARED_SESSION_SETTINGS, ...sessionSettings].map((setting) => `-c ${setting}`).join(' '),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { inspectPass } from '@patrol/domain/rules/pass-flags';
 import { addPassesToProgress, evaluatePasses } from '@patrol/domain/rules/progress';
 import type { ServerContext } from '../../context.ts';
@@ -10,6 +11,8 @@ import { type IngestState, insertPasses, type NewPass, selectIngestState } from 
 
 type PassOperation = ReceivedOperation<'createPass'>;
 type InspectedPass = Omit<NewPass, 'roundIndex' | 'state'>;
+
+const RETRY_DELAY_MS = 5;
 
 function inspectOperation(
   shift: IngestState,
@@ -60,7 +63,7 @@ export async function ingestPasses(
   operations: PassOperation[],
 ): Promise<(ApiError | null)[]> {
   const { caller, serverTime } = source;
-  const shift = await selectIngestState(context.pool, caller, shiftId, operations);
+  const shift = await selectIngestState(context.runBatched, caller, shiftId, operations);
   if (shift === undefined) return operations.map(() => createNotFoundError('shift', shiftId));
 
   const { rejections, passes } = inspectOperations(shift, source, operations);
@@ -71,9 +74,12 @@ export async function ingestPasses(
     activity = addActivity(activity, { occurredAt: scannedAt, lat, lng }, serverTime);
   }
   const progress = addPassesToProgress(shift, shift, passes);
-  const isStored = await insertPasses(context.pool, source, { ...shift, ...activity, ...progress }, passes);
-  // Another write to the shift committed first, possibly a duplicate of this request.
-  if (!isStored) return ingestPasses(context, source, shiftId, operations);
+  const isStored = await insertPasses(context.runBatched, source, shift, { ...activity, ...progress, passes });
+  if (!isStored) {
+    // Another write to the shift came first, possibly a duplicate of this request.
+    await sleep(RETRY_DELAY_MS);
+    return ingestPasses(context, source, shiftId, operations);
+  }
 
   context.changeBus.publishChange({
     orgId: caller.orgId,
