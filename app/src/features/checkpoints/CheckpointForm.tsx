@@ -54,7 +54,7 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
     newValues: buildNewValues(filters.siteId),
   });
   const { siteId } = form.values;
-  const { data: site } = useApiQuery(siteId ? `/sites/${siteId}` : null, SiteSchema);
+  const { data: site, refetch: fetchSite } = useApiQuery(siteId ? `/sites/${siteId}` : null, SiteSchema);
   const { data: siteCheckpoints = [] } = useAllItems(siteId ? '/checkpoints' : null, CheckpointSchema, { siteId });
   const otherCheckpoints = siteCheckpoints.filter(({ id }) => id !== checkpoint?.id);
   const coordinateFields = { lat: form.bindField('lat'), lng: form.bindField('lng') };
@@ -64,7 +64,9 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
     form.setFieldValue(field, tagValue);
     const location = await locator.measureLocation();
     if (location === null) return showToast(t('records.checkpoint.positionMissing'), 'warning');
-    if (site && getDistanceM(site, location) > MAX_SITE_DISTANCE_M) {
+    // A tag can be read before the site has loaded.
+    const siteCoordinates = siteId ? (site ?? (await fetchSite()).data) : undefined;
+    if (siteCoordinates && getDistanceM(siteCoordinates, location) > MAX_SITE_DISTANCE_M) {
       return showToast(t('records.checkpoint.positionTooFar'), 'warning');
     }
     if ((location.accuracyM ?? 0) > (form.values.toleranceM ?? DEFAULT_TOLERANCE_M)) {

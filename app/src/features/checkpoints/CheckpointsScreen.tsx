@@ -1,5 +1,9 @@
 import { hasCoordinates } from '@patrol/domain/rules/distance';
-import { type Checkpoint, CheckpointListItemSchema, CheckpointSchema } from '@patrol/domain/schemas/checkpoints';
+import {
+  type CheckpointListItem,
+  CheckpointListItemSchema,
+  CheckpointSchema,
+} from '@patrol/domain/schemas/checkpoints';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Row } from '../../ui/Layout.tsx';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
@@ -13,7 +17,7 @@ import { useRecordFilters, useRecordList } from '../records/use-record-list.ts';
 import { PrintLabelsButton } from '../sites/PrintLabelsButton.tsx';
 import { CheckpointForm } from './CheckpointForm.tsx';
 
-function TagChips({ checkpoint }: { checkpoint: Checkpoint }) {
+function TagChips({ checkpoint }: { checkpoint: CheckpointListItem }) {
   const t = useTranslate();
   return (
     <Row gap="xs">
@@ -27,7 +31,7 @@ function CheckpointList() {
   const t = useTranslate();
   const { listProps, addRecord } = useRecordList(CHECKPOINTS, CheckpointListItemSchema);
   const { siteId } = useRecordFilters().filters;
-  const describeGeofence = (checkpoint: Checkpoint) =>
+  const describeGeofence = (checkpoint: CheckpointListItem) =>
     hasCoordinates(checkpoint)
       ? t('records.checkpoint.within', { metres: checkpoint.toleranceM })
       : t('records.checkpoint.noPosition');

@@ -96,7 +96,9 @@ export async function deleteCheckpoint(write: Write, caller: Caller, id: string)
   // A pass is stored only for a checkpoint of a route version, so this query covers the passes too.
   const routes = write.transaction
     .selectFrom('routeVersions')
-    .where('orgId', '=', write.orgId)
+    .innerJoin('routes', (join) => join.on(joinById('routes', 'routeVersions.routeId')))
+    .where('routes.orgId', '=', write.orgId)
+    .where('routes.deletedAt', 'is', null)
     .where(sql<boolean>`plan -> 'checkpointIds' ? ${id}`);
   await assertUnreferenced(write, id, { routes });
   await softDeleteRecord(write, 'checkpoints', checkpoint);

@@ -86,6 +86,4 @@ export async function deleteRoute(write: Write, caller: Caller, id: string): Pro
     .where('routeId', '=', id);
   await assertUnreferenced(write, id, { shifts });
   await softDeleteRecord(write, 'routes', route);
-  // No shift was evaluated against these versions, and they would keep the route's checkpoints in use.
-  await transaction.deleteFrom('routeVersions').where('orgId', '=', orgId).where('routeId', '=', id).execute();
 }
