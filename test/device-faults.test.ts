@@ -105,3 +105,17 @@ test('synced data leaves a phone that has been offline for more than 7 days, and
   expect(app.getShifts()).toEqual([]);
   expect(app.countUnsent()).toBe(1);
 });
+
+test('after a failed load at start, the timed retry also flushes the outbox', async () => {
+  const { app, device, checkpoints, getPasses } = await startPatrol(server);
+  device.network.goOffline();
+  await app.scanCheckpoint(checkpoints[0]);
+  device.sqlite.faults.isUnreadable = true;
+  await app.restartApp();
+
+  device.sqlite.faults.isUnreadable = false;
+  device.network.goOnline({ firesEvent: false });
+  device.clock.fireTimers(5000);
+
+  await expect.poll(getPasses).toHaveLength(1);
+});

@@ -132,3 +132,29 @@ test('a cache refresh does not hide a pass that was acknowledged while it ran', 
 
   expect(app.getEntries()).toMatchObject([{ type: 'createPass', state: 'acknowledged' }]);
 });
+
+test('a response whose body never ends times out', async () => {
+  const { app, device, checkpoints } = await startPatrol(server);
+  const response = new Response(new ReadableStream());
+  device.network.interceptRequests(async () => response);
+  await app.scanCheckpoint(checkpoints[0]);
+  await expect.poll(() => response.bodyUsed).toBe(true);
+
+  device.clock.fireTimers(10_000);
+
+  await expect.poll(app.getClient().syncStatus.getValue).toMatchObject({ errorCode: 'network_error' });
+});
+
+test('a long outbox is flushed over a link that carries 40 kB before the timeout', async () => {
+  const { app, device, shift, checkpoints } = await startPatrol(server);
+  const { payload } = buildPass(shift, checkpoints[0]);
+  device.network.goOffline();
+  for (let index = 0; index < 300; index += 1) await app.getClient().enqueueOperation('createPass', payload);
+  device.network.interceptRequests(({ options, forwardRequest }) =>
+    options.body?.length > 40_000 ? Promise.reject(new TypeError('timeout')) : forwardRequest(),
+  );
+
+  device.network.goOnline();
+
+  await expect.poll(() => app.syncNow().then(app.countUnsent)).toBe(0);
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createUser } from '../server/test/support/agency.ts';
+import { createUser, SITE_COORDINATES } from '../server/test/support/agency.ts';
 import { setUpServer } from '../server/test/support/set-up-server.ts';
 import { startPatrol } from './support/patrol.ts';
 
@@ -95,4 +95,19 @@ test('a refresh that the server rejects signs out', async () => {
   await app.syncNow();
 
   await expect.poll(app.getSessionType).toBe('signedOut');
+});
+
+test('a fix that arrives after sign-out and sign-in does not change a scan that was sent', async () => {
+  const { guard, app, device, checkpoints } = await startPatrol(server);
+  device.locationProvider.setLocation(null);
+  server.clock.advanceMinutes(5);
+  await app.scanCheckpoint(checkpoints[0]);
+  await app.signOut();
+  await app.signIn(guard);
+
+  device.locationProvider.setLocation(SITE_COORDINATES);
+  await app.syncNow();
+  await app.restartApp();
+
+  expect(app.getEntries()).toEqual([]);
 });

@@ -58,6 +58,11 @@ function buildOptions({ method, body, file, accessToken }: ApiRequest): RequestI
   return { method, headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
 }
 
+async function throwResponseError(response: Response): Promise<never> {
+  const body = v.parse(ErrorBodySchema, await response.json());
+  throw new ResponseError(isErrorCode(body.code) ? body.code : 'internal_error', response.status, body);
+}
+
 /**
  * Rejects with a ResponseError only if the body is one of our server's errors. A timeout, a lost connection
  * and any other body, such as a captive portal's page, reject with the code `network_error`.
@@ -73,13 +78,15 @@ export async function sendHttpRequest<Result>(
   if (request.signal?.aborted) abortRequest();
   request.signal?.addEventListener('abort', abortRequest);
   try {
-    const response = await transport.fetch(buildUrl(transport.serverUrl, request), {
-      ...buildOptions(request),
-      signal: abortController.signal,
+    return await new Promise<Result>((resolve, reject) => {
+      const { signal } = abortController;
+      // A body read that ignores the signal would otherwise block its retry loop until the app restarts.
+      signal.addEventListener('abort', () => reject(new Error('the request was aborted')));
+      transport
+        .fetch(buildUrl(transport.serverUrl, request), { ...buildOptions(request), signal })
+        .then((response) => (response.ok ? readResponse(response) : throwResponseError(response)))
+        .then(resolve, reject);
     });
-    if (response.ok) return await readResponse(response);
-    const body = v.parse(ErrorBodySchema, await response.json());
-    throw new ResponseError(isErrorCode(body.code) ? body.code : 'internal_error', response.status, body);
   } catch (error) {
     if (error instanceof ResponseError) throw error;
     throw new AppError('network_error', `${request.method} ${request.path} got no valid response: ${String(error)}`);

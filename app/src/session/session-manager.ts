@@ -26,7 +26,20 @@ export function createSessionManager(adapters: UserSessionAdapters & { rowStorag
   const abortController = new AbortController();
   const loopOptions = { clock, sessionSignal: abortController.signal };
   const onFailure = () => state.setValue({ type: 'storageFailed' });
-  const restoreLoop = createRetryLoop({ ...loopOptions, onFailure }, () => enqueueTransition(restoreSession));
+  const storesByUserId = new Map<string, LocalStore>();
+  let latestSync: Promise<void> | undefined;
+  // The loop starts the sync, so that one also follows a timed retry. It does not wait, because an upload takes minutes.
+  const resumeLoop = createRetryLoop({ ...loopOptions, onFailure }, async () => {
+    await enqueueTransition(restoreSession);
+    latestSync = getSession()?.syncNow();
+  });
+
+  /** A closed session can still write, when a location fix arrives. A second store would not see that write. */
+  async function getUserStore(userId: string): Promise<LocalStore> {
+    const store = storesByUserId.get(userId) ?? (await openLocalStore(rowStorage, userId));
+    storesByUserId.set(userId, store);
+    return store;
+  }
 
   function getSession(): UserSession | undefined {
     const current = state.getValue();
@@ -45,7 +58,7 @@ export function createSessionManager(adapters: UserSessionAdapters & { rowStorag
   async function restoreSession(): Promise<void> {
     if (!['loading', 'storageFailed'].includes(state.getValue().type)) return;
     const stored = await sessionStorage.readSession();
-    const store = stored && (await openLocalStore(rowStorage, stored.userId));
+    const store = stored && (await getUserStore(stored.userId));
     // The iOS keychain survives a reinstall and the store does not, so a token without a profile is no session.
     const profile = store && getCacheSection(store, 'profile');
     if (store && profile) openSession(store, profile);
@@ -60,7 +73,7 @@ export function createSessionManager(adapters: UserSessionAdapters & { rowStorag
       login,
     );
     if (user === null || organisation === null) return state.setValue({ type: 'signedOut', reason: 'noOrganisation' });
-    const store = await openLocalStore(rowStorage, user.id);
+    const store = await getUserStore(user.id);
     await store.commitChanges(() => [cacheTable.putRow('profile', { user, organisation })]);
     await sessionStorage.writeSession({ userId: user.id, refreshToken });
     void openSession(store, { user, organisation }, accessToken).syncNow();
@@ -96,8 +109,8 @@ export function createSessionManager(adapters: UserSessionAdapters & { rowStorag
     signOut: () => enqueueTransition(() => closeSession('none')),
     /** Restores the stored session if that is still to do, and syncs. For start, foreground and reconnect. */
     async resumeSession(): Promise<void> {
-      await restoreLoop.runNow();
-      await getSession()?.syncNow();
+      await resumeLoop.runNow();
+      await latestSync;
     },
     stopSyncing(): void {
       abortController.abort();

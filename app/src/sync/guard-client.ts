@@ -70,7 +70,7 @@ export function createGuardClient(
     pendingLocations.delete(id);
   }
 
-  async function sendEntries(isUrgent: boolean): Promise<void> {
+  async function sendEntries(isUrgent: boolean, sentBatchCount = 0): Promise<void> {
     const entries = sortByCapture(
       store.getRows(outboxTable).filter((entry) => isUnsent(entry) && entry.isUrgent === isUrgent),
     );
@@ -78,14 +78,14 @@ export function createGuardClient(
     if (firstEntry === undefined) return;
     if (firstEntry.state === 'awaitingLocation') {
       await releaseWithLocation(firstEntry.id);
-    } else {
-      const batch = selectBatch(entries);
-      await sendBatch(api, store, clock, batch);
-      markSynced();
-      // The phone derives all that it shows about a pass. Other records get values from the server, and may have photos.
-      if (batch.some(({ type }) => type !== 'createPass')) void Promise.all([cacheLoop.runNow(), photoLoop.runNow()]);
+      return sendEntries(isUrgent, sentBatchCount);
     }
-    return sendEntries(isUrgent);
+    const batch = selectBatch(entries, sentBatchCount);
+    await sendBatch(api, store, clock, batch);
+    markSynced();
+    // The phone derives all that it shows about a pass. Other records get values from the server, and may have photos.
+    if (batch.some(({ type }) => type !== 'createPass')) void Promise.all([cacheLoop.runNow(), photoLoop.runNow()]);
+    return sendEntries(isUrgent, sentBatchCount + 1);
   }
 
   function appendOperation(operation: Operation, state: 'pending' | 'awaitingLocation', options: OperationOptions) {

@@ -6,17 +6,27 @@ import { AppError } from '../app-error.ts';
 import type { LocalStore } from '../store/local-store.ts';
 import { applyResult, type OutboxEntry, outboxTable } from './outbox.ts';
 
-// A 100 kbit/s link carries this much within the request timeout. It is far below the server's limit
-// even if every character takes three bytes.
-const MAX_BATCH_CHARACTERS = MAX_JSON_BODY_BYTES / 16;
+// A data plan that is throttled to 32 kbit/s carries 40 kB within the 10 s timeout, which has to include the
+// TLS handshake and the response.
+const FIRST_BATCH_BYTES = 16_000;
+
+/** The first batch of a run is small, so that every retry makes progress on a slow link. Each success doubles it. */
+function getMaxBatchBytes(sentBatchCount: number): number {
+  return Math.min(FIRST_BATCH_BYTES * 2 ** sentBatchCount, MAX_JSON_BODY_BYTES / 2);
+}
+
+function toOperation({ id, type, payload }: OutboxEntry) {
+  return { id, type, payload };
+}
 
 /** The longest prefix that fits one request. It stops at an entry that waits for its location, to keep the order. */
-export function selectBatch(unsentEntries: OutboxEntry[]): OutboxEntry[] {
+export function selectBatch(unsentEntries: OutboxEntry[], sentBatchCount: number): OutboxEntry[] {
+  const maxByteCount = getMaxBatchBytes(sentBatchCount);
   const batch: OutboxEntry[] = [];
-  let characterCount = 0;
+  let byteCount = 0;
   for (const entry of unsentEntries.slice(0, MAX_SYNC_OPERATION_COUNT)) {
-    characterCount += JSON.stringify(entry.payload).length;
-    if (entry.state !== 'pending' || (batch.length > 0 && characterCount > MAX_BATCH_CHARACTERS)) break;
+    byteCount += new TextEncoder().encode(JSON.stringify(toOperation(entry))).length;
+    if (entry.state !== 'pending' || (batch.length > 0 && byteCount > maxByteCount)) break;
     batch.push(entry);
   }
   return batch;
@@ -24,7 +34,7 @@ export function selectBatch(unsentEntries: OutboxEntry[]): OutboxEntry[] {
 
 /** An entry changes state only on a result that names it. Any other outcome leaves the batch to be sent again. */
 export async function sendBatch(api: ApiClient, store: LocalStore, clock: Clock, batch: OutboxEntry[]): Promise<void> {
-  const operations = batch.map(({ id, type, payload }) => ({ id, type, payload }));
+  const operations = batch.map(toOperation);
   const { results } = await api.post('/sync', SyncResponseSchema, { deviceSentAt: clock.getNow(), operations });
   const answeredEntries = batch.map((entry, index) => {
     const result = results[index];
