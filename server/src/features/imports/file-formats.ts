@@ -19,6 +19,8 @@ export interface Sheet {
   rows: FileRow[];
 }
 
+/** The last row of a spreadsheet. Empty rows count toward it, unlike toward MAX_IMPORT_ROW_COUNT. */
+const MAX_ROW_NUMBER = 1_048_576;
 const SAMPLE_BYTES = 64 * 1024;
 const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 // XLSX is a ZIP archive. An XLS or a password-protected XLSX is a compound file, which must not be read as text.
@@ -56,6 +58,7 @@ export function readCsv(bytes: Uint8Array, findField: FindField): Sheet {
     newline: '\n',
     step({ data, errors }, parser) {
       rowNumber += 1;
+      if (rowNumber > MAX_ROW_NUMBER) throw new RangeError(`the file has more than ${MAX_ROW_NUMBER} lines`);
       const row = { number: rowNumber, cells: data, hasInvalidQuotes: errors.length > 0 };
       if (hasContent(row)) rows.push(row);
       if (rows.length > MAX_HEADER_ROW_COUNT + MAX_IMPORT_ROW_COUNT) parser.abort();
