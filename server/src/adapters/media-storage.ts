@@ -26,6 +26,13 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
     return filePath;
   }
 
+  /** A new directory survives a power failure only once its parent is synced too. */
+  async function syncDirectories(directoryPath: string): Promise<void> {
+    await using directory = await open(directoryPath);
+    await directory.sync();
+    if (directoryPath !== rootDirectory) await syncDirectories(path.dirname(directoryPath));
+  }
+
   return {
     async storeFile(key, content) {
       const filePath = getFilePath(key);
@@ -38,8 +45,7 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
       } finally {
         await rm(temporaryPath, { force: true });
       }
-      await using directory = await open(path.dirname(filePath));
-      await directory.sync();
+      await syncDirectories(path.dirname(filePath));
     },
     readFile: (key) => readFile(getFilePath(key)).catch(ignoreErrorCode('ENOENT')),
     deleteFile: (key) => rm(getFilePath(key), { force: true }),

@@ -25,6 +25,8 @@ export type ChangeBus = Awaited<ReturnType<typeof openChangeBus>>;
 const CHANNEL = 'changes';
 const COALESCE_MS = 50;
 const RECONNECT_DELAY_MS = 500;
+// After a failover nothing closes the old connection, and by default TCP probes it only after 2 h of silence.
+const CONNECTION_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 10_000, connectionTimeoutMillis: 10_000 };
 // A NOTIFY payload is limited to 8,000 bytes, and a change takes less than 320.
 const CHANGES_PER_NOTIFICATION = 25;
 
@@ -37,7 +39,7 @@ export async function openChangeBus(databaseUrl: string, logger: Logger) {
   let isClosed = false;
 
   async function connectClient(): Promise<void> {
-    const candidate = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    const candidate = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
     candidate.on('error', (error) => logger.warn(`change bus connection lost: ${error.message}`));
     candidate.on('notification', ({ payload = '[]' }) => {
       const changes: Change[] = JSON.parse(payload);

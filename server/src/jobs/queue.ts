@@ -9,12 +9,27 @@ const RETRY_OPTIONS = { retryLimit: 30, retryDelay: 2, retryBackoff: true, retry
 /** Job data can hold names and message texts, so it is not kept for long. */
 const COMPLETED_JOB_SECONDS = 3600;
 
+/** A job whose instance was killed is retried once its heartbeat is missed. By default that takes 15 min. */
+const HEARTBEAT_SECONDS = 10;
+
 export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<PgBoss> {
-  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: 4, useListenNotify: true });
+  const jobQueue = new PgBoss({
+    connectionString: databaseUrl,
+    max: 4,
+    useListenNotify: true,
+    superviseIntervalSeconds: HEARTBEAT_SECONDS,
+    monitorIntervalSeconds: HEARTBEAT_SECONDS,
+  });
   jobQueue.on('error', (error) => logger.warn(`job queue error: ${error.message}`));
   await jobQueue.start();
-  for (const job of QUEUE_JOBS)
-    await jobQueue.createQueue(job.name, { notify: true, deleteAfterSeconds: COMPLETED_JOB_SECONDS, ...RETRY_OPTIONS });
+  for (const job of QUEUE_JOBS) {
+    await jobQueue.createQueue(job.name, {
+      notify: true,
+      heartbeatSeconds: HEARTBEAT_SECONDS,
+      deleteAfterSeconds: COMPLETED_JOB_SECONDS,
+      ...RETRY_OPTIONS,
+    });
+  }
   // The next tick repeats a scheduled job, so it needs no retry and at most one queued run.
   for (const job of SCHEDULED_JOBS) await jobQueue.createQueue(job.name, { policy: 'short', retryLimit: 0 });
   return jobQueue;
