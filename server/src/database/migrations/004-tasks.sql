@@ -28,3 +28,4 @@ create index on tasks (site_id, created_at);
 create index on tasks (assignee_id, completed_at);
 create index on tasks (shift_id);
 create index on tasks (status, created_at) where status <> 'done';
+create index on tasks using gin (title gin_trgm_ops);

@@ -4,7 +4,8 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
+import { fetchPage, matchFilters } from '../../database/lists.ts';
+import { matchReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 
@@ -37,23 +38,14 @@ export function getAlert({ transaction, orgId }: Write, id: string) {
     .executeTakeFirstOrThrow();
 }
 
-export function listAlerts(database: Database, caller: Caller, query: AlertListQuery): Promise<Page<Alert>> {
+export async function listAlerts(database: Database, caller: Caller, query: AlertListQuery): Promise<Page<Alert>> {
   const { siteId, shiftId, type, status, search } = query;
   let alerts = selectAlerts(database)
     .where(matchScope(caller, 'alerts'))
-    .where(matchFilters({ 'alerts.siteId': siteId, 'alerts.shiftId': shiftId, 'alerts.type': type }));
-  if (search) {
-    // Searching the joined names instead would read the shift of every alert.
-    const selectMatchingIds = (table: 'sites' | 'users') =>
-      database
-        .selectFrom(table)
-        .select('id')
-        .where('orgId', '=', caller.orgId)
-        .where(matchSearch(search, ['name']));
-    alerts = alerts.where((eb) =>
-      eb('alerts.siteId', 'in', selectMatchingIds('sites')).or('alerts.guardId', 'in', selectMatchingIds('users')),
+    .where(matchFilters({ 'alerts.siteId': siteId, 'alerts.shiftId': shiftId, 'alerts.type': type }))
+    .where(
+      await matchReferredName(database, caller.orgId, search, { 'alerts.siteId': 'sites', 'alerts.guardId': 'users' }),
     );
-  }
   if (status === 'unresolved') alerts = alerts.where('alerts.status', '<>', 'resolved');
   else if (status !== undefined) alerts = alerts.where('alerts.status', '=', status);
   return fetchPage(alerts, query, { table: 'alerts', field: 'createdAt', direction: 'desc' });

@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, matchAny, matchFilters, matchSearch } from '../../database/lists.ts';
+import { fetchPage, matchFilters } from '../../database/lists.ts';
+import { matchReferredName } from '../../database/name-search.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { selectAccessibleMessages } from './queries.ts';
 
@@ -17,16 +18,6 @@ const SAME_THREAD = sql`messages as other where (other.org_id, other.shift_id) =
 const IS_LATEST = sql<boolean>`not exists (select from ${SAME_THREAD} and other.sequence_number > messages.sequence_number)`;
 const UNREAD_IN_THREAD = sql`${SAME_THREAD} and other.is_from_guard and other.read_at is null`;
 
-async function findIdsByName(database: Database, table: 'sites' | 'users', orgId: string, search: string) {
-  const rows = await database
-    .selectFrom(table)
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where(matchSearch(search, ['name']))
-    .execute();
-  return rows.map(({ id }) => id);
-}
-
 /** The threads that have messages, with the most recent arrival first. */
 export async function listInboxEntries(
   database: Database,
@@ -38,13 +29,8 @@ export async function listInboxEntries(
     .select(sql<string>`left(body, ${PREVIEW_LENGTH})`.as('preview'))
     .select(sql<number>`(select count(*) from ${UNREAD_IN_THREAD})`.as('unreadCount'))
     .where(IS_LATEST)
-    .where(matchFilters({ siteId: query.siteId }));
-  if (query.search) {
-    // Ids can use the indexes of shifts, whereas a search in the joined names would read every thread.
-    const siteIds = await findIdsByName(database, 'sites', caller.orgId, query.search);
-    const guardIds = await findIdsByName(database, 'users', caller.orgId, query.search);
-    entries = entries.where((eb) => eb.or([matchAny('siteId', siteIds), matchAny('guardId', guardIds)]));
-  }
+    .where(matchFilters({ siteId: query.siteId }))
+    .where(await matchReferredName(database, caller.orgId, query.search, { siteId: 'sites', guardId: 'users' }));
   if (query.unread) entries = entries.where(sql<boolean>`exists (select from ${UNREAD_IN_THREAD})`);
   const page = database.selectFrom(entries.as('entries')).selectAll();
   return fetchPage(page, query, { table: 'entries', field: 'sequenceNumber', direction: 'desc' });

@@ -7,7 +7,8 @@ import { sql, type Updateable } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
+import { fetchPage, matchFilters } from '../../database/lists.ts';
+import { matchReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import type { ShiftRow, ShiftTables } from './tables.ts';
@@ -48,13 +49,13 @@ export async function lockAccessibleShift(write: Write, caller: Caller, id: stri
   return getAccessibleShift(write.transaction, caller, id);
 }
 
-export function listShifts(database: Database, caller: Caller, query: ShiftListQuery): Promise<Page<ShiftRow>> {
+export async function listShifts(database: Database, caller: Caller, query: ShiftListQuery): Promise<Page<ShiftRow>> {
   let shifts = selectAccessibleShifts(database, caller)
     .selectAll()
     .where('deletedAt', 'is', null)
     .where('cancelledAt', query.cancelled ? 'is not' : 'is', null)
     .where(matchFilters({ siteId: query.siteId, guardId: query.guardId, status: query.status }))
-    .where(matchSearch(query.search, ['siteName', 'guardName']));
+    .where(await matchReferredName(database, caller.orgId, query.search, { siteId: 'sites', guardId: 'users' }));
   if (query.date !== undefined) {
     // The wider range covers every time zone and lets the query use an index.
     shifts = shifts

@@ -5,6 +5,7 @@ import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
 import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
+import { matchReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 
@@ -19,11 +20,12 @@ export function selectAccessibleTasks(database: Database, caller: Caller) {
     .where('tasks.deletedAt', 'is', null);
 }
 
-export function listTasks(database: Database, caller: Caller, query: TaskListQuery): Promise<Page<Task>> {
+export async function listTasks(database: Database, caller: Caller, query: TaskListQuery): Promise<Page<Task>> {
   const { siteId, shiftId, assigneeId, status } = query;
+  const matchesAssignee = await matchReferredName(database, caller.orgId, query.search, { assigneeId: 'users' });
   const tasks = selectAccessibleTasks(database, caller)
     .where(matchFilters({ siteId, shiftId, assigneeId, status }))
-    .where(matchSearch(query.search, ['title', 'users.name']));
+    .where(({ or }) => or([matchSearch(query.search, ['title']), matchesAssignee]));
   return fetchPage(tasks, query, { table: 'tasks', field: 'createdAt', direction: 'desc' });
 }
 
