@@ -29,6 +29,15 @@ async function logResponse(request: FastifyRequest, reply: FastifyReply): Promis
   );
 }
 
+function registerJsonParser(server: FastifyInstance): void {
+  // By default a `__proto__` or `constructor` key fails the request, and so one operation would fail its batch.
+  const parseJson = server.getDefaultJsonParser('remove', 'remove');
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    // Many clients send this content type with every request, also with one that has no body.
+    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+}
+
 export async function createHttpServer(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const server = fastify({
@@ -43,6 +52,7 @@ export async function createHttpServer(context: ServerContext): Promise<FastifyI
   await server.register(async (product) => {
     product.setErrorHandler(handleError);
     product.addHook('onResponse', logResponse);
+    registerJsonParser(product);
     await product.register(fastifyCompress, { globalDecompression: false, encodings: ['br', 'gzip'] });
     await product.register(fastifyCookie, { hook: false });
     await product.register(fastifySSE, { heartbeatInterval: STREAM_HEARTBEAT_MS });

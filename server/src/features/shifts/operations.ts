@@ -9,6 +9,8 @@ import {
 import type { Instant } from '@patrol/domain/rules/time';
 import type { ShiftFlag, StartShiftPayload } from '@patrol/domain/schemas/shifts';
 import type { Operation } from '@patrol/domain/schemas/sync';
+import { joinById } from '../../database/joins.ts';
+import { matchFilters } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
@@ -36,16 +38,19 @@ async function getStartedRoute(write: Write, shift: ShiftRow, start: StartShiftP
   const startedRouteId = hasScheduleChanged(shift, start) ? routeId : shift.routeId;
   if (startedRouteId === null) return { routeId: null, routeVersion: null };
   const route = await write.transaction
-    .selectFrom('routes')
-    .select('version')
-    .where('orgId', '=', write.orgId)
+    .selectFrom('routeVersions')
+    .innerJoin('routes', (join) => join.on(joinById('routes', 'routeVersions.routeId')))
+    .select(['routeId', 'routeVersions.version as routeVersion'])
+    .where('routes.orgId', '=', write.orgId)
     .where('siteId', '=', shift.siteId)
-    .where('id', '=', startedRouteId)
+    .where(matchFilters({ routeId: startedRouteId, 'routeVersions.version': routeVersion ?? undefined }))
+    .orderBy('routeVersion', 'desc')
+    .limit(1)
     .executeTakeFirst();
-  if (route === undefined || (routeVersion ?? 1) > route.version) {
+  if (route === undefined) {
     throw new ApiError('unknown_route_version', `route ${startedRouteId} has no version ${routeVersion} at this site`);
   }
-  return { routeId: startedRouteId, routeVersion: routeVersion ?? route.version };
+  return route;
 }
 
 function addClockSkewFlag(flags: ShiftFlag[], occurredAt: Instant, source: OperationSource): ShiftFlag[] {

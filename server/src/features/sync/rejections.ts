@@ -11,6 +11,7 @@ import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { hashText } from '../../hash.ts';
 import type { ApiError } from '../../http/api-error.ts';
 import { selectAccessibleShifts } from '../shifts/queries.ts';
+import { truncateNesting } from './nesting.ts';
 import { isOperationType, type OperationSource } from './operation.ts';
 
 const TypedOperationSchema = v.object({ type: v.custom<string>(isOperationType) });
@@ -29,7 +30,7 @@ export async function storeRejectedOperation(
         .where('id', '=', input.payload.shiftId)
         .executeTakeFirst()
     : undefined;
-  const content = JSON.stringify(input);
+  const content = JSON.stringify(truncateNesting(input));
   // The id is derived from the content, so a retry stores no second copy.
   const id = hashText(`${caller.userId} ${content}`);
   await database

@@ -73,6 +73,22 @@ async function applySingleOperation(
   return null;
 }
 
+async function applyPasses(
+  context: ServerContext,
+  source: OperationSource,
+  shiftId: string,
+  operations: ReceivedOperation<'createPass'>[],
+): Promise<(ApiError | null)[]> {
+  const result = await ingestPasses(context, source, shiftId, operations).catch(toRejection);
+  if (Array.isArray(result)) return result;
+  if (operations.length === 1) return [result];
+
+  // The passes share one statement, so only a separate attempt for each shows which one PostgreSQL rejects.
+  const rejections: (ApiError | null)[] = [];
+  for (const operation of operations) rejections.push(...(await applyPasses(context, source, shiftId, [operation])));
+  return rejections;
+}
+
 /** Returns one entry per input, in order: null if the operation was stored, or else the reason why not. */
 async function applyOperations(
   context: ServerContext,
@@ -83,7 +99,7 @@ async function applyOperations(
   for (const step of planSteps(source.caller, inputs)) {
     switch (step.type) {
       case 'passes':
-        rejections.push(...(await ingestPasses(context, source, step.shiftId, step.operations)));
+        rejections.push(...(await applyPasses(context, source, step.shiftId, step.operations)));
         break;
       case 'single':
         rejections.push(await applySingleOperation(context, source, step.operation).catch(toRejection));
