@@ -92,7 +92,8 @@ export async function addLabels(database: Database, orgId: string, rows: AuditRo
   const getLabel = await loadLabels(database, orgId, references);
   return rows.map((row) => ({
     ...row,
-    id: String(row.id),
+    // Both parts are in the primary key, so finding an entry by its id needs no further index.
+    id: `${Date.parse(row.at)}-${row.id}`,
     userName: row.userId && (getLabel({ entity: 'user', id: row.userId })?.name ?? null),
     record: getLabel({ entity: row.entity, id: row.entityId }),
     namesById: Object.fromEntries(

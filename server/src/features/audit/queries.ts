@@ -1,3 +1,4 @@
+import { toInstant } from '@patrol/domain/rules/time';
 import { AUDIT_ACTIONS, AUDIT_ENTITIES, type AuditEntry, type AuditListQuery } from '@patrol/domain/schemas/audit';
 import type { Page } from '@patrol/domain/schemas/lists';
 import { sql } from 'kysely';
@@ -5,8 +6,10 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { fetchPage, limitToPage, matchAny, matchFilters } from '../../database/lists.ts';
+import { createNotFoundError } from '../../http/api-error.ts';
 import { addLabels, type AuditRow } from './labels.ts';
 
+const ENTRY_ID = /^(\d{1,14})-(\d{1,15})$/;
 const NEWEST_FIRST = { table: 'auditEntries', field: 'at', direction: 'desc' } as const;
 
 function fetchAuditRows(database: Database, caller: Caller, query: AuditListQuery): Promise<Page<AuditRow>> {
@@ -46,4 +49,17 @@ export async function listAuditEntries(
 ): Promise<Page<AuditEntry>> {
   const { items, nextCursor } = await fetchAuditRows(database, caller, query);
   return { items: await addLabels(database, caller.orgId, items), nextCursor };
+}
+
+export async function getAuditEntry(database: Database, caller: Caller, id: string): Promise<AuditEntry> {
+  const [, timeMs = 0, rowId = 0] = ENTRY_ID.exec(id) ?? [];
+  const rows = await database
+    .selectFrom('auditEntries')
+    .selectAll()
+    .where(matchScope(caller, 'auditEntries'))
+    .where(matchFilters({ at: toInstant(Number(timeMs)), id: rowId }))
+    .execute();
+  const [entry] = await addLabels(database, caller.orgId, rows);
+  if (entry === undefined) throw createNotFoundError('auditEntry', id);
+  return entry;
 }
