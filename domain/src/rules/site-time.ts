@@ -10,8 +10,9 @@ export interface LocalDateTime {
 export function isTimeZone(timezone: string): boolean {
   try {
     Temporal.Now.zonedDateTimeISO(timezone);
-    // Temporal also accepts offsets and whole timestamps, which have no daylight saving rules.
-    return /^[A-Za-z]/.test(timezone);
+    // Temporal also accepts offsets and whole timestamps, which have no daylight saving rules, and abbreviations
+    // such as CET, which have none in PostgreSQL.
+    return /^(UTC$|GMT$|[A-Z]+\/)/i.test(timezone);
   } catch {
     return false;
   }
