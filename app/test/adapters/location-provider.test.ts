@@ -1,11 +1,23 @@
-import { getForegroundPermissionsAsync, watchPositionAsync } from 'expo-location';
+import {
+  enableNetworkProviderAsync,
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  watchPositionAsync,
+} from 'expo-location';
 import { locationProvider } from '../../src/adapters/native/location-provider.ts';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
   getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
+
+beforeEach(() => {
+  hasServicesEnabledAsync.mockResolvedValue(true);
+});
 
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
@@ -17,6 +29,20 @@ test.each([
   getForegroundPermissionsAsync.mockResolvedValue(response);
 
   expect(await locationProvider.permission.getStatus()).toBe(expected);
+});
+
+test('a request switches location services on', async () => {
+  hasServicesEnabledAsync.mockResolvedValue(false);
+  enableNetworkProviderAsync.mockImplementation(async () => void hasServicesEnabledAsync.mockResolvedValue(true));
+
+  expect(await locationProvider.permission.requestPermission()).toBe('granted');
+});
+
+test('a user who leaves location services off can be asked again', async () => {
+  hasServicesEnabledAsync.mockResolvedValue(false);
+  enableNetworkProviderAsync.mockRejectedValue(new Error('unsatisfied device settings'));
+
+  expect(await locationProvider.permission.requestPermission()).toBe('undetermined');
 });
 
 test('a fix keeps its own time and its mocked mark', () => {

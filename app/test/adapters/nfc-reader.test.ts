@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import NfcManager, { NfcError } from 'react-native-nfc-manager';
 import { createNfcReader } from '../../src/adapters/native/nfc-reader.ts';
 import { createFakeDeviceClock } from '../fakes/clock.ts';
@@ -5,6 +6,7 @@ import { createFakeDeviceClock } from '../fakes/clock.ts';
 jest.mock('react-native-nfc-manager', () => ({
   __esModule: true,
   default: {},
+  NfcAdapter: {},
   NfcTech: {},
   NfcError: { UserCancel: class extends Error {}, Timeout: class extends Error {} },
 }));
@@ -15,6 +17,8 @@ function startRead() {
   const requestStart = Promise.withResolvers();
   Object.assign(NfcManager, {
     start: async () => undefined,
+    registerTagEvent: jest.fn(),
+    unregisterTagEvent: jest.fn(),
     requestTechnology() {
       requestStart.resolve();
       return request.promise;
@@ -70,6 +74,35 @@ test('the native session is released after a tag was read', async () => {
   await new Promise(setImmediate);
 
   expect(NfcManager.cancelTechnologyRequest).toHaveBeenCalledTimes(1);
+});
+
+test('Android stays in reader mode after a tag was read, and iOS never enters it', async () => {
+  await readTag({ id: '04112233445566' });
+  await new Promise(setImmediate);
+
+  const expectedCalls = Platform.OS === 'android' ? [[{ isReaderModeEnabled: true }]] : [];
+  expect(NfcManager.registerTagEvent.mock.calls).toMatchObject(expectedCalls);
+  expect(NfcManager.unregisterTagEvent).not.toHaveBeenCalled();
+});
+
+test('aborting the signal ends reader mode on Android', async () => {
+  const { abortController } = await startRead();
+
+  abortController.abort();
+  await new Promise(setImmediate);
+
+  expect(NfcManager.unregisterTagEvent).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+test.each([
+  ['UserCancel', 'cancelled'],
+  ['Timeout', 'timeout'],
+])('the error %s of the iOS sheet is the result %s', async (errorName, type) => {
+  const { request, result } = await startRead();
+
+  request.reject(new NfcError[errorName]());
+
+  expect(await result).toEqual({ type });
 });
 
 test.each([

@@ -1,10 +1,17 @@
 import { Platform } from 'react-native';
-import NfcManager, { NfcError, NfcTech, type TagEvent } from 'react-native-nfc-manager';
+import NfcManager, { NfcAdapter, NfcError, NfcTech, type TagEvent } from 'react-native-nfc-manager';
 import { createSerialQueue } from '../../store/serial-queue.ts';
 import type { Clock } from '../clock.ts';
 import type { NfcAvailability, NfcReader, NfcReadResult } from '../nfc-reader.ts';
 
 const READ_TIMEOUT_MS = 60_000;
+
+const READER_MODE_FLAGS =
+  NfcAdapter.FLAG_READER_NFC_A |
+  NfcAdapter.FLAG_READER_NFC_B |
+  NfcAdapter.FLAG_READER_NFC_V |
+  NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK |
+  NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS;
 
 function toReadResult(tag: TagEvent | null): NfcReadResult {
   // Android resolves null when the tag leaves the field too early, and iOS can return an empty object.
@@ -25,6 +32,18 @@ export function createNfcReader(clock: Clock): NfcReader {
   // The library fails a request while the previous one is still being cancelled.
   const enqueueRead = createSerialQueue();
   let isStarted = false;
+  let readerModeSignal: AbortSignal | undefined;
+
+  /**
+   * Outside reader mode, Android pauses the app to deliver a tag, which React Native reports as `background`.
+   * The mode lasts until `signal` aborts, or the system would open a tag that is still in range after a read.
+   */
+  async function enableReaderMode(signal: AbortSignal): Promise<void> {
+    if (signal.aborted || signal === readerModeSignal) return;
+    signal.addEventListener('abort', () => void enqueueRead(() => NfcManager.unregisterTagEvent()));
+    await NfcManager.registerTagEvent({ isReaderModeEnabled: true, readerModeFlags: READER_MODE_FLAGS });
+    readerModeSignal = signal;
+  }
 
   async function readOneTag(prompt: string, signal: AbortSignal): Promise<NfcReadResult> {
     let hasTimedOut = false;
@@ -39,16 +58,17 @@ export function createNfcReader(clock: Clock): NfcReader {
     try {
       if (!isStarted) await NfcManager.start();
       isStarted = true;
+      if (Platform.OS === 'android') await enableReaderMode(signal);
       if (signal.aborted) return { type: 'cancelled' };
       await NfcManager.requestTechnology([NfcTech.NfcA, NfcTech.NfcV, NfcTech.IsoDep], { alertMessage: prompt });
-      return toReadResult(await NfcManager.getTag());
+      return toReadResult(await NfcManager.getTag({ readNdef: false }));
     } catch (error) {
       if (hasTimedOut || error instanceof NfcError.Timeout) return { type: 'timeout' };
       return { type: error instanceof NfcError.UserCancel ? 'cancelled' : 'failed' };
     } finally {
       cancelTimer();
       signal.removeEventListener('abort', cancelRequest);
-      // Cancelling takes 1 s on Android. The next read waits for it, and the confirmation of this one does not.
+      // The next read waits for the cancellation, and the confirmation of this one does not.
       void enqueueRead(cancelRequest);
     }
   }

@@ -43,7 +43,9 @@ export function useNfcScanner(onResult: (result: NfcReadResult) => void) {
       if (signal.aborted) return;
       const result = await nfcReader.readTag({ prompt, signal });
       if (result.type === 'tag' || !signal.aborted) handleResult(result);
-      if (isContinuous && !signal.aborted) clock.startTimer(() => void readNextTag(), PAUSE_BETWEEN_READS_MS);
+      // Android reports a tag only when it comes into range, so one that arrives during a pause is not read.
+      const pauseMs = result.type === 'timeout' ? 0 : PAUSE_BETWEEN_READS_MS;
+      if (isContinuous && !signal.aborted) clock.startTimer(() => void readNextTag(), pauseMs);
     };
     void readNextTag();
     return () => abortController.abort();
