@@ -1,11 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchGuardApp, launchOnDuty, pressButton } from './support/actions.ts';
+import { addMinutes } from '@patrol/domain/rules/time';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { fillField, launchGuardApp, launchOnDuty, openTab, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchApp } from './support/phone.tsx';
 
 const backend = setUpBackend();
 
-const RECEIVED_TEXT = 'Received by the server';
+const RECEIVED_TEXT = 'SOS sent';
 const SITE_WITH_PHONE = { site: { emergencyPhone: '+49 (0)40 555-110' } };
 
 /** The native stack renders its hidden header too, after the visible one of the tabs. */
@@ -14,7 +16,11 @@ async function findSosButton() {
 }
 
 async function holdSosButton() {
-  await fireEvent(await findSosButton(), 'longPress');
+  await fireEvent(await findSosButton(), 'pressIn');
+}
+
+async function holdSosButtonInModal(label: string) {
+  await fireEvent(within(await screen.findByLabelText(label)).getByRole('button', { name: 'SOS' }), 'pressIn');
 }
 
 async function getAlerts(supervisor) {
@@ -53,6 +59,51 @@ test('a short press explains the button and sends nothing', async () => {
 
   expect(await screen.findByText(/hold the red SOS button/)).toBeOnTheScreen();
   expect(await getAlerts(supervisor)).toEqual([]);
+});
+
+test('releasing the button early cancels the hold', async () => {
+  const { phone } = await launchGuardApp(backend);
+  await holdSosButton();
+
+  await fireEvent(await findSosButton(), 'pressOut');
+  phone.clock.fireTimers(1000);
+
+  expect(phone.haptics.playPattern).not.toHaveBeenCalled();
+});
+
+test('an SOS can be sent from the photo camera', async () => {
+  await launchOnDuty(backend);
+  await pressButton('Report incident');
+  await pressButton('Add photo');
+
+  await holdSosButtonInModal('Photo');
+
+  expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
+});
+
+test('an SOS can be sent from a confirmation', async () => {
+  const { phone } = await launchGuardApp(backend);
+  phone.network.goOffline();
+  await pressButton('Start shift');
+  await openTab('Settings');
+  await pressButton('Sign out');
+
+  await holdSosButtonInModal('1 record has not been sent');
+
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Sign out anyway', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a dialog that an SOS interrupted returns with its text', async () => {
+  await launchGuardApp(backend, { shift: { plannedStart: addMinutes(backend.server.clock.getNow(), -90) } });
+  await pressButton('Start shift');
+  await fillField('Reason', 'Flat tyre');
+  await holdSosButtonInModal('You are more than an hour late');
+  await screen.findByText(RECEIVED_TEXT);
+
+  await act(() => router.back());
+
+  expect(await screen.findByDisplayValue('Flat tyre')).toBeOnTheScreen();
 });
 
 test('an SOS can be sent without a long press', async () => {
@@ -124,13 +175,28 @@ test('a second SOS is not shown as acknowledged because the first was', async ()
   expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
 });
 
-test('an SOS that the phone cannot store is shown as not sent, although an earlier one was acknowledged', async () => {
-  const { phone } = await sendAcknowledgedSos();
+test('an SOS that the phone cannot store reaches control', async () => {
+  const { phone, supervisor } = await launchOnDuty(backend);
   phone.sqlite.faults.isDiskFull = true;
 
   await holdSosButton();
 
-  expect(await screen.findByText('SOS not sent')).toBeOnTheScreen();
+  await screen.findByText(RECEIVED_TEXT);
+  expect(await getSosSignals(supervisor)).toHaveLength(1);
+});
+
+test('an SOS that can be neither stored nor sent is retried', async () => {
+  const { phone, supervisor } = await launchOnDuty(backend);
+  phone.sqlite.faults.isDiskFull = true;
+  phone.network.goOffline();
+  await holdSosButton();
+  await screen.findByText('Not sent yet');
+
+  phone.network.goOnline();
+  phone.clock.fireTimers(8000);
+
+  await screen.findByText(RECEIVED_TEXT);
+  expect(await getSosSignals(supervisor)).toHaveLength(1);
 });
 
 test('an SOS that the server rejects is shown as not accepted', async () => {

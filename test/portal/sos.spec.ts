@@ -11,7 +11,7 @@ test("an SOS reaches the Dashboard, and its handling reaches the guard's screen"
 
   await guardPage.getByRole('button', { name: 'SOS' }).hover();
   await guardPage.mouse.down();
-  await expect(guardPage.getByText('Received by the server')).toBeVisible();
+  await expect(guardPage.getByText('SOS sent', { exact: true })).toBeVisible();
   await guardPage.mouse.up();
 
   await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();

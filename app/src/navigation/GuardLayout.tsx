@@ -5,6 +5,9 @@ import { followEventStream } from '../api/event-stream.ts';
 import { useProfile, useUserSession } from '../features/auth/use-session.ts';
 import { ReminderScheduler } from '../features/safety/ReminderScheduler.tsx';
 import { SosButton } from '../features/safety/SosButton.tsx';
+import { SosProvider } from '../features/safety/SosProvider.tsx';
+import { ConfirmProvider } from '../ui/ConfirmProvider.tsx';
+import { HeaderActionContext } from '../ui/ScreenModal.tsx';
 import { useIsForeground } from '../ui/use-is-foreground.ts';
 import { SessionGate } from './SessionGate.tsx';
 import { UnavailableScreen } from './UnavailableScreen.tsx';
@@ -28,12 +31,18 @@ function GuardStack() {
   const headerOptions = useHeaderOptions();
   useLiveCache();
   return (
-    <>
-      <Stack screenOptions={{ ...headerOptions, headerRight: () => <SosButton /> }}>
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-      </Stack>
+    <SosProvider>
+      <HeaderActionContext value={<SosButton />}>
+        <Stack
+          screenOptions={{ ...headerOptions, headerRight: () => <SosButton /> }}
+          // A confirmation belongs to its screen, so that it has the SOS button and the SOS screen hides it.
+          screenLayout={({ children }) => <ConfirmProvider>{children}</ConfirmProvider>}
+        >
+          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        </Stack>
+      </HeaderActionContext>
       <ReminderScheduler />
-    </>
+    </SosProvider>
   );
 }
 

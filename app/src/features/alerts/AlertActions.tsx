@@ -9,7 +9,7 @@ import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { usePhoneCall } from '../safety/use-phone-call.ts';
+import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { isUnresolvedSos } from './AlertSummary.tsx';
 
 /** Returns a handler for a catch clause. It names the colleague who was first, and rethrows any other error. */

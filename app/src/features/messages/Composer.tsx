@@ -75,6 +75,7 @@ export function Composer({ confirmsDiscard, onSend }: ComposerProps) {
           isLabelHidden
           isInline
           multiline
+          scrollEnabled
           style={styles.input}
           value={text}
           onChange={setText}

@@ -9,7 +9,7 @@ import { useDiscardConfirmation } from '../../ui/forms/UnsavedChangesProvider.ts
 import { Column, Row } from '../../ui/Layout.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { usePhoneCall } from '../safety/use-phone-call.ts';
+import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { Chat } from './Chat.tsx';
 import type { OutgoingMessage } from './Composer.tsx';
 import { formatShiftTimes } from './thread-labels.ts';

@@ -1,9 +1,9 @@
 import { useIsFocused, usePreventRemove } from 'expo-router';
-import { type ReactNode, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, type ButtonProps } from '../../ui/Button.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
@@ -15,7 +15,7 @@ interface QrScanViewProps {
   onScan(value: string): void;
   onClose(): void;
   /** Offered when the camera cannot be used. */
-  fallbackAction?: ReactNode;
+  fallbackAction?: ButtonProps;
 }
 
 /** The camera, in place of its screen's body. The header stays, and going back closes only the camera. */
@@ -39,9 +39,9 @@ export function QrScanView({ onScan, onClose, fallbackAction }: QrScanViewProps)
           icon="camera-outline"
           title={t(`guard.camera.${problem}`)}
           hint={t(`guard.camera.${problem}Hint`)}
-          action={hasFailed ? undefined : action}
+          action={hasFailed ? { label: t('common.retry'), onPress: () => setHasFailed(false) } : action}
         />
-        {fallbackAction}
+        {fallbackAction && <Button {...fallbackAction} />}
       </ScreenBody>
     );
   }

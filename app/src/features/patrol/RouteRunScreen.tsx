@@ -3,18 +3,19 @@ import { useState } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, type ButtonProps } from '../../ui/Button.tsx';
 import { Column } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { ReportActions } from '../events/ReportActions.tsx';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
 import { ActiveShiftGate } from './ActiveShiftGate.tsx';
 import type { CurrentRound } from './local-shifts.ts';
 import { LocationWatch, useLocationWatch } from './LocationWatch.tsx';
-import { ManualPassDialog } from './ManualPassDialog.tsx';
+import { ManualPassForm } from './ManualPassForm.tsx';
 import { QrScanView } from './QrScanView.tsx';
 import { RoundStatus } from './RoundStatus.tsx';
 import { ScanOutcomeCard } from './ScanOutcomeCard.tsx';
@@ -48,6 +49,7 @@ function RouteRun({ shift }: { shift: Shift }) {
   const round = useCurrentRound(shift);
   const site = useShiftSite(shift);
   const [inputMode, setInputMode] = useState<'camera' | 'manual' | null>(null);
+  const [manualReason, setManualReason] = useState('');
   const { outcome, submitScan, reportReadFailure } = useScanRecorder(shift);
   const nfc = useNfcScanner((result) => {
     if (result.type === 'failed') reportReadFailure();
@@ -61,13 +63,28 @@ function RouteRun({ shift }: { shift: Shift }) {
     void submitScan({ method, tagValue });
   }
 
+  function closeManualForm(unsentReason: string) {
+    setManualReason(unsentReason);
+    setInputMode(null);
+  }
+
   if (round === null) return <EmptyState icon="map-marker-off-outline" title={t('guard.home.noRoute')} />;
-  const closeInput = () => setInputMode(null);
-  const manualButton = site?.allowManualPass && (
-    <Button icon="gesture-tap" label={t('guard.manual.title')} onPress={() => setInputMode('manual')} />
-  );
+  const manualAction: ButtonProps | undefined = site?.allowManualPass
+    ? { icon: 'gesture-tap', label: t('guard.manual.title'), onPress: () => setInputMode('manual') }
+    : undefined;
   if (inputMode === 'camera') {
-    return <QrScanView onScan={(value) => submitTag('qr', value)} onClose={closeInput} fallbackAction={manualButton} />;
+    return (
+      <QrScanView
+        onScan={(value) => submitTag('qr', value)}
+        onClose={() => setInputMode(null)}
+        fallbackAction={manualAction}
+      />
+    );
+  }
+  if (inputMode === 'manual') {
+    return (
+      <ManualPassForm round={round} initialReason={manualReason} onSubmit={submitScan} onClose={closeManualForm} />
+    );
   }
 
   const hasNfcTags = round.checkpoints.some(({ nfcUid }) => nfcUid !== null);
@@ -108,8 +125,7 @@ function RouteRun({ shift }: { shift: Shift }) {
         />
       )}
       <CheckpointList round={round} />
-      {manualButton}
-      {inputMode === 'manual' && <ManualPassDialog round={round} onSubmit={submitScan} onClose={closeInput} />}
+      <ReportActions otherAction={manualAction} />
     </ScreenBody>
   );
 }

@@ -2,7 +2,7 @@ import type { Shift } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -10,12 +10,14 @@ import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { OpenDrafts } from '../events/OpenDrafts.tsx';
-import { ReportActions } from '../events/ReportActions.tsx';
+import { OwnReports } from '../events/OwnReports.tsx';
+import { ShiftReportActions } from '../events/ReportActions.tsx';
 import { RejectedOperationsLink } from '../outbox/RejectedOperationsLink.tsx';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
 import { useGuardClient, useHasCache } from '../outbox/use-guard-client.ts';
 import { PrivacyNotice } from '../privacy/PrivacyNotice.tsx';
 import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
+import { ExactAlarmPrompt } from '../safety/ExactAlarmPrompt.tsx';
 import { SiteBriefing } from '../safety/SiteBriefing.tsx';
 import { WelfareCheckPanel } from '../safety/WelfareCheckPanel.tsx';
 import { LocationWatch } from './LocationWatch.tsx';
@@ -35,21 +37,17 @@ function PostPanel({ shift }: { shift: Shift }) {
   const t = useTranslate();
   const formatSchedule = useScheduleFormatter();
   const round = useCurrentRound(shift);
+  const isPatrolling = shift.status === 'active' && round !== null;
   return (
     <Panel>
       <Column gap="xs">
-        <Row justify="space-between" align="flex-start">
-          <Column fill>
-            <Text variant="title">{shift.siteName}</Text>
-          </Column>
-          <ShiftStatusChip shift={shift} />
-        </Row>
+        <Text variant="title">{shift.siteName}</Text>
         <Text variant="readout" color="muted">
           {formatSchedule(shift)}
         </Text>
-        <Text color="muted">{shift.routeName ?? t('guard.home.noRoute')}</Text>
+        {!isPatrolling && <Text color="muted">{shift.routeName ?? t('guard.home.noRoute')}</Text>}
       </Column>
-      {shift.status === 'active' && round && <RoundStatus shift={shift} round={round} />}
+      {isPatrolling && <RoundStatus shift={shift} round={round} />}
     </Panel>
   );
 }
@@ -120,15 +118,18 @@ export function ShiftHomeScreen() {
 
   return (
     <Screen title={t('navigation.shift')} footer={shift && <PrimaryAction shift={shift} />}>
-      <PrivacyNotice />
-      <SyncBadge />
-      <RejectedOperationsLink />
+      <SyncBadge>{shift && <ShiftStatusChip shift={shift} />}</SyncBadge>
       {shift ? <PostPanel shift={shift} /> : <NoShiftState />}
-      {shift && (activeShift || canStartShift(shift, now)) && <LocationWatch />}
       {activeShift && <WelfareCheckPanel shift={activeShift} />}
-      {activeShift ? <ReportActions shift={activeShift} /> : <OpenDrafts />}
+      {activeShift && <ShiftReportActions shift={activeShift} />}
+      <RejectedOperationsLink />
+      <OpenDrafts />
+      <PrivacyNotice />
+      {shift && (activeShift || canStartShift(shift, now)) && <LocationWatch />}
       {shift && <SiteBriefing shift={shift} />}
       <NotificationPrompt />
+      {activeShift && <ExactAlarmPrompt shift={activeShift} />}
+      {activeShift && <OwnReports shift={activeShift} />}
       {activeShift?.routePlan && (
         <Button icon="flag-checkered" label={t('guard.end.title')} onPress={() => router.push('/guard/end-shift')} />
       )}
@@ -136,7 +137,7 @@ export function ShiftHomeScreen() {
         title={t('guard.home.upcoming')}
         shifts={upcomingShifts.filter((upcoming) => upcoming !== shift)}
       />
-      <ShiftListPanel title={t('guard.home.earlier')} shifts={pastShifts} />
+      <ShiftListPanel title={t('guard.home.earlier')} shifts={[...pastShifts].reverse()} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
+import { HeaderActionContext, ScreenModal } from '../../ui/ScreenModal.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
 
@@ -23,13 +23,7 @@ export function FullScreenModal(props: PropsWithChildren<FullScreenModalProps>) 
   const { top, right, bottom, left } = useSafeAreaInsets();
   const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ScreenModal label={title} onClose={onClose}>
       <Column fill gap="none" style={[safeArea, { backgroundColor: colors.chrome }]}>
         <Row padding="xs">
           <IconButton icon="close" color="onChrome" label={t('common.close')} onPress={onClose} />
@@ -39,12 +33,13 @@ export function FullScreenModal(props: PropsWithChildren<FullScreenModalProps>) 
             </Text>
           </Column>
           {headerActions}
+          {use(HeaderActionContext)}
         </Row>
         <Column fill justify="center">
           {children}
         </Column>
         {footer ? <Column padding="lg">{footer}</Column> : null}
       </Column>
-    </Modal>
+    </ScreenModal>
   );
 }

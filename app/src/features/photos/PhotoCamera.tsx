@@ -92,7 +92,12 @@ export function PhotoCamera({ onCapture, onClose }: PhotoCameraProps) {
           />
         </Suspense>
       )}
-      {cameraState === 'failed' && <CameraProblem problem="failed" />}
+      {cameraState === 'failed' && (
+        <CameraProblem
+          problem="failed"
+          action={{ label: t('common.retry'), onPress: () => setCameraState('starting') }}
+        />
+      )}
       {(status === 'undetermined' || status === 'denied') && <CameraProblem problem={status} action={action} />}
     </FullScreenModal>
   );

@@ -1,10 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import { useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { defineTable } from '../../store/local-store.ts';
 import { Button } from '../../ui/Button.tsx';
+import { Dialog } from '../../ui/Dialog.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-import type { Tone } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { useProfile } from '../auth/use-session.ts';
 import { useGuardClient, useLocalRows } from '../outbox/use-guard-client.ts';
@@ -12,29 +13,51 @@ import { useGuardClient, useLocalRows } from '../outbox/use-guard-client.ts';
 /** Has a row once this guard has dismissed the notice on this phone. */
 const dismissalTable = defineTable<true>('privacyNoticeDismissal');
 
-export function RecordedDataPanel({ tone, children }: PropsWithChildren<{ tone?: Tone }>) {
+function RecordedDataText() {
   const t = useTranslate();
   const { organisation } = useProfile();
   return (
-    <Panel title={t('privacy.notice.title')} tone={tone}>
+    <>
       <Text>{t('privacy.notice.records')}</Text>
       <Text>{t('privacy.notice.location')}</Text>
       <Text>{t('privacy.notice.readers', { organisation: organisation.name })}</Text>
-      {children}
+    </>
+  );
+}
+
+export function RecordedDataPanel() {
+  const t = useTranslate();
+  return (
+    <Panel title={t('privacy.notice.title')}>
+      <RecordedDataText />
     </Panel>
   );
 }
 
-/** A panel instead of a dialog, so that it never stands between a guard and Start or SOS. */
+/** A row that stays until the guard has read the notice, so that it never stands between them and their shift. */
 export function PrivacyNotice() {
   const t = useTranslate();
   const { store } = useGuardClient();
   const isDismissed = useLocalRows(dismissalTable).length > 0;
-  const [dismissNotice] = useAction(() => store.commitChanges(() => [dismissalTable.putRow('dismissed', true)]));
+  const [isOpen, setIsOpen] = useState(false);
+  const [dismissNotice] = useAction(() => {
+    setIsOpen(false);
+    return store.commitChanges(() => [dismissalTable.putRow('dismissed', true)]);
+  });
+  const title = t('privacy.notice.title');
   if (isDismissed) return null;
   return (
-    <RecordedDataPanel tone="info">
-      <Button label={t('privacy.notice.dismiss')} onPress={dismissNotice} />
-    </RecordedDataPanel>
+    <Panel tone="info" isFlush>
+      <ListRow icon="shield-lock-outline" tone="info" title={title} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Dialog
+          title={title}
+          onClose={() => setIsOpen(false)}
+          actions={<Button variant="primary" label={t('privacy.notice.dismiss')} onPress={dismissNotice} />}
+        >
+          <RecordedDataText />
+        </Dialog>
+      )}
+    </Panel>
   );
 }

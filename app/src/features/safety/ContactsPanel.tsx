@@ -3,7 +3,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { usePhoneCall } from './use-phone-call.ts';
+import { usePhoneCall } from '../../ui/use-phone-call.ts';
 
 export function ContactsPanel({ contacts }: Pick<Site, 'contacts'>) {
   const t = useTranslate();

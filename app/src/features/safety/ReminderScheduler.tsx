@@ -5,23 +5,10 @@ import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { outboxTable } from '../../sync/outbox.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useIsForeground } from '../../ui/use-is-foreground.ts';
-import { useSessionManager } from '../auth/use-session.ts';
 import { useCacheSection, useLocalRows } from '../outbox/use-guard-client.ts';
 import { addLocalProgress } from '../patrol/local-shifts.ts';
 import { useActiveShift } from '../patrol/use-local-shifts.ts';
 import { useWelfareStatus } from './use-welfare-status.ts';
-
-/** Android also unmounts the app when it reclaims its activity, and reminders must outlive that. */
-function useCancellationAtSignOut(): void {
-  const { reminders } = useAdapters();
-  const { getSession } = useSessionManager();
-  useEffect(
-    () => () => {
-      if (getSession()?.profile.getValue().user.role !== 'guard') void reminders?.cancelReminders();
-    },
-    [reminders, getSession],
-  );
-}
 
 /** Keeps the phone's local notifications in step with the active shift. */
 export function ReminderScheduler() {
@@ -34,7 +21,6 @@ export function ReminderScheduler() {
   const entries = useLocalRows(outboxTable);
   const welfareDueAt = useWelfareStatus(shift)?.dueAt ?? null;
   const isForeground = useIsForeground();
-  useCancellationAtSignOut();
 
   useEffect(() => {
     if (reminders === null) return;

@@ -1,7 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAdapters } from '../../adapters/adapters.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -11,32 +8,15 @@ import { Text } from '../../ui/Text.tsx';
 import { RADIUS, useAppTheme } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { useNow } from '../../ui/use-now.ts';
-import { useGuardClient } from '../outbox/use-guard-client.ts';
+import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { useLocationWatch } from '../patrol/LocationWatch.tsx';
 import { useLocalShifts, useShiftSite } from '../patrol/use-local-shifts.ts';
 import { ContactsPanel } from './ContactsPanel.tsx';
-import { getSosShift, SOS_FAILURES, type SosStatus } from './sos-status.ts';
-import { usePhoneCall } from './use-phone-call.ts';
-import { SOS_APPEARANCES, useSosStatus, useSosTrigger } from './use-sos.ts';
+import { getSosShift, SOS_APPEARANCES, type SosStatus } from './sos-status.ts';
+import { useSos } from './SosProvider.tsx';
 
 /** A mobile phone treats 112 as an emergency call in every country. */
 const PUBLIC_EMERGENCY_PHONE = '112';
-const SYNC_INTERVAL_MS = 8000;
-
-/** The outbox backs off to two minutes, which is too long to wait with an SOS. */
-function useFrequentSync(isEnabled: boolean): void {
-  const { clock } = useAdapters();
-  const { syncNow } = useGuardClient();
-  useEffect(() => {
-    if (!isEnabled) return;
-    let cancelTimer = clock.startTimer(syncAndRepeat, SYNC_INTERVAL_MS);
-    function syncAndRepeat(): void {
-      void syncNow();
-      cancelTimer = clock.startTimer(syncAndRepeat, SYNC_INTERVAL_MS);
-    }
-    return () => cancelTimer();
-  }, [clock, syncNow, isEnabled]);
-}
 
 function SosStatusCard({ status, timezone }: { status: SosStatus; timezone?: string }) {
   const t = useTranslate();
@@ -46,7 +26,7 @@ function SosStatusCard({ status, timezone }: { status: SosStatus; timezone?: str
   const { icon, tone } = SOS_APPEARANCES[state];
   const palette = { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] };
   return (
-    <Column align="center" padding="xl" aria-live="assertive" style={[styles.card, palette]}>
+    <Column align="center" padding="lg" aria-live="assertive" style={[styles.card, palette]}>
       <Icon name={icon} color={tone} size={56} />
       <Text variant="title" color={tone} role="heading" aria-level={2} isCentered>
         {t(`safety.sos.state.${state}`, { name: supervisorName })}
@@ -64,16 +44,10 @@ function SosStatusCard({ status, timezone }: { status: SosStatus; timezone?: str
 export function SosScreen() {
   const t = useTranslate();
   const callPhone = usePhoneCall();
-  const triggerSos = useSosTrigger();
+  const { status, triggerSos } = useSos();
   const site = useShiftSite(getSosShift(useLocalShifts(), useNow()));
-  const storedStatus = useSosStatus();
-  // An SOS that did not reach the outbox has no stored status, so the route carries its failure.
-  const parameters = useLocalSearchParams<{ failure?: string }>();
-  const failure = SOS_FAILURES.find((candidate) => candidate === parameters.failure);
-  const status = failure === undefined ? storedStatus : { state: failure };
-  const [sendSos, isSending] = useAction(async () => router.setParams({ failure: (await triggerSos()) ?? undefined }));
+  const [sendSos, isSending] = useAction(triggerSos);
   useLocationWatch();
-  useFrequentSync(storedStatus.state === 'notSent' || storedStatus.state === 'received');
 
   const phone = site?.emergencyPhone ?? PUBLIC_EMERGENCY_PHONE;
   const isIdle = status.state === 'idle' || status.state === 'resolved';
@@ -86,7 +60,7 @@ export function SosScreen() {
   ) : (
     <>
       {status.state !== 'acknowledged' && <Button variant="alarm" isLarge icon="phone" {...callAction} />}
-      <Button label={t('safety.sos.sendAgain')} isBusy={isSending} onPress={sendSos} />
+      {status.state !== 'noShift' && <Button label={t('safety.sos.sendAgain')} isBusy={isSending} onPress={sendSos} />}
     </>
   );
 

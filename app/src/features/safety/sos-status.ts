@@ -2,16 +2,23 @@ import { getMinutesBetween, type Instant } from '@patrol/domain/rules/time';
 import type { CachedSos } from '@patrol/domain/schemas/safety';
 import type { Shift } from '@patrol/domain/schemas/shifts';
 import { type OutboxEntry, sortByCapture } from '../../sync/outbox.ts';
-
-/** Why an SOS did not reach the outbox. */
-export const SOS_FAILURES = ['noShift', 'notSaved'] as const;
-export type SosFailure = (typeof SOS_FAILURES)[number];
+import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 
 export interface SosStatus {
-  state: 'idle' | SosFailure | 'notSent' | 'rejected' | 'received' | 'acknowledged' | 'resolved';
+  state: 'idle' | 'noShift' | 'notSent' | 'rejected' | 'received' | 'acknowledged' | 'resolved';
   occurredAt?: Instant;
   supervisorName?: string;
 }
+
+export const SOS_APPEARANCES: Record<SosStatus['state'], StatusAppearance> = {
+  idle: { icon: 'gesture-tap-hold', tone: 'muted' },
+  noShift: { icon: 'close-octagon', tone: 'danger' },
+  rejected: { icon: 'close-octagon', tone: 'danger' },
+  notSent: { icon: 'cloud-off-outline', tone: 'danger' },
+  received: { icon: 'cloud-check-outline', tone: 'warning' },
+  acknowledged: { icon: 'account-check', tone: 'success' },
+  resolved: { icon: 'check-circle-outline', tone: 'muted' },
+};
 
 const STATE_BY_ENTRY_STATE = {
   awaitingLocation: 'notSent',
@@ -19,6 +26,10 @@ const STATE_BY_ENTRY_STATE = {
   rejected: 'rejected',
   acknowledged: 'received',
 } as const;
+
+export function isSosOpen({ state }: SosStatus): boolean {
+  return state !== 'idle' && state !== 'noShift' && state !== 'resolved';
+}
 
 /** The shift whose control room an SOS goes to: the active one, or else the one nearest in time. */
 export function getSosShift(shifts: Shift[], now: Instant): Shift | undefined {

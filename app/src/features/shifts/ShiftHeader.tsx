@@ -12,10 +12,10 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useNow } from '../../ui/use-now.ts';
+import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { useIsModuleEnabled } from '../auth/use-session.ts';
 import { ShiftStatusChip } from '../patrol/StateChips.tsx';
 import { ShiftActions } from '../roster/ShiftActions.tsx';
-import { usePhoneCall } from '../safety/use-phone-call.ts';
 
 function ShiftFields({ shift }: { shift: ShiftDetail }) {
   const t = useTranslate();

@@ -11,11 +11,11 @@ import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { useIsModuleEnabled } from '../auth/use-session.ts';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import { describeRouteTiming } from '../routes/describe-route.ts';
 import { InstructionConfirmations } from '../safety/InstructionConfirmations.tsx';
-import { usePhoneCall } from '../safety/use-phone-call.ts';
 import { getSiteMarkers } from './site-markers.ts';
 import { formatTimeZone } from './TimeZoneInput.tsx';
 

@@ -28,6 +28,8 @@ export function TextInput({ value, onChange, trailing, ...props }: TextInputProp
           readOnly={isDisabled}
           placeholderTextColor={colors.muted}
           style={[styles.input, nativeProps.multiline && styles.multiline, { color: colors.text }, style]}
+          // iOS moves a multiline field out from under the keyboard only if the field does not scroll by itself.
+          scrollEnabled={!nativeProps.multiline}
           {...nativeProps}
           // Enter adds a line to a multiline field.
           onSubmitEditing={nativeProps.multiline ? undefined : nativeProps.onSubmitEditing}

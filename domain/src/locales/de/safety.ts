@@ -36,7 +36,7 @@ export const safety: typeof english = {
     resolve: 'Erledigen',
     resolveTitle: 'Warnung erledigen',
     note: 'Was ist passiert, und was wurde getan?',
-    noteOptional: 'Freiwillig.',
+    noteOptional: 'Optional.',
     openShift: 'Schicht öffnen',
     location: 'Standort',
     sosPosition: 'SOS um {{time}}',
@@ -71,10 +71,9 @@ export const safety: typeof english = {
     state: {
       idle: 'Kein SOS gesendet',
       noShift: 'SOS kann nicht gesendet werden',
-      notSaved: 'SOS nicht gesendet',
       notSent: 'Noch nicht gesendet',
       rejected: 'SOS nicht angenommen',
-      received: 'Vom Server empfangen',
+      received: 'SOS gesendet',
       acknowledged: 'Bestätigt von {{name}}',
       resolved: 'Abgeschlossen von {{name}}',
     },
@@ -82,10 +81,9 @@ export const safety: typeof english = {
       idle: 'Halten Sie im Notfall die rote SOS-Taste oben auf dem Bildschirm eine Sekunde gedrückt. Die Leitstelle erhält Ihren Namen und Standort.',
       noShift:
         'Auf diesem Telefon ist keine Schicht von Ihnen, daher kann es keine Leitstelle alarmieren. Rufen Sie Hilfe.',
-      notSaved: 'Dieses Telefon konnte das SOS nicht speichern. Niemand wurde alarmiert. Rufen Sie Hilfe.',
       notSent:
-        'Der Server hat Ihr SOS nicht bestätigt. Lassen Sie die App geöffnet: Sie versucht es weiter. Rufen Sie Hilfe, wenn Sie können.',
-      rejected: 'Der Server hat das SOS nicht angenommen. Niemand wurde alarmiert. Rufen Sie Hilfe.',
+        'Ihr SOS hat die Leitstelle noch nicht erreicht. Lassen Sie die App geöffnet: Sie versucht es weiter. Rufen Sie Hilfe, wenn Sie können.',
+      rejected: 'Niemand wurde alarmiert. Rufen Sie Hilfe.',
       received: 'Die Leitstelle wird alarmiert. Noch hat niemand Ihr SOS bestätigt.',
       acknowledged: 'Die Leitstelle hat Ihr SOS gesehen. Behalten Sie Ihr Telefon bei sich.',
       resolved: 'Wenn Sie wieder Hilfe brauchen, halten Sie die rote SOS-Taste eine Sekunde gedrückt.',
@@ -95,9 +93,8 @@ export const safety: typeof english = {
     title: 'Kontrollmeldung',
     due: 'Fällig {{time}}',
     overdue: 'Überfällig seit {{time}}',
-    hint: 'Jeder Scan und jede Meldung zählt auch.',
-    unsentHint: 'Ihr letzter Eintrag ist noch nicht gesendet. Die Leitstelle ruft Sie deshalb vielleicht an.',
-    confirm: 'Alles in Ordnung',
+    unsentHint: 'Nicht gesendet: Leitstelle ruft evtl. an.',
+    confirm: 'Alles OK',
     saved: 'Kontrollmeldung gespeichert',
   },
   reminders: {
@@ -114,8 +111,8 @@ export const safety: typeof english = {
     body: {
       roundStart: 'Scannen Sie alle Kontrollpunkte bis {{time}}.',
       roundDue: 'Scannen Sie die übrigen Kontrollpunkte bis {{time}}.',
-      welfareDue: 'Öffnen Sie die App und tippen Sie auf „Alles in Ordnung“.',
-      welfareOverdue: 'Tippen Sie jetzt in der App auf „Alles in Ordnung“, sonst wird die Leitstelle alarmiert.',
+      welfareDue: 'Öffnen Sie die App und tippen Sie auf „Alles OK“.',
+      welfareOverdue: 'Tippen Sie jetzt in der App auf „Alles OK“, sonst wird die Leitstelle alarmiert.',
     },
   },
   briefing: {

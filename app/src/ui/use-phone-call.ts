@@ -1,6 +1,6 @@
-import { useAdapters } from '../../adapters/adapters.ts';
-import { useTranslate } from '../../i18n/use-translate.ts';
-import { useToast } from '../../ui/ToastProvider.tsx';
+import { useAdapters } from '../adapters/adapters.ts';
+import { useTranslate } from '../i18n/use-translate.ts';
+import { useToast } from './ToastProvider.tsx';
 
 /** The "(0)" in "+49 (0)30 …" is the national prefix, which is not dialled after a country code. */
 function toTelUrl(phone: string): string {
