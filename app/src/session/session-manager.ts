@@ -1,4 +1,5 @@
 import { LoginResponseSchema, type Profile } from '@patrol/domain/schemas/auth';
+import type { Reminders } from '../adapters/reminders.ts';
 import type { RowStorage } from '../adapters/row-storage.ts';
 import { createAnonymousApi } from '../api/api-client.ts';
 import { readNoContent } from '../api/http-client.ts';
@@ -18,7 +19,9 @@ export type SessionState =
 export type SessionManager = ReturnType<typeof createSessionManager>;
 
 /** Owns who is signed in. It needs no screen, so the background task uses it too. */
-export function createSessionManager(adapters: UserSessionAdapters & { rowStorage: RowStorage }) {
+export function createSessionManager(
+  adapters: UserSessionAdapters & { rowStorage: RowStorage; reminders?: Reminders | null },
+) {
   const { sessionStorage, rowStorage, clock } = adapters;
   const anonymousApi = createAnonymousApi(adapters);
   const state = createObservable<SessionState>({ type: 'loading' });
@@ -98,7 +101,7 @@ export function createSessionManager(adapters: UserSessionAdapters & { rowStorag
     }
     session?.stopSyncing();
     state.setValue({ type: 'signedOut', reason });
-    await session?.deleteSyncedData();
+    await Promise.all([adapters.reminders?.cancelReminders(), session?.deleteSyncedData()]);
   }
 
   return {

@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useApiQuery } from '../../queries/use-queries.ts';
 import { useDiscardConfirmation } from '../../ui/forms/UnsavedChangesProvider.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/Layout.tsx';
@@ -12,6 +11,7 @@ import { Text } from '../../ui/Text.tsx';
 import { SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { ATTENTION_APPEARANCES } from './appearances.ts';
+import { usePolledQuery } from './use-polled-query.ts';
 
 /** Reports records that the previous response lacked. The first response reports none, so a reload is silent. */
 function useNewRecordListener(records: UrgentRecord[] | undefined, onNewRecords: (records: UrgentRecord[]) => void) {
@@ -34,7 +34,7 @@ export function UrgentSignal() {
   const showToast = useToast();
   const runAfterDiscard = useDiscardConfirmation();
   const isDashboardOpen = usePathname() === '/dashboard';
-  const { data } = useApiQuery('/urgent-records', UrgentRecordsSchema);
+  const { data } = usePolledQuery('/urgent-records', UrgentRecordsSchema);
 
   function openRecord({ id, reason }: UrgentRecord): void {
     runAfterDiscard(() => router.push(reason === 'urgent_event' ? `/events/${id}` : `/alerts/${id}`));

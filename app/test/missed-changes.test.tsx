@@ -1,0 +1,27 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildOperation } from '../../server/test/support/operations.ts';
+import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
+
+const backend = setUpBackend();
+
+test('an SOS that the event stream does not report is shown after 30 s', async () => {
+  const { supervisor, guard, shift } = await backend.createAgency(backend.server);
+  const phone = createPhone(backend);
+  let isListLoaded = false;
+  phone.network.interceptRequests(async ({ url, forwardRequest }) => {
+    if (url.endsWith('/stream')) return new Promise(() => undefined);
+    const response = await forwardRequest();
+    isListLoaded ||= url.endsWith('/urgent-records');
+    return response;
+  });
+  await launchApp(phone, { signedInAs: supervisor, url: '/settings' });
+  await waitFor(() => expect(isListLoaded).toBe(true));
+
+  await guard.syncOperations(buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart }));
+
+  await waitFor(() => {
+    phone.clock.fireTimers(30_000);
+    expect(screen.getByText('SOS · Harbour depot')).toBeOnTheScreen();
+  });
+});
