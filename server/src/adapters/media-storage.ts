@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { glob, link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export interface MediaStorage {
@@ -48,6 +48,12 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
       await syncDirectories(path.dirname(filePath));
     },
     readFile: (key) => readFile(getFilePath(key)).catch(ignoreErrorCode('ENOENT')),
-    deleteFile: (key) => rm(getFilePath(key), { force: true }),
+    async deleteFile(key) {
+      const { dir: cwd, base } = path.parse(getFilePath(key));
+      // A crash during storeFile can leave a temporary copy.
+      for await (const fileName of glob([base, `${base}.*.tmp`], { cwd })) {
+        await rm(path.join(cwd, fileName), { force: true });
+      }
+    },
   };
 }

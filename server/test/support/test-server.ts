@@ -10,8 +10,11 @@ import { createInfrastructure } from './infrastructure.ts';
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server on its own database, media directory and SMTP inbox. Scheduled jobs run only when called. */
-export async function startTestServer(overrides: Partial<ServerDependencies> = {}) {
-  const { environment, mails, deleteInfrastructure } = await createInfrastructure();
+export async function startTestServer(
+  overrides: Partial<ServerDependencies> = {},
+  infrastructure = createInfrastructure(),
+) {
+  const { environment, mails, deleteInfrastructure } = await infrastructure;
   const pushSender = createRecordingPushSender();
   const clock = createFakeClock();
   const context = await openContext({
