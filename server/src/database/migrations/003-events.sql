@@ -39,6 +39,9 @@ create index events_by_number on events (org_id, number);
 create index unclosed_events on events (org_id, created_at, id) where status != 'closed';
 create index active_visits on events (org_id, site_id) where type = 'visit' and checked_out_at is null;
 
+-- The escalation job reads only the urgent events that still wait for it.
+create index on events (synced_at) where is_urgent and status = 'open' and escalated_at is null;
+
 create extension if not exists pg_trgm;
 create index events_by_text on events using gin (text gin_trgm_ops, visitor_name gin_trgm_ops);
 

@@ -81,6 +81,3 @@ create table instruction_confirmations (
   foreign key (org_id, site_id) references sites,
   foreign key (org_id, guard_id) references users
 );
-
--- The escalation job reads only the urgent events that still wait for it.
-create index on events (synced_at) where is_urgent and status = 'open' and escalated_at is null;
