@@ -25,7 +25,7 @@ function SimulatorControls({ simulator }: { simulator: Simulator }) {
   );
   const [isOpen, setIsOpen] = useState(false);
   const site = useShiftSite(useLocalShifts().find(({ actualEnd }) => actualEnd === null));
-  useEffect(() => site && simulator.moveTo(site), [simulator, site]);
+  useEffect(() => site && simulator.setPosition(site), [simulator, site]);
 
   if (user.role !== 'guard' && finishNfcRead === null) return null;
   return (

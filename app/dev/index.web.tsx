@@ -4,6 +4,7 @@ import { createBrowserAdapters } from '../src/adapters/browser/adapters.ts';
 import { App } from '../src/App.tsx';
 import { AppProviders } from '../src/AppProviders.tsx';
 import { createSessionManager } from '../src/session/session-manager.ts';
+import { Column } from '../src/ui/Layout.tsx';
 import { createSimulator } from './simulator.tsx';
 import { SimulatorPanel } from './SimulatorPanel.tsx';
 
@@ -15,10 +16,10 @@ const simulator = createSimulator(createBrowserAdapters());
 const dependencies = { adapters: simulator.adapters, sessionManager: createSessionManager(simulator.adapters) };
 
 registerRootComponent(() => (
-  <>
+  <Column fill gap="none">
     <App {...dependencies} />
     <AppProviders {...dependencies}>
       <SimulatorPanel simulator={simulator} />
     </AppProviders>
-  </>
+  </Column>
 ));

@@ -5,6 +5,7 @@ import type { LocationFix } from '../src/adapters/location-provider.ts';
 import type { NfcReadResult } from '../src/adapters/nfc-reader.ts';
 import type { Permission } from '../src/adapters/permission.ts';
 import { createObservable } from '../src/store/observable.ts';
+import { SimulatedViewfinder } from './SimulatedViewfinder.tsx';
 import { type SimulatedTag, TagButtons } from './TagButtons.tsx';
 
 export interface SimulatorState {
@@ -21,7 +22,7 @@ const GRANTED: Permission = { getStatus: async () => 'granted', requestPermissio
 const LATITUDE_OF_200_M = 0.0018;
 const FIX_INTERVAL_MS = 1000;
 
-/** Replaces what a desktop browser lacks: NFC, codes in front of the camera, a moving location and airplane mode. */
+/** Replaces what a desktop browser lacks: NFC, a camera, a moving location and airplane mode. */
 export function createSimulator(browserAdapters: Adapters) {
   const state = createObservable<SimulatorState>({
     isAirplaneMode: false,
@@ -31,7 +32,7 @@ export function createSimulator(browserAdapters: Adapters) {
   });
   const updateState = (values: Partial<SimulatorState>) => state.setValue({ ...state.getValue(), ...values });
 
-  function moveTo(point: { lat: number | null; lng: number | null }): void {
+  function setPosition(point: { lat: number | null; lng: number | null }): void {
     if (hasCoordinates(point)) updateState({ position: point });
   }
 
@@ -57,12 +58,14 @@ export function createSimulator(browserAdapters: Adapters) {
     const { promise, resolve } = Promise.withResolvers<NfcReadResult>();
     signal.addEventListener('abort', () => resolve({ type: 'cancelled' }));
     updateState({ finishNfcRead: resolve });
-    return promise.finally(() => state.getValue().finishNfcRead === resolve && updateState({ finishNfcRead: null }));
+    return promise.finally(() => {
+      if (state.getValue().finishNfcRead === resolve) updateState({ finishNfcRead: null });
+    });
   }
 
   function QrScanner({ onScan }: QrScannerProps) {
     function scanCode(tag: SimulatedTag) {
-      moveTo(tag);
+      setPosition(tag);
       onScan(tag.value);
     }
     return <TagButtons field="qrValue" onSelect={scanCode} />;
@@ -75,6 +78,7 @@ export function createSimulator(browserAdapters: Adapters) {
         ? Promise.reject(new TypeError('airplane mode is on'))
         : browserAdapters.fetch(url, options),
     camera: { permission: GRANTED, QrScanner },
+    photoCapture: { Viewfinder: SimulatedViewfinder },
     locationProvider: { permission: GRANTED, watchLocation },
     nfcReader: {
       canListenContinuously: true,
@@ -88,9 +92,9 @@ export function createSimulator(browserAdapters: Adapters) {
     adapters,
     state,
     updateState,
-    moveTo,
+    setPosition,
     tapNfcTag(tag: SimulatedTag): void {
-      moveTo(tag);
+      setPosition(tag);
       state.getValue().finishNfcRead?.({ type: 'tag', uid: tag.value, isMifareClassic: false });
     },
     setAirplaneMode(isAirplaneMode: boolean): void {
