@@ -25,7 +25,7 @@ test('passes are listed only when their record type is chosen', async () => {
   await screen.findByText(/^Gina Guard started/);
   expect(screen.queryByText(/scanned/)).toBeNull();
 
-  await pressButton('Filters and export');
+  await pressButton('Filters and actions');
   await pressButton('Record type: All except scans');
   await pressButton('Scan', 'radio');
 

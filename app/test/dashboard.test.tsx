@@ -6,6 +6,10 @@ import { createPhone, launchApp } from './support/phone.tsx';
 
 const backend = setUpBackend();
 
+function buildSos(shift) {
+  return buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart });
+}
+
 async function launchPortal(url = '/dashboard') {
   const agency = await backend.createAgency(backend.server);
   const phone = createPhone(backend);
@@ -28,7 +32,7 @@ test('a shift that has not started is listed as due', async () => {
   await launchPortal();
 
   expect(await screen.findByText('Due to start')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Not started: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 Not started')).toBeOnTheScreen();
   expect(screen.getByText('Nobody is on duty')).toBeOnTheScreen();
 });
 
@@ -82,12 +86,42 @@ test('an event that was urgent before the app opened plays no sound', async () =
 test('a new SOS plays the sound once, although the list changes again', async () => {
   const { phone, guard, supervisor, shift, urgentEvent } = await launchWithUrgentEvent();
 
-  await guard.syncOperations(buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart }));
+  await guard.syncOperations(buildSos(shift));
   await screen.findByText('+1 more');
   await supervisor.patch(`/events/${urgentEvent.id}`, { status: 'acknowledged' });
   await waitFor(() => expect(screen.queryByText('+1 more')).toBeNull());
 
   expect(phone.alarmSignal.playSound).toHaveBeenCalledTimes(1);
+});
+
+test('an SOS that is repeated after its acknowledgement plays the sound again', async () => {
+  const { phone, guard, supervisor, shift } = await launchWithUrgentEvent();
+  await guard.syncOperations(buildSos(shift));
+  await screen.findByText('+1 more');
+  const [alert] = (await supervisor.get('/alerts?type=sos')).items;
+  await supervisor.post(`/alerts/${alert.id}/acknowledge`);
+  await waitFor(() => expect(screen.queryByText('+1 more')).toBeNull());
+
+  await guard.syncOperations(buildSos(shift));
+
+  await waitFor(() => expect(phone.alarmSignal.playSound).toHaveBeenCalledTimes(2));
+});
+
+test('on a phone an SOS precedes the counts', async () => {
+  const { guard, shift } = await launchPortal();
+
+  await guard.syncOperations(buildSos(shift));
+  await screen.findByText('SOS · Harbour depot');
+
+  expect(screen.getAllByText(/^(SOS · Harbour depot|On duty)$/)[0]).toHaveTextContent(/^SOS/);
+});
+
+test('a count opens its list with the matching filter', async () => {
+  await launchPortal();
+
+  await pressButton('0 On duty', 'link');
+
+  expect(await screen.findByRole('button', { name: 'Clear filters' })).toBeOnTheScreen();
 });
 
 test('the urgent bar opens its event', async () => {

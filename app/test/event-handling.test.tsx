@@ -84,7 +84,7 @@ test('a flag is explained in a sentence', async () => {
 test('printing saves the event as a PDF', async () => {
   const { phone } = await launchWithIncident();
 
-  await pressButton('Print (PDF)');
+  await pressButton('Download PDF');
 
   await waitFor(() => expect(phone.files.savedFiles).toMatchObject([{ name: 'Event 1 Harbour depot.pdf' }]));
 });
@@ -92,7 +92,7 @@ test('printing saves the event as a PDF', async () => {
 test('a filter narrows the list', async () => {
   await launchWithIncident('/events');
 
-  await pressButton('Filters');
+  await pressButton('Filters and actions');
   await pressButton('Status: All');
   await pressButton('Closed', 'radio');
 

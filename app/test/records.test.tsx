@@ -122,7 +122,7 @@ test('saving a record that was just restored does not archive it again', async (
   const client = await admin.post('/clients', { name: 'Former client', archived: true });
   await openPage(admin, '/clients');
 
-  await pressButton('More options');
+  await pressButton('Filters and actions');
   await pressButton('Archived', 'checkbox');
   await pressText('Former client');
   await pressButton('Restore');

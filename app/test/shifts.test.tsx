@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addMinutes } from '@patrol/domain/rules/time';
+import { addDays, addMinutes } from '@patrol/domain/rules/time';
 import { buildEnd, buildEvent, buildOperation, buildPass, buildStart } from '../../server/test/support/operations.ts';
 import { pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
@@ -35,10 +35,23 @@ test('a row of the list opens its shift', async () => {
   expect(await screen.findByText('Nothing has happened in this shift yet.')).toBeOnTheScreen();
 });
 
+test('a shift of next week is listed only on request', async () => {
+  const plannedStart = addDays(backend.server.clock.getNow(), 7);
+  const { supervisor } = await backend.createAgency(backend.server, { shift: { plannedStart } });
+  await launchApp(createPhone(backend), { signedInAs: supervisor, url: '/shifts' });
+  await screen.findByText('No shifts yet');
+
+  await pressButton('Filters and actions');
+  await pressButton('With upcoming', 'checkbox');
+
+  expect(await screen.findByText('Gina Guard')).toBeOnTheScreen();
+});
+
 test('the status filter hides other shifts', async () => {
   const { supervisor } = await backend.createAgency(backend.server);
   await launchApp(createPhone(backend), { signedInAs: supervisor, url: '/shifts' });
 
+  await pressButton('Filters and actions');
   await pressButton(/^Status: /);
   await pressButton('Cancelled', 'radio');
 

@@ -44,7 +44,7 @@ test('the role filter narrows the list', async () => {
   await openUsers();
   await screen.findByText('Sam Supervisor');
 
-  await pressButton('Filters and export');
+  await pressButton('Filters and actions');
   await pressButton('Role: All');
   await pressButton('Guard', 'radio');
 

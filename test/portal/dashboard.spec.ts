@@ -25,13 +25,13 @@ test('the Dashboard reports a lost connection and catches up afterwards', async 
   await signIn(page, supervisor);
   const notice = page.getByText('No connection. What you see may be out of date.');
   await expect(notice).toBeVisible();
-  await expect(page.getByLabel('On duty: 0')).toBeVisible();
+  await expect(page.getByLabel('0 On duty')).toBeVisible();
 
   await guard.syncOperations(buildStart(shift));
   await context.unrouteAll();
 
   await expect(notice).toBeHidden();
-  await expect(page.getByLabel('On duty: 1')).toBeVisible();
+  await expect(page.getByLabel('1 On duty')).toBeVisible();
 });
 
 test('an urgent event plays the alarm and shows a notification that opens it', async ({ page, server }) => {
@@ -116,12 +116,12 @@ test('a click on the map of a form picks coordinates', async ({ page, server }) 
   await expect(page.getByLabel('Latitude')).toHaveValue(/^\d+\.\d{1,6}$/);
 });
 
-test("the print button downloads a shift's PDF", async ({ page, server }) => {
+test("a shift's PDF can be downloaded", async ({ page, server }) => {
   const { supervisor, shift } = await createAgency(server);
   await signIn(page, supervisor, `/shifts/${shift.id}`);
   const download = page.waitForEvent('download');
 
-  await page.getByRole('button', { name: 'Print report' }).click();
+  await page.getByRole('button', { name: 'Download PDF' }).click();
 
   expect(await readFile(await (await download).path(), 'latin1')).toMatch(/^%PDF/);
 });

@@ -34,7 +34,6 @@ test('the filters of the event list survive a reload', async ({ page, server }) 
   const { guard, supervisor, shift } = await createAgency(server);
   await guard.syncOperations(buildEvent(shift), buildEvent(shift, { type: 'intervention', text: 'Pump restarted' }));
   await signIn(page, supervisor, '/events');
-  await page.getByRole('button', { name: 'Filters' }).click();
   await selectOption(page, 'Type', 'Intervention');
   await expect(page).toHaveURL(/type=intervention/);
 

@@ -59,7 +59,7 @@ test('acceptance 1: a new admin sets up a site, 3 checkpoints, a route and a gua
 
   await test.step('invite the guard', async () => {
     await openSection(page, 'Users & roles');
-    await getButton(page, 'Invite person').click();
+    await getButton(page, 'Invite').click();
     await getField(page, 'Name').fill('Nina New');
     await getField(page, 'Email').fill(generateEmail());
     await page.keyboard.press('Enter');

@@ -84,7 +84,7 @@ test('acceptance 9: a client sees only the report that was shared with it, read-
   await shareRows.click();
 
   await expect(page.getByRole('group', { name: 'Compliance' })).toContainText('67%');
-  await expect(page.getByRole('main').getByRole('button')).toHaveText([/Download PDF/, /Export CSV/]);
+  await expect(page.getByRole('main').getByRole('button')).toHaveText([/Export CSV/, /Download PDF/]);
 });
 
 test('acceptance 10: the exported CSV has one row per shift with the KPI columns', async ({ page, server }) => {

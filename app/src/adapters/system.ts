@@ -3,6 +3,8 @@ export interface System {
   languageCodes: string[];
   /** Tells a browser and its screen reader which language the page is in. */
   declareLanguage?(language: string): void;
+  /** Names a browser's tab. */
+  setPageTitle?(title: string): void;
   /** Opens a web or `tel:` URL. */
   openUrl(url: string): Promise<void>;
   /** Null in a browser, where a page cannot open its own permission settings. */

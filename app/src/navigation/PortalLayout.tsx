@@ -6,16 +6,16 @@ import { useControlUnreadCount } from '../features/messages/use-unread-count.ts'
 import { useTranslate } from '../i18n/use-translate.ts';
 import { useLiveQueries } from '../queries/use-live-queries.ts';
 import { Banner } from '../ui/Banner.tsx';
-import { useDiscardConfirmation } from '../ui/forms/UnsavedChangesProvider.tsx';
 import { Column, Row } from '../ui/Layout.tsx';
 import { HasTabBarContext } from '../ui/Screen.tsx';
 import { useIsAtLeast } from '../ui/theme.ts';
-import { findPortalItem, isItemAvailable, MORE_ITEM, PORTAL_ITEMS } from './items.ts';
+import { findPortalItem, isItemAvailable, isSectionRoot, MORE_ITEM, PORTAL_ITEMS } from './items.ts';
 import { SessionGate } from './SessionGate.tsx';
 import { Sidebar } from './Sidebar.tsx';
 import { TabBar } from './TabBar.tsx';
 import { UnavailableScreen } from './UnavailableScreen.tsx';
 import { useHeaderOptions } from './use-header-options.ts';
+import { useSectionBackButton } from './use-section-back-button.tsx';
 
 /** A tab starts a new stack. */
 function openTab(path: string): void {
@@ -25,8 +25,8 @@ function openTab(path: string): void {
 
 /** The sidebar leads to every section, so a section's first screen has no back button. */
 function getSidebarScreenOptions(routeName: string) {
-  const isSectionRoot = PORTAL_ITEMS.some(({ path }) => [path, `${path}/index`].includes(`/${routeName}`));
-  return { animation: 'none', ...(isSectionRoot && { headerBackVisible: false, headerLeft: () => null }) } as const;
+  const rootOptions = isSectionRoot(routeName) && { headerBackVisible: false, headerLeft: () => null };
+  return { animation: 'none', ...rootOptions } as const;
 }
 
 /** What a control room needs on every page. */
@@ -45,6 +45,7 @@ function RouteGate({ routeName, children }: PropsWithChildren<{ routeName: strin
   const profile = useProfile();
   const item = findPortalItem(`/${routeName}`);
   const isFocused = useIsFocused();
+  useSectionBackButton();
   // With a sidebar the stack is the browser's history and only grows, so covered screens are unmounted.
   if (useIsAtLeast('tablet') && !isFocused) return null;
   return item !== undefined && isItemAvailable(item, profile) ? children : <UnavailableScreen reason="noAccess" />;
@@ -56,20 +57,13 @@ function PortalShell() {
   const hasSidebar = useIsAtLeast('tablet');
   const activeItem = findPortalItem(usePathname());
   const badgeCounts = { '/messages': useControlUnreadCount() };
-  const runAfterDiscard = useDiscardConfirmation();
   const tabItems = PORTAL_ITEMS.filter(
     (item) => item.tabRoles?.includes(profile.user.role) && isItemAvailable(item, profile),
   );
   const activeTab = tabItems.find((item) => item === activeItem) ?? MORE_ITEM;
   return (
     <Row fill gap="none" align="stretch">
-      {hasSidebar && (
-        <Sidebar
-          activePath={activeItem?.path}
-          badgeCounts={badgeCounts}
-          onSelect={(path) => runAfterDiscard(() => router.push(path))}
-        />
-      )}
+      {hasSidebar && <Sidebar activePath={activeItem?.path} badgeCounts={badgeCounts} />}
       <Column fill gap="none">
         <Column fill gap="none" role="main">
           <HasTabBarContext value={!hasSidebar}>

@@ -15,6 +15,7 @@ import { EmptyState } from '../ui/States.tsx';
 import { useAppTheme } from '../ui/theme.ts';
 import { ToastProvider } from '../ui/ToastProvider.tsx';
 import { useIsForeground } from '../ui/use-is-foreground.ts';
+import { PageTitle } from './PageTitle.tsx';
 
 function useSessionResumption(): void {
   const { connectivity } = useAdapters();
@@ -65,6 +66,7 @@ export function RootLayout() {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
       <StatusBar style="light" />
+      <PageTitle />
       <Column fill gap="none" justify="center" style={{ backgroundColor: colors.background }}>
         <ToastProvider>
           <ConfirmProvider>

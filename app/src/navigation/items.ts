@@ -165,3 +165,8 @@ export function getAvailableGroups(profile: Profile): NavigationGroup[] {
 export function findPortalItem(pathname: string): NavigationItem | undefined {
   return PORTAL_ITEMS.find(({ path }) => pathname === path || pathname.startsWith(`${path}/`));
 }
+
+/** Whether a route, such as sites/index, is the first screen of its item. */
+export function isSectionRoot(routeName: string): boolean {
+  return PORTAL_ITEMS.some(({ path }) => [path, `${path}/index`].includes(`/${routeName}`));
+}

@@ -23,7 +23,7 @@ interface RecordListProps<Item> {
   columns: ListColumn<Item>[];
   /** Replaces the default card, which lists every column. */
   renderCard?(item: Item): ReactNode;
-  /** Search, filters and buttons. They wrap, and scroll with the list. */
+  /** Usually a ListToolbar. It scrolls with the list. */
   toolbar?: ReactNode;
   empty: EmptyStateProps;
   /** With a filter set, an empty list says that nothing matches. */
@@ -33,7 +33,7 @@ interface RecordListProps<Item> {
 }
 
 const MIN_TABLE_WIDTH = 520;
-const MIN_COLUMN_WIDTH = 130;
+const MIN_COLUMN_WIDTH = 160;
 
 function Cell({ value, isTitle }: { value: ReactNode; isTitle: boolean }) {
   return typeof value === 'string' ? (
@@ -78,11 +78,7 @@ export function RecordList<Item extends { id: string | number }>(props: RecordLi
 
   const header = (
     <View style={[styles.header, { borderColor: colors.border }]}>
-      {toolbar ? (
-        <Row wrap padding="lg" align="flex-end">
-          {toolbar}
-        </Row>
-      ) : null}
+      {toolbar ? <Column padding="lg">{toolbar}</Column> : null}
       {isTable && Boolean(query.data?.length) && (
         <Row gap="md" style={styles.columnLabels}>
           {columns.map(({ label, flex = 1 }) => (

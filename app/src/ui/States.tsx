@@ -1,7 +1,7 @@
 import { describeErrorCode } from '@patrol/domain/locales/describe';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { getErrorCode } from '../app-error.ts';
+import { getErrorCode, hasStatus } from '../app-error.ts';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { Button, type ButtonProps } from './Button.tsx';
 import { Icon, type IconName } from './Icon.tsx';
@@ -50,7 +50,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unkn
       icon="alert-circle-outline"
       title={t('common.loadFailed')}
       hint={describeErrorCode(t, getErrorCode(error))}
-      action={{ label: t('common.retry'), variant: 'secondary', onPress: onRetry }}
+      action={hasStatus(error, 404) ? undefined : { label: t('common.retry'), variant: 'secondary', onPress: onRetry }}
     />
   );
 }

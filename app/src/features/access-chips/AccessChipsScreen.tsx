@@ -1,34 +1,19 @@
 import { AccessChipListItemSchema, AccessChipSchema } from '@patrol/domain/schemas/access-chips';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
+import { SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { ACCESS_CHIPS } from '../records/collections.ts';
 import { RecordCard } from '../records/RecordCard.tsx';
 import { RecordLoader } from '../records/RecordLoader.tsx';
-import { RecordToolbar, SiteFilter } from '../records/RecordToolbar.tsx';
-import { useRecordFilters, useRecordList } from '../records/use-record-list.ts';
+import { RecordToolbar } from '../records/RecordToolbar.tsx';
+import { useRecordList } from '../records/use-record-list.ts';
 import { AccessChipForm } from './AccessChipForm.tsx';
 import { AccessStatusChip, useStatusOptions } from './chip-status.tsx';
 
-function StatusFilter() {
-  const t = useTranslate();
-  const { filters, setFilters } = useRecordFilters();
-  return (
-    <SelectInput
-      label={t('common.status')}
-      nullLabel={t('inventory.chip.allStatuses')}
-      isInline
-      isLabelHidden
-      options={useStatusOptions()}
-      value={filters.status}
-      onChange={(status) => setFilters({ status })}
-    />
-  );
-}
-
 function AccessChipList() {
   const t = useTranslate();
+  const statusOptions = useStatusOptions();
   const { listProps, addRecord } = useRecordList(ACCESS_CHIPS, AccessChipListItemSchema);
   return (
     <RecordList
@@ -47,8 +32,9 @@ function AccessChipList() {
         />
       )}
       toolbar={
-        <RecordToolbar collection={ACCESS_CHIPS} filter={<SiteFilter />}>
-          <StatusFilter />
+        <RecordToolbar collection={ACCESS_CHIPS}>
+          <SiteFilter />
+          <SelectFilter name="status" label={t('common.status')} options={statusOptions} />
         </RecordToolbar>
       }
       empty={{

@@ -1,9 +1,9 @@
 import type { AlertDetail } from '@patrol/domain/schemas/alerts';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
@@ -52,16 +52,16 @@ export function AlertDetailView({ alert }: { alert: AlertDetail }) {
           <DetailRow label={t('safety.alerts.lastRecord')}>
             {alert.lastRecordAt && formatDateTime(alert.lastRecordAt, alert.timezone)}
           </DetailRow>
-          <Row wrap>
+          <ButtonRow>
             <AcknowledgeButton alert={alert} />
             <CallGuardButton alert={alert} />
             <ResolveButton alert={alert} />
             <Button
-              variant="text"
+              icon="shield-account-outline"
               label={t('safety.alerts.openShift')}
               onPress={() => router.push(`/shifts/${alert.shiftId}`)}
             />
-          </Row>
+          </ButtonRow>
         </Column>
       </Panel>
       {alert.type !== 'shift_start_overdue' && <AlertLocationPanel alert={alert} />}

@@ -2,11 +2,10 @@ import { type Alert, ALERT_STATUSES, ALERT_TYPES, AlertDetailSchema, AlertSchema
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
 import { Icon } from '../../ui/Icon.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
-import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
-import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
+import { SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { ListDetailScreen, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -14,40 +13,19 @@ import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { AlertDetailView } from './AlertDetailView.tsx';
 import { ALERT_TYPE_APPEARANCES, AlertStatusChip } from './AlertSummary.tsx';
 
-const FILTER_NAMES = ['search', 'status', 'type', 'siteId'] as const;
+const FILTER_NAMES = ['siteId', 'status', 'type'] as const;
+const STATUS_FILTERS = ['unresolved', ...ALERT_STATUSES] as const;
 
-function AlertFilters() {
+function AlertToolbar() {
   const t = useTranslate();
-  const { filters, setFilters } = useUrlFilters(...FILTER_NAMES);
-  const filterProps = { isInline: true, nullLabel: t('common.all') };
+  const statusOptions = STATUS_FILTERS.map((value) => ({ value, label: t(`safety.status.${value}`) }));
+  const typeOptions = ALERT_TYPES.map((value) => ({ value, label: t(`safety.type.${value}`) }));
   return (
-    <>
-      <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
-      <SelectInput
-        {...filterProps}
-        label={t('common.status')}
-        options={(['unresolved', ...ALERT_STATUSES] as const).map((value) => ({
-          value,
-          label: t(`safety.status.${value}`),
-        }))}
-        value={filters.status}
-        onChange={(status) => setFilters({ status })}
-      />
-      <SelectInput
-        {...filterProps}
-        label={t('safety.alerts.type')}
-        options={ALERT_TYPES.map((value) => ({ value, label: t(`safety.type.${value}`) }))}
-        value={filters.type}
-        onChange={(type) => setFilters({ type })}
-      />
-      <RecordInput
-        {...filterProps}
-        label={t('common.site')}
-        path="/sites"
-        value={filters.siteId}
-        onChange={(siteId) => setFilters({ siteId })}
-      />
-    </>
+    <ListToolbar filterNames={FILTER_NAMES}>
+      <SiteFilter />
+      <SelectFilter name="status" label={t('common.status')} options={statusOptions} />
+      <SelectFilter name="type" label={t('safety.alerts.type')} options={typeOptions} />
+    </ListToolbar>
   );
 }
 
@@ -68,7 +46,7 @@ function AlertList() {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const { selectedId, openRecord } = useRecordNavigation('/alerts');
-  const { filters, isFiltered } = useUrlFilters(...FILTER_NAMES);
+  const { filters, isFiltered } = useUrlFilters('search', ...FILTER_NAMES);
   const getGuardName = (alert: Alert) => alert.guardName ?? t('safety.alerts.noGuard');
   const formatRaisedAt = (alert: Alert) => formatDateTime(alert.createdAt, alert.timezone);
   return (
@@ -93,7 +71,7 @@ function AlertList() {
           <Text variant="caption">{formatRaisedAt(alert)}</Text>
         </>
       )}
-      toolbar={<AlertFilters />}
+      toolbar={<AlertToolbar />}
       empty={{ icon: 'bell-check-outline', title: t('safety.alerts.none'), hint: t('safety.alerts.noneHint') }}
       isFiltered={isFiltered}
       selectedId={selectedId}

@@ -1,11 +1,12 @@
 import { AssetListItemSchema, AssetSchema } from '@patrol/domain/schemas/assets';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { ASSETS } from '../records/collections.ts';
 import { RecordCard } from '../records/RecordCard.tsx';
 import { RecordLoader } from '../records/RecordLoader.tsx';
-import { ArchivedFilter, RecordToolbar, SiteFilter } from '../records/RecordToolbar.tsx';
+import { ArchivedFilter, RecordToolbar } from '../records/RecordToolbar.tsx';
 import { useRecordList } from '../records/use-record-list.ts';
 import { AssetForm } from './AssetForm.tsx';
 
@@ -25,7 +26,8 @@ function AssetList() {
         <RecordCard title={name} details={[siteName, serial, condition]} />
       )}
       toolbar={
-        <RecordToolbar collection={ASSETS} filter={<SiteFilter />}>
+        <RecordToolbar collection={ASSETS}>
+          <SiteFilter />
           <ArchivedFilter />
         </RecordToolbar>
       }

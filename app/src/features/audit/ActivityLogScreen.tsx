@@ -8,15 +8,12 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
-import { ListExportButton } from '../../ui/DownloadButton.tsx';
 import { Column } from '../../ui/Layout.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsAtLeast } from '../../ui/theme.ts';
-import { SecondaryControls } from '../users/SecondaryControls.tsx';
 import { AuditEntryDialog } from './AuditEntryDialog.tsx';
-import { AuditFilters, useAuditFilters } from './AuditFilters.tsx';
+import { AuditToolbar, useAuditFilters } from './AuditToolbar.tsx';
 
 /** The log spans all sites, so its days and times are those of the device's time zone. */
 function getDayStart(date: string | undefined, offsetDays: number): Instant | undefined {
@@ -43,7 +40,6 @@ export function ActivityLogScreen() {
   const { formatDateTime } = useFormatter();
   const { filters, isFiltered } = useAuditFilters();
   const [selectedEntry, setSelectedEntry] = useState<AuditEntry | null>(null);
-  const isWide = useIsAtLeast('desktop');
   const { from, to, ...recordFilters } = filters;
   const parameters = { ...recordFilters, since: getDayStart(from, 0), before: getDayStart(to, 1), excludePasses: true };
   const entries = usePagedQuery('/audit-entries', AuditEntrySchema, parameters);
@@ -70,12 +66,7 @@ export function ActivityLogScreen() {
             <EntrySummary entry={entry} />
           </>
         )}
-        toolbar={
-          <SecondaryControls isWide={isWide} isInitiallyExpanded={isFiltered}>
-            <AuditFilters />
-            <ListExportButton collection="audit-entries" query={parameters} />
-          </SecondaryControls>
-        }
+        toolbar={<AuditToolbar exportQuery={parameters} />}
         empty={{ icon: 'history', title: t('audit.empty'), hint: t('audit.emptyHint') }}
         isFiltered={isFiltered}
         onPressItem={setSelectedEntry}

@@ -5,14 +5,16 @@ import {
   CheckpointSchema,
 } from '@patrol/domain/schemas/checkpoints';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
+import { ImportButton } from '../imports/ImportButton.tsx';
 import { CHECKPOINTS } from '../records/collections.ts';
 import { RecordCard } from '../records/RecordCard.tsx';
 import { RecordLoader } from '../records/RecordLoader.tsx';
-import { ArchivedFilter, ImportButton, RecordToolbar, SiteFilter } from '../records/RecordToolbar.tsx';
+import { ArchivedFilter, RecordToolbar } from '../records/RecordToolbar.tsx';
 import { useRecordFilters, useRecordList } from '../records/use-record-list.ts';
 import { PrintLabelsButton } from '../sites/PrintLabelsButton.tsx';
 import { CheckpointForm } from './CheckpointForm.tsx';
@@ -56,10 +58,17 @@ function CheckpointList() {
         />
       )}
       toolbar={
-        <RecordToolbar collection={CHECKPOINTS} filter={<SiteFilter />}>
+        <RecordToolbar
+          collection={CHECKPOINTS}
+          actions={
+            <>
+              {siteId !== undefined && <PrintLabelsButton siteId={siteId} />}
+              <ImportButton collection={CHECKPOINTS.name} />
+            </>
+          }
+        >
+          <SiteFilter />
           <ArchivedFilter />
-          {siteId !== undefined && <PrintLabelsButton siteId={siteId} />}
-          <ImportButton collection={CHECKPOINTS} />
         </RecordToolbar>
       }
       empty={{

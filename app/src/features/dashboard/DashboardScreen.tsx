@@ -1,9 +1,7 @@
 import { type Dashboard, DashboardSchema } from '@patrol/domain/schemas/dashboard';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useApiQuery } from '../../queries/use-queries.ts';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -12,7 +10,6 @@ import { QueryView } from '../../ui/States.tsx';
 import { useIsAtLeast } from '../../ui/theme.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { AlertsPanel } from '../alerts/AlertsPanel.tsx';
-import { useProfile } from '../auth/use-session.ts';
 import { OpenEventsPanel } from '../events/OpenEventsPanel.tsx';
 import { SetupChecklist } from '../organisation/SetupChecklist.tsx';
 import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
@@ -21,25 +18,26 @@ import { DashboardMap } from './DashboardMap.tsx';
 import { DesktopNotificationPrompt } from './DesktopNotificationPrompt.tsx';
 import { LiveShiftsPanel } from './LiveShiftsPanel.tsx';
 import { UpcomingShiftsPanel } from './UpcomingShiftsPanel.tsx';
+import { usePolledQuery } from './use-polled-query.ts';
 
-const REFETCH_INTERVAL_MS = 30_000;
-
-/** Also refetches on a timer, because a round becomes overdue without any change on the event stream. */
-function useDashboard() {
-  const { clock } = useAdapters();
-  const query = useApiQuery('/dashboard', DashboardSchema);
-  const { refetch, dataUpdatedAt, errorUpdatedAt } = query;
-  useEffect(
-    () => clock.startTimer(() => void refetch(), REFETCH_INTERVAL_MS),
-    [clock, refetch, dataUpdatedAt, errorUpdatedAt],
+function SetupPrompts() {
+  const { desktopNotifications } = useAdapters().alarmSignal;
+  return (
+    <>
+      <SetupChecklist />
+      <NotificationPrompt />
+      {desktopNotifications && <DesktopNotificationPrompt permission={desktopNotifications.permission} />}
+    </>
   );
-  return query;
 }
 
 function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
   const t = useTranslate();
   const now = useNow();
   const isDesktop = useIsAtLeast('desktop');
+  // Nothing may push an SOS or an urgent event off the first screen.
+  const hasUrgentRecord = dashboard.urgentAlertCount + dashboard.urgentEventCount > 0;
+  const areCountsDeferred = hasUrgentRecord && !isDesktop;
   const livePanels = (
     <>
       <LiveShiftsPanel liveShifts={dashboard.liveShifts} now={now} />
@@ -48,11 +46,14 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
   );
   return (
     <>
-      <CountStrip dashboard={dashboard} />
+      {!hasUrgentRecord && <SetupPrompts />}
+      {!areCountsDeferred && <CountStrip dashboard={dashboard} />}
       <Row gap="lg" align="flex-start">
         <Column fill gap="lg">
           <AlertsPanel />
           <OpenEventsPanel />
+          {areCountsDeferred && <CountStrip dashboard={dashboard} />}
+          {hasUrgentRecord && <SetupPrompts />}
           {!isDesktop && livePanels}
           <UpcomingShiftsPanel title={t('dashboard.dueShifts')} shifts={dashboard.dueShifts} now={now} />
           <UpcomingShiftsPanel title={t('dashboard.unassignedShifts')} shifts={dashboard.unassignedShifts} now={now} />
@@ -80,14 +81,9 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
 
 export function DashboardScreen() {
   const t = useTranslate();
-  const { user } = useProfile();
-  const { desktopNotifications } = useAdapters().alarmSignal;
-  const query = useDashboard();
+  const query = usePolledQuery('/dashboard', DashboardSchema);
   return (
     <Screen title={t('navigation.dashboard')} isFullWidth>
-      {user.role === 'admin' && <SetupChecklist />}
-      <NotificationPrompt />
-      {desktopNotifications && <DesktopNotificationPrompt permission={desktopNotifications.permission} />}
       <QueryView query={query}>{(dashboard) => <DashboardPanels dashboard={dashboard} />}</QueryView>
     </Screen>
   );

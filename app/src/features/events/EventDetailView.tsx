@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
@@ -35,24 +35,21 @@ function ReportPanel({ event }: { event: EventDetail }) {
           {event.reporterName}
         </DetailRow>
       </Column>
-      <Row wrap>
+      <ButtonRow>
         {event.shiftId !== null && (
           <Button
-            variant="text"
             icon="shield-account-outline"
             label={t('events.detail.openShift')}
             onPress={() => router.push(`/shifts/${event.shiftId}`)}
           />
         )}
         <DownloadButton
-          variant="text"
-          icon="printer-outline"
-          label={t('events.detail.print')}
+          label={t('reports.downloadPdf')}
           path={`/reports/events/${event.id}`}
           fileName={t('events.detail.fileName', { site: event.siteName, number: event.number })}
           format="pdf"
         />
-      </Row>
+      </ButtonRow>
     </Panel>
   );
 }
@@ -79,19 +76,21 @@ export function EventDetailView({ event }: { event: EventDetail }) {
   const t = useTranslate();
   const [isCloseDialogOpen, setIsCloseDialogOpen] = useState(false);
   const actions = (
-    <Row wrap justify="flex-end">
+    <ButtonRow justify="flex-end">
       <Button
         variant={event.status === 'open' ? 'secondary' : 'primary'}
         label={t('events.handling.close')}
         onPress={() => setIsCloseDialogOpen(true)}
       />
       {event.status === 'open' && <AcknowledgeButton eventId={event.id} variant="primary" />}
-    </Row>
+    </ButtonRow>
   );
   return (
     <ScreenBody footer={event.status !== 'closed' && actions}>
       <Column gap="sm">
-        <Text variant="title">{describeEvent(t, event)}</Text>
+        <Text variant="title" role="heading" aria-level={2}>
+          {describeEvent(t, event)}
+        </Text>
         <Row wrap>
           <Text variant="readout" color="muted">
             {t('events.number', { number: event.number })}

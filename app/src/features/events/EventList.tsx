@@ -1,15 +1,17 @@
 import { type FieldEvent, FieldEventSchema } from '@patrol/domain/schemas/events';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
-import { Button } from '../../ui/Button.tsx';
+import { ListExportButton } from '../../ui/DownloadButton.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { describeEvent, EVENT_TYPE_ICONS } from './appearance.ts';
 import { EventStatusChip, SeverityChip } from './EventChips.tsx';
-import { EventFilters, useEventFilters } from './EventFilters.tsx';
+import { EVENT_FILTER_NAMES, EventFilters } from './EventFilters.tsx';
 
 function EventSummary({ event }: { event: FieldEvent }) {
   const t = useTranslate();
@@ -41,7 +43,7 @@ export function EventList() {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const { selectedId, openRecord } = useRecordNavigation('/events');
-  const { filters, isFiltered } = useEventFilters();
+  const { filters, isFiltered } = useUrlFilters('search', ...EVENT_FILTER_NAMES);
   const formatCreation = ({ createdAt, timezone }: FieldEvent) => formatDateTime(createdAt, timezone);
   const formatEventNumber = ({ number }: FieldEvent) => t('events.number', { number });
   return (
@@ -75,13 +77,13 @@ export function EventList() {
         </>
       )}
       toolbar={
-        <EventFilters>
-          <Button
-            icon="phone-plus-outline"
-            label={t('events.phonedIn.action')}
-            onPress={() => openRecord(NEW_RECORD_ID)}
-          />
-        </EventFilters>
+        <ListToolbar
+          filterNames={EVENT_FILTER_NAMES}
+          addAction={{ label: t('events.phonedIn.action'), onPress: () => openRecord(NEW_RECORD_ID) }}
+          secondaryActions={<ListExportButton collection="events" query={filters} />}
+        >
+          <EventFilters />
+        </ListToolbar>
       }
       empty={{ icon: EVENT_TYPE_ICONS.incident, title: t('events.list.empty'), hint: t('events.list.emptyHint') }}
       isFiltered={isFiltered}

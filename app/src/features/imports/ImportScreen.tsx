@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button, IconButton } from '../../ui/Button.tsx';
+import { Button, ButtonRow, IconButton } from '../../ui/Button.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
@@ -84,7 +84,7 @@ function ImportSteps({ collection, siteId }: { collection: ImportCollection; sit
   const hasFile = state.type === 'previewed' || state.type === 'rejected';
   const counts = state.type === 'previewed' ? countRowsByAction(state.result) : null;
   const writtenRowCount = counts === null ? 0 : counts.create + counts.change;
-  const footer =
+  const mainButton =
     state.type === 'previewed' && writtenRowCount > 0 ? (
       <Button
         variant="primary"
@@ -103,7 +103,11 @@ function ImportSteps({ collection, siteId }: { collection: ImportCollection; sit
       />
     );
   return (
-    <Screen key={state.type} title={t('navigation.import')} footer={footer}>
+    <Screen
+      key={state.type}
+      title={t('navigation.import')}
+      footer={<ButtonRow justify="flex-end">{mainButton}</ButtonRow>}
+    >
       {state.type === 'imported' && <ImportedBanner collection={collection} result={state.result} />}
       {hasFile ? (
         <Panel isFlush>

@@ -4,12 +4,11 @@ import { type InboxEntry, InboxEntrySchema } from '@patrol/domain/schemas/messag
 import { useState } from 'react';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
-import { Button } from '../../ui/Button.tsx';
 import { CountBadge } from '../../ui/CountBadge.tsx';
-import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
-import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
+import { CheckboxFilter } from '../../ui/inputs/Filters.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { ListDetailScreen, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useNow } from '../../ui/use-now.ts';
@@ -35,7 +34,7 @@ function ThreadList() {
   const now = useNow();
   const { formatDay } = useFormatter();
   const { selectedId, openRecord } = useRecordNavigation('/messages');
-  const { filters, isFiltered, setFilters } = useUrlFilters('search', 'unread');
+  const { filters, isFiltered } = useUrlFilters('search', 'unread');
   const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
   const describeShift = (entry: InboxEntry) => `${entry.siteName} · ${formatDay(entry.plannedStart, entry.timezone)}`;
   const describeEntryAge = (entry: InboxEntry) => describeAge(t, getMinutesBetween(entry.lastSentAt, now));
@@ -46,20 +45,12 @@ function ThreadList() {
   }
 
   const toolbar = (
-    <>
-      <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
-      <CheckboxInput
-        label={t('messages.unreadOnly')}
-        value={filters.unread === 'true'}
-        onChange={(isChecked) => setFilters({ unread: isChecked ? 'true' : null })}
-      />
-      <Button
-        variant="primary"
-        icon="plus"
-        label={t('messages.newMessage')}
-        onPress={() => setIsChoosingRecipient(true)}
-      />
-    </>
+    <ListToolbar
+      filterNames={['unread']}
+      addAction={{ label: t('messages.newMessage'), onPress: () => setIsChoosingRecipient(true) }}
+    >
+      <CheckboxFilter name="unread" label={t('messages.unreadOnly')} />
+    </ListToolbar>
   );
   return (
     <>

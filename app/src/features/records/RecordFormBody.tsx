@@ -1,10 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import type { FormStatus } from '../../ui/forms/use-schema-form.ts';
-import { Row } from '../../ui/Layout.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import type { RecordEditor } from './use-record-editor.ts';
 import { useRecordRemoval } from './use-record-removal.ts';
@@ -54,7 +53,7 @@ export function RecordFormBody({
       )}
       {children}
       {record && (
-        <Row wrap>
+        <ButtonRow>
           {record.archived === false && (
             <Button
               icon="archive-outline"
@@ -70,7 +69,7 @@ export function RecordFormBody({
             isBusy={isDeleting}
             onPress={deleteRecord}
           />
-        </Row>
+        </ButtonRow>
       )}
     </FormBody>
   );

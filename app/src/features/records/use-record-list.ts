@@ -4,8 +4,10 @@ import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.ts
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import type { Collection } from './collections.ts';
 
+export const RECORD_FILTER_NAMES = ['siteId', 'archived', 'status'] as const;
+
 export function useRecordFilters() {
-  return useUrlFilters('search', 'siteId', 'archived', 'status');
+  return useUrlFilters('search', ...RECORD_FILTER_NAMES);
 }
 
 /** `listProps` connect a RecordList to the collection, filtered as the URL says. */

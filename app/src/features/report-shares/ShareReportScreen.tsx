@@ -12,7 +12,7 @@ import { readJson } from '../../api/http-client.ts';
 import { useLanguage, useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, useApi, useApiQuery } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
@@ -83,7 +83,7 @@ function ShareForm({ sites }: { sites: Site[] }) {
   const footer = (
     <>
       {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
-      <Row justify="flex-end">
+      <ButtonRow justify="flex-end">
         <Button
           variant="primary"
           icon="send-outline"
@@ -92,7 +92,7 @@ function ShareForm({ sites }: { sites: Site[] }) {
           isDisabled={previewQuery.data === undefined}
           onPress={form.submitForm}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

@@ -54,6 +54,13 @@ function SharedReport({ share, report }: { share: ReportShare; report: Report })
   return (
     <>
       <ReportHeading type={share.type} subtitle={subtitle}>
+        {!isClient && <RevokeButton share={share} />}
+        <DownloadButton
+          label={t('common.exportCsv')}
+          format="csv"
+          path={`/media/${share.csvFileKey}`}
+          fileName={fileName}
+        />
         <DownloadButton
           variant="primary"
           label={t('reports.downloadPdf')}
@@ -61,13 +68,6 @@ function SharedReport({ share, report }: { share: ReportShare; report: Report })
           path={`/media/${share.fileKey}`}
           fileName={fileName}
         />
-        <DownloadButton
-          label={t('common.exportCsv')}
-          format="csv"
-          path={`/media/${share.csvFileKey}`}
-          fileName={fileName}
-        />
-        {!isClient && <RevokeButton share={share} />}
       </ReportHeading>
       <ReportFacts report={report} />
       <ReportContent report={report} />

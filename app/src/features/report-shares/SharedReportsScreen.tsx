@@ -2,10 +2,11 @@ import { describePeriod, describeSites } from '@patrol/domain/report-views/descr
 import { type ReportShare, ReportShareSchema } from '@patrol/domain/schemas/report-shares';
 import { router } from 'expo-router';
 import { usePagedQuery } from '../../queries/use-queries.ts';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
-import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
+import { SiteFilter } from '../../ui/inputs/Filters.tsx';
+import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { type ListColumn, RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { useProfile } from '../auth/use-session.ts';
 import { useLocaliser } from '../reports/use-localiser.ts';
@@ -14,21 +15,12 @@ export function SharedReportsScreen() {
   const localiser = useLocaliser();
   const { t, formatDateTime } = localiser;
   const isClient = useProfile().user.role === 'client';
-  const { filters, isFiltered, setFilters } = useUrlFilters('search', 'siteId');
+  const { filters, isFiltered } = useUrlFilters('search', 'siteId');
   const clientColumn: ListColumn<ReportShare> = { label: t('common.client'), render: (share) => share.clientName };
   const toolbar = (
-    <>
-      <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
-      <RecordInput
-        isInline
-        isLabelHidden
-        label={t('common.site')}
-        path="/sites"
-        nullLabel={t('reports.allSites')}
-        value={filters.siteId}
-        onChange={(siteId) => setFilters({ siteId })}
-      />
-    </>
+    <ListToolbar filterNames={['siteId']}>
+      <SiteFilter />
+    </ListToolbar>
   );
   return (
     <Screen title={t('navigation.sharedReports')} isScrollable={false}>
@@ -41,6 +33,15 @@ export function SharedReportsScreen() {
           { label: t('reports.period'), render: (share) => describePeriod(localiser, share) },
           { label: t('shares.issued'), render: (share) => formatDateTime(share.createdAt) },
         ]}
+        renderCard={(share) => (
+          <>
+            <Text variant="strong">{t(`reports.type.${share.type}`)}</Text>
+            <Text>{describePeriod(localiser, share)}</Text>
+            <Text variant="caption">
+              {[!isClient && share.clientName, describeSites(localiser, share.siteNames)].filter(Boolean).join(' · ')}
+            </Text>
+          </>
+        )}
         toolbar={!isClient && toolbar}
         empty={{
           icon: 'file-check-outline',

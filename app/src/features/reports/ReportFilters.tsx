@@ -2,7 +2,7 @@ import { PERIOD_PRESETS, type PeriodPreset } from '@patrol/domain/rules/report-p
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { DateInput } from '../../ui/inputs/DateInput.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
+import { SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { useReportFilters } from './use-report-filters.ts';
@@ -11,7 +11,7 @@ const PERIOD_CHOICES = [...PERIOD_PRESETS, 'custom'] as const;
 
 export function ReportFilters({ periodError }: { periodError?: string }) {
   const t = useTranslate();
-  const { availableTypes, type, siteId, preset, period, setFilters } = useReportFilters();
+  const { availableTypes, type, preset, period, setFilters } = useReportFilters();
 
   function selectPreset(choice: PeriodPreset | 'custom' | null) {
     setFilters(choice === 'custom' ? { preset: null, ...period } : { preset: choice, from: null, to: null });
@@ -27,16 +27,10 @@ export function ReportFilters({ periodError }: { periodError?: string }) {
         onChange={(value) => setFilters({ type: value })}
       />
       <Row wrap align="flex-start">
-        <RecordInput
-          isInline
-          label={t('common.site')}
-          path="/sites"
-          nullLabel={t('reports.allSites')}
-          value={siteId}
-          onChange={(value) => setFilters({ siteId: value })}
-        />
+        <SiteFilter />
         <SelectInput
           isInline
+          isLabelInside
           label={t('reports.period')}
           options={PERIOD_CHOICES.map((value) => ({ value, label: t(`reports.preset.${value}`) }))}
           value={preset}
@@ -46,12 +40,14 @@ export function ReportFilters({ periodError }: { periodError?: string }) {
           <>
             <DateInput
               isInline
+              isLabelInside
               label={t('reports.from')}
               value={period.from}
               onChange={(from) => setFilters({ from })}
             />
             <DateInput
               isInline
+              isLabelInside
               label={t('reports.to')}
               value={period.to}
               error={periodError}

@@ -1,7 +1,8 @@
 import type { ReportType } from '@patrol/domain/schemas/reports';
-import { Children, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { ButtonRow } from '../../ui/Button.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsAtLeast } from '../../ui/theme.ts';
@@ -18,9 +19,9 @@ export function ReportHeading({ type, subtitle, children }: PropsWithChildren<{ 
         </Text>
         <Text color="muted">{subtitle}</Text>
       </Column>
-      <Row wrap style={[styles.shrink, !isTablet && styles.grow]}>
-        {Children.map(children, (button) => button && <View style={styles.grow}>{button}</View>)}
-      </Row>
+      <View style={[styles.shrink, !isTablet && styles.grow]}>
+        <ButtonRow>{children}</ButtonRow>
+      </View>
     </Row>
   );
 }

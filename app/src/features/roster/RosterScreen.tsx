@@ -11,14 +11,15 @@ import { Button } from '../../ui/Button.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState, QueryView } from '../../ui/States.tsx';
+import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsAtLeast } from '../../ui/theme.ts';
-import { useProfile } from '../auth/use-session.ts';
 import { DayAgenda } from './DayAgenda.tsx';
 import { DayStrip } from './DayStrip.tsx';
 import { NoSitesState } from './NoSitesState.tsx';
 import { buildRosterRows, type RosterRow, selectUnassigned, sumPlannedMinutes } from './roster-rows.ts';
-import { RosterFilters, useRosterFilters } from './RosterFilters.tsx';
+import { RosterToolbar, useRosterFilters } from './RosterToolbar.tsx';
+import { UNASSIGNED_APPEARANCE } from './ShiftTile.tsx';
 import { useToday } from './use-today.ts';
 import { WeekGrid } from './WeekGrid.tsx';
 import { WeekNavigation } from './WeekNavigation.tsx';
@@ -40,13 +41,13 @@ export function RosterScreen() {
   const t = useTranslate();
   const today = useToday();
   const isDesktop = useIsAtLeast('desktop');
-  const isAdmin = useProfile().user.role === 'admin';
   const { view, siteId, guardId, setFilters, ...filters } = useRosterFilters();
   const date = v.is(DateSchema, filters.date) ? filters.date : today;
   const week = getWeekStart(date);
   const dates = useMemo(() => getWeekDates(week), [week]);
   const rosterQuery = useApiQuery('/roster', RosterSchema, { week, siteId, guardId });
   const shifts = rosterQuery.data?.shifts ?? [];
+  const unassignedCount = selectUnassigned(shifts).length;
   const rows = useRosterRows(rosterQuery.data);
 
   const selectDate = (selectedDate: string) => setFilters({ date: selectedDate });
@@ -61,13 +62,6 @@ export function RosterScreen() {
   const navigation = <WeekNavigation date={date} today={today} onChange={selectDate} />;
   const planButton = (
     <Button variant="primary" icon="plus" label={t('roster.planShift')} onPress={() => openPlanForm(date)} />
-  );
-  const importButton = isAdmin && (
-    <Button
-      icon="table-arrow-up"
-      label={t('navigation.import')}
-      onPress={() => router.push('/import?collection=shifts')}
-    />
   );
   const emptyState = (
     <QueryView query={rosterQuery}>
@@ -90,7 +84,14 @@ export function RosterScreen() {
       <Screen title={t('navigation.roster')} isScrollable={false} footer={planButton}>
         {navigation}
         <DayStrip dates={dates} selectedDate={date} shifts={shifts} onSelect={selectDate} />
-        <DayAgenda {...{ rows, view, date, emptyState }} toolbar={<RosterFilters>{importButton}</RosterFilters>} />
+        <DayAgenda
+          {...{ rows, view, date, emptyState }}
+          toolbar={
+            <Column padding="md">
+              <RosterToolbar />
+            </Column>
+          }
+        />
       </Screen>
     );
   }
@@ -105,11 +106,13 @@ export function RosterScreen() {
                 {t('roster.shiftCount', { count: shifts.length })} · {describeDuration(t, sumPlannedMinutes(shifts))}
               </Text>
             )}
+            {unassignedCount > 0 && (
+              <StatusChip {...UNASSIGNED_APPEARANCE} label={t('roster.unassignedCount', { count: unassignedCount })} />
+            )}
           </Row>
-          {importButton}
           {planButton}
         </Row>
-        <RosterFilters unassignedCount={selectUnassigned(shifts).length} />
+        <RosterToolbar />
       </Column>
       <WeekGrid {...{ rows, view, dates, today, emptyState }} onPlan={openPlanForm} />
     </Screen>

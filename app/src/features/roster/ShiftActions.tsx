@@ -2,11 +2,9 @@ import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import { type ComponentType, useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
 import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
-import { useIsAtLeast } from '../../ui/theme.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { CorrectTimesDialog } from './CorrectTimesDialog.tsx';
@@ -30,7 +28,7 @@ function DeleteShiftButton({ shiftId }: { shiftId: string }) {
     showToast(t('roster.deleted'));
     closeRecord();
   });
-  return <Button variant="text" icon="trash-can-outline" label={t('common.delete')} onPress={deleteShift} />;
+  return <Button variant="danger" icon="trash-can-outline" label={t('common.delete')} onPress={deleteShift} />;
 }
 
 export function ShiftActions({ shift }: { shift: ShiftDetail }) {
@@ -38,7 +36,6 @@ export function ShiftActions({ shift }: { shift: ShiftDetail }) {
   const showToast = useToast();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const openDialog = (Component: OpenDialog['Component']) => setDialog({ Component, shift });
-  const isWide = useIsAtLeast('tablet');
   const hasStarted = shift.actualStart !== null;
   if (shift.cancelledAt !== null && dialog === null) return null;
 
@@ -48,7 +45,7 @@ export function ShiftActions({ shift }: { shift: ShiftDetail }) {
   }
 
   const buttons = (
-    <>
+    <ButtonRow>
       {!hasStarted && (
         <Button
           variant={shift.guardId === null ? 'primary' : 'secondary'}
@@ -70,11 +67,11 @@ export function ShiftActions({ shift }: { shift: ShiftDetail }) {
         />
       )}
       {shift.status === 'planned' && shift.lastRecordAt === null && <DeleteShiftButton shiftId={shift.id} />}
-    </>
+    </ButtonRow>
   );
   return (
     <>
-      {isWide ? <Row wrap>{buttons}</Row> : <Column gap="sm">{buttons}</Column>}
+      {buttons}
       {dialog && <dialog.Component shift={dialog.shift} onSaved={finishDialog} onClose={() => setDialog(null)} />}
     </>
   );

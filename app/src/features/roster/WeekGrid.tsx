@@ -117,7 +117,7 @@ export function WeekGrid({ rows, today, emptyState, ...rowProps }: WeekGridProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: 1 },
   header: { borderTopWidth: 1 },
-  nameCell: { width: '16%', paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+  nameCell: { width: '16%', paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
   dayCell: { flex: 1, gap: SPACING.xs, padding: SPACING.xs, borderLeftWidth: 1 },
   headerCell: { justifyContent: 'center' },
   emptyCell: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: TARGET_SIZE, borderRadius: RADIUS },

@@ -1,12 +1,13 @@
 import { RouteListItemSchema, RouteSchema } from '@patrol/domain/schemas/routes';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { ROUTES } from '../records/collections.ts';
 import { RecordCard } from '../records/RecordCard.tsx';
 import { RecordLoader } from '../records/RecordLoader.tsx';
-import { ArchivedFilter, RecordToolbar, SiteFilter } from '../records/RecordToolbar.tsx';
+import { ArchivedFilter, RecordToolbar } from '../records/RecordToolbar.tsx';
 import { useRecordList } from '../records/use-record-list.ts';
 import { describeRouteTiming } from './describe-route.ts';
 import { RouteForm } from './RouteForm.tsx';
@@ -37,7 +38,8 @@ function RouteList() {
         />
       )}
       toolbar={
-        <RecordToolbar collection={ROUTES} filter={<SiteFilter />}>
+        <RecordToolbar collection={ROUTES}>
+          <SiteFilter />
           <ArchivedFilter />
         </RecordToolbar>
       }

@@ -5,7 +5,7 @@ import type { ShiftDetail, ShiftFlag } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
@@ -54,7 +54,7 @@ function ShiftButtons({ shift }: { shift: ShiftDetail }) {
   const callNumber = usePhoneCall();
   const { guardPhone } = shift;
   return (
-    <Row wrap>
+    <ButtonRow>
       {guardPhone !== null && (
         <Button icon="phone" label={t('dashboard.shifts.call')} onPress={() => callNumber(guardPhone)} />
       )}
@@ -66,13 +66,12 @@ function ShiftButtons({ shift }: { shift: ShiftDetail }) {
         />
       )}
       <DownloadButton
-        icon="printer-outline"
-        label={t('dashboard.shifts.print')}
+        label={t('reports.downloadPdf')}
         path={`/reports/shifts/${shift.id}`}
         format="pdf"
         fileName={`shift-${toLocalDateTime(shift.plannedStart, shift.timezone).date}`}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -83,24 +82,28 @@ export function ShiftHeader({ shift }: { shift: ShiftDetail }) {
     corrected: shift.correctionReason,
   };
   return (
-    <Panel>
-      <Row wrap justify="space-between">
+    <>
+      <Column gap="sm">
         <Text variant="title" role="heading" aria-level={2}>
           {shift.siteName}
         </Text>
-        <ShiftStatusChip shift={shift} />
-      </Row>
-      <ShiftFields shift={shift} />
-      {shift.flags.map((flag) => (
-        <Banner
-          key={flag}
-          tone="warning"
-          icon="flag"
-          message={[t(`patrol.shiftFlag.${flag}`), flagReasons[flag]].filter(Boolean).join(': ')}
-        />
-      ))}
-      <ShiftButtons shift={shift} />
-      <ShiftActions shift={shift} />
-    </Panel>
+        <Row>
+          <ShiftStatusChip shift={shift} />
+        </Row>
+      </Column>
+      <Panel>
+        <ShiftFields shift={shift} />
+        {shift.flags.map((flag) => (
+          <Banner
+            key={flag}
+            tone="warning"
+            icon="flag"
+            message={[t(`patrol.shiftFlag.${flag}`), flagReasons[flag]].filter(Boolean).join(': ')}
+          />
+        ))}
+        <ShiftButtons shift={shift} />
+        <ShiftActions shift={shift} />
+      </Panel>
+    </>
   );
 }

@@ -1,68 +1,60 @@
+import { addMinutes } from '@patrol/domain/rules/time';
 import { SHIFT_STATUSES, type ShiftDetail, ShiftDetailSchema } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
-import { Button, IconButton } from '../../ui/Button.tsx';
-import { DateInput } from '../../ui/inputs/DateInput.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
-import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
-import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { ListExportButton } from '../../ui/DownloadButton.tsx';
+import { CheckboxFilter, DateFilter, GuardFilter, SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useNow } from '../../ui/use-now.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { ShiftStatusChip } from '../patrol/StateChips.tsx';
 
-const FILTER_NAMES = ['search', 'siteId', 'guardId', 'status', 'date'] as const;
+const FILTER_NAMES = ['siteId', 'guardId', 'status', 'date', 'upcoming'] as const;
 const STATUS_FILTERS = [...SHIFT_STATUSES, 'cancelled'] as const;
+/** The list is newest first, so months of planned shifts would otherwise precede the current ones. */
+const HORIZON_MINUTES = 180;
 
-function ShiftFilters() {
+function useShiftParameters() {
+  const { filters, isFiltered } = useUrlFilters('search', ...FILTER_NAMES);
+  const { upcoming, status, ...otherFilters } = filters;
+  // Whole hours, because a changed parameter reloads the list from its first page.
+  const horizon = `${addMinutes(useNow(), HORIZON_MINUTES).slice(0, 13)}:00:00.000Z`;
+  const includesUpcoming = Boolean(upcoming ?? filters.date) || status === 'planned' || status === 'cancelled';
+  const parameters = {
+    ...otherFilters,
+    ...(status === 'cancelled' ? { cancelled: 'true' } : { status }),
+    startsBefore: includesUpcoming ? undefined : horizon,
+  };
+  return { parameters, isFiltered };
+}
+
+function ShiftToolbar() {
   const t = useTranslate();
-  const { filters, setFilters } = useUrlFilters(...FILTER_NAMES);
+  const { parameters } = useShiftParameters();
+  const statusOptions = STATUS_FILTERS.map((value) => ({ value, label: t(`patrol.shiftStatus.${value}`) }));
+  const openRejectedOperations = () => router.push('/shifts/rejected-operations');
   return (
-    <>
-      <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
-      <RecordInput
-        isInline
-        path="/sites"
-        label={t('common.site')}
-        nullLabel={t('common.all')}
-        value={filters.siteId}
-        onChange={(siteId) => setFilters({ siteId })}
-      />
-      <RecordInput
-        isInline
-        path="/users"
-        query={{ role: 'guard' }}
-        label={t('common.guard')}
-        nullLabel={t('common.all')}
-        value={filters.guardId}
-        onChange={(guardId) => setFilters({ guardId })}
-      />
-      <SelectInput
-        isInline
-        label={t('common.status')}
-        nullLabel={t('common.all')}
-        options={STATUS_FILTERS.map((value) => ({ value, label: t(`patrol.shiftStatus.${value}`) }))}
-        value={filters.status}
-        onChange={(status) => setFilters({ status })}
-      />
-      <DateInput
-        isInline
-        label={t('dashboard.shifts.date')}
-        value={filters.date}
-        onChange={(date) => setFilters({ date })}
-      />
-      {filters.date !== undefined && (
-        <IconButton icon="close" label={t('dashboard.shifts.clearDate')} onPress={() => setFilters({ date: null })} />
-      )}
-      <Button
-        variant="text"
-        label={t('dashboard.rejected.title')}
-        onPress={() => router.push('/shifts/rejected-operations')}
-      />
-    </>
+    <ListToolbar
+      filterNames={FILTER_NAMES}
+      secondaryActions={
+        <>
+          <Button icon="cloud-alert-outline" label={t('dashboard.rejected.title')} onPress={openRejectedOperations} />
+          <ListExportButton collection="shifts" query={parameters} />
+        </>
+      }
+    >
+      <SiteFilter />
+      <GuardFilter />
+      <SelectFilter name="status" label={t('common.status')} options={statusOptions} />
+      <DateFilter name="date" label={t('dashboard.shifts.date')} />
+      <CheckboxFilter name="upcoming" label={t('dashboard.shifts.includeUpcoming')} />
+    </ListToolbar>
   );
 }
 
@@ -86,8 +78,7 @@ export function ShiftList() {
   const t = useTranslate();
   const { formatDate, formatTimeRange } = useFormatter();
   const { selectedId, openRecord } = useRecordNavigation('/shifts');
-  const { filters, isFiltered } = useUrlFilters(...FILTER_NAMES);
-  const parameters = filters.status === 'cancelled' ? { ...filters, status: undefined, cancelled: 'true' } : filters;
+  const { parameters, isFiltered } = useShiftParameters();
   const getGuardName = (shift: ShiftDetail) => shift.guardName ?? t('dashboard.shifts.unassigned');
   const formatPlannedTime = ({ plannedStart, plannedEnd, timezone }: ShiftDetail) =>
     `${formatDate(plannedStart, timezone)} · ${formatTimeRange(plannedStart, plannedEnd, timezone)}`;
@@ -114,7 +105,7 @@ export function ShiftList() {
           <Text variant="caption">{formatPlannedTime(shift)}</Text>
         </Column>
       )}
-      toolbar={<ShiftFilters />}
+      toolbar={<ShiftToolbar />}
       empty={{
         icon: 'shield-outline',
         title: t('dashboard.shifts.empty'),

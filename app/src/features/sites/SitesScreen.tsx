@@ -5,10 +5,11 @@ import { RecordList } from '../../ui/RecordList.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useProfile } from '../auth/use-session.ts';
+import { ImportButton } from '../imports/ImportButton.tsx';
 import { SITES } from '../records/collections.ts';
 import { RecordCard } from '../records/RecordCard.tsx';
 import { RecordLoader } from '../records/RecordLoader.tsx';
-import { ArchivedFilter, ImportButton, RecordToolbar } from '../records/RecordToolbar.tsx';
+import { ArchivedFilter, RecordToolbar } from '../records/RecordToolbar.tsx';
 import { useRecordList } from '../records/use-record-list.ts';
 import { SiteDetail } from './SiteDetail.tsx';
 import { SiteForm } from './SiteForm.tsx';
@@ -38,9 +39,8 @@ function SiteList({ isAdmin }: { isAdmin: boolean }) {
         />
       )}
       toolbar={
-        <RecordToolbar collection={SITES}>
+        <RecordToolbar collection={SITES} actions={isAdmin && <ImportButton collection={SITES.name} />}>
           <ArchivedFilter />
-          {isAdmin && <ImportButton collection={SITES} />}
         </RecordToolbar>
       }
       empty={{

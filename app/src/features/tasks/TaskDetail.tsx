@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { useDiscardConfirmation } from '../../ui/forms/UnsavedChangesProvider.tsx';
-import { Row } from '../../ui/Layout.tsx';
 import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { useAction } from '../../ui/use-action.ts';
@@ -31,7 +30,9 @@ function DeleteTaskButton({ task }: { task: Task }) {
     });
     if (isConfirmed) await api.delete(`/tasks/${task.id}`).then(closeRecord);
   });
-  return <Button variant="danger" label={t('common.delete')} isBusy={isBusy} onPress={deleteTask} />;
+  return (
+    <Button variant="danger" icon="trash-can-outline" label={t('common.delete')} isBusy={isBusy} onPress={deleteTask} />
+  );
 }
 
 function ResultLocation({ task }: { task: Task }) {
@@ -66,13 +67,13 @@ export function TaskDetail({ task }: { task: Task }) {
         {task.photoKey !== null && <StoredPhotos mediaKeys={[task.photoKey]} />}
         <ResultLocation task={task} />
       </TaskResultPanel>
-      <Row wrap>
+      <ButtonRow>
         {task.status === 'assigned' && (
           <Button icon="pencil-outline" label={t('common.edit')} onPress={() => setMode('edit')} />
         )}
         <Button icon="content-copy" label={t('tasks.assignCopy')} onPress={() => setMode('copy')} />
         {task.status === 'assigned' && <DeleteTaskButton task={task} />}
-      </Row>
+      </ButtonRow>
     </ScreenBody>
   );
 }

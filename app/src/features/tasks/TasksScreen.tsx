@@ -2,41 +2,35 @@ import { NO_VALUE } from '@patrol/domain/locales/format';
 import { TASK_STATUSES, TaskSchema } from '@patrol/domain/schemas/tasks';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
-import { Button } from '../../ui/Button.tsx';
 import { ListExportButton } from '../../ui/DownloadButton.tsx';
-import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
-import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
+import { SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { ListDetailScreen, NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
-import { SiteFilter } from '../records/RecordToolbar.tsx';
 import { TaskDetail } from './TaskDetail.tsx';
 import { TaskForm } from './TaskForm.tsx';
 import { TaskCard, TaskStatusChips } from './TaskParts.tsx';
+
+const FILTER_NAMES = ['siteId', 'status'] as const;
 
 function TaskList() {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
   const { selectedId, openRecord } = useRecordNavigation('/tasks');
-  const { filters, isFiltered, setFilters } = useUrlFilters('search', 'siteId', 'status');
+  const { filters, isFiltered } = useUrlFilters('search', ...FILTER_NAMES);
   const addTask = () => openRecord(NEW_RECORD_ID);
+  const statusOptions = TASK_STATUSES.map((value) => ({ value, label: t(`tasks.status.${value}`) }));
   const toolbar = (
-    <>
-      <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
+    <ListToolbar
+      filterNames={FILTER_NAMES}
+      addAction={{ label: t('tasks.newTask'), onPress: addTask }}
+      secondaryActions={<ListExportButton collection="tasks" query={filters} />}
+    >
       <SiteFilter />
-      <SelectInput
-        isInline
-        isLabelHidden
-        label={t('common.status')}
-        options={TASK_STATUSES.map((value) => ({ value, label: t(`tasks.status.${value}`) }))}
-        nullLabel={t('tasks.anyStatus')}
-        value={filters.status}
-        onChange={(status) => setFilters({ status })}
-      />
-      <Button variant="primary" icon="plus" label={t('tasks.newTask')} onPress={addTask} />
-      <ListExportButton collection="tasks" query={filters} />
-    </>
+      <SelectFilter name="status" label={t('common.status')} options={statusOptions} />
+    </ListToolbar>
   );
   return (
     <RecordList

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
-import { Row } from '../../ui/Layout.tsx';
 import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -78,15 +77,21 @@ export function UserActions({ user }: { user: User }) {
           onPress={() => router.push(`/privacy?userId=${id}`)}
         />
       </Panel>
-      <Row wrap>
+      <ButtonRow>
         <Button
           icon={user.active ? 'account-off-outline' : 'account-check-outline'}
           label={t(user.active ? 'users.deactivate' : 'users.reactivate')}
           isBusy={isToggling}
           onPress={toggleActive}
         />
-        <Button variant="danger" label={t('common.delete')} isBusy={isDeleting} onPress={deleteUser} />
-      </Row>
+        <Button
+          variant="danger"
+          icon="trash-can-outline"
+          label={t('common.delete')}
+          isBusy={isDeleting}
+          onPress={deleteUser}
+        />
+      </ButtonRow>
     </>
   );
 }

@@ -1,23 +1,20 @@
 import { ClientSchema } from '@patrol/domain/schemas/clients';
 import { SiteSchema } from '@patrol/domain/schemas/sites';
 import { ROLES, type User, UserSchema } from '@patrol/domain/schemas/users';
-import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, usePagedQuery } from '../../queries/use-queries.ts';
-import { Button } from '../../ui/Button.tsx';
 import { ListExportButton } from '../../ui/DownloadButton.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
-import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
-import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
+import { SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useIsAtLeast } from '../../ui/theme.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
-import { SecondaryControls } from './SecondaryControls.tsx';
+import { ImportButton } from '../imports/ImportButton.tsx';
 import { UserStatusChip } from './UserStatusChip.tsx';
 
+const FILTER_NAMES = ['siteId', 'role', 'active'] as const;
 const MAX_LISTED_SITE_COUNT = 2;
 
 /** Returns a function that says in a few words what a user can reach. */
@@ -44,15 +41,38 @@ function UserIdentity({ user }: { user: User }) {
   );
 }
 
+function UserToolbar({ onInvite }: { onInvite(): void }) {
+  const t = useTranslate();
+  const { filters } = useUrlFilters('search', ...FILTER_NAMES);
+  const roleOptions = ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }));
+  const statusOptions = [
+    { value: 'true', label: t('users.status.accepted') },
+    { value: 'false', label: t('users.status.deactivated') },
+  ];
+  return (
+    <ListToolbar
+      filterNames={FILTER_NAMES}
+      addAction={{ label: t('users.invite'), onPress: onInvite }}
+      secondaryActions={
+        <>
+          <ImportButton collection="users" />
+          <ListExportButton collection="users" query={filters} />
+        </>
+      }
+    >
+      <SiteFilter />
+      <SelectFilter name="role" label={t('users.role')} options={roleOptions} />
+      <SelectFilter name="active" label={t('common.status')} options={statusOptions} />
+    </ListToolbar>
+  );
+}
+
 export function UserList() {
   const t = useTranslate();
   const describeAccess = useAccessDescriber();
   const { selectedId, openRecord } = useRecordNavigation('/users');
-  const { filters, isFiltered, setFilters } = useUrlFilters('search', 'role', 'siteId', 'active');
+  const { filters, isFiltered } = useUrlFilters('search', ...FILTER_NAMES);
   const addUser = () => openRecord(NEW_RECORD_ID);
-  const isWide = useIsAtLeast('desktop') && selectedId === undefined;
-  const inviteButton = <Button variant="primary" icon="plus" label={t('users.invite')} onPress={addUser} />;
-  const filterProps = { isInline: true, nullLabel: t('common.all') };
   return (
     <RecordList
       query={usePagedQuery('/users', UserSchema, filters)}
@@ -71,45 +91,7 @@ export function UserList() {
           <Text variant="caption">{`${t(`common.role.${user.role}`)} · ${describeAccess(user)}`}</Text>
         </>
       )}
-      toolbar={
-        <>
-          <SearchInput value={filters.search} onChange={(search) => setFilters({ search })} />
-          {!isWide && inviteButton}
-          <SecondaryControls isWide={isWide} isInitiallyExpanded={isFiltered}>
-            <SelectInput
-              {...filterProps}
-              label={t('users.role')}
-              options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
-              value={filters.role}
-              onChange={(role) => setFilters({ role })}
-            />
-            <RecordInput
-              {...filterProps}
-              label={t('common.site')}
-              path="/sites"
-              value={filters.siteId}
-              onChange={(siteId) => setFilters({ siteId })}
-            />
-            <SelectInput
-              {...filterProps}
-              label={t('common.status')}
-              options={[
-                { value: 'true', label: t('users.status.accepted') },
-                { value: 'false', label: t('users.status.deactivated') },
-              ]}
-              value={filters.active}
-              onChange={(active) => setFilters({ active })}
-            />
-            <Button
-              icon="table-arrow-up"
-              label={t('users.import')}
-              onPress={() => router.push('/import?collection=users')}
-            />
-            <ListExportButton collection="users" query={filters} />
-          </SecondaryControls>
-          {isWide && inviteButton}
-        </>
-      }
+      toolbar={<UserToolbar onInvite={addUser} />}
       empty={{
         icon: 'account-multiple-outline',
         title: t('users.empty'),

@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../Banner.tsx';
-import { Button } from '../Button.tsx';
-import { Row } from '../Layout.tsx';
+import { Button, ButtonRow } from '../Button.tsx';
 import { ScreenBody } from '../Screen.tsx';
 import { useUnsavedChangesGuard } from './UnsavedChangesProvider.tsx';
 import type { FormStatus } from './use-schema-form.ts';
@@ -37,10 +36,10 @@ export function FormBody({ form, submitLabel, secondaryActions, isLarge, childre
           {isLarge ? (
             submitButton
           ) : (
-            <Row wrap justify="flex-end">
+            <ButtonRow justify="flex-end">
               {secondaryActions}
               {submitButton}
-            </Row>
+            </ButtonRow>
           )}
         </>
       }

@@ -13,11 +13,15 @@ export function UnsavedChangesProvider({ children }: PropsWithChildren) {
   return <UnsavedChangesContext value={hasUnsavedChanges}>{children}</UnsavedChangesContext>;
 }
 
+export function useUnsavedChanges(): Observable<boolean> {
+  return useRequiredContext(UnsavedChangesContext, 'UnsavedChangesContext');
+}
+
 /** Returns a function that runs `leaveForm` at once, or after the user has agreed to discard unsaved changes. */
 export function useDiscardConfirmation(): (leaveForm: () => void) => void {
   const t = useTranslate();
   const requestConfirmation = useConfirm();
-  const hasUnsavedChanges = useRequiredContext(UnsavedChangesContext, 'UnsavedChangesContext');
+  const hasUnsavedChanges = useUnsavedChanges();
   const question = {
     title: t('common.discardTitle'),
     message: t('common.discardMessage'),
@@ -31,7 +35,7 @@ export function useDiscardConfirmation(): (leaveForm: () => void) => void {
 
 /** Makes leaving the screen ask first while `hasUnsavedChanges` is true. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
-  const { setValue } = useRequiredContext(UnsavedChangesContext, 'UnsavedChangesContext');
+  const { setValue } = useUnsavedChanges();
   const runAfterDiscard = useDiscardConfirmation();
   const [isDiscarded, setIsDiscarded] = useState(false);
 

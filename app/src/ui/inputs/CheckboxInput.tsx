@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon.tsx';
 import { Column } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
 import { SPACING, TARGET_SIZE } from '../theme.ts';
+import { ChoicePressable } from './ChoicePressable.tsx';
 import { FieldFrame, type FieldProps } from './FieldFrame.tsx';
 
 interface CheckboxInputProps extends FieldProps {
@@ -11,10 +12,18 @@ interface CheckboxInputProps extends FieldProps {
 }
 
 /** A checkbox whose whole row is the target. */
-export function CheckboxInput({ value = false, onChange, label, hint, error, isDisabled }: CheckboxInputProps) {
+export function CheckboxInput({
+  value = false,
+  onChange,
+  label,
+  hint,
+  error,
+  isDisabled,
+  isInline,
+}: CheckboxInputProps) {
   return (
-    <FieldFrame label={label} error={error} isLabelHidden>
-      <Pressable
+    <FieldFrame label={label} error={error} isInline={isInline} isLabelHidden>
+      <ChoicePressable
         role="checkbox"
         aria-label={label}
         aria-checked={value}
@@ -27,7 +36,7 @@ export function CheckboxInput({ value = false, onChange, label, hint, error, isD
           <Text>{label}</Text>
           {hint ? <Text variant="caption">{hint}</Text> : null}
         </Column>
-      </Pressable>
+      </ChoicePressable>
     </FieldFrame>
   );
 }

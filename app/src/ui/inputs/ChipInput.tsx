@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon.tsx';
 import { Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
 import { RADIUS, SPACING, TARGET_SIZE, type Tone, useAppTheme } from '../theme.ts';
+import { ChoicePressable } from './ChoicePressable.tsx';
 import { FieldFrame, type FieldProps } from './FieldFrame.tsx';
 
 interface ChipInputProps<Value> extends FieldProps {
@@ -28,7 +29,7 @@ export function ChipInput<Value extends string | number | null>({
             ? { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] }
             : { backgroundColor: colors.surface, borderColor: colors.fieldBorder };
           return (
-            <Pressable
+            <ChoicePressable
               key={String(optionValue)}
               role="radio"
               aria-label={label}
@@ -41,7 +42,7 @@ export function ChipInput<Value extends string | number | null>({
               <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? tone : 'text'}>
                 {label}
               </Text>
-            </Pressable>
+            </ChoicePressable>
           );
         })}
       </Row>

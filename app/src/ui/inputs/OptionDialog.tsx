@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../Button.tsx';
 import { Dialog } from '../Dialog.tsx';
@@ -8,6 +8,7 @@ import { Column } from '../Layout.tsx';
 import { EmptyState } from '../States.tsx';
 import { Text } from '../Text.tsx';
 import { SPACING, TARGET_SIZE, useAppTheme } from '../theme.ts';
+import { ChoicePressable } from './ChoicePressable.tsx';
 import { SearchInput } from './SearchInput.tsx';
 
 export interface Option<Value> {
@@ -51,7 +52,7 @@ export function OptionDialog<Value>({
   function renderOption({ item }: { item: Option<Value> }) {
     const isSelected = selectedValues.includes(item.value);
     return (
-      <Pressable
+      <ChoicePressable
         role={role}
         aria-label={[item.label, item.description].filter(Boolean).join(', ')}
         aria-checked={isSelected}
@@ -63,7 +64,7 @@ export function OptionDialog<Value>({
           <Text>{item.label}</Text>
           {item.description ? <Text variant="caption">{item.description}</Text> : null}
         </Column>
-      </Pressable>
+      </ChoicePressable>
     );
   }
 

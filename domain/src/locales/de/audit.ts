@@ -9,7 +9,6 @@ export const audit: typeof english = {
   allButPasses: 'Alle außer Scans',
   from: 'Von',
   to: 'Bis',
-  clearFilters: 'Filter zurücksetzen',
   recordFilter: 'Datensatz',
   oneRecord: 'Nur ein Datensatz',
   empty: 'Noch ist nichts geschehen',

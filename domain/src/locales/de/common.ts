@@ -25,6 +25,8 @@ export const common: typeof english = {
   saved: 'Gespeichert',
   search: 'Suchen',
   yes: 'Ja',
+  filtersAndActions: 'Filter und Aktionen',
+  clearFilters: 'Filter zurücksetzen',
   noMatches: 'Keine Treffer',
   noMatchesHint: 'Ändern Sie die Suche oder die Filter.',
   loadFailed: 'Das konnte nicht geladen werden',

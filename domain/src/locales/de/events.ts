@@ -17,7 +17,7 @@ export const events: typeof english = {
     saved: 'Meldung gespeichert',
     urgentHint: 'Die Leitstelle wird alarmiert, sobald die Meldung gesendet ist.',
     own: 'Ihre Meldungen',
-    waiting: 'Wartet auf Versand',
+    waiting: 'Noch nicht gesendet',
     sent: 'Gesendet',
   },
   draft: {
@@ -51,9 +51,6 @@ export const events: typeof english = {
     from: 'Von',
     to: 'Bis',
     unclosed: 'Nicht abgeschlossen',
-    filters: 'Filter',
-    filtersWithCount: 'Filter ({{count}})',
-    clearFilters: 'Filter zurücksetzen',
     empty: 'Noch keine Ereignisse',
     emptyHint: 'Vorfälle, Alarme und Besuche erscheinen hier, sobald Wachpersonen sie melden.',
   },
@@ -71,7 +68,6 @@ export const events: typeof english = {
     location: 'Standort',
     accuracy: 'Auf {{accuracy, number}} m genau',
     openShift: 'Schicht öffnen',
-    print: 'Drucken (PDF)',
     fileName: 'Ereignis {{number}} {{site}}',
   },
   handling: {

@@ -19,7 +19,6 @@ export const inventory: typeof english = {
     codeHint: 'Die Nummer, die auf dem Chip steht.',
     holder: 'Ausgegeben an',
     noHolder: 'Nicht ausgegeben',
-    allStatuses: 'Jeder Status',
     statusHint:
       'Das ist nur ein Nachweis. Sperren Sie einen verlorenen oder entzogenen Chip auch in der Schließanlage.',
     status: {

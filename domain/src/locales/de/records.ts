@@ -4,10 +4,6 @@ export const records: typeof english = {
   timezone: 'Zeitzone',
   latitude: 'Breitengrad',
   longitude: 'Längengrad',
-  add: 'Neu',
-  allSites: 'Alle Objekte',
-  moreOptions: 'Weitere Optionen',
-  fewerOptions: 'Weniger Optionen',
   saveAndAdd: 'Speichern und weiter',
   reload: 'Neu laden',
   staleNotice:

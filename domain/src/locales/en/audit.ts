@@ -7,7 +7,6 @@ export const audit = {
   allButPasses: 'All except scans',
   from: 'From',
   to: 'To',
-  clearFilters: 'Clear filters',
   recordFilter: 'Record',
   oneRecord: 'One record only',
   empty: 'Nothing has happened yet',

@@ -23,6 +23,8 @@ export const common = {
   saved: 'Saved',
   search: 'Search',
   yes: 'Yes',
+  filtersAndActions: 'Filters and actions',
+  clearFilters: 'Clear filters',
   noMatches: 'Nothing matches',
   noMatchesHint: 'Change the search or the filters.',
   loadFailed: 'This could not be loaded',

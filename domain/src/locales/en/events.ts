@@ -49,9 +49,6 @@ export const events = {
     from: 'From',
     to: 'To',
     unclosed: 'Not closed',
-    filters: 'Filters',
-    filtersWithCount: 'Filters ({{count}})',
-    clearFilters: 'Clear filters',
     empty: 'No events yet',
     emptyHint: 'Incidents, alarms and visits appear here as guards report them.',
   },
@@ -69,7 +66,6 @@ export const events = {
     location: 'Location',
     accuracy: 'Accurate to {{accuracy, number}} m',
     openShift: 'Open shift',
-    print: 'Print (PDF)',
     fileName: 'Event {{number}} {{site}}',
   },
   handling: {

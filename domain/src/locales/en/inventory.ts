@@ -17,7 +17,6 @@ export const inventory = {
     codeHint: 'The number that is printed on the chip.',
     holder: 'Holder',
     noHolder: 'Not handed out',
-    allStatuses: 'Any status',
     statusHint: 'This is only a record. Block a lost or revoked chip in the site’s door system too.',
     status: {
       active: 'Active',

@@ -2,10 +2,6 @@ export const records = {
   timezone: 'Time zone',
   latitude: 'Latitude',
   longitude: 'Longitude',
-  add: 'Add',
-  allSites: 'All sites',
-  moreOptions: 'More options',
-  fewerOptions: 'Fewer options',
   saveAndAdd: 'Save and add next',
   reload: 'Reload',
   staleNotice:

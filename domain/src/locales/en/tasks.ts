@@ -15,7 +15,6 @@ export const tasks = {
   location: 'Location',
   noLocation: 'Not available',
   status: { assigned: 'To do', overdue: 'Overdue', done: 'Done', declined: 'Declined' },
-  anyStatus: 'Any status',
   assign: 'Assign task',
   assignedTo: 'Task assigned to {{name}}',
   assignCopy: 'Assign a copy',
