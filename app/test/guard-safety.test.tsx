@@ -20,7 +20,7 @@ function getReminderTime(phone, title) {
 describe('welfare checks', () => {
   async function submitWelfareCheck() {
     backend.server.clock.advanceMinutes(10);
-    await pressButton("I'm OK");
+    await pressButton('I’m OK');
     await screen.findByText('Due 18:40');
   }
 
@@ -36,7 +36,7 @@ describe('welfare checks', () => {
   test('a check reaches the server with its time', async () => {
     const { supervisor, shift } = await launchOnDuty(backend, WELFARE_SITE);
 
-    await pressButton("I'm OK");
+    await pressButton('I’m OK');
 
     await waitFor(async () => {
       const { welfareChecks } = await supervisor.get(`/shift-activity/${shift.id}`);
@@ -49,7 +49,7 @@ describe('welfare checks', () => {
     phone.sqlite.faults.isDiskFull = true;
     backend.server.clock.advanceMinutes(10);
 
-    await pressButton("I'm OK");
+    await pressButton('I’m OK');
 
     await screen.findByText(/^Not saved/);
     expect(screen.getByText('Due 18:30')).toBeOnTheScreen();

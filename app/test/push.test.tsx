@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { getPushPath } from '../src/features/push/push-paths.ts';
-import { pressButton } from './support/actions.ts';
+import { launchOnDuty, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp, terminateApp } from './support/phone.tsx';
 
@@ -100,6 +101,27 @@ test("a tap while the app runs opens the guard's thread", async () => {
   const { phone, guard, shift } = await createPushPhone();
   await launchApp(phone, { signedInAs: guard });
   await screen.findByRole('button', { name: 'Start shift' });
+
+  phone.pushNotifications.tapNotification({ threadId: shift.id });
+
+  expect(await screen.findByText('No messages in this shift yet')).toBeOnTheScreen();
+});
+
+test('a tap on a reminder during a round returns to Shift Home instead of stacking another', async () => {
+  const { phone, shift } = await launchOnDuty(backend);
+  await pressButton('Scan checkpoints');
+  await screen.findByRole('button', { name: 'Scan QR code' });
+
+  phone.pushNotifications.tapNotification({ shiftId: shift.id });
+
+  await screen.findByRole('button', { name: 'Scan checkpoints' });
+  expect(router.canGoBack()).toBe(false);
+});
+
+test("a tap during a round opens the guard's thread", async () => {
+  const { phone, shift } = await launchOnDuty(backend);
+  await pressButton('Scan checkpoints');
+  await screen.findByRole('button', { name: 'Scan QR code' });
 
   phone.pushNotifications.tapNotification({ threadId: shift.id });
 

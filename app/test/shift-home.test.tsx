@@ -1,5 +1,6 @@
 import { addMinutes } from '@patrol/domain/rules/time';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { fillField, launchGuardApp, launchOnDuty, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchApp } from './support/phone.tsx';
@@ -76,6 +77,26 @@ test('with NFC switched off, Route Run offers the QR code', async () => {
   await pressButton('Scan checkpoints');
 
   expect(await screen.findByText('NFC is switched off. Switch it on, or scan the QR code.')).toBeOnTheScreen();
+});
+
+test('a post without a route offers the report form', async () => {
+  await launchOnDuty(backend, { shift: { routeId: null } });
+
+  await pressButton('Report incident');
+
+  expect(await screen.findByRole('button', { name: 'Send report' })).toBeOnTheScreen();
+});
+
+test('going back closes the manual pass form and keeps its reason', async () => {
+  await launchOnDuty(backend, { site: { allowManualPass: true } });
+  await pressButton('Scan checkpoints');
+  await pressButton('Confirm by hand');
+  await fillField('Reason', 'Tag painted over');
+
+  await act(() => router.back());
+  await pressButton('Confirm by hand');
+
+  expect(await screen.findByDisplayValue('Tag painted over')).toBeOnTheScreen();
 });
 
 test('Needs attention shows why the server rejected a record', async () => {

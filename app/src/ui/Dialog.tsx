@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n/use-translate.ts';
-import { IconButton } from './Button.tsx';
+import { ButtonRow, IconButton } from './Button.tsx';
 import { Column, Row } from './Layout.tsx';
 import { HeaderActionContext, ScreenModal } from './ScreenModal.tsx';
 import { Text } from './Text.tsx';
@@ -32,7 +32,7 @@ export function Dialog({ title, onClose, actions, isScrollable = true, children 
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <View style={[styles.dialog, margins, { backgroundColor: colors.surface, borderColor: colors.border }]}>
           <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2}>
+            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -47,9 +47,9 @@ export function Dialog({ title, onClose, actions, isScrollable = true, children 
             children
           )}
           {actions ? (
-            <Row wrap justify="flex-end" padding="lg" style={styles.actions}>
-              {actions}
-            </Row>
+            <Column padding="lg" style={styles.actions}>
+              <ButtonRow justify="flex-end">{actions}</ButtonRow>
+            </Column>
           ) : null}
         </View>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
   dialog: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: 520, borderWidth: 1, borderRadius: RADIUS },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+  title: { paddingVertical: SPACING.sm },
   headerAction: { position: 'absolute', marginTop: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   actions: { paddingTop: SPACING.sm },

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon.tsx';
 import { Column } from './Layout.tsx';
 import { Text } from './Text.tsx';
 import { SPACING, TARGET_SIZE, type Tone, useAppTheme } from './theme.ts';
+import { useHasLargeText } from './use-has-large-text.ts';
 
 interface RowFrameProps {
   onPress?(): void;
@@ -47,6 +48,7 @@ export function ListRow({
   children,
   ...frameProps
 }: PropsWithChildren<ListRowProps>) {
+  const isStacked = useHasLargeText() && trailing !== undefined;
   return (
     <RowFrame {...frameProps}>
       {icon && <Icon name={icon} color={tone} />}
@@ -54,8 +56,9 @@ export function ListRow({
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {children}
+        {isStacked && trailing}
       </Column>
-      {trailing ?? (frameProps.onPress && <Icon name="chevron-right" />)}
+      {!isStacked && (trailing ?? (frameProps.onPress && <Icon name="chevron-right" />))}
     </RowFrame>
   );
 }

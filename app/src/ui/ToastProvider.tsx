@@ -1,5 +1,5 @@
 import { createContext, type PropsWithChildren, useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '../use-required-context.ts';
 import { Banner } from './Banner.tsx';
@@ -24,6 +24,8 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (toast === null) return;
+    // A browser reads the banner's live region instead. iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(null),
       toast.tone === 'danger' ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS,

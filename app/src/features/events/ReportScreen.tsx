@@ -18,12 +18,13 @@ function ReportForm({ draft }: { draft: EventDraft }) {
   return (
     <FormBody form={form} submitLabel={t('events.report.send')} isLarge>
       <ChipInput {...options.type} {...form.bindField('type')} />
-      <ChipInput {...options.category} {...form.bindField('category')} />
       <ChipInput
         {...options.severity}
         {...form.bindField('severity')}
         hint={isUrgentEvent(form.values) ? t('events.report.urgentHint') : undefined}
       />
+      {/* The one required choice comes last, so that a small screen cannot hide the preselected severity. */}
+      <ChipInput {...options.category} {...form.bindField('category')} />
       <TextInput label={t('events.text')} multiline {...form.bindField('text')} />
       <PhotoInput
         photoIds={form.values.photoIds}

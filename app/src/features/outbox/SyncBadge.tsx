@@ -1,18 +1,16 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Row } from '../../ui/Layout.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { useRejectedCount, useSyncStatus, useUnsentCount } from './use-outbox.ts';
 
-/** Answers "is everything sent?". `children` are chips that share its row. */
-export function SyncBadge({ children }: PropsWithChildren) {
+/** Answers "is everything sent?". */
+export function SyncBadge() {
   const t = useTranslate();
   const unsentCount = useUnsentCount();
   const rejectedCount = useRejectedCount();
   const { errorCode } = useSyncStatus();
   return (
     <Row wrap>
-      {children}
       {unsentCount > 0 && (
         <StatusChip tone="warning" icon="tray-arrow-up" label={t('guard.sync.waiting', { count: unsentCount })} />
       )}

@@ -3,8 +3,8 @@ import { Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Button, type ButtonProps } from '../../ui/Button.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Button, ButtonRow, type ButtonProps } from '../../ui/Button.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -58,10 +58,10 @@ export function QrScanView({ onScan, onClose, fallbackAction }: QrScanViewProps)
     <ScreenBody
       isScrollable={false}
       footer={
-        <Row>
-          <Column fill>{closeButton}</Column>
-          <Column fill>{torchButton}</Column>
-        </Row>
+        <ButtonRow>
+          {closeButton}
+          {torchButton}
+        </ButtonRow>
       }
     >
       <Column fill align="center" justify="center" style={{ backgroundColor: colors.chrome }}>

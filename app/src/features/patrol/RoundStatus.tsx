@@ -24,7 +24,7 @@ export function RoundStatus({ shift, round }: { shift: Shift; round: CurrentRoun
   return (
     <Column gap="sm">
       <Row wrap justify="space-between">
-        <Text variant="readout">
+        <Text>
           {t('patrol.roundDue', {
             number: round.number,
             count: round.roundCount,

@@ -10,7 +10,8 @@ import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { ReportActions } from '../events/ReportActions.tsx';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
+import { ReportShortcutRow } from '../events/ReportActions.tsx';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
 import { ActiveShiftGate } from './ActiveShiftGate.tsx';
 import type { CurrentRound } from './local-shifts.ts';
@@ -26,6 +27,7 @@ import { useScanRecorder } from './use-scan-recorder.ts';
 
 function CheckpointList({ round }: { round: CurrentRound }) {
   const t = useTranslate();
+  const isStacked = useHasLargeText();
   return (
     <Panel title={t('navigation.checkpoints')} isFlush>
       {round.checkpoints.map(({ id, name, state }, index) => (
@@ -35,8 +37,9 @@ function CheckpointList({ round }: { round: CurrentRound }) {
           </Text>
           <Column fill>
             <Text variant="strong">{name}</Text>
+            {isStacked && <CheckpointStateChip state={state} />}
           </Column>
-          <CheckpointStateChip state={state} />
+          {!isStacked && <CheckpointStateChip state={state} />}
         </RowFrame>
       ))}
     </Panel>
@@ -90,22 +93,22 @@ function RouteRun({ shift }: { shift: Shift }) {
   const hasNfcTags = round.checkpoints.some(({ nfcUid }) => nfcUid !== null);
   const isNfcReady = hasNfcTags && nfc.availability === 'ready';
   const needsNfcButton = isNfcReady && !nfc.isContinuous;
+  const qrAction: ButtonProps = {
+    icon: 'qrcode-scan',
+    label: t('guard.scan.qr'),
+    onPress: () => setInputMode('camera'),
+  };
+  const nfcAction: ButtonProps = { icon: 'nfc-tap', label: t('guard.scan.nfc'), onPress: nfc.requestRead };
   const footer = (
     <>
       {outcome && <ScanOutcomeCard shift={shift} outcome={outcome} />}
       {!outcome && isNfcReady && nfc.isContinuous && (
         <Banner tone="info" icon="nfc-tap" message={t('guard.scan.holdToTag')} />
       )}
-      <Button
-        variant={needsNfcButton ? 'secondary' : 'primary'}
-        isLarge={!needsNfcButton}
-        icon="qrcode-scan"
-        label={t('guard.scan.qr')}
-        onPress={() => setInputMode('camera')}
-      />
-      {needsNfcButton && (
-        <Button variant="primary" isLarge icon="nfc-tap" label={t('guard.scan.nfc')} onPress={nfc.requestRead} />
-      )}
+      {needsNfcButton && <Button {...qrAction} />}
+      <ReportShortcutRow>
+        <Button variant="primary" isLarge {...(needsNfcButton ? nfcAction : qrAction)} />
+      </ReportShortcutRow>
     </>
   );
 
@@ -125,7 +128,7 @@ function RouteRun({ shift }: { shift: Shift }) {
         />
       )}
       <CheckpointList round={round} />
-      <ReportActions otherAction={manualAction} />
+      {manualAction && <Button {...manualAction} />}
     </ScreenBody>
   );
 }

@@ -16,6 +16,9 @@ const APPEARANCES: Record<ScanOutcome['type'], StatusAppearance> = {
   readFailed: { icon: 'nfc-variant-off', tone: 'danger' },
 };
 
+/** The card is in a footer, which does not scroll. */
+const MAX_FONT_SCALE = 1.25;
+
 export function ScanOutcomeCard({ shift, outcome }: { shift: Shift; outcome: ScanOutcome }) {
   const t = useTranslate();
   const { formatTime } = useFormatter();
@@ -36,10 +39,12 @@ export function ScanOutcomeCard({ shift, outcome }: { shift: Shift; outcome: Sca
     >
       <Icon name={icon} color="surface" size={52} />
       <Column fill gap="none">
-        <Text variant="title" color="surface">
+        <Text variant="title" color="surface" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t(`guard.scan.outcome.${outcome.type}`)}
         </Text>
-        <Text color="surface">{t(`guard.scan.outcomeDetail.${outcome.type}`, values)}</Text>
+        <Text color="surface" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t(`guard.scan.outcomeDetail.${outcome.type}`, values)}
+        </Text>
       </Column>
     </Row>
   );

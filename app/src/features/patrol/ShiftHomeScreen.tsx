@@ -2,16 +2,17 @@ import type { Shift } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Column } from '../../ui/Layout.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { OpenDrafts } from '../events/OpenDrafts.tsx';
 import { OwnReports } from '../events/OwnReports.tsx';
-import { ShiftReportActions } from '../events/ReportActions.tsx';
+import { ReportButton, ReportShortcutRow } from '../events/ReportActions.tsx';
 import { RejectedOperationsLink } from '../outbox/RejectedOperationsLink.tsx';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
 import { useGuardClient, useHasCache } from '../outbox/use-guard-client.ts';
@@ -20,6 +21,7 @@ import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
 import { ExactAlarmPrompt } from '../safety/ExactAlarmPrompt.tsx';
 import { SiteBriefing } from '../safety/SiteBriefing.tsx';
 import { WelfareCheckPanel } from '../safety/WelfareCheckPanel.tsx';
+import { VisitorsButton } from '../visits/VisitorsButton.tsx';
 import { LocationWatch } from './LocationWatch.tsx';
 import { RoundStatus } from './RoundStatus.tsx';
 import { canStartShift, StartShiftButton } from './StartShiftButton.tsx';
@@ -37,11 +39,17 @@ function PostPanel({ shift }: { shift: Shift }) {
   const t = useTranslate();
   const formatSchedule = useScheduleFormatter();
   const round = useCurrentRound(shift);
+  const hasLargeText = useHasLargeText();
   const isPatrolling = shift.status === 'active' && round !== null;
   return (
     <Panel>
       <Column gap="xs">
-        <Text variant="title">{shift.siteName}</Text>
+        <Row wrap={hasLargeText} justify="space-between" align="flex-start">
+          <Text variant="heading">{shift.siteName}</Text>
+          <Column>
+            <ShiftStatusChip shift={shift} />
+          </Column>
+        </Row>
         <Text variant="readout" color="muted">
           {formatSchedule(shift)}
         </Text>
@@ -86,24 +94,17 @@ function NoShiftState() {
 function PrimaryAction({ shift }: { shift: Shift }) {
   const t = useTranslate();
   if (shift.status !== 'active') return <StartShiftButton shift={shift} />;
-  if (shift.routePlan === null) {
-    return (
-      <Button
-        isLarge
-        icon="flag-checkered"
-        label={t('guard.end.title')}
-        onPress={() => router.push('/guard/end-shift')}
-      />
-    );
-  }
+  if (shift.routePlan === null) return <ReportButton />;
   return (
-    <Button
-      variant="primary"
-      isLarge
-      icon="line-scan"
-      label={t('guard.home.scanCheckpoints')}
-      onPress={() => router.push('/guard/route-run')}
-    />
+    <ReportShortcutRow>
+      <Button
+        variant="primary"
+        isLarge
+        icon="line-scan"
+        label={t('guard.home.scanCheckpoints')}
+        onPress={() => router.navigate('/guard/route-run')}
+      />
+    </ReportShortcutRow>
   );
 }
 
@@ -118,10 +119,10 @@ export function ShiftHomeScreen() {
 
   return (
     <Screen title={t('navigation.shift')} footer={shift && <PrimaryAction shift={shift} />}>
-      <SyncBadge>{shift && <ShiftStatusChip shift={shift} />}</SyncBadge>
+      <SyncBadge />
       {shift ? <PostPanel shift={shift} /> : <NoShiftState />}
       {activeShift && <WelfareCheckPanel shift={activeShift} />}
-      {activeShift && <ShiftReportActions shift={activeShift} />}
+      {activeShift && <VisitorsButton siteId={activeShift.siteId} />}
       <RejectedOperationsLink />
       <OpenDrafts />
       <PrivacyNotice />
@@ -130,8 +131,12 @@ export function ShiftHomeScreen() {
       <NotificationPrompt />
       {activeShift && <ExactAlarmPrompt shift={activeShift} />}
       {activeShift && <OwnReports shift={activeShift} />}
-      {activeShift?.routePlan && (
-        <Button icon="flag-checkered" label={t('guard.end.title')} onPress={() => router.push('/guard/end-shift')} />
+      {activeShift && (
+        <Button
+          icon="flag-checkered"
+          label={t('guard.end.title')}
+          onPress={() => router.navigate('/guard/end-shift')}
+        />
       )}
       <ShiftListPanel
         title={t('guard.home.upcoming')}

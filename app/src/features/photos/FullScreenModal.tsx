@@ -25,7 +25,7 @@ export function FullScreenModal(props: PropsWithChildren<FullScreenModalProps>) 
   return (
     <ScreenModal label={title} onClose={onClose}>
       <Column fill gap="none" style={[safeArea, { backgroundColor: colors.chrome }]}>
-        <Row padding="xs">
+        <Row gap="none" padding="xs">
           <IconButton icon="close" color="onChrome" label={t('common.close')} onPress={onClose} />
           <Column fill>
             <Text variant="heading" color="onChrome" role="heading" aria-level={2}>

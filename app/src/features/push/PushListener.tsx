@@ -58,8 +58,10 @@ export function PushListener() {
         const path = getPushPath(data, role);
         if (path === null) return;
         // In the portal, navigate would reuse the screen of an open record and drop what was typed there.
-        if (role === 'guard') router.navigate(path);
-        else router.push(path);
+        if (role !== 'guard') return router.push(path);
+        // From a stacked screen, navigate alone would add another copy of the tabs with every reminder.
+        if (router.canDismiss()) router.dismissAll();
+        router.navigate(path);
       }),
     [pushNotifications, role],
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Animated, Easing, Platform, Pressable, StyleSheet } from 'react-native';
+import { Animated, Easing, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
@@ -15,6 +15,7 @@ const PRESS_RETENTION_OFFSET = 120;
 const IOS_HEADER_HEIGHT = 44;
 
 function openSosScreen(): void {
+  Keyboard.dismiss();
   router.navigate('/guard/sos');
 }
 

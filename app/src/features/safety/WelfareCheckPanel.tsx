@@ -35,7 +35,7 @@ export function WelfareCheckPanel({ shift }: { shift: Shift }) {
   return (
     <Panel tone={isOverdue ? 'danger' : undefined} isFlush>
       <Column gap="xs" style={styles.content}>
-        <Row wrap justify="space-between">
+        <Row wrap gap="md">
           <Column gap="none" style={styles.dueTime}>
             <Text variant="caption">{t('safety.welfare.title')}</Text>
             <Text variant="readout" color={isOverdue ? 'danger' : 'text'}>

@@ -78,8 +78,8 @@ export function SettingsScreen() {
         />
       </Panel>
       <NotificationPrompt />
-      {isGuard && <RecordedDataPanel />}
       <SignOutButton />
+      {isGuard && <RecordedDataPanel />}
     </Screen>
   );
 }

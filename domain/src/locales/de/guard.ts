@@ -8,6 +8,7 @@ export const guard: typeof english = {
     notLoadedHint: 'Sie werden geladen, sobald Empfang besteht.',
     noRoute: 'Fester Posten ohne Route',
     scanCheckpoints: 'Kontrollpunkte scannen',
+    report: 'Melden',
     upcoming: 'Demnächst',
     earlier: 'Zuletzt',
     notOnDuty: 'Beginnen Sie zuerst Ihre Schicht',
@@ -89,7 +90,7 @@ export const guard: typeof english = {
   sync: {
     title: 'Übertragung',
     allSent: 'Alles gesendet',
-    waiting: '{{count}} noch nicht gesendet',
+    waiting: '{{count}} nicht gesendet',
     rejected: '{{count}} nicht angenommen',
     noSignal: 'Kein Empfang',
     syncNow: 'Jetzt synchronisieren',

@@ -6,6 +6,7 @@ export const guard = {
     notLoadedHint: 'They load as soon as there is signal.',
     noRoute: 'Fixed post, no patrol route',
     scanCheckpoints: 'Scan checkpoints',
+    report: 'Report',
     upcoming: 'Coming up',
     earlier: 'Earlier',
     notOnDuty: 'Start your shift first',

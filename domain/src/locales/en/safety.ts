@@ -91,7 +91,7 @@ export const safety = {
     due: 'Due {{time}}',
     overdue: 'Overdue since {{time}}',
     unsentHint: 'Not sent yet: the control room may call.',
-    confirm: "I'm OK",
+    confirm: 'I’m OK',
     saved: 'Welfare check saved',
   },
   reminders: {
