@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressText, scanQrCode, tapNfcTag } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
@@ -60,10 +59,7 @@ test('a random UID is not registered', async () => {
 
 test('a MIFARE Classic tag is registered with a warning', async () => {
   const { phone, saveCheckpoint } = await openNorthGate();
-  if (Platform.OS === 'ios') await pressButton('Scan NFC tag');
-  await waitFor(() => expect(phone.nfcReader.isReading()).toBe(true));
-
-  await act(async () => phone.nfcReader.finishRead({ type: 'tag', uid: 'A1B2C3D4', isMifareClassic: true }));
+  await tapNfcTag(phone, 'A1B2C3D4', { isMifareClassic: true });
 
   expect(await screen.findByText(/iPhones cannot read/)).toBeOnTheScreen();
   expect((await saveCheckpoint()).nfcUid).toBe('A1B2C3D4');

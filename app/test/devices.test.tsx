@@ -1,19 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
 async function openStoredDevice() {
   const admin = await backend.createAdmin(backend.server);
   await admin.post('/devices', { label: 'Spare phone', platform: 'android' });
-  await launchApp(createPhone(backend), { signedInAs: admin, url: '/devices' });
+  await launchAppAs(backend, admin, '/devices');
   await pressText('Spare phone');
 }
 
 test('an admin adds the first device by its name', async () => {
-  await launchApp(createPhone(backend), { signedInAs: await backend.createAdmin(backend.server), url: '/devices' });
+  await launchAppAs(backend, await backend.createAdmin(backend.server), '/devices');
 
   await pressButton('Add first device');
   await fillField('Name', 'Gatehouse phone');

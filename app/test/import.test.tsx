@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -9,8 +9,7 @@ const SITE_FILE = 'Name;Latitude;Longitude;Time zone\nAirport;52,36;13,5;Europe/
 
 async function openImport(collection = 'sites') {
   const admin = await backend.createAdmin(backend.server);
-  const phone = createPhone(backend);
-  await launchApp(phone, { url: `/import?collection=${collection}`, signedInAs: admin });
+  const phone = await launchAppAs(backend, admin, `/import?collection=${collection}`);
   async function chooseFile(text) {
     phone.files.fileToPick = { name: 'sites.csv', bytes: new TextEncoder().encode(text) };
     await pressButton('Choose file');

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@patrol/domain/rules/time';
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildStart } from '../../server/test/support/operations.ts';
 import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs, launchPortal } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -21,13 +22,6 @@ async function openGuardThread() {
   await openTab('Messages');
   await screen.findByText('No messages in this shift yet');
   return scenario;
-}
-
-async function launchSupervisorApp(getUrl) {
-  const agency = await backend.createAgency(backend.server);
-  const phone = createPhone(backend);
-  await launchApp(phone, { signedInAs: agency.supervisor, url: getUrl(agency) });
-  return { ...agency, phone };
 }
 
 test('a message written offline waits, and is sent on reconnect', async () => {
@@ -103,7 +97,7 @@ test('only the pushes of the thread on screen are hidden', async () => {
 });
 
 test('opening a thread from the inbox clears the unread badge', async () => {
-  const { guard, shift } = await launchSupervisorApp(() => '/messages');
+  const { guard, shift } = await launchPortal(backend, 'supervisor', '/messages');
   await postMessage(guard, shift, 'Gate 2 is stuck');
   await screen.findByRole('tab', { name: 'Messages 1' });
 
@@ -113,9 +107,8 @@ test('opening a thread from the inbox clears the unread badge', async () => {
 });
 
 test('a supervisor starts a thread with a guard on duty', async () => {
-  const { guard, shift } = await launchSupervisorApp(() => '/messages');
-  const payload = { shiftId: shift.id, occurredAt: shift.plannedStart };
-  await guard.syncOperations({ id: randomUUID(), type: 'startShift', payload });
+  const { guard, shift } = await launchPortal(backend, 'supervisor', '/messages');
+  await guard.syncOperations(buildStart(shift));
 
   await pressButton('New message');
   await pressButton('Gina Guard · Harbour depot', 'radio');
@@ -126,7 +119,8 @@ test('a supervisor starts a thread with a guard on duty', async () => {
 });
 
 test("control's message whose response was lost is stored once after a retry", async () => {
-  const { phone, guard } = await launchSupervisorApp(({ shift }) => `/messages/${shift.id}`);
+  const { supervisor, guard, shift } = await backend.createAgency(backend.server);
+  const phone = await launchAppAs(backend, supervisor, `/messages/${shift.id}`);
   await fillField('Message', 'Call me');
   phone.network.interceptRequests(async ({ options, forwardRequest }) => {
     const response = await forwardRequest();

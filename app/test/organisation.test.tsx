@@ -1,19 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs, launchPortal, saveForm } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
 async function launchNewAdmin(url) {
   const admin = await backend.createAdmin(backend.server);
-  await launchApp(createPhone(backend), { url, signedInAs: admin });
+  await launchAppAs(backend, admin, url);
   return admin;
-}
-
-async function saveForm() {
-  await pressButton('Save');
-  await screen.findByText('Saved');
 }
 
 test('a module that is switched off disappears from the menu', async () => {
@@ -57,8 +52,7 @@ test("a step of a new organisation's checklist opens its form", async () => {
 });
 
 test('the checklist disappears with its last step', async () => {
-  const { admin } = await backend.createAgency(backend.server);
-  await launchApp(createPhone(backend), { url: '/dashboard', signedInAs: admin });
+  await launchPortal(backend, 'admin', '/dashboard');
 
   await pressText('Choose how long data is kept');
   await pressButton('Save periods');

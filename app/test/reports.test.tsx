@@ -82,7 +82,7 @@ test('a period of more than 366 days shows the limit', async () => {
   expect(await screen.findByText('A report covers at most 366 days.')).toBeOnTheScreen();
 });
 
-test('the PDF is handed to the share sheet', async () => {
+test('the PDF is passed to the share sheet', async () => {
   const { phone, supervisor } = await createScenario();
   await launchApp(phone, { signedInAs: supervisor, url: REPORT_URL });
 

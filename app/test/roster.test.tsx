@@ -2,14 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildStart } from '../../server/test/support/operations.ts';
 import { fillField, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
 async function createRosterAgency() {
   const rosterSupport = await globalThis.nodeRealm.importServerSupport('roster.ts');
   const agency = await rosterSupport.createRosterAgency(backend.server);
-  const openScreen = (url) => launchApp(createPhone(backend), { url, signedInAs: agency.supervisor });
+  const openScreen = (url) => launchAppAs(backend, agency.supervisor, url);
   const listWeek = async (week) =>
     (await agency.admin.get(`/roster?week=${week}`)).shifts.map(rosterSupport.formatTimes);
   return { ...agency, openScreen, listWeek };

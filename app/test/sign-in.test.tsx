@@ -17,7 +17,7 @@ test.each([
   ['guard', 'Shift'],
   ['supervisor', 'Dashboard'],
   ['client', 'Shared reports'],
-])('a %s lands on %s', async (role, tabName) => {
+])('after sign-in, a %s is redirected to %s', async (role, tabName) => {
   const { admin, client } = await backend.createAgency(backend.server);
 
   await submitSignIn(

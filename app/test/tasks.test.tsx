@@ -1,8 +1,11 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildOperation } from '../../server/test/support/operations.ts';
 import { fillField, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
+import { launchPortal } from './support/portal-actions.ts';
+import { takePhoto } from './support/report-actions.ts';
 
 const backend = setUpBackend();
 
@@ -35,8 +38,7 @@ test('a task that was done offline reaches the server with its note, location an
   const { phone, supervisor, getTask } = await openTaskAsGuard();
   phone.network.goOffline();
   await fillField('Note', 'Pressure is 1.8 bar');
-  await pressButton('Add photo');
-  await pressButton('Take photo');
+  await takePhoto();
   await screen.findByRole('button', { name: 'Photo 1' });
   await pressButton('Mark done');
   await screen.findByText('Nothing to do');
@@ -68,6 +70,21 @@ test('a note survives a restart of the app', async () => {
   expect(await screen.findByDisplayValue('Half done')).toBeOnTheScreen();
 });
 
+test('an autocorrection that arrives after the result stores no draft', async () => {
+  const { phone, guard, getTask } = await openTaskAsGuard();
+  const { onChangeText } = screen.getByLabelText('Note').props;
+  phone.network.goOffline();
+  await pressButton('Mark done');
+  await screen.findByText('Nothing to do');
+
+  onChangeText('Corrected');
+  phone.network.goOnline();
+
+  await waitFor(async () => expect((await getTask()).status).toBe('done'));
+  const storedRows = await phone.rowStorage.loadRows(guard.user.id);
+  expect(storedRows.map(({ tableName }) => tableName)).not.toContain('taskDrafts');
+});
+
 test('a guard can finish a task that control deletes while the note is being typed', async () => {
   const { supervisor, task, getTask } = await openTaskAsGuard();
   await fillField('Note', 'Already done');
@@ -97,8 +114,7 @@ test('an open task past its due time is shown as overdue', async () => {
 });
 
 test('a supervisor assigns the first task', async () => {
-  const { supervisor, guard } = await backend.createAgency(backend.server);
-  await launchApp(createPhone(backend), { signedInAs: supervisor, url: '/tasks' });
+  const { guard } = await launchPortal(backend, 'supervisor', '/tasks');
 
   await pressButton('Add first task');
   await fillField('What needs doing', 'Lock gate 2');
@@ -137,7 +153,7 @@ test("a supervisor sees the guard's result arrive", async () => {
   await screen.findByRole('button', { name: 'Edit' });
   const payload = { taskId: task.id, occurredAt: task.createdAt, reason: 'No key' };
 
-  await guard.syncOperations({ id: `decline-${task.id}`, type: 'declineTask', payload });
+  await guard.syncOperations(buildOperation('declineTask', payload));
 
   expect(await screen.findByText('No key')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { Permission } from './permission.ts';
 
-export interface DesktopNotification {
+interface DesktopNotification {
   /** Notifications with the same id replace each other, so several open tabs show one. */
   id: string;
   title: string;

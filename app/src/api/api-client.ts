@@ -10,6 +10,9 @@ import {
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
+/** For a request that transfers a file, or that makes the server build files or search all free text. */
+export const LONG_REQUEST_TIMEOUT_MS = 5 * 60_000;
+
 /** Each JSON method takes the schema of its response. `sendRequest` covers files and responses without content. */
 export function createApiClient(sendRequest: SendRequest) {
   return {

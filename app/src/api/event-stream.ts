@@ -3,7 +3,7 @@ import { createParser } from 'eventsource-parser';
 import type { Clock } from '../adapters/clock.ts';
 import type { ApiClient } from './api-client.ts';
 
-export interface StreamListener {
+interface StreamListener {
   /** Changes may have been missed before this call, so the listener refetches. */
   onConnect(): void;
   onChange(topic: StreamTopic): void;
@@ -13,6 +13,7 @@ export interface StreamListener {
 const SILENCE_TIMEOUT_MS = 2.5 * STREAM_HEARTBEAT_MS;
 // The server ends a stream when its access token expires, which is sooner.
 const MAX_CONNECTION_MS = 20 * 60_000;
+const FIRST_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
 async function readStream(api: ApiClient, clock: Clock, connection: AbortController, onEvent: (name: string) => void) {
@@ -52,7 +53,8 @@ export function followEventStream(api: ApiClient, clock: Clock, listener: Stream
     if (isClosed) return;
     // The first end is routine, so only a failed reconnection is reported.
     if (failureCount > 0) listener.onDisconnect?.();
-    cancelReconnect = clock.startTimer(openConnection, Math.min(250 * 2 ** failureCount, MAX_RECONNECT_DELAY_MS));
+    const delayMs = Math.min(FIRST_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+    cancelReconnect = clock.startTimer(openConnection, delayMs);
     failureCount += 1;
   }
 

@@ -11,7 +11,7 @@ export interface Transport {
 
 export type QueryParameters = Record<string, string | number | boolean | null | undefined>;
 
-export interface ApiRequest {
+interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** The path below /api. */
   path: string;
@@ -27,7 +27,7 @@ export interface ApiRequest {
   accessToken?: string;
 }
 
-export type ResponseReader<Result> = (response: Response) => Promise<Result>;
+type ResponseReader<Result> = (response: Response) => Promise<Result>;
 export type SendRequest = <Result>(request: ApiRequest, readResponse: ResponseReader<Result>) => Promise<Result>;
 
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -45,10 +45,14 @@ export async function readNoContent(response: Response): Promise<void> {
 }
 
 function buildUrl(serverUrl: string, { path, query = {} }: ApiRequest): string {
-  const parameters = Object.entries(query).flatMap(([name, value]) =>
-    (value ?? '') === '' ? [] : [[name, String(value)]],
-  );
-  return `${serverUrl}/api${path}${parameters.length > 0 ? `?${new URLSearchParams(Object.fromEntries(parameters))}` : ''}`;
+  const parameters = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    const text = String(value ?? '');
+    if (text !== '') parameters.append(name, text);
+  }
+  const url = `${serverUrl}/api${path}`;
+  const queryString = parameters.toString();
+  return queryString === '' ? url : `${url}?${queryString}`;
 }
 
 function buildOptions({ method, body, file, accessToken }: ApiRequest): RequestInit {

@@ -85,7 +85,8 @@ export function useAllItems<ItemSchema extends v.GenericSchema>(
     enabled: path !== null,
     async queryFn() {
       const items: unknown[] = [];
-      for (let cursor: string | null = ''; cursor !== null;) {
+      let cursor: string | null = '';
+      while (cursor !== null) {
         const query: QueryParameters = { ...parameters, cursor, limit: MAX_PAGE_SIZE };
         const page = await api.get(path ?? '', createPageSchema(v.unknown()), query);
         items.push(...page.items);

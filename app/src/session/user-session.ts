@@ -30,7 +30,9 @@ export function createUserSession(adapters: UserSessionAdapters, options: UserSe
   const profile = createObservable(options.profile);
   const profileLoop = createRetryLoop({ clock: adapters.clock, sessionSignal }, syncProfile);
   // A 403 means that the role or the organisation's modules have changed.
-  const onForbidden = (path: string) => path !== '/profile' && void profileLoop.runNow();
+  function onForbidden(path: string): void {
+    if (path !== '/profile') void profileLoop.runNow();
+  }
   const api = createAuthorisedApi(adapters, {
     userId: options.profile.user.id,
     accessToken,

@@ -53,18 +53,21 @@ export async function openLocalStore(rowStorage: RowStorage, userId: string): Pr
     return parsedTable;
   }
 
+  function updateParsedRow(tableName: string, id: string, json: unknown): void {
+    const parsedTable = getParsedTable(tableName);
+    if (typeof json === 'string') parsedTable.rowsById.set(id, JSON.parse(json));
+    else parsedTable.rowsById.delete(id);
+    parsedTable.rows = undefined;
+  }
+
+  // TinyBase calls a mutator listener before the listeners of `subscribe`.
+  const isMutator = true;
   store.addCellListener(
     null,
     null,
     'json',
-    (_store, tableName, id, _cellId, json) => {
-      const parsedTable = getParsedTable(tableName);
-      if (typeof json === 'string') parsedTable.rowsById.set(id, JSON.parse(json));
-      else parsedTable.rowsById.delete(id);
-      parsedTable.rows = undefined;
-      // TinyBase calls a mutator listener before the listeners of `subscribe`.
-    },
-    true,
+    (_store, tableName, id, _cellId, json) => updateParsedRow(tableName, id, json),
+    isMutator,
   );
 
   function applyChanges(changes: RowChange[]): void {

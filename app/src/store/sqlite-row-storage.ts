@@ -50,7 +50,7 @@ export function createSqliteRowStorage(openDatabase: () => Promise<SqliteDatabas
   const enqueueTask = createSerialQueue();
   let openedDatabase: SqliteDatabase | undefined;
 
-  function withDatabase<Result>(runTask: (database: SqliteDatabase) => Promise<Result>): Promise<Result> {
+  function runWithDatabase<Result>(runTask: (database: SqliteDatabase) => Promise<Result>): Promise<Result> {
     return enqueueTask(async () => {
       openedDatabase ??= await prepareDatabase(await openDatabase());
       return runTask(openedDatabase);
@@ -59,19 +59,21 @@ export function createSqliteRowStorage(openDatabase: () => Promise<SqliteDatabas
 
   return {
     loadRows: (userId) =>
-      withDatabase((database) =>
+      runWithDatabase((database) =>
         database.getAllAsync<StoredRow>('select table_name as tableName, id, json from stored_rows where user_id = ?', [
           userId,
         ]),
       ),
     writeRows: (userId, changes) =>
-      withDatabase((database) =>
+      runWithDatabase((database) =>
         runTransaction(database, async () => {
           for (const { tableName, id, json } of changes) {
             const key = [userId, tableName, id];
             if (json === null) {
               await database.runAsync('delete from stored_rows where (user_id, table_name, id) = (?, ?, ?)', key);
-            } else await database.runAsync('insert or replace into stored_rows values (?, ?, ?, ?)', [...key, json]);
+            } else {
+              await database.runAsync('insert or replace into stored_rows values (?, ?, ?, ?)', [...key, json]);
+            }
           }
         }),
       ),

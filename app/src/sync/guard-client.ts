@@ -42,7 +42,7 @@ export const NO_LOCATION: RecordedLocation = { lat: null, lng: null, accuracyM: 
 
 const LOCATION_TIMEOUT_MS = 3000;
 
-/** The one write path of a signed-in guard, and the loops that keep the phone and the server in step. */
+/** The one write path of a signed-in guard, and the loops that synchronise the phone with the server. */
 export function createGuardClient(
   adapters: GuardClientAdapters,
   api: ApiClient,

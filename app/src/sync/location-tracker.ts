@@ -3,7 +3,6 @@ import type { Clock } from '../adapters/clock.ts';
 import type { LocationFix, LocationProvider } from '../adapters/location-provider.ts';
 import { createObservable } from '../store/observable.ts';
 
-export type LocationTracker = ReturnType<typeof createLocationTracker>;
 export type FreshLocation = Omit<LocationFix, 'measuredAt'>;
 
 const MAX_FIX_AGE_MINUTES = 0.5;
@@ -39,7 +38,9 @@ export function createLocationTracker(provider: LocationProvider, clock: Clock) 
     const cleanups = [removeWatcher];
     watcherCount += 1;
     await new Promise<void>((resolve) => {
-      const resolveIfFresh = () => getFreshLocation() !== null && resolve();
+      function resolveIfFresh(): void {
+        if (getFreshLocation() !== null) resolve();
+      }
       cleanups.push(clock.startTimer(resolve, timeoutMs), latestFix.subscribe(resolveIfFresh));
       void startProvider().then((isGranted) => (isGranted ? resolveIfFresh() : resolve()));
     });

@@ -1,4 +1,5 @@
 import { useAdapters } from '../adapters/adapters.ts';
+import { LONG_REQUEST_TIMEOUT_MS } from '../api/api-client.ts';
 import { type QueryParameters, readBytes } from '../api/http-client.ts';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { useApi } from '../queries/use-queries.ts';
@@ -6,7 +7,6 @@ import { Button, type ButtonProps } from './Button.tsx';
 import { useAction } from './use-action.ts';
 
 const MIME_TYPES = { csv: 'text/csv', pdf: 'application/pdf', json: 'application/json' };
-const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 
 interface DownloadButtonProps extends Omit<ButtonProps, 'onPress'> {
   path: string;
@@ -22,7 +22,7 @@ export function DownloadButton({ path, query, fileName, format, label, ...button
   const api = useApi();
   const { files } = useAdapters();
   const [downloadFile, isBusy] = useAction(async () => {
-    const bytes = await api.sendRequest({ method: 'GET', path, query, timeoutMs: DOWNLOAD_TIMEOUT_MS }, readBytes);
+    const bytes = await api.sendRequest({ method: 'GET', path, query, timeoutMs: LONG_REQUEST_TIMEOUT_MS }, readBytes);
     await files.saveFile({ name: `${fileName}.${format}`, mimeType: MIME_TYPES[format], bytes });
   });
   return (

@@ -63,6 +63,7 @@ export const SPACING = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = 4;
 export const TARGET_SIZE = 48;
 export const PRIMARY_TARGET_SIZE = 64;
+export const PRESSED_STYLE = { opacity: 0.65 };
 export const FONTS = {
   regular: 'IBMPlexSans_400Regular',
   bold: 'IBMPlexSans_600SemiBold',

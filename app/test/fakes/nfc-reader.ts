@@ -11,7 +11,9 @@ export function createFakeNfcReader() {
     readTag: ({ signal }) =>
       new Promise<NfcReadResult>((resolve) => {
         resolveRead = resolve;
-        signal.addEventListener('abort', () => resolveRead === resolve && reader.finishRead({ type: 'cancelled' }));
+        signal.addEventListener('abort', () => {
+          if (resolveRead === resolve) reader.finishRead({ type: 'cancelled' });
+        });
       }),
     isReading: () => resolveRead !== null,
     finishRead(result: NfcReadResult) {

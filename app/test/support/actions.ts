@@ -25,10 +25,10 @@ export async function scanQrCode(value: string) {
   await fireEvent(await screen.findByTestId('qr-scanner'), 'scan', value);
 }
 
-export async function tapNfcTag(phone: Phone, uid: string) {
+export async function tapNfcTag(phone: Phone, uid: string, { isMifareClassic = false } = {}) {
   if (Platform.OS === 'ios') await pressButton('Scan NFC tag');
   await waitFor(() => expect(phone.nfcReader.isReading()).toBe(true));
-  phone.nfcReader.finishRead({ type: 'tag', uid, isMifareClassic: false });
+  phone.nfcReader.finishRead({ type: 'tag', uid, isMifareClassic });
 }
 
 /** A new agency whose guard stands at the site with Shift Home open. `agencyOptions` go to createAgency. */

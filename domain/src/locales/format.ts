@@ -1,3 +1,4 @@
+import type { Coordinates } from '../rules/distance.ts';
 import type { Instant } from '../rules/time.ts';
 import { CATALOGUES, type Language } from './catalogues.ts';
 
@@ -11,6 +12,11 @@ const DATE_TIME_STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: '2-digit', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** With a decimal point in every language, as maps and emergency services expect. The precision is about 1 m. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
 
 /** Formats values for one language. Without `timezone`, an instant is shown in the device's time zone. */
 export function createFormatter(language: Language) {

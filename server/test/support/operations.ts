@@ -40,3 +40,8 @@ export function buildEvent(shift, values = {}) {
 export function buildEnd(shift, values = {}) {
   return buildOperation('endShift', { shiftId: shift.id, occurredAt: shift.plannedEnd, ...values });
 }
+
+/** An SOS at the planned start. */
+export function buildSos(shift, values = {}) {
+  return buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart, ...values });
+}

@@ -65,10 +65,14 @@ function MarkerPortal({ map, lat, lng, label, content, anchor, zIndex, onPress }
 
 function MapContent({ map, ...props }: MapViewProps & { map: MapLibreMap }) {
   const { styleUrl, backgroundColor, bounds, markers, onUserMove, onZoomChange, onPressMap } = props;
-  const reportMove = useEffectEvent((originalEvent: unknown) => originalEvent !== undefined && onUserMove());
+  const reportMove = useEffectEvent((originalEvent: unknown) => {
+    if (originalEvent !== undefined) onUserMove();
+  });
   const reportZoom = useEffectEvent(() => onZoomChange(map.getZoom()));
   const reportPress = useEffectEvent(({ lngLat }: MapMouseEvent) => onPressMap?.(lngLat.wrap()));
-  const fitBounds = useEffectEvent(() => bounds && map.fitBounds(bounds, { padding: FIT_PADDING, animate: false }));
+  const fitBounds = useEffectEvent(() => {
+    if (bounds !== null) map.fitBounds(bounds, { padding: FIT_PADDING, animate: false });
+  });
 
   useEffect(() => {
     const subscriptions = [
@@ -85,7 +89,7 @@ function MapContent({ map, ...props }: MapViewProps & { map: MapLibreMap }) {
   }, [map, styleUrl, backgroundColor]);
 
   const boundsKey = bounds?.join();
-  useEffect(() => void fitBounds(), [map, boundsKey]);
+  useEffect(() => fitBounds(), [map, boundsKey]);
 
   // MapLibre cannot change the anchor of an existing marker.
   return markers.map((marker) => <MarkerPortal key={`${marker.id} ${marker.anchor}`} map={map} {...marker} />);

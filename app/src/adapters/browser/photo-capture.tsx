@@ -2,9 +2,10 @@ import { lazy } from 'react';
 import type { PhotoCapture } from '../photo-capture.ts';
 import { compressPicture, type ImageSize } from '../shared/photo-compression.ts';
 
-const CameraViewfinder = lazy(async () => ({
-  default: (await import('../shared/CameraViewfinder.tsx')).CameraViewfinder,
-}));
+const CameraViewfinder = lazy(async () => {
+  const viewfinderModule = await import('../shared/CameraViewfinder.tsx');
+  return { default: viewfinderModule.CameraViewfinder };
+});
 
 async function encodeJpeg(uri: string, { width, height }: ImageSize, quality: number) {
   const image = new Image();

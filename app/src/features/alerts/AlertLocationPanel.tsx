@@ -1,10 +1,12 @@
+import { formatCoordinates } from '@patrol/domain/locales/format';
 import { hasCoordinates } from '@patrol/domain/rules/distance';
 import type { AlertDetail } from '@patrol/domain/schemas/alerts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { type Marker, MarkerMap } from '../map/MarkerMap.tsx';
+import { MarkerMap } from '../map/MarkerMap.tsx';
+import type { Marker } from '../map/MarkerPin.tsx';
 import { ALERT_TYPE_APPEARANCES } from './AlertSummary.tsx';
 
 type Position = Marker & { accuracyM: number | null };
@@ -37,7 +39,9 @@ export function AlertLocationPanel({ alert }: { alert: AlertDetail }) {
       )}
       {positions.map(({ id, label, lat, lng, accuracyM }) => (
         <Column key={id} gap="none">
-          <Text variant="readout" selectable>{`${lat.toFixed(5)}, ${lng.toFixed(5)}`}</Text>
+          <Text variant="readout" selectable>
+            {formatCoordinates({ lat, lng })}
+          </Text>
           <Text variant="caption">
             {accuracyM === null
               ? label

@@ -7,7 +7,7 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { EmailInput } from './EmailInput.tsx';
-import { PublicScreen } from './PublicScreen.tsx';
+import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { useSessionManager } from './use-session.ts';
 
 export function ResetPasswordScreen() {

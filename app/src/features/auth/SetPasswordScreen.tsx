@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
-import { PublicScreen } from './PublicScreen.tsx';
+import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { useSessionManager } from './use-session.ts';
 
 export function SetPasswordScreen() {

@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { EmailInput } from './EmailInput.tsx';
-import { PublicScreen } from './PublicScreen.tsx';
+import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { useSessionManager, useSessionState } from './use-session.ts';
 
 /** Keeps `next` from leading to another host. */

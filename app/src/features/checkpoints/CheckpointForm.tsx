@@ -73,7 +73,7 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
       return showToast(t('records.checkpoint.positionImprecise'), 'warning');
     }
     setCoordinates(coordinateFields, location);
-    showToast(t('records.checkpoint.positionTaken'), 'success');
+    showToast(t('records.checkpoint.positionTaken'));
   }
 
   if (isCameraOpen) {

@@ -5,7 +5,7 @@ import { useAllItems } from '../../queries/use-queries.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { CLIENTS } from '../records/collections.ts';
-import { LinkRow } from '../records/LinkRow.tsx';
+import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
 import { useRecordForm } from '../records/use-record-form.ts';
 

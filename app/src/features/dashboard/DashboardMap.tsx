@@ -7,7 +7,8 @@ import { Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { type StatusAppearance, StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { type Marker, MarkerMap } from '../map/MarkerMap.tsx';
+import { MarkerMap } from '../map/MarkerMap.tsx';
+import type { Marker } from '../map/MarkerPin.tsx';
 import { ATTENTION_APPEARANCES, SITE_APPEARANCES } from './appearances.ts';
 
 const MAP_HEIGHT = 340;

@@ -13,7 +13,7 @@ import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING, useIsAtLeast } from '../../ui/theme.ts';
 import { ATTENTION_APPEARANCES } from './appearances.ts';
-import { ExpandableRows } from './ExpandableRows.tsx';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 
 const MIN_INITIAL_ROW_COUNT = 5;
 const MAX_INITIAL_ROW_COUNT = 12;

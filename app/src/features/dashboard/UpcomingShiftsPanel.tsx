@@ -8,7 +8,8 @@ import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { ExpandableRows } from './ExpandableRows.tsx';
+import { formatShiftDayAndTimes } from '../shifts/shift-labels.ts';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 
 interface UpcomingShiftsPanelProps {
   title: string;
@@ -29,15 +30,14 @@ function StartChip({ minutesUntilStart }: { minutesUntilStart: number }) {
 }
 
 function UpcomingShiftRow({ shift, now }: { shift: UpcomingShift; now: Instant }) {
-  const { formatDay, formatTimeRange } = useFormatter();
-  const { guardName, plannedStart, plannedEnd, timezone } = shift;
-  const details = [guardName, formatDay(plannedStart, timezone), formatTimeRange(plannedStart, plannedEnd, timezone)];
+  const formatter = useFormatter();
+  const details = [shift.guardName, formatShiftDayAndTimes(formatter, shift)];
   return (
     <RowFrame onPress={() => router.push(`/shifts/${shift.id}`)}>
       <Column fill gap="none">
         <Row wrap gap="xs" justify="space-between">
           <Text variant="strong">{shift.siteName}</Text>
-          <StartChip minutesUntilStart={getMinutesBetween(now, plannedStart)} />
+          <StartChip minutesUntilStart={getMinutesBetween(now, shift.plannedStart)} />
         </Row>
         <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
       </Column>

@@ -4,12 +4,10 @@ import { Banner } from '../../ui/Banner.tsx';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
-import type { Collection } from '../records/collections.ts';
+import { DEVICES } from '../records/collections.ts';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
 import { useRecordForm } from '../records/use-record-form.ts';
 import { describePlatform, KNOWN_PLATFORMS } from './platforms.ts';
-
-export const DEVICES: Collection = { name: 'devices', basePath: '/devices' };
 
 export function DeviceForm({ device }: { device: Device | undefined }) {
   const t = useTranslate();

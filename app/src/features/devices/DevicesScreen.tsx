@@ -3,11 +3,12 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
+import { DEVICES } from '../records/collections.ts';
 import { RecordCard } from '../records/RecordCard.tsx';
 import { RecordLoader } from '../records/RecordLoader.tsx';
 import { RecordToolbar } from '../records/RecordToolbar.tsx';
 import { useRecordList } from '../records/use-record-list.ts';
-import { DeviceForm, DEVICES } from './DeviceForm.tsx';
+import { DeviceForm } from './DeviceForm.tsx';
 import { describePlatform } from './platforms.ts';
 
 function PushStatusChip({ device }: { device: Device }) {

@@ -12,7 +12,7 @@ import { ListRow, RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SPACING, TARGET_SIZE } from '../../ui/theme.ts';
+import { PRESSED_STYLE, SPACING, TARGET_SIZE } from '../../ui/theme.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { AcknowledgeButton } from './AcknowledgeButton.tsx';
 import { describeEvent, EVENT_TYPE_ICONS } from './appearance.ts';
@@ -27,7 +27,7 @@ function OpenEventRow({ event, now }: { event: FieldEvent; now: Instant }) {
         <Pressable
           role="button"
           onPress={() => router.push(`/events/${event.id}`)}
-          style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.summary, pressed && PRESSED_STYLE]}
         >
           <Icon name={EVENT_TYPE_ICONS[event.type]} color={event.isUrgent ? 'danger' : 'muted'} />
           <Column fill gap="none">
@@ -88,5 +88,4 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE,
   },
   title: { rowGap: 0 },
-  pressed: { opacity: 0.65 },
 });

@@ -6,7 +6,8 @@ import { Text } from '../../ui/Text.tsx';
 
 export function TruncationNote(counts: { shownCount: number; totalCount: number }) {
   const t = useTranslate();
-  return counts.shownCount < counts.totalCount && <Text variant="caption">{t('imports.shownOf', counts)}</Text>;
+  if (counts.shownCount >= counts.totalCount) return null;
+  return <Text variant="caption">{t('imports.shownOf', counts)}</Text>;
 }
 
 export function ImportErrors({ errors, errorCount }: ImportFailure) {

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { useAdapters } from '../../adapters/adapters.ts';
 import type { FileContent } from '../../adapters/files.ts';
+import { LONG_REQUEST_TIMEOUT_MS } from '../../api/api-client.ts';
 import { readJson } from '../../api/http-client.ts';
 import { hasStatus } from '../../app-error.ts';
 import { useApi } from '../../queries/use-queries.ts';
@@ -29,7 +30,6 @@ const MIME_TYPES = [
   'application/vnd.ms-excel',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
-const IMPORT_TIMEOUT_MS = 5 * 60_000;
 
 export function useImport(collection: ImportCollection, siteId: string | undefined) {
   const api = useApi();
@@ -37,7 +37,12 @@ export function useImport(collection: ImportCollection, siteId: string | undefin
   const [state, setState] = useState<ImportState>({ type: 'idle' });
 
   async function sendFile(file: FileContent, { dryRun }: { dryRun: boolean }): Promise<void> {
-    const request = { path: `/imports/${collection}`, query: { siteId, dryRun }, file, timeoutMs: IMPORT_TIMEOUT_MS };
+    const request = {
+      path: `/imports/${collection}`,
+      query: { siteId, dryRun },
+      file,
+      timeoutMs: LONG_REQUEST_TIMEOUT_MS,
+    };
     try {
       const result = await api.sendRequest({ method: 'POST', ...request }, readJson(ImportResultSchema));
       setState(dryRun ? { type: 'previewed', file, result } : { type: 'imported', result });

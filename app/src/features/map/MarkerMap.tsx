@@ -14,8 +14,6 @@ import { RADIUS, SPACING, type Tone, useAppTheme } from '../../ui/theme.ts';
 import { type Cluster, clusterPoints, getBounds } from './marker-layout.ts';
 import { type Marker, MarkerPin, type StyledMarker } from './MarkerPin.tsx';
 
-export type { Marker };
-
 interface MarkerMapProps {
   markers: Marker[];
   height?: number;
@@ -27,12 +25,6 @@ interface MarkerMapProps {
 const TONE_PRIORITIES: Tone[] = ['danger', 'warning', 'info', 'success', 'muted'];
 /** Used until the map reports its zoom. */
 const INITIAL_ZOOM = 16;
-/** About 0.1 m. */
-const COORDINATE_DECIMAL_COUNT = 6;
-
-function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
-}
 
 function MarkerList({ markers, onSelect }: { markers: Marker[]; onSelect(marker: Marker): void }) {
   return (
@@ -90,9 +82,9 @@ export function MarkerMap({ markers, height = 280, onPressMap }: MarkerMapProps)
     };
   }
 
-  function pickCoordinates({ lat, lng }: Coordinates) {
+  function pickCoordinates(coordinates: Coordinates) {
     setIsFitted(false);
-    onPressMap?.({ lat: roundCoordinate(lat), lng: roundCoordinate(lng) });
+    onPressMap?.(coordinates);
   }
 
   function selectMarker(marker: Marker) {

@@ -1,31 +1,30 @@
 import { MessageSchema, type MessageThread, MessageThreadSchema } from '@patrol/domain/schemas/messages';
-import { router } from 'expo-router';
 import { readNoContent } from '../../api/http-client.ts';
 import { hasStatus } from '../../app-error.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApi, useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
 import { IconButton } from '../../ui/Button.tsx';
-import { useDiscardConfirmation } from '../../ui/forms/UnsavedChangesProvider.tsx';
+import { useOpenPage } from '../../ui/forms/use-open-page.ts';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { Chat } from './Chat.tsx';
 import type { OutgoingMessage } from './Composer.tsx';
-import { formatShiftTimes } from './thread-labels.ts';
+import { formatShiftDayAndTimes } from '../shifts/shift-labels.ts';
 
 function ThreadHeader({ thread }: { thread: MessageThread }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const callPhone = usePhoneCall();
   const { guardPhone } = thread;
-  const runAfterDiscard = useDiscardConfirmation();
-  const openShift = () => runAfterDiscard(() => router.push(`/shifts/${thread.id}`));
+  const openPage = useOpenPage();
+  const openShift = () => openPage(`/shifts/${thread.id}`);
   return (
     <Row gap="none">
       <Column fill gap="none">
         <Text variant="strong">{[thread.guardName, thread.siteName].filter(Boolean).join(' · ')}</Text>
-        <Text variant="caption">{formatShiftTimes(formatter, thread)}</Text>
+        <Text variant="caption">{formatShiftDayAndTimes(formatter, thread)}</Text>
       </Column>
       {guardPhone !== null && (
         <IconButton

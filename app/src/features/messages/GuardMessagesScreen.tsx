@@ -15,8 +15,8 @@ import { useCacheSection, useGuardClient } from '../outbox/use-guard-client.ts';
 import { useLocationWatch } from '../patrol/LocationWatch.tsx';
 import { useLocalShifts } from '../patrol/use-local-shifts.ts';
 import { Chat } from './Chat.tsx';
-import { isUnreadByGuard, useLocalMessages } from './local-messages.ts';
-import { formatShiftTimes } from './thread-labels.ts';
+import { isUnreadByGuard, useLocalMessages } from './use-local-messages.ts';
+import { formatShiftDayAndTimes } from '../shifts/shift-labels.ts';
 
 /** The running shift, or else the next one, or else the last one. */
 function getDefaultShift(shifts: Shift[], now: Instant): Shift | undefined {
@@ -37,11 +37,11 @@ interface ThreadHeaderProps {
 function ThreadHeader({ shift, threadShifts, otherMessages }: ThreadHeaderProps) {
   const t = useTranslate();
   const formatter = useFormatter();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [otherMessage] = otherMessages;
 
   function openThread(shiftId: string) {
-    setIsChoosing(false);
+    setIsPickerOpen(false);
     router.setParams({ shiftId });
   }
 
@@ -50,14 +50,14 @@ function ThreadHeader({ shift, threadShifts, otherMessages }: ThreadHeaderProps)
       <Row>
         <Column fill gap="none">
           <Text variant="strong">{shift.siteName}</Text>
-          <Text variant="caption">{formatShiftTimes(formatter, shift)}</Text>
+          <Text variant="caption">{formatShiftDayAndTimes(formatter, shift)}</Text>
         </Column>
         {threadShifts.length > 1 && (
           <IconButton
             icon="swap-horizontal"
             color="info"
             label={t('messages.chooseShift')}
-            onPress={() => setIsChoosing(true)}
+            onPress={() => setIsPickerOpen(true)}
           />
         )}
       </Row>
@@ -68,18 +68,18 @@ function ThreadHeader({ shift, threadShifts, otherMessages }: ThreadHeaderProps)
           onPress={() => openThread(otherMessage.shiftId)}
         />
       )}
-      {isChoosing && (
+      {isPickerOpen && (
         <OptionDialog
           role="radio"
           title={t('messages.chooseShift')}
           options={threadShifts.map((option) => ({
             value: option.id,
             label: option.siteName,
-            description: formatShiftTimes(formatter, option),
+            description: formatShiftDayAndTimes(formatter, option),
           }))}
           selectedValues={[shift.id]}
           onSelect={openThread}
-          onClose={() => setIsChoosing(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import { UnreadCountSchema } from '@patrol/domain/schemas/messages';
 import { CONTROL_ROLES } from '@patrol/domain/schemas/users';
 import { useApiQuery } from '../../queries/use-queries.ts';
 import { useIsModuleEnabled, useProfile } from '../auth/use-session.ts';
-import { isUnreadByGuard, useLocalMessages } from './local-messages.ts';
+import { isUnreadByGuard, useLocalMessages } from './use-local-messages.ts';
 
 export function useGuardUnreadCount(): number {
   return useLocalMessages().filter(isUnreadByGuard).length;

@@ -6,7 +6,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { CheckboxGroup } from './CheckboxGroup.tsx';
+import { CheckboxGroup } from '../../ui/inputs/CheckboxGroup.tsx';
 
 interface EventCategoriesPanelProps {
   value: string[];
@@ -17,7 +17,7 @@ interface EventCategoriesPanelProps {
 export function EventCategoriesPanel({ value, error, onChange }: EventCategoriesPanelProps) {
   const t = useTranslate();
   const [text, setText] = useState('');
-  // An unchecked category stays listed, so that a slip can be undone.
+  // An unchecked category stays listed, so that it can be checked again.
   const [categories, setCategories] = useState(() => [...new Set([...DEFAULT_EVENT_CATEGORIES, ...value])]);
   const options = categories.map((category) => ({ value: category, label: describeEventCategory(t, category) }));
 
@@ -35,7 +35,10 @@ export function EventCategoriesPanel({ value, error, onChange }: EventCategories
       <CheckboxGroup
         label={t('settings.eventCategories')}
         hint={t('settings.eventCategoriesHint')}
-        {...{ options, value, error, onChange }}
+        options={options}
+        value={value}
+        error={error}
+        onChange={onChange}
       />
       <TextInput
         label={t('settings.newCategory')}

@@ -1,4 +1,4 @@
-import { CATALOGUES, type Language, LANGUAGES } from '@patrol/domain/locales/catalogues';
+import { LANGUAGES } from '@patrol/domain/locales/catalogues';
 import {
   MODULES,
   type Organisation,
@@ -6,6 +6,7 @@ import {
   OrganisationSchema,
 } from '@patrol/domain/schemas/organisation';
 import { useState } from 'react';
+import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi, useApiQuery } from '../../queries/use-queries.ts';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
@@ -17,12 +18,8 @@ import { useScreenTitle } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useUserSession } from '../auth/use-session.ts';
-import { CheckboxGroup } from './CheckboxGroup.tsx';
+import { CheckboxGroup } from '../../ui/inputs/CheckboxGroup.tsx';
 import { EventCategoriesPanel } from './EventCategoriesPanel.tsx';
-
-function toLanguageOption(value: Language) {
-  return { value, label: CATALOGUES[value].languageName };
-}
 
 function OrganisationForm({ organisation }: { organisation: Organisation }) {
   const t = useTranslate();

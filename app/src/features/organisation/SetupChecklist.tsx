@@ -25,12 +25,12 @@ export function SetupChecklist() {
   const openSteps = status ? SETUP_STEPS.filter((step) => !status[step]) : [];
   if (openSteps.length === 0) return null;
 
-  const total = SETUP_STEPS.length;
-  const done = total - openSteps.length;
-  const progress = t('settings.setup.progress', { done, total });
+  const stepCount = SETUP_STEPS.length;
+  const doneCount = stepCount - openSteps.length;
+  const progress = t('settings.setup.progress', { done: doneCount, total: stepCount });
   return (
     <Panel title={t('settings.setup.title')} action={<Text variant="caption">{progress}</Text>} isFlush>
-      <ProgressBar percent={Math.floor((100 * done) / total)} label={progress} tone="success" />
+      <ProgressBar percent={Math.floor((100 * doneCount) / stepCount)} label={progress} tone="success" />
       {openSteps.map((step, index) => (
         <ListRow
           key={step}

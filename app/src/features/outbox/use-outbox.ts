@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { SyncStatus } from '../../sync/guard-client.ts';
-import { isUnsent, outboxTable } from '../../sync/outbox.ts';
-import { isUploadRejected, photoUploadTable } from '../../sync/photo-uploads.ts';
+import { isUnsent, type OutboxEntry, outboxTable, sortByCapture } from '../../sync/outbox.ts';
+import { isUploadRejected, type PhotoUpload, photoUploadTable } from '../../sync/photo-uploads.ts';
 import { useGuardClient, useLocalRows } from './use-guard-client.ts';
 
 /** The number of records and photos that the server does not have yet. */
@@ -10,9 +10,16 @@ export function useUnsentCount(): number {
   return useLocalRows(outboxTable).filter(isUnsent).length + unsentUploads.length;
 }
 
+export function useRejectedEntries(): OutboxEntry[] {
+  return sortByCapture(useLocalRows(outboxTable).filter(({ state }) => state === 'rejected'));
+}
+
+export function useRejectedUploads(): PhotoUpload[] {
+  return useLocalRows(photoUploadTable).filter(isUploadRejected);
+}
+
 export function useRejectedCount(): number {
-  const rejectedUploads = useLocalRows(photoUploadTable).filter(isUploadRejected);
-  return useLocalRows(outboxTable).filter(({ state }) => state === 'rejected').length + rejectedUploads.length;
+  return useRejectedEntries().length + useRejectedUploads().length;
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button, IconButton } from '../../ui/Button.tsx';
 import { Row } from '../../ui/Layout.tsx';
-import { RADIUS, useAppTheme, useIsAtLeast } from '../../ui/theme.ts';
+import { PRESSED_STYLE, RADIUS, useAppTheme, useIsAtLeast } from '../../ui/theme.ts';
 import { FullScreenModal } from './FullScreenModal.tsx';
 
 export type ResizeMode = 'cover' | 'contain';
@@ -43,7 +43,7 @@ export function PhotoGallery({ ids, renderPhoto, onRemove }: PhotoGalleryProps) 
           role="button"
           aria-label={t('media.photoNumber', { number: index + 1 })}
           onPress={() => setOpenId(id)}
-          style={({ pressed }) => [styles.thumbnail, thumbnailStyle, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.thumbnail, thumbnailStyle, pressed && PRESSED_STYLE]}
         >
           {renderPhoto(id, 'cover')}
         </Pressable>
@@ -80,5 +80,4 @@ export function PhotoGallery({ ids, renderPhoto, onRemove }: PhotoGalleryProps) 
 
 const styles = StyleSheet.create({
   thumbnail: { borderWidth: 1, borderRadius: RADIUS, overflow: 'hidden' },
-  pressed: { opacity: 0.65 },
 });

@@ -1,5 +1,6 @@
 import type { DataSubjectDetail } from '@patrol/domain/schemas/privacy';
 import { router } from 'expo-router';
+import { LONG_REQUEST_TIMEOUT_MS } from '../../api/api-client.ts';
 import { readNoContent } from '../../api/http-client.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
@@ -13,9 +14,6 @@ import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
-
-// An erasure searches all free text of the organisation.
-const ERASURE_TIMEOUT_MS = 5 * 60_000;
 
 function RemainingShares({ shares }: { shares: DataSubjectDetail['reportShares'] }) {
   const t = useTranslate();
@@ -59,7 +57,7 @@ export function DataSubjectView({ subject, path, onErased }: DataSubjectViewProp
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await api.sendRequest({ method: 'DELETE', path, timeoutMs: ERASURE_TIMEOUT_MS }, readNoContent);
+    await api.sendRequest({ method: 'DELETE', path, timeoutMs: LONG_REQUEST_TIMEOUT_MS }, readNoContent);
     showToast(t('privacy.subject.erased'));
     onErased();
   });

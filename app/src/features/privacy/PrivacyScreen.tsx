@@ -78,6 +78,11 @@ export function PrivacyScreen() {
   const { filters, setFilters } = useUrlFilters('userId', 'visitorId');
   const policyQuery = useApiQuery('/retention', RetentionPolicySchema);
   const subjectPath = getSubjectPath(filters);
+
+  function selectSubject({ type, id }: DataSubject): void {
+    runAfterDiscard(() => setFilters(type === 'user' ? { userId: id } : { visitorId: id }));
+  }
+
   return (
     <Screen title={t('navigation.privacy')}>
       {subjectPath === null ? (
@@ -85,7 +90,7 @@ export function PrivacyScreen() {
           <QueryView query={policyQuery}>
             {(policy) => <RetentionPanel key={policy.version} policy={policy} />}
           </QueryView>
-          <SearchPanel onSelect={({ type, id }) => runAfterDiscard(() => setFilters({ [`${type}Id`]: id }))} />
+          <SearchPanel onSelect={selectSubject} />
         </>
       ) : (
         <SubjectPanel path={subjectPath} onClose={() => setFilters({ userId: null, visitorId: null })} />

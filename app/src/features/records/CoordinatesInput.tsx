@@ -8,7 +8,8 @@ import { Button } from '../../ui/Button.tsx';
 import { NumberInput } from '../../ui/inputs/NumberInput.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { type Marker, MarkerMap } from '../map/MarkerMap.tsx';
+import { MarkerMap } from '../map/MarkerMap.tsx';
+import type { Marker } from '../map/MarkerPin.tsx';
 import type { Locator } from './use-locator.ts';
 
 interface NumberField {

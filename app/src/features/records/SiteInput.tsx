@@ -4,7 +4,7 @@ import { useAllItems } from '../../queries/use-queries.ts';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import type { SelectInputProps } from '../../ui/inputs/SelectInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { LinkRow } from './LinkRow.tsx';
+import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 
 /** Picks the site that a record belongs to, and leads to the site form while there is none to pick. */
 export function SiteInput(props: Omit<SelectInputProps<string>, 'label' | 'options'>) {

@@ -12,3 +12,6 @@ export const ROUTES: Collection = { name: 'routes', basePath: '/routes' };
 // The web build serves its static files under /assets.
 export const ASSETS: Collection = { name: 'assets', basePath: '/inventory' };
 export const ACCESS_CHIPS: Collection = { name: 'access-chips', basePath: '/access-chips' };
+export const DEVICES: Collection = { name: 'devices', basePath: '/devices' };
+export const EVENTS: Collection = { name: 'events', basePath: '/events' };
+export const USERS: Collection = { name: 'users', basePath: '/users' };

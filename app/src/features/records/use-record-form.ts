@@ -37,7 +37,7 @@ export function useRecordForm<Input extends FieldValues, Output extends object>(
     async onSubmit(values) {
       // `archived` changes through its own button, so the value that the form was opened with may be outdated.
       await editor.saveRecord({ ...values, archived: undefined });
-      showToast(t('common.saved'), 'success');
+      showToast(t('common.saved'));
       const onSaved = onSavedRef.current ?? editor.closeRecord;
       onSaved();
     },

@@ -6,7 +6,7 @@ import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import type { RecordEditor } from './use-record-editor.ts';
 
-/** Delete, archive and restore, with their questions to the user. */
+/** Delete, archive and restore, with their confirmations. */
 export function useRecordRemoval(editor: RecordEditor, name: string) {
   const t = useTranslate();
   const showToast = useToast();
@@ -17,13 +17,13 @@ export function useRecordRemoval(editor: RecordEditor, name: string) {
     const title = t('records.archiveTitle', { name });
     if (!(await requestConfirmation({ title, message, confirmLabel: t('records.archive') }))) return;
     await editor.saveRecord({ archived: true });
-    showToast(t('records.archiveDone'), 'success');
+    showToast(t('records.archiveDone'));
   }
 
   const [toggleArchived, isArchiving] = useAction(async () => {
     if (!editor.record?.archived) return confirmAndArchive(t('records.archiveMessage'));
     await editor.saveRecord({ archived: false });
-    showToast(t('records.restoreDone'), 'success');
+    showToast(t('records.restoreDone'));
   });
 
   const [deleteRecord, isDeleting] = useAction(async () => {
@@ -41,7 +41,7 @@ export function useRecordRemoval(editor: RecordEditor, name: string) {
       return confirmAndArchive(`${t('errors.record_in_use')} ${t('records.archiveMessage')}`);
     }
     setIsDeleted(true);
-    showToast(t('records.deleteDone'), 'success');
+    showToast(t('records.deleteDone'));
     editor.closeRecord();
   });
 

@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useMeasuredWidth } from '../../ui/use-measured-width.ts';
 import { CardCells, getColumnStyle, TableCells } from './ReportRow.tsx';
 
 /** The width that one unit of a column's `flex` needs. */
@@ -18,17 +19,17 @@ const CARD_PAGE_SIZE = 5;
 interface PagerProps {
   offset: number;
   pageSize: number;
-  total: number;
+  rowCount: number;
   onChange(offset: number): void;
 }
 
-function Pager({ offset, pageSize, total, onChange }: PagerProps) {
+function Pager({ offset, pageSize, rowCount, onChange }: PagerProps) {
   const t = useTranslate();
-  const last = Math.min(offset + pageSize, total);
+  const endOffset = Math.min(offset + pageSize, rowCount);
   return (
     <Row gap="none">
       <Text variant="caption" aria-live="polite">
-        {t('reports.rowRange', { first: offset + 1, last, total })}
+        {t('reports.rowRange', { first: offset + 1, last: endOffset, total: rowCount })}
       </Text>
       <IconButton
         icon="chevron-left"
@@ -39,14 +40,14 @@ function Pager({ offset, pageSize, total, onChange }: PagerProps) {
       <IconButton
         icon="chevron-right"
         label={t('reports.nextPage')}
-        isDisabled={last === total}
-        onPress={() => onChange(last)}
+        isDisabled={endOffset === rowCount}
+        onPress={() => onChange(endOffset)}
       />
       <IconButton
         icon="page-last"
         label={t('reports.lastPage')}
-        isDisabled={last === total}
-        onPress={() => onChange(total - 1)}
+        isDisabled={endOffset === rowCount}
+        onPress={() => onChange(rowCount - 1)}
       />
     </Row>
   );
@@ -56,15 +57,16 @@ function Pager({ offset, pageSize, total, onChange }: PagerProps) {
 export function ReportTablePanel({ table, canOpenRecords }: { table: ReportTable; canOpenRecords: boolean }) {
   const { title, columns, rows, collection, note } = table;
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
+  const { measuredWidth, onLayout } = useMeasuredWidth();
+  const width = measuredWidth ?? windowWidth;
   const [rowIndex, setRowIndex] = useState(0);
   const isTable = width >= columns.reduce((sum, { flex }) => sum + flex, 0) * MIN_WIDTH_PER_FLEX * fontScale;
   const Cells = isTable ? TableCells : CardCells;
   const pageSize = isTable ? TABLE_PAGE_SIZE : CARD_PAGE_SIZE;
   const offset = Math.floor(Math.min(rowIndex, rows.length - 1) / pageSize) * pageSize;
-  const pager = <Pager offset={offset} pageSize={pageSize} total={rows.length} onChange={setRowIndex} />;
+  const pager = <Pager offset={offset} pageSize={pageSize} rowCount={rows.length} onChange={setRowIndex} />;
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View onLayout={onLayout}>
       <Panel isFlush title={title} action={rows.length > pageSize && pager}>
         {isTable && (
           <RowFrame>

@@ -3,6 +3,7 @@ import { toLocalDateTime } from '@patrol/domain/rules/site-time';
 import { PeriodSchema, REPORT_TYPES } from '@patrol/domain/schemas/reports';
 import * as v from 'valibot';
 import { useAdapters } from '../../adapters/adapters.ts';
+import { getDeviceTimeZone } from '../../i18n/time-zone.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { useIsModuleEnabled } from '../auth/use-session.ts';
 
@@ -15,7 +16,7 @@ export function useReportFilters() {
   const hasVisitors = useIsModuleEnabled('visitors');
   const availableTypes = REPORT_TYPES.filter((type) => type !== 'visitors' || hasVisitors);
   const preset = PERIOD_PRESETS.find((candidate) => candidate === filters.preset) ?? DEFAULT_PRESET;
-  const today = toLocalDateTime(clock.getNow(), new Intl.DateTimeFormat().resolvedOptions().timeZone).date;
+  const today = toLocalDateTime(clock.getNow(), getDeviceTimeZone()).date;
   const customPeriod = v.is(PeriodSchema, filters) ? { from: filters.from, to: filters.to } : null;
   return {
     availableTypes,

@@ -6,7 +6,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
+import { PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
 import { SHIFT_STATUS_APPEARANCES } from '../patrol/StateChips.tsx';
 import type { RosterView } from './roster-rows.ts';
 
@@ -30,13 +30,13 @@ export function ShiftTile({ shift, view }: { shift: RosterShift; view: RosterVie
   const { status } = shift;
   const isUnassigned = shift.guardId === null;
   const { tone } = isUnassigned && status === 'planned' ? UNASSIGNED_APPEARANCE : SHIFT_STATUS_APPEARANCES[status];
-  const palette = { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] };
+  const colorStyle = { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] };
   const name = view === 'site' ? shift.guardName : shift.siteName;
   return (
     <Pressable
       role="button"
       onPress={() => router.push(`/shifts/${shift.id}`)}
-      style={({ pressed }) => [styles.tile, palette, isUnassigned && styles.unassigned, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.tile, colorStyle, isUnassigned && styles.unassigned, pressed && PRESSED_STYLE]}
     >
       <Text variant="readout" style={styles.times}>
         {formatTimeRange(shift.plannedStart, shift.plannedEnd, shift.timezone)}
@@ -65,5 +65,4 @@ const styles = StyleSheet.create({
   },
   unassigned: { borderWidth: 1, borderStyle: 'dashed' },
   times: { fontSize: 13, lineHeight: 18 },
-  pressed: { opacity: 0.65 },
 });

@@ -16,7 +16,9 @@ interface ShiftTimeFieldsProps {
 
 export function ShiftTimeFields({ timezone, bindField }: ShiftTimeFieldsProps) {
   const t = useTranslate();
-  const [date, startTime, endTime] = [bindField('date'), bindField('startTime'), bindField('endTime')];
+  const date = bindField('date');
+  const startTime = bindField('startTime');
+  const endTime = bindField('endTime');
   const times = { date: date.value, startTime: startTime.value, endTime: endTime.value };
   const plannedTimes = timezone && v.is(WallClockTimesSchema, times) ? toPlannedTimes(times, timezone) : null;
   const lengthError = plannedTimes && findLengthError(plannedTimes);

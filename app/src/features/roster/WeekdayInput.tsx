@@ -1,11 +1,13 @@
 import { type Weekday, WEEKDAYS } from '@patrol/domain/rules/roster';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
+import { ChoicePressable } from '../../ui/inputs/ChoicePressable.tsx';
 import { FieldFrame, type FieldProps } from '../../ui/inputs/FieldFrame.tsx';
+import { toggleValue } from '../../ui/inputs/toggle-value.ts';
 import { Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
+import { PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
 
 interface WeekdayInputProps extends FieldProps {
   value: Weekday[];
@@ -21,23 +23,23 @@ export function WeekdayInput({ value, onChange, ...fieldProps }: WeekdayInputPro
         {WEEKDAYS.map((weekday) => {
           const isSelected = value.includes(weekday);
           const label = t(`roster.weekday.${weekday}`);
-          const palette = isSelected
+          const colorStyle = isSelected
             ? { backgroundColor: colors.infoTint, borderColor: colors.info }
             : { backgroundColor: colors.surface, borderColor: colors.fieldBorder };
           return (
-            <Pressable
+            <ChoicePressable
               key={weekday}
               role="checkbox"
               aria-label={label}
               aria-checked={isSelected}
-              onPress={() => onChange(isSelected ? value.filter((other) => other !== weekday) : [...value, weekday])}
-              style={({ pressed }) => [styles.weekday, palette, pressed && styles.pressed]}
+              onPress={() => onChange(toggleValue(value, weekday))}
+              style={({ pressed }) => [styles.weekday, colorStyle, pressed && PRESSED_STYLE]}
             >
               <Text variant="captionStrong" color={isSelected ? 'info' : 'text'}>
                 {label}
               </Text>
               {isSelected && <Icon name="check" color="info" size={16} />}
-            </Pressable>
+            </ChoicePressable>
           );
         })}
       </Row>
@@ -55,5 +57,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
-  pressed: { opacity: 0.65 },
 });

@@ -20,12 +20,12 @@ export function selectUnassigned(shifts: RosterShift[]): RosterShift[] {
 
 /** Sorted by name, with unassigned shifts first. An archived site or a deactivated guard has a row if it has shifts. */
 export function buildRosterRows(roster: Roster, view: RosterView, locale: string): RosterRow[] {
-  const rowsById = new Map<string | null, RosterRow>(
-    roster[`${view}s`].map((record) => [record.id, { ...record, shifts: [] }]),
-  );
+  const records = view === 'site' ? roster.sites : roster.guards;
+  const rowsById = new Map<string | null, RosterRow>(records.map((record) => [record.id, { ...record, shifts: [] }]));
   for (const shift of roster.shifts) {
-    const id = shift[`${view}Id`];
-    const row = rowsById.get(id) ?? { id, name: shift[`${view}Name`], shifts: [] };
+    const id = view === 'site' ? shift.siteId : shift.guardId;
+    const name = view === 'site' ? shift.siteName : shift.guardName;
+    const row = rowsById.get(id) ?? { id, name, shifts: [] };
     row.shifts.push(shift);
     rowsById.set(id, row);
   }

@@ -1,7 +1,8 @@
 import { toLocalDateTime } from '@patrol/domain/rules/site-time';
+import { getDeviceTimeZone } from '../../i18n/time-zone.ts';
 import { useNow } from '../../ui/use-now.ts';
 
-/** The date in the device's time zone, because a roster can cover sites in several. */
+/** The date in the device's time zone, for screens that cover sites in several. */
 export function useToday(): string {
-  return toLocalDateTime(useNow(), new Intl.DateTimeFormat().resolvedOptions().timeZone).date;
+  return toLocalDateTime(useNow(), getDeviceTimeZone()).date;
 }

@@ -1,7 +1,6 @@
 import { findRouteError } from '@patrol/domain/rules/record-errors';
+import { toPlannedTimes } from '@patrol/domain/rules/roster';
 import { getRounds, type Round } from '@patrol/domain/rules/rounds';
-import { fromLocalDateTime } from '@patrol/domain/rules/site-time';
-import { addDays } from '@patrol/domain/rules/time';
 import { TimeSchema } from '@patrol/domain/schemas/primitives';
 import { RouteInputSchema } from '@patrol/domain/schemas/routes';
 import { useState } from 'react';
@@ -33,10 +32,8 @@ function getSampleRounds(values: unknown): Round[] {
   const result = v.safeParse(SampleSchema, values);
   if (!result.success || findRouteError(result.output) !== null) return [];
   const { startTime, endTime } = result.output;
-  const plannedStart = fromLocalDateTime({ date: SAMPLE_DATE, time: startTime }, SAMPLE_TIMEZONE);
-  const sameDayEnd = fromLocalDateTime({ date: SAMPLE_DATE, time: endTime }, SAMPLE_TIMEZONE);
-  const plannedEnd = endTime > startTime ? sameDayEnd : addDays(sameDayEnd, 1);
-  return getRounds({ plannedStart, plannedEnd, actualStart: null }, result.output);
+  const plannedTimes = toPlannedTimes({ date: SAMPLE_DATE, startTime, endTime }, SAMPLE_TIMEZONE);
+  return getRounds({ ...plannedTimes, actualStart: null }, result.output);
 }
 
 export function RoundsPreview({ timing, checkpointCount }: RoundsPreviewProps) {

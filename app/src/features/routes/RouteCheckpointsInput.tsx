@@ -6,11 +6,13 @@ import { useAllItems } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { OptionDialog } from '../../ui/inputs/OptionDialog.tsx';
+import { toggleValue } from '../../ui/inputs/toggle-value.ts';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { QueryView } from '../../ui/States.tsx';
-import { type Marker, MarkerMap } from '../map/MarkerMap.tsx';
-import { LinkRow } from '../records/LinkRow.tsx';
+import { MarkerMap } from '../map/MarkerMap.tsx';
+import type { Marker } from '../map/MarkerPin.tsx';
+import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 import { RouteCheckpointRow } from './RouteCheckpointRow.tsx';
 
 interface RouteCheckpointsInputProps {
@@ -23,8 +25,8 @@ interface RouteCheckpointsInputProps {
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
 /** Tags are usually registered along the walk. Imported checkpoints share one time, and "Gate 2" precedes "Gate 10". */
-function compareByCreation(a: Checkpoint, b: Checkpoint): number {
-  return Date.parse(a.createdAt) - Date.parse(b.createdAt) || nameCollator.compare(a.name, b.name);
+function compareByCreation(first: Checkpoint, second: Checkpoint): number {
+  return Date.parse(first.createdAt) - Date.parse(second.createdAt) || nameCollator.compare(first.name, second.name);
 }
 
 /** The map hides labels that overlap, so a marker shows only its number in the list. */
@@ -96,7 +98,7 @@ function CheckpointOrderEditor({
           title={t('navigation.checkpoints')}
           options={usableCheckpoints.map(({ id, name }) => ({ value: id, label: name }))}
           selectedValues={value}
-          onSelect={(id) => onChange(value.includes(id) ? getIdsWithout(id) : [...value, id])}
+          onSelect={(id) => onChange(toggleValue(value, id))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

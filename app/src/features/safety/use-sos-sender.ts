@@ -59,7 +59,7 @@ export function useSosSender() {
       setUnstoredEntry(entry);
       void sendUnstoredEntry(entry);
     }
-    // The SOS stands without its location: control then sees the last known position.
+    // The SOS is valid without its location: control then sees the last known position.
     if (location === null) void sendLocation(shift.id, id);
   }
 

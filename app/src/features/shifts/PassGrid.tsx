@@ -9,7 +9,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
+import { PRESSED_STYLE, SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { CHECKPOINT_STATE_APPEARANCES } from '../patrol/StateChips.tsx';
 
@@ -76,7 +76,7 @@ function GridCell({ checkpointName, roundNumber, state, passes, timezone, onSele
       role="button"
       aria-label={label}
       onPress={() => onSelectPasses(passes)}
-      style={({ pressed }) => [cellStyle, pressed && styles.pressed]}
+      style={({ pressed }) => [cellStyle, pressed && PRESSED_STYLE]}
     >
       {stateLine}
       <Row gap="xs">
@@ -146,5 +146,4 @@ const styles = StyleSheet.create({
   scrollView: { marginRight: -1 },
   rounds: { flexGrow: 1 },
   roundColumn: { flexGrow: 1, minWidth: 84 },
-  pressed: { opacity: 0.65 },
 });

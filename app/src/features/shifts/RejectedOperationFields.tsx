@@ -1,4 +1,5 @@
 import { describeErrorCode, describeEventCategory } from '@patrol/domain/locales/describe';
+import { formatCoordinates } from '@patrol/domain/locales/format';
 import type { Translate } from '@patrol/domain/locales/translate';
 import { InstantSchema } from '@patrol/domain/schemas/primitives';
 import { OPERATION_TYPES, type RejectedOperation } from '@patrol/domain/schemas/sync';
@@ -32,7 +33,7 @@ function parsePayload(content: string) {
     text: TEXT_FIELDS.map((field) => payload[field])
       .filter((value) => typeof value === 'string')
       .join('\n'),
-    position: typeof lat === 'number' && typeof lng === 'number' ? `${lat.toFixed(5)}, ${lng.toFixed(5)}` : null,
+    position: typeof lat === 'number' && typeof lng === 'number' ? formatCoordinates({ lat, lng }) : null,
   };
 }
 

@@ -9,7 +9,7 @@ import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
-import { ExpandableRows } from '../dashboard/ExpandableRows.tsx';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { RejectedOperationFields } from './RejectedOperationFields.tsx';
 import { ShiftHeader } from './ShiftHeader.tsx';
 import { ShiftMetrics } from './ShiftMetrics.tsx';

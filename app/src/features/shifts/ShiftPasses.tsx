@@ -8,7 +8,7 @@ import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
-import { ExpandableRows } from '../dashboard/ExpandableRows.tsx';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import { CHECKPOINT_STATE_APPEARANCES } from '../patrol/StateChips.tsx';
 import { PassDialog } from './PassDialog.tsx';

@@ -9,7 +9,7 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { ExpandableRows } from '../dashboard/ExpandableRows.tsx';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { buildTimelineEntries, type TimelineEntry } from './timeline-entries.ts';
 
 const INITIAL_ROW_COUNT = 50;

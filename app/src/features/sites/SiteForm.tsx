@@ -1,4 +1,5 @@
 import { type Site, SiteInputSchema } from '@patrol/domain/schemas/sites';
+import { getDeviceTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
 import { NumberInput } from '../../ui/inputs/NumberInput.tsx';
@@ -22,7 +23,7 @@ export function SiteForm({ site }: { site: Site | undefined }) {
     collection: SITES,
     schema: SiteInputSchema,
     record: site,
-    newValues: { name: '', timezone: new Intl.DateTimeFormat().resolvedOptions().timeZone, contacts: [] },
+    newValues: { name: '', timezone: getDeviceTimeZone(), contacts: [] },
   });
   return (
     <RecordFormBody form={form} recordName={site?.name}>

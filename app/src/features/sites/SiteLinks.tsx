@@ -4,7 +4,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems } from '../../queries/use-queries.ts';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { LinkRow } from '../records/LinkRow.tsx';
+import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 import { PrintLabelsButton } from './PrintLabelsButton.tsx';
 
 export function SiteLinks({ siteId }: { siteId: string }) {

@@ -1,7 +1,7 @@
 import { hasCoordinates } from '@patrol/domain/rules/distance';
 import type { Checkpoint } from '@patrol/domain/schemas/checkpoints';
 import type { Site } from '@patrol/domain/schemas/sites';
-import type { Marker } from '../map/MarkerMap.tsx';
+import type { Marker } from '../map/MarkerPin.tsx';
 
 /** The checkpoints that have a position, or the site itself if none has. */
 export function getSiteMarkers(site: Site, checkpoints: Checkpoint[]): Marker[] {

@@ -6,7 +6,7 @@ import { ScreenBody, useScreenTitle } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { useLocalRows } from '../outbox/use-guard-client.ts';
 import { LocalPhotos } from '../photos/LocalPhotos.tsx';
-import { useLocalTasks } from './local-tasks.ts';
+import { useLocalTasks } from './use-local-tasks.ts';
 import { OpenTaskForm } from './OpenTaskForm.tsx';
 import { TaskDescription, TaskResultPanel } from './TaskParts.tsx';
 

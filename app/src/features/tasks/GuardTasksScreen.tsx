@@ -6,7 +6,7 @@ import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
-import { type LocalTask, useLocalTasks } from './local-tasks.ts';
+import { type LocalTask, useLocalTasks } from './use-local-tasks.ts';
 import { TaskCard } from './TaskParts.tsx';
 
 function TaskGroup({ title, tasks }: { title: string; tasks: LocalTask[] }) {

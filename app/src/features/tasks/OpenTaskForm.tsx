@@ -13,7 +13,7 @@ import { Row } from '../../ui/Layout.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useLocationWatch } from '../patrol/LocationWatch.tsx';
 import { PhotoInput } from '../photos/PhotoInput.tsx';
-import type { LocalTask } from './local-tasks.ts';
+import type { LocalTask } from './use-local-tasks.ts';
 import { TaskDescription } from './TaskParts.tsx';
 import { useTaskActions } from './use-task-actions.ts';
 

@@ -1,4 +1,4 @@
-import { useLocalTasks } from './local-tasks.ts';
+import { useLocalTasks } from './use-local-tasks.ts';
 
 export function useOpenTaskCount(): number {
   return useLocalTasks().filter(({ status }) => status === 'assigned').length;

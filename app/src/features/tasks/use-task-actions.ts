@@ -4,14 +4,22 @@ import type { Task } from '@patrol/domain/schemas/tasks';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { getErrorCode } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import type { LocalStore } from '../../store/local-store.ts';
+import { outboxTable, selectOperations } from '../../sync/outbox.ts';
 import { buildUploadChange, deletePhotos } from '../../sync/photo-uploads.ts';
 import { navigateBack } from '../../ui/ListDetailScreen.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
 import { useActiveShift } from '../patrol/use-local-shifts.ts';
-import { type TaskDraft, taskDraftTable } from './local-tasks.ts';
+import { type TaskDraft, taskDraftTable } from './use-local-tasks.ts';
 
 type DraftValues = Omit<TaskDraft, 'task'>;
+
+function hasResultOperation(store: LocalStore, taskId: string): boolean {
+  const entries = store.getRows(outboxTable);
+  const results = [...selectOperations(entries, 'completeTask'), ...selectOperations(entries, 'declineTask')];
+  return results.some(({ payload }) => payload.taskId === taskId);
+}
 
 /** What a guard can do with an open task. Each action that finishes it also closes its screen. */
 export function useTaskActions(task: Task) {
@@ -28,7 +36,11 @@ export function useTaskActions(task: Task) {
 
   function saveDraft(values: DraftValues): void {
     store
-      .commitChanges(() => [taskDraftTable.putRow(task.id, { ...values, task })])
+      .commitChanges(() => {
+        // A keyboard can deliver an autocorrection after the submit. Its draft would later list the task as open again.
+        if (hasResultOperation(store, task.id)) return [];
+        return [taskDraftTable.putRow(task.id, { ...values, task })];
+      })
       .catch((error) => showToast(describeErrorCode(t, getErrorCode(error)), 'danger'));
   }
 

@@ -1,13 +1,13 @@
-import { CATALOGUES } from '@patrol/domain/locales/catalogues';
 import { ROLES, type User, UserInputSchema, UserSchema } from '@patrol/domain/schemas/users';
 import { useState } from 'react';
+import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { MultiRecordInput, RecordInput } from '../../ui/inputs/RecordInput.tsx';
-import { TextInput } from '../../ui/inputs/TextInput.tsx';
+import { NullableTextInput, TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useProfile, useUserSession } from '../auth/use-session.ts';
@@ -51,12 +51,7 @@ export function UserForm({ user }: { user?: User }) {
         isDisabled={isEmailFixed}
         {...form.bindField('email')}
       />
-      <TextInput
-        label={t('users.phone')}
-        inputMode="tel"
-        {...form.bindField('phone')}
-        onChange={(phone) => form.setFieldValue('phone', phone || null)}
-      />
+      <NullableTextInput label={t('users.phone')} inputMode="tel" {...form.bindField('phone')} />
       <ChipInput
         label={t('users.role')}
         hint={t(`users.roleHint.${role}`)}
@@ -75,7 +70,7 @@ export function UserForm({ user }: { user?: User }) {
       {organisation.languages.length > 1 && (
         <ChipInput
           label={t('common.language')}
-          options={organisation.languages.map((value) => ({ value, label: CATALOGUES[value].languageName }))}
+          options={organisation.languages.map(toLanguageOption)}
           {...form.bindField('language')}
         />
       )}

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import type { PickedFile } from '../../adapters/files.ts';
+import { LONG_REQUEST_TIMEOUT_MS } from '../../api/api-client.ts';
 import { readJson } from '../../api/http-client.ts';
 import { AppError } from '../../app-error.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
@@ -10,11 +11,10 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { PublicScreen } from '../auth/PublicScreen.tsx';
+import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { useSessionManager } from '../auth/use-session.ts';
 
 const PDF_MIME_TYPE = 'application/pdf';
-const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 const STATUS_TONES = { authentic: 'success', revoked: 'warning', altered: 'danger', unknown: 'danger' } as const;
 
 function VerificationResult({ fileName, verification }: { fileName: string; verification: Verification }) {
@@ -45,7 +45,7 @@ export function VerifyScreen() {
     }
     const file = { mimeType: PDF_MIME_TYPE, bytes: await pickedFile.readBytes() };
     return anonymousApi.sendRequest(
-      { method: 'POST', path: '/report-shares/verify', query: { code }, file, timeoutMs: UPLOAD_TIMEOUT_MS },
+      { method: 'POST', path: '/report-shares/verify', query: { code }, file, timeoutMs: LONG_REQUEST_TIMEOUT_MS },
       readJson(VerificationSchema),
     );
   }

@@ -16,7 +16,9 @@ const DEBOUNCE_MS = 200;
 export function SearchInput({ value = '', onChange, isInline = true }: SearchInputProps) {
   const t = useTranslate();
   const [text, setText] = useState(value);
-  const reportText = useEffectEvent(() => text !== value && onChange(text));
+  const reportText = useEffectEvent(() => {
+    if (text !== value) onChange(text);
+  });
   useEffect(() => {
     const timer = setTimeout(() => reportText(), DEBOUNCE_MS);
     return () => clearTimeout(timer);

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { type FieldProps, PickerField } from './FieldFrame.tsx';
 import { type Option, OptionDialog } from './OptionDialog.tsx';
+import { toggleValue } from './toggle-value.ts';
 
 interface OptionsProps<Value> extends FieldProps {
   options: Option<Value>[];
@@ -77,10 +78,6 @@ export function MultiSelectInput<Value extends string | number>({
   const valueText =
     value.length > MAX_LISTED_LABEL_COUNT ? t('common.selectedCount', { count: value.length }) : labels.join(', ');
 
-  function toggleValue(toggled: Value) {
-    onChange(value.includes(toggled) ? value.filter((selected) => selected !== toggled) : [...value, toggled]);
-  }
-
   return (
     <>
       <PickerField
@@ -97,7 +94,7 @@ export function MultiSelectInput<Value extends string | number>({
           options={options}
           selectedValues={value}
           emptyContent={emptyContent}
-          onSelect={toggleValue}
+          onSelect={(toggledValue) => onChange(toggleValue(value, toggledValue))}
           onClose={() => setIsOpen(false)}
         />
       )}

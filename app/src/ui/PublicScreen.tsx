@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useTranslate } from '../../i18n/use-translate.ts';
-import { Icon } from '../../ui/Icon.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
-import { Panel } from '../../ui/Panel.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { useAppTheme } from '../../ui/theme.ts';
+import { useTranslate } from '../i18n/use-translate.ts';
+import { Icon } from './Icon.tsx';
+import { Column, Row } from './Layout.tsx';
+import { Panel } from './Panel.tsx';
+import { Text } from './Text.tsx';
+import { useAppTheme } from './theme.ts';
 
 /** The frame of the screens that need no session. */
 export function PublicScreen({ title, children }: PropsWithChildren<{ title: string }>) {

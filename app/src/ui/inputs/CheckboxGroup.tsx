@@ -1,6 +1,7 @@
-import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
-import { FieldFrame, type FieldProps } from '../../ui/inputs/FieldFrame.tsx';
-import { Column } from '../../ui/Layout.tsx';
+import { CheckboxInput } from './CheckboxInput.tsx';
+import { FieldFrame, type FieldProps } from './FieldFrame.tsx';
+import { toggleValue } from './toggle-value.ts';
+import { Column } from '../Layout.tsx';
 
 interface CheckboxGroupProps<Value> extends FieldProps {
   options: { value: Value; label: string; hint?: string }[];
@@ -24,9 +25,7 @@ export function CheckboxGroup<Value extends string>({
             label={option.label}
             hint={option.hint}
             value={value.includes(option.value)}
-            onChange={(isChecked) =>
-              onChange(isChecked ? [...value, option.value] : value.filter((checked) => checked !== option.value))
-            }
+            onChange={() => onChange(toggleValue(value, option.value))}
           />
         ))}
       </Column>

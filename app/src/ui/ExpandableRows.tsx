@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode, useState } from 'react';
-import { useTranslate } from '../../i18n/use-translate.ts';
-import { Button } from '../../ui/Button.tsx';
+import { useTranslate } from '../i18n/use-translate.ts';
+import { Button } from './Button.tsx';
 
 interface ExpandableRowsProps<Item> {
   items: Item[];
