@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createAdmin, createAgency, generateEmail } from './support/agency.ts';
+import { waitForMail } from './support/mail.ts';
 import { buildEvent, buildStart } from './support/operations.ts';
 import { parseCsv, readPdfText } from './support/report-files.ts';
 import { setUpServer } from './support/set-up-server.ts';
@@ -12,20 +13,18 @@ async function receiveInvitation({ organisationName = 'Nordwacht', name = 'Gina 
   const admin = await createAdmin(server);
   await admin.patch('/organisation', { version: 1, name: organisationName });
   const { email } = await admin.post('/users', { email: generateEmail(), name, role: 'guard' });
-  const findMail = () => server.mails.find(({ to }) => to === email);
-  await expect.poll(findMail).toBeDefined();
-  return findMail();
+  return waitForMail(server, email);
 }
 
 /** An agency in which the site, the route and an incident all carry `text`. */
-async function createAgencyWithText(text: string) {
+async function createAgencyWithText(text: string, eventText = text) {
   const agency = await createAgency(server, {
     site: { name: text },
     route: { name: text },
     checkpointNames: [text],
     shift: { plannedStart: '2027-02-01T08:00:00.000Z' },
   });
-  const event = buildEvent(agency.shift, { text, category: text });
+  const event = buildEvent(agency.shift, { text: eventText, category: text });
   await agency.guard.syncOperations(buildStart(agency.shift), event);
   return { ...agency, event };
 }
@@ -75,14 +74,24 @@ test.each(['=1+1', '+1+1', '-1+1', '@SUM(1)', '=1",=2;=3\n=4'])('%j is one text 
   }
 });
 
-test.each([
+const EVENT_PDFS = [
   ['report', () => `/reports/incidents?${PERIOD}&format=pdf`],
   ['shift', ({ shift }) => `/reports/shifts/${shift.id}`],
   ['event', ({ event }) => `/reports/events/${event.id}`],
-  ['label sheet', ({ site }) => `/sites/${site.id}/labels`],
-])('markup and PDF syntax are printed as typed in the PDF of a %s', async (_description, getPath) => {
+];
+const ALL_PDFS = [...EVENT_PDFS, ['label', ({ site }) => `/sites/${site.id}/labels`]];
+
+test.each(ALL_PDFS)('markup and PDF syntax are printed as typed in the %s PDF', async (_description, getPath) => {
   const text = `${MARKUP} ) Tj \\`;
   const agency = await createAgencyWithText(text);
 
   expect(await readPdfText(await agency.admin.get(getPath(agency)))).toContain(text);
+});
+
+test.each(EVENT_PDFS)('a word of 10,000 characters is printed whole in the %s PDF', async (_description, getPath) => {
+  const agency = await createAgencyWithText('Depot', 'Ж'.repeat(10_000));
+
+  const text = await readPdfText(await agency.admin.get(getPath(agency)));
+
+  expect(text.match(/Ж/g)).toHaveLength(10_000);
 });

@@ -8,6 +8,7 @@ import { createEventDocument } from '../features/reports/event-document.ts';
 import { createReportDocument } from '../features/reports/report-document.ts';
 import { createShiftDocument } from '../features/reports/shift-document.ts';
 import { createLocaliser } from '../localiser.ts';
+import { breakLongWords } from './long-words.ts';
 import { COLORS } from './theme.ts';
 
 export interface PdfInputs {
@@ -44,7 +45,7 @@ pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((filePath) => Object.values(fontPaths).includes(filePath));
 
 export default function runPdfTask<Kind extends PdfKind>({ kind, language, input }: PdfTask<Kind>): Promise<Buffer> {
-  const definition = DOCUMENT_FACTORIES[kind](createLocaliser(language), input);
+  const definition = breakLongWords(DOCUMENT_FACTORIES[kind](createLocaliser(language), input));
   const defaultStyle = { font: 'IBMPlexSans', fontSize: 9, color: COLORS.text };
   return pdfmake.createPdf({ pageSize: 'A4', language, defaultStyle, ...definition }).getBuffer();
 }

@@ -25,7 +25,7 @@ const SYNTAX_TEXTS = [
   '([',
 ];
 const PROPERTY_NAMES = ['__proto__', 'constructor', 'toString', 'null'];
-const LONG_TEXTS = ['x'.repeat(80), '😀'.repeat(80), 'ﷺ'.repeat(80), '漢'.repeat(500), 'x '.repeat(5000)];
+const LONG_TEXTS = ['x'.repeat(80), '😀'.repeat(80), 'ﷺ'.repeat(80), '漢'.repeat(500), 'x'.repeat(10_000)];
 const EXTREME_DATES = ['1000-01-01', '1582-10-10', '1893-04-01', '1969-12-31', '2027-03-28', '8999-12-31'];
 const EXTREME_NUMBERS = [0, -1, 0.5, 5e-324, 1e-308, 1e308, 2 ** 31 - 1, 2 ** 31, 2 ** 53];
 
