@@ -61,7 +61,7 @@ export function createReplayError({ id, payloadHash }: ReceivedOperation, stored
 export function toRejection(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   // As a server failure it would be retried for ever, and block every later operation in the phone's outbox.
-  if (error instanceof pg.DatabaseError && PERMANENT_ERROR_CODE.test(error.code)) {
+  if (error instanceof pg.DatabaseError && PERMANENT_ERROR_CODE.test(error.code ?? '')) {
     return new ApiError('validation_failed', error.message);
   }
   throw error;
