@@ -50,7 +50,7 @@ test("a guard's marker that overlaps the site's is reached through a list", asyn
   const { guard, shift } = await launchPortal();
   await guard.syncOperations(buildStart(shift, backend.SITE_COORDINATES));
 
-  await pressButton('Harbour depot and 1 more');
+  await pressButton(/^Group of 2: Harbour depot, Gina Guard/);
   await pressText(/^Gina Guard · (just now|\d+ min ago)$/);
 
   expect(await screen.findByText('Checkpoints by round')).toBeOnTheScreen();

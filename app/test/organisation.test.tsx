@@ -51,6 +51,16 @@ test("a step of a new organisation's checklist opens its form", async () => {
   expect(await screen.findByRole('button', { name: 'Send invitation' })).toBeOnTheScreen();
 });
 
+test("the checklist's checkpoint form starts with the only site", async () => {
+  const admin = await backend.createAdmin(backend.server);
+  await admin.post('/sites', { name: 'Harbour depot', timezone: 'Europe/Berlin', ...backend.SITE_COORDINATES });
+  await launchAppAs(backend, admin, '/dashboard');
+
+  await pressText('Add its checkpoints');
+
+  expect(await screen.findByRole('button', { name: 'Site: Harbour depot' })).toBeOnTheScreen();
+});
+
 test('the checklist disappears with its last step', async () => {
   await launchPortal(backend, 'admin', '/dashboard');
 

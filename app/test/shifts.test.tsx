@@ -70,8 +70,8 @@ test("the date filter uses the site's time zone", async () => {
 test('the grid names the state of each checkpoint', async () => {
   await openShiftDetail(buildPatrol);
 
-  expect(await screen.findByLabelText('North gate, round 1: Passed, flagged')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Loading dock, round 1: Late')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^North gate, round 1: Passed \d\d:\d\d, flagged$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Loading dock, round 1: Late 01:31')).toBeOnTheScreen();
   expect(screen.getByLabelText('Server room, round 1: Missed')).toBeOnTheScreen();
 });
 

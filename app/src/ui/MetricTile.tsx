@@ -23,4 +23,4 @@ export function MetricTile({ label, value, hint, tone }: { label: string; value:
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 140, borderWidth: 1, borderRadius: RADIUS } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 132, borderWidth: 1, borderRadius: RADIUS } });

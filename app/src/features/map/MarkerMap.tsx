@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/Button.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RADIUS, SPACING, type Tone, useAppTheme } from '../../ui/theme.ts';
-import { type Cluster, clusterPoints, getBounds } from './marker-layout.ts';
+import { type Cluster, clusterPoints, getBounds, MAX_LABEL_LINE_COUNT } from './marker-layout.ts';
 import { type Marker, MarkerPin, type StyledMarker } from './MarkerPin.tsx';
 
 interface MarkerMapProps {
@@ -75,9 +75,10 @@ export function MarkerMap({ markers, height = 280, onPressMap }: MarkerMapProps)
     };
     // In a picker, a press near other markers has to reach the map.
     if (otherMembers.length === 0 || onPressMap) return marker;
+    const labels = cluster.members.slice(0, MAX_LABEL_LINE_COUNT).map((member) => member.label);
     return {
       ...marker,
-      label: t('dashboard.map.cluster', { label, count: otherMembers.length }),
+      label: t('dashboard.map.cluster', { labels: labels.join(', '), count: cluster.members.length }),
       onPress: () => setListedMarkers(cluster.members),
     };
   }

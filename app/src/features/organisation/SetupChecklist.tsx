@@ -1,7 +1,8 @@
 import { SETUP_STEPS, SetupStatusSchema, type SetupStep } from '@patrol/domain/schemas/organisation';
+import { SiteSchema } from '@patrol/domain/schemas/sites';
 import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useApiQuery } from '../../queries/use-queries.ts';
+import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
@@ -17,13 +18,23 @@ const STEP_PATHS: Record<SetupStep, string> = {
   retention: '/privacy',
 };
 
+/** The forms of these steps start with the site chosen, if there is only one. */
+const SITE_STEPS: SetupStep[] = ['checkpoints', 'route'];
+
 /** Lists only the open steps, so that a last one does not push live shifts off the Dashboard. */
 export function SetupChecklist() {
   const t = useTranslate();
   const isAdmin = useProfile().user.role === 'admin';
   const { data: status } = useApiQuery(isAdmin ? '/organisation/setup' : null, SetupStatusSchema);
   const openSteps = status ? SETUP_STEPS.filter((step) => !status[step]) : [];
-  if (openSteps.length === 0) return null;
+  const needsSite = openSteps.some((step) => SITE_STEPS.includes(step));
+  const { data: sites, isLoading } = useAllItems(needsSite ? '/sites' : null, SiteSchema);
+  if (openSteps.length === 0 || isLoading) return null;
+
+  function openStep(step: SetupStep) {
+    const siteId = SITE_STEPS.includes(step) && sites?.length === 1 ? sites[0]?.id : undefined;
+    router.push({ pathname: STEP_PATHS[step], params: { siteId } });
+  }
 
   const stepCount = SETUP_STEPS.length;
   const doneCount = stepCount - openSteps.length;
@@ -38,7 +49,7 @@ export function SetupChecklist() {
           tone={index === 0 ? 'info' : 'muted'}
           title={t(`settings.setup.step.${step}`)}
           subtitle={t(`settings.setup.hint.${step}`)}
-          onPress={() => router.push(STEP_PATHS[step])}
+          onPress={() => openStep(step)}
         />
       ))}
       {openSteps.includes('shift') && (

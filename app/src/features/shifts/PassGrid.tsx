@@ -52,7 +52,9 @@ function GridCell({ checkpointName, roundNumber, state, passes, timezone, onSele
   const cellStyle = [useCellStyle(), state !== 'pending' && { backgroundColor: colors[`${tone}Tint`] }];
   const stateName = t(`patrol.checkpointState.${state}`);
   const isFlagged = passes.some(({ flags }) => flags.length > 0);
-  const labelValues = { checkpoint: checkpointName, number: roundNumber, state: stateName };
+  const time = passes[0] && formatTime(passes[0].scannedAt, timezone);
+  const visibleText = time === undefined ? stateName : `${stateName} ${time}`;
+  const labelValues = { checkpoint: checkpointName, number: roundNumber, state: visibleText };
   const label = t(isFlagged ? 'dashboard.shifts.flaggedCell' : 'dashboard.shifts.cell', labelValues);
   const stateLine = (
     <Row gap="xs">
@@ -63,8 +65,7 @@ function GridCell({ checkpointName, roundNumber, state, passes, timezone, onSele
     </Row>
   );
 
-  const [firstPass] = passes;
-  if (firstPass === undefined) {
+  if (time === undefined) {
     return (
       <View accessible role="group" aria-label={label} style={cellStyle}>
         {stateLine}
@@ -80,7 +81,7 @@ function GridCell({ checkpointName, roundNumber, state, passes, timezone, onSele
     >
       {stateLine}
       <Row gap="xs">
-        <Text variant="caption">{formatTime(firstPass.scannedAt, timezone)}</Text>
+        <Text variant="caption">{time}</Text>
         {isFlagged && <Icon name="flag" color="warning" size={15} />}
       </Row>
     </Pressable>

@@ -69,7 +69,7 @@ function ShiftButtons({ shift }: { shift: ShiftDetail }) {
         label={t('reports.downloadPdf')}
         path={`/reports/shifts/${shift.id}`}
         format="pdf"
-        fileName={`shift-${toLocalDateTime(shift.plannedStart, shift.timezone).date}`}
+        fileName={`${t('common.shift')} ${shift.siteName} ${toLocalDateTime(shift.plannedStart, shift.timezone).date}`}
       />
     </ButtonRow>
   );

@@ -19,6 +19,7 @@ export function PickerTheme({ children }: PropsWithChildren) {
     surfaceVariant: colors.surfaceRaised,
     onSurfaceVariant: colors.muted,
     outline: colors.fieldBorder,
+    backdrop: colors.backdrop,
     elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
   };
   return <ThemeProvider theme={{ ...baseTheme, fonts, roundness: 1, colors: paperColors }}>{children}</ThemeProvider>;

@@ -55,7 +55,7 @@ export const dashboard: typeof english = {
     wheelHintMac: 'Zum Zoomen ⌘ halten und scrollen',
     touchHint: 'Bewegen Sie die Karte mit zwei Fingern',
     fit: 'Alle Markierungen anzeigen',
-    cluster: '{{label}} und {{count}} weitere',
+    cluster: 'Gruppe von {{count}}: {{labels}}',
     clusterTitle: 'An dieser Stelle',
     unavailable: 'Dieser Browser kann die Karte nicht anzeigen.',
   },

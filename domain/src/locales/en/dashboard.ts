@@ -52,7 +52,7 @@ export const dashboard = {
     wheelHintMac: 'Hold ⌘ and scroll to zoom',
     touchHint: 'Move the map with two fingers',
     fit: 'Show all markers',
-    cluster: '{{label}} and {{count}} more',
+    cluster: 'Group of {{count}}: {{labels}}',
     clusterTitle: 'At this spot',
     unavailable: 'This browser cannot show the map.',
   },
