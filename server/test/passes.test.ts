@@ -50,3 +50,13 @@ test('following the cursor lists each pass once', async () => {
   expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(passes.map(({ id }) => id).sort());
   expect(secondPage.nextCursor).toBeNull();
 });
+
+test("the audit entry of a pass is found by the pass's id", async () => {
+  const { admin, guard, shift, checkpoints } = await createAgency(server);
+  const passes = checkpoints.map((checkpoint) => buildPass(shift, checkpoint));
+  await guard.syncOperations(...passes);
+
+  const { items } = await admin.get(`/audit-entries?entityId=${passes[1].id}`);
+
+  expect(items).toMatchObject([{ action: 'create', entity: 'pass', entityId: passes[1].id }]);
+});

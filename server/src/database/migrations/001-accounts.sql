@@ -92,4 +92,5 @@ create table audit_entries (
 );
 create index on audit_entries (org_id, user_id, at);
 create index on audit_entries (org_id, entity, action, at);
-create index on audit_entries (entity_id);
+-- The entry of a pass is found by its time, which is the pass's synced_at.
+create index on audit_entries (entity_id) where entity <> 'pass';

@@ -111,7 +111,7 @@ create table shifts (
 create index on shifts (planned_start, id);
 create index on shifts (site_id, planned_start);
 create index on shifts (guard_id, planned_start);
-create index on shifts (status, planned_start) where status in ('planned', 'active') and cancelled_at is null;
+create index on shifts (status, planned_start) where status <> 'ended' and cancelled_at is null;
 
 create table passes (
   org_id record_id not null,
@@ -131,7 +131,8 @@ create table passes (
   state text,
   flags text[] not null,
   payload_hash text not null,
-  primary key (org_id, id),
+  -- With id first, nearly every comparison in the index ends at the first column.
+  primary key (id, org_id),
   foreign key (org_id, shift_id) references shifts,
   foreign key (org_id, checkpoint_id) references checkpoints
 );

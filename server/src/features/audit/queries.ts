@@ -1,7 +1,7 @@
 import { toInstant } from '@patrol/domain/rules/time';
 import { AUDIT_ACTIONS, AUDIT_ENTITIES, type AuditEntry, type AuditListQuery } from '@patrol/domain/schemas/audit';
 import type { Page } from '@patrol/domain/schemas/lists';
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
@@ -12,6 +12,13 @@ import { addLabels, type AuditRow } from './labels.ts';
 const ENTRY_ID = /^(\d{1,14})-(\d{1,15})$/;
 const NEWEST_FIRST = { table: 'auditEntries', field: 'at', direction: 'desc' } as const;
 
+/** The index on entity_id leaves out passes, to keep ingest fast. */
+function matchEntityId({ orgId }: Caller, entityId: string | undefined): Expression<SqlBool> {
+  if (entityId === undefined) return sql.lit(true);
+  const passSyncedAt = sql`(select synced_at from passes where org_id = ${orgId} and id = ${entityId})`;
+  return sql`(entity_id = ${entityId} and (entity <> 'pass' or at = ${passSyncedAt}))`;
+}
+
 function fetchAuditRows(database: Database, caller: Caller, query: AuditListQuery): Promise<Page<AuditRow>> {
   const { userId, entityId, entity, action, excludePasses } = query;
   const entities = entity ? [entity] : AUDIT_ENTITIES.filter((name) => name !== 'pass' || !excludePasses);
@@ -20,7 +27,8 @@ function fetchAuditRows(database: Database, caller: Caller, query: AuditListQuer
     .selectFrom('auditEntries')
     .selectAll('auditEntries')
     .where(matchScope(caller, 'auditEntries'))
-    .where(matchFilters({ userId, entityId }))
+    .where(matchFilters({ userId }))
+    .where(matchEntityId(caller, entityId))
     .where('at', '>=', query.since ?? '-infinity')
     .where('at', '<', query.before ?? 'infinity');
   if (!entity && !action && !excludePasses) return fetchPage(entries, query, NEWEST_FIRST);

@@ -46,8 +46,8 @@ export function parseOperation(caller: Caller, input: unknown): ReceivedOperatio
   if (!isOperationType(type)) {
     throw new ApiError('unknown_operation', `operation type ${JSON.stringify(type)} is unknown`);
   }
-  const operation = { id, type, payload: parseInput(PAYLOAD_SCHEMAS[type], payload) } as Operation;
-  return { ...operation, payloadHash: hashPayload(caller.userId, type, payload) };
+  const payloadHash = hashPayload(caller.userId, type, payload);
+  return { id, type, payloadHash, payload: parseInput(PAYLOAD_SCHEMAS[type], payload) } as ReceivedOperation;
 }
 
 /** The answer to an operation whose id is already stored. */
