@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { PRIVACY_SCHEDULED_JOBS } from '../src/features/privacy/jobs.ts';
 import { createAdmin, createAgency } from './support/agency.ts';
-import { buildEvent, buildPass, buildStart } from './support/operations.ts';
+import { buildEvent, buildOperation, buildPass, buildStart } from './support/operations.ts';
 import { createWorkedShift, GUARD_LOCATION } from './support/personal-data.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -20,7 +20,7 @@ async function applyPeriods(admin, periods, options = {}) {
   await runRetentionJob(options);
 }
 
-test('an organisation that has not chosen loses nothing to the periods of another', async () => {
+test('an organisation without a policy is not affected by that of another', async () => {
   const { listTablesContaining } = await createWorkedShift(server);
   const locatedTables = await listTablesContaining(GUARD_LOCATION.lat);
 
@@ -66,6 +66,16 @@ test('a pass that arrives after its shift lost its coordinates loses its own at 
   await runRetentionJob();
 
   expect(await listTablesContaining(GUARD_LOCATION.lat)).toEqual([]);
+});
+
+test('a message in a shift that never started loses its expired coordinates', async () => {
+  const { admin, guard, shift } = await createAgency(server);
+  const payload = { shiftId: shift.id, body: 'I am ill', sentAt: shift.plannedStart, ...GUARD_LOCATION };
+  const [{ id }] = await guard.syncOperations(buildOperation('createMessage', payload));
+
+  await applyPeriods(admin, { coordinateMonths: 1 });
+
+  expect(await admin.get(`/messages/${id}`)).toMatchObject({ lat: null, lng: null });
 });
 
 test('an expired visit keeps its times and loses its name, text and photo', async () => {

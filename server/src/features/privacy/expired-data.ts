@@ -20,10 +20,13 @@ export function selectExpiredData(database: Database, orgId: string, periods: Re
   };
   const selectEventsBefore = (cutoff: string) =>
     database.selectFrom('events').select(['id', 'photoKeys']).where('orgId', '=', orgId).where('syncedAt', '<', cutoff);
-  const locatedEventIds = database
+  const locatedTimelineEntries = database
     .selectFrom('eventTimelineEntries')
-    .select('eventId')
-    .where('orgId', '=', orgId)
+    .where(joinById('events', 'eventTimelineEntries.eventId'))
+    .where('lat', 'is not', null);
+  const locatedMessages = database
+    .selectFrom('messages')
+    .where(joinById('shifts', 'messages.shiftId'))
     .where('lat', 'is not', null);
   const selectRejectionsBefore = (cutoff: string) =>
     database
@@ -33,15 +36,16 @@ export function selectExpiredData(database: Database, orgId: string, periods: Re
       .where('receivedAt', '<', cutoff);
 
   return {
-    // Every located record sets lastPositionAt, also one that arrives late. So no pass has to be read to find them.
+    // A located record sets lastPositionAt even if it arrives late, so no pass has to be read.
+    // The exception is a message in a shift that is not active.
     locatedShifts: database
       .selectFrom('shifts')
       .select('id')
       .where('orgId', '=', orgId)
       .where('plannedEnd', '<', cutoffs.coordinates)
-      .where('lastPositionAt', 'is not', null),
+      .where((eb) => eb('lastPositionAt', 'is not', null).or(eb.exists(locatedMessages))),
     locatedEvents: selectEventsBefore(cutoffs.coordinates).where((eb) =>
-      eb('lat', 'is not', null).or('id', 'in', locatedEventIds),
+      eb('lat', 'is not', null).or(eb.exists(locatedTimelineEntries)),
     ),
     locatedTasks: database
       .selectFrom('tasks')
