@@ -63,9 +63,10 @@ test('a short press explains the button and sends nothing', async () => {
 
 test('releasing the button early cancels the hold', async () => {
   const { phone } = await launchGuardApp(backend);
-  await holdSosButton();
+  const button = await findSosButton();
 
-  await fireEvent(await findSosButton(), 'pressOut');
+  await fireEvent(button, 'pressIn');
+  await fireEvent(button, 'pressOut');
   phone.clock.fireTimers(1000);
 
   expect(phone.haptics.playPattern).not.toHaveBeenCalled();
