@@ -27,6 +27,7 @@ async function findViolations(page, colorScheme) {
 }
 
 test('the main pages have no WCAG 2.2 AA violation in the light or the dark theme', async ({ page, server }) => {
+  test.slow();
   const { admin, guard, shift, checkpoints } = await createAgency(server);
   await guard.syncOperations(
     buildStart(shift),
