@@ -8,15 +8,14 @@ import {
   getShiftRounds,
   getShiftSummary,
 } from '../src/rules/progress.ts';
-import { addCalendarDays, fromLocalDateTime } from '../src/rules/site-time.ts';
+import { toPlannedTimes } from '../src/rules/roster.ts';
 import { addMinutes, addSeconds } from '../src/rules/time.ts';
 
 const checkpointIds = Array.from({ length: 10 }, (_, index) => `checkpoint-${index}`);
 const routePlan = { version: 1, checkpointIds, maxMinutes: 40, repeatEveryMinutes: 120 };
 
 function buildNightShift(date = '2027-01-07', values = {}) {
-  const plannedStart = fromLocalDateTime({ date, time: '18:00' }, 'Europe/Berlin');
-  const plannedEnd = fromLocalDateTime({ date: addCalendarDays(date, 1), time: '06:00' }, 'Europe/Berlin');
+  const { plannedStart, plannedEnd } = toPlannedTimes({ date, startTime: '18:00', endTime: '06:00' }, 'Europe/Berlin');
   return {
     status: 'ended',
     plannedStart,

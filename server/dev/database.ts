@@ -1,12 +1,18 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseEnv } from 'node:util';
 import pg from 'pg';
 import { pino } from 'pino';
 import { connectPool } from '../src/database/connection.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://patrol:patrol@localhost:5432/patrol';
+const ENV_FILE_PATH = path.join(import.meta.dirname, '../../.env');
 
 /** Development, tests and benchmarks never write to this database. They create their own beside it. */
-export function getBaseDatabaseUrl(): string {
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+function getBaseDatabaseUrl(): string {
+  // The test runners do not load .env, and its other settings must not reach a test.
+  const fileSettings = parseEnv(existsSync(ENV_FILE_PATH) ? readFileSync(ENV_FILE_PATH, 'utf8') : '');
+  return process.env.DATABASE_URL ?? fileSettings.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 }
 
 async function queryBaseDatabase(text: string, values?: string[]): Promise<pg.QueryResult> {

@@ -4,8 +4,6 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mail } from '../src/adapters/mail-sender.ts';
 
-export type Inbox = Awaited<ReturnType<typeof startInbox>>;
-
 /** An SMTP server on the loopback interface that keeps what it receives. */
 export async function startInbox(port = 0) {
   const mails: Mail[] = [];

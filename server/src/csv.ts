@@ -1,4 +1,5 @@
 import { CATALOGUES, type Language } from '@patrol/domain/locales/catalogues';
+import type { LocalDateTime } from '@patrol/domain/rules/site-time';
 import Papa from 'papaparse';
 
 export type CsvCell = string | number | null;
@@ -13,8 +14,12 @@ function formatCell(cell: CsvCell, decimalMark: string): string {
   return FORMULA_START.test(cell) ? `\t${cell}` : cell;
 }
 
-/** Lines for a part of a file: no byte order mark, and no line break after the last one. */
-export function formatCsvRows(rows: CsvCell[][], language: Language): string {
+/** `YYYY-MM-DD HH:MM`, which a spreadsheet reads as a date in every language. */
+export function formatDateTimeCell({ date, time }: LocalDateTime): string {
+  return `${date} ${time}`;
+}
+
+function formatCsvRows(rows: CsvCell[][], language: Language): string {
   const decimalMark = (0.5).toLocaleString(CATALOGUES[language].locale).charAt(1);
   return Papa.unparse(
     rows.map((row) => row.map((cell) => formatCell(cell, decimalMark))),
@@ -25,4 +30,9 @@ export function formatCsvRows(rows: CsvCell[][], language: Language): string {
 /** A file that Excel opens correctly in `language`. The first of `rows` is the header. */
 export function writeCsv(rows: CsvCell[][], language: Language): Buffer {
   return Buffer.from(BYTE_ORDER_MARK + formatCsvRows(rows, language));
+}
+
+/** Further rows, to append to the output of `writeCsv`. */
+export function writeCsvChunk(rows: CsvCell[][], language: Language): Buffer {
+  return Buffer.from(`\r\n${formatCsvRows(rows, language)}`);
 }

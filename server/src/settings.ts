@@ -15,7 +15,7 @@ const SettingsSchema = v.object(
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
     PORT: v.optional(v.pipe(v.string(), v.digits('must be a number'), v.transform(Number), v.maxValue(65_535)), '3000'),
     HOST: v.optional(v.string(), 'localhost'),
-    /** The addresses of the proxies whose X-Forwarded-For header is believed, separated by commas. */
+    /** The addresses of the proxies whose X-Forwarded-For header is trusted, separated by commas. */
     TRUSTED_PROXIES: v.optional(v.string(), 'loopback'),
     PUBLIC_URL: v.pipe(v.string(), v.check(isSecureUrl, 'must be an https URL or a loopback URL')),
     SECRET_KEY: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),

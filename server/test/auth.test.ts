@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createAdmin, createUser, generateEmail } from './support/agency.ts';
 import { PASSWORD, sendRequest } from './support/api-client.ts';
+import { waitForPasswordCode } from './support/mail.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -11,12 +12,6 @@ const logIn = (email, password = PASSWORD, ipAddress = '192.0.2.1') =>
 const refreshTokens = ({ refreshToken }) => postAuth('refresh', { refreshToken });
 const getProfile = (accessToken) =>
   sendRequest(server.url, 'GET', '/profile', undefined, { authorization: `Bearer ${accessToken}` });
-
-async function readMailedCode(email) {
-  const findMail = () => server.mails.find(({ to }) => to === email);
-  await expect.poll(findMail).toBeDefined();
-  return new URL(findMail().text.match(/http\S+/)[0]).searchParams.get('code');
-}
 
 describe('login', () => {
   async function failLogins(email, count) {
@@ -80,7 +75,7 @@ describe('tokens', () => {
     expect((await getProfile(tokens.accessToken)).status).toBe(401);
   });
 
-  test('a refresh token is no access token', async () => {
+  test('a refresh token is rejected as an access token', async () => {
     const { tokens } = await createAdmin(server);
 
     expect((await getProfile(tokens.refreshToken)).status).toBe(401);
@@ -127,7 +122,7 @@ describe('a password reset', () => {
   async function requestReset() {
     const admin = await createAdmin(server);
     await postAuth('reset-password', { email: admin.user.email });
-    return { ...admin, code: await readMailedCode(admin.user.email) };
+    return { ...admin, code: await waitForPasswordCode(server, admin.user.email) };
   }
 
   test('sets the new password', async () => {

@@ -1,9 +1,8 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { sql } from 'kysely';
-import { expect, test, vi } from 'vitest';
-import { createLoadCoalescer } from '../src/features/dashboard/coalesce.ts';
+import { expect, test } from 'vitest';
 import { createAgency, createSiteWithRoute, createUser } from './support/agency.ts';
-import { buildEvent, buildOperation, buildPass, buildStart } from './support/operations.ts';
+import { buildEvent, buildPass, buildSos, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -14,10 +13,6 @@ async function createAgencyOnDuty(options = {}) {
   await agency.guard.syncOperations(buildStart(agency.shift));
   const getLiveShift = async () => (await agency.supervisor.get('/dashboard')).liveShifts.items[0];
   return { ...agency, getLiveShift };
-}
-
-function buildSos(shift) {
-  return buildOperation('triggerSos', { shiftId: shift.id, occurredAt: server.clock.getNow() });
 }
 
 test('a live shift has its round, progress, flagged count and last position', async () => {
@@ -63,7 +58,7 @@ test('checkpoints missed in the previous round need attention until the current 
   expect((await getLiveShift()).attentionReason).toBeNull();
 });
 
-test('a shift with an SOS comes first in a capped list', async () => {
+test('a shift with an SOS comes first in a truncated list', async () => {
   const { guard, supervisor, shift } = await createAgencyOnDuty();
   await sql`
     insert into shifts (org_id, id, site_id, guard_id, planned_start, planned_end, actual_start, status, created_at)
@@ -157,22 +152,4 @@ test('a supervisor of another site gets no urgent records', async () => {
   await guard.syncOperations(buildSos(shift), buildEvent(shift, { severity: 3 }));
 
   expect((await otherSupervisor.get('/urgent-records')).items).toEqual([]);
-});
-
-test('requests that arrive during a load share one later load', async () => {
-  const coalesceLoad = createLoadCoalescer();
-  const loadResult = vi.fn().mockResolvedValueOnce('first').mockResolvedValueOnce('second');
-
-  const results = await Promise.all([1, 2, 3].map(() => coalesceLoad('key', loadResult)));
-
-  expect(results).toEqual(['first', 'second', 'second']);
-});
-
-test('a failed load does not fail the queued one', async () => {
-  const coalesceLoad = createLoadCoalescer();
-  const loadResult = vi.fn().mockRejectedValueOnce(new Error('connection lost')).mockResolvedValueOnce('second');
-
-  const results = await Promise.allSettled([1, 2].map(() => coalesceLoad('key', loadResult)));
-
-  expect(results).toMatchObject([{ status: 'rejected' }, { value: 'second' }]);
 });

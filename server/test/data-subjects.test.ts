@@ -1,7 +1,7 @@
 import { addCalendarDays } from '@patrol/domain/rules/site-time';
 import { expect, test } from 'vitest';
 import { createAdmin, createAgency, createUser } from './support/agency.ts';
-import { PASSWORD, sendRequest } from './support/api-client.ts';
+import { requestLogin } from './support/api-client.ts';
 import { buildEvent } from './support/operations.ts';
 import { createWorkedShift, GUARD_LOCATION } from './support/personal-data.ts';
 import { registerPushDevice } from './support/push.ts';
@@ -19,10 +19,6 @@ async function eraseUser(admin, { user }) {
 async function reportText({ admin, guard, shift }, text) {
   const [{ id }] = await guard.syncOperations(buildEvent(shift, { text }));
   return async () => (await admin.get(`/events/${id}`)).text;
-}
-
-function logIn({ user }) {
-  return sendRequest(server.url, 'POST', '/auth/login', { email: user.email, password: PASSWORD });
 }
 
 test("a guard's export holds their records of every kind", async () => {
@@ -103,7 +99,7 @@ test("erasure deletes the user's account", async () => {
 
   await eraseUser(admin, guard);
 
-  expect((await logIn(guard)).body.code).toBe('invalid_credentials');
+  expect((await requestLogin(server.url, guard.user.email)).body.code).toBe('invalid_credentials');
 });
 
 test("an erased guard's shift keeps its KPIs under a pseudonym", async () => {
@@ -142,7 +138,7 @@ test('erasing a deleted profile leaves its account to the organisation that uses
 
   await admin.delete(`/data-subjects/users/${supervisor.user.id}`);
 
-  expect((await logIn(supervisor)).body.user.name).toBe('Sam Elsewhere');
+  expect((await requestLogin(server.url, supervisor.user.email)).body.user.name).toBe('Sam Elsewhere');
 });
 
 test("an erased visitor's name, details and photo remain nowhere", async () => {
@@ -154,7 +150,7 @@ test("an erased visitor's name, details and photo remain nowhere", async () => {
   expect(await server.context.mediaStorage.readFile(visitPhotoKey)).toBeNull();
 });
 
-test('erasing a visitor does not reach a namesake in another organisation', async () => {
+test('erasing a visitor does not affect one of the same name in another organisation', async () => {
   const [{ admin, visit }, other] = [await createWorkedShift(server), await createWorkedShift(server)];
 
   await admin.delete(`/data-subjects/visitors/${visit.id}`);

@@ -1,18 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createAdmin, createUser } from './support/agency.ts';
+import { buildDeviceRegistration } from './support/push.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
 
-function buildRegistration(values = {}) {
-  return { label: 'Pixel 9', platform: 'android', pushId: `ExponentPushToken[${randomUUID()}]`, ...values };
-}
-
 async function registerGuardPhone() {
   const admin = await createAdmin(server);
   const guard = await createUser(server, admin);
-  const registration = buildRegistration();
+  const registration = buildDeviceRegistration();
   const device = await guard.post('/devices', registration);
   return { admin, guard, registration, device, listDevices: async () => (await admin.get('/devices')).items };
 }
@@ -32,14 +28,14 @@ test("an admin does not see another user's push token", async () => {
 test('a registration cannot name another user', async () => {
   const { admin, guard } = await registerGuardPhone();
 
-  const device = await guard.post('/devices', buildRegistration({ assignedTo: admin.user.id }));
+  const device = await guard.post('/devices', buildDeviceRegistration({ assignedTo: admin.user.id }));
 
   expect(device.assignedTo).toBe(guard.user.id);
 });
 
 test('concurrent registrations of one token store one device', async () => {
   const admin = await createAdmin(server);
-  const registration = buildRegistration();
+  const registration = buildDeviceRegistration();
 
   await Promise.all(Array.from({ length: 6 }, () => admin.post('/devices', registration)));
 

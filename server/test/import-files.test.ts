@@ -61,7 +61,7 @@ test.each(['Hall 1, "North"', 'First line\r\nsecond line', 'Łódź; ʤ'])(
   },
 );
 
-test('of several sheets, the one with the collection’s columns is read and named', async () => {
+test("of several sheets, the one with the collection's columns is read and named", async () => {
   const sheets = [
     { sheet: 'Notes', data: [['Name'], ['Ada']] },
     { sheet: 'Sites', data: [Object.keys(SITE), Object.values(SITE)] },

@@ -41,7 +41,7 @@ test('an end of 24:00 is midnight after the start', async () => {
   expect(await listNewShifts()).toMatchObject([{ plannedEnd: '2027-07-14T22:00:00.000Z' }]);
 });
 
-test('a workbook’s date and time cells are read in site time', async () => {
+test("a workbook's date and time cells are read in site time", async () => {
   const { importShifts, listNewShifts } = await createImportAgency();
   const date = { value: new Date('2027-07-04'), format: 'mm/dd/yyyy' };
   const times = [22, 6].map((hours) => ({ value: hours / 24, format: 'hh:mm' }));
@@ -70,7 +70,7 @@ test.each([
   expect((await importShifts(['date,start,end', line])).errors).toMatchObject([{ row: 2, column, code }]);
 });
 
-test('one unambiguous date settles the order of day and month for the file', async () => {
+test('one unambiguous date determines the order of day and month for the file', async () => {
   const { importShifts, listNewShifts } = await createImportAgency();
 
   await importShifts(['date,start,end', '04/07/2027,08:00,16:00', '13/07/2027,08:00,16:00']);

@@ -4,22 +4,16 @@ import { runWrite } from '../src/database/write.ts';
 import { inviteUsers } from '../src/features/users/invitations.ts';
 import { createAdmin, generateEmail } from './support/agency.ts';
 import { PASSWORD, sendRequest } from './support/api-client.ts';
+import { waitForPasswordCode } from './support/mail.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 // One test makes the mail job fail, which is logged.
 const server = await setUpServer({ logger: pino({ level: 'silent' }) });
-const POLL_OPTIONS = { timeout: 15_000 };
 
 async function inviteGuard(values = {}) {
   const admin = await createAdmin(server);
   const user = await admin.post('/users', { email: generateEmail(), name: 'Nina New', role: 'guard', ...values });
   return { admin, user, getStatus: async () => (await admin.get(`/users/${user.id}`)).invitationStatus };
-}
-
-async function waitForCode(email, mailIndex = 0) {
-  const findMail = () => server.mails.filter(({ to }) => to === email)[mailIndex];
-  await expect.poll(findMail, POLL_OPTIONS).toBeDefined();
-  return findMail().text.match(/code=(\S+)/)[1];
 }
 
 async function setPassword(code) {
@@ -29,7 +23,7 @@ async function setPassword(code) {
 test('an invitation that the mail server accepts has the status sent', async () => {
   const { getStatus } = await inviteGuard();
 
-  await expect.poll(getStatus, POLL_OPTIONS).toBe('sent');
+  await expect.poll(getStatus).toBe('sent');
 });
 
 test('an invitation that the mail server rejects has the status failed', async () => {
@@ -38,17 +32,17 @@ test('an invitation that the mail server rejects has the status failed', async (
 
   const { getStatus } = await inviteGuard();
 
-  await expect.poll(getStatus, POLL_OPTIONS).toBe('failed');
+  await expect.poll(getStatus).toBe('failed');
 });
 
 test('resending an invitation replaces its link', async () => {
   const { admin, user } = await inviteGuard();
-  const firstCode = await waitForCode(user.email);
+  const firstCode = await waitForPasswordCode(server, user.email);
 
   await admin.post(`/users/${user.id}/invitation`);
 
   expect(await setPassword(firstCode)).toBe(422);
-  expect(await setPassword(await waitForCode(user.email, 1))).toBe(204);
+  expect(await setPassword(await waitForPasswordCode(server, user.email, 1))).toBe(204);
 });
 
 test('an accepted invitation cannot be resent', async () => {
@@ -57,20 +51,20 @@ test('an accepted invitation cannot be resent', async () => {
   expect((await admin.request('POST', `/users/${admin.user.id}/invitation`)).body.code).toBe('invitation_not_open');
 });
 
-test('correcting the email moves the invitation to the new address', async () => {
+test('correcting the email moves the invitation to the new email', async () => {
   const { admin, user } = await inviteGuard();
-  const misdirectedCode = await waitForCode(user.email);
+  const misdirectedCode = await waitForPasswordCode(server, user.email);
   const email = generateEmail();
 
   await admin.patch(`/users/${user.id}`, { email, version: user.version });
 
   expect(await setPassword(misdirectedCode)).toBe(422);
-  expect(await setPassword(await waitForCode(email))).toBe(204);
+  expect(await setPassword(await waitForPasswordCode(server, email))).toBe(204);
 });
 
 test('deactivation invalidates an open invitation', async () => {
   const { admin, user } = await inviteGuard();
-  const code = await waitForCode(user.email);
+  const code = await waitForPasswordCode(server, user.email);
 
   await admin.patch(`/users/${user.id}`, { active: false, version: user.version });
 

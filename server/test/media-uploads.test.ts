@@ -6,13 +6,8 @@ import { setUpServer } from './support/set-up-server.ts';
 const server = await setUpServer();
 const photo = await createImage().toBuffer();
 
-function listUploadAuditEntries(event) {
-  return server.context.database
-    .selectFrom('auditEntries')
-    .select('action')
-    .where('entityId', '=', event.id)
-    .where('action', '=', 'upload')
-    .execute();
+async function listUploadAuditEntries(admin, event) {
+  return (await admin.get(`/audit-entries?entityId=${event.id}&action=upload`)).items;
 }
 
 test('photo_pending clears with the last upload', async () => {
@@ -36,22 +31,22 @@ test('photo_pending clears after concurrent uploads', async () => {
 });
 
 test('a repeated upload succeeds with one audit entry', async () => {
-  const { guard, event, path } = await createEventWithPhotoKeys(server);
+  const { admin, guard, event, path } = await createEventWithPhotoKeys(server);
 
   const responses = await Promise.all([1, 2, 3].map(() => guard.request('PUT', path, photo)));
 
   expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 200, 201]);
-  expect(await listUploadAuditEntries(event)).toHaveLength(1);
+  expect(await listUploadAuditEntries(admin, event)).toHaveLength(1);
 });
 
 test('an upload completes after a crash that left only its file', async () => {
-  const { guard, event, key, path } = await createEventWithPhotoKeys(server);
+  const { admin, guard, event, key, path } = await createEventWithPhotoKeys(server);
   await server.context.mediaStorage.storeFile(key, photo);
 
   await guard.put(path, photo);
 
   expect((await guard.get(`/events/${event.id}`)).flags).toEqual([]);
-  expect(await listUploadAuditEntries(event)).toHaveLength(1);
+  expect(await listUploadAuditEntries(admin, event)).toHaveLength(1);
 });
 
 test('a stored photo is never replaced', async () => {

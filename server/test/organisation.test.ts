@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createAdmin, createAgency, createUser } from './support/agency.ts';
+import { createAdmin, createAgency, createUser, disableModules } from './support/agency.ts';
 import { buildEvent, buildOperation, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -44,28 +44,28 @@ test.each([
 });
 
 test.each(['/tasks', '/messages', '/assets', '/access-chips'])(
-  '%s is rejected while its module is off',
+  '%s is rejected while its module is disabled',
   async (path) => {
     const admin = await createAdmin(server);
 
-    await patchOrganisation(admin, { modules: [] });
+    await disableModules(admin);
 
     expect(await admin.request('GET', path)).toMatchObject({ status: 403, body: { code: 'module_disabled' } });
   },
 );
 
-test('POST /events rejects a visit while its module is off', async () => {
+test('POST /events rejects a visit while its module is disabled', async () => {
   const { admin, guard, shift } = await createAgency(server);
   const { id, payload } = buildEvent(shift, { type: 'visit', visitorName: 'Vera Visitor' });
 
-  await patchOrganisation(admin, { modules: [] });
+  await disableModules(admin);
 
   expect((await guard.request('POST', '/events', { id, ...payload })).body.code).toBe('module_disabled');
 });
 
-test('/sync stores queued records of modules that are off', async () => {
+test('/sync stores queued records of disabled modules', async () => {
   const { admin, guard, shift } = await createAgency(server);
-  await patchOrganisation(admin, { modules: [] });
+  await disableModules(admin);
 
   const results = await guard.syncOperations(
     buildStart(shift),
@@ -76,9 +76,8 @@ test('/sync stores queued records of modules that are off', async () => {
   expect(results.map(({ status }) => status)).toEqual([201, 201, 201]);
 });
 
-test("the set-up status counts only the organisation's own records", async () => {
+test('each kind of record completes its set-up step', async () => {
   const { admin } = await createAgency(server);
-  const newAdmin = await createAdmin(server);
 
   expect(await admin.get('/organisation/setup')).toEqual({
     site: true,
@@ -88,5 +87,11 @@ test("the set-up status counts only the organisation's own records", async () =>
     shift: true,
     retention: false,
   });
+});
+
+test('a new organisation has completed no set-up step', async () => {
+  await createAgency(server);
+  const newAdmin = await createAdmin(server);
+
   expect(Object.values(await newAdmin.get('/organisation/setup'))).not.toContain(true);
 });

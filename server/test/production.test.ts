@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createAgency, generateEmail } from './support/agency.ts';
-import { createApiClient, PASSWORD, sendRequest } from './support/api-client.ts';
+import { createApiClient, PASSWORD, requestLogin, sendRequest } from './support/api-client.ts';
 import { createInfrastructure } from './support/infrastructure.ts';
 import { buildStart } from './support/operations.ts';
 import { startServerProcess } from './support/server-process.ts';
@@ -67,7 +67,7 @@ test('create-organisation prints a link with which the admin sets a password', a
     password: PASSWORD,
   });
 
-  const { body } = await sendRequest(server.url, 'POST', '/auth/login', { email, password: PASSWORD });
+  const { body } = await requestLogin(server.url, email);
   expect(body).toMatchObject({ user: { role: 'admin' }, organisation: { name: 'Wacht' } });
 });
 
@@ -82,11 +82,11 @@ describe('two instances', () => {
   });
 
   test('share login throttling', async () => {
-    const credentials = { email: generateEmail(), password: PASSWORD };
+    const email = generateEmail();
     const instance = await startInstance();
-    await Promise.all(Array.from({ length: 10 }, () => sendRequest(server.url, 'POST', '/auth/login', credentials)));
+    await Promise.all(Array.from({ length: 10 }, () => requestLogin(server.url, email)));
 
-    expect((await sendRequest(instance.url, 'POST', '/auth/login', credentials)).status).toBe(429);
+    expect((await requestLogin(instance.url, email)).status).toBe(429);
   });
 });
 
@@ -114,10 +114,7 @@ test('SIGTERM closes streams, finishes an open request and exits with 0', async 
 test('the log holds no password, token or query', async () => {
   const { admin } = await createAgency(server);
   const instance = await startInstance();
-  const { body: session } = await sendRequest(instance.url, 'POST', '/auth/login', {
-    email: admin.user.email,
-    password: PASSWORD,
-  });
+  const { body: session } = await requestLogin(instance.url, admin.user.email);
 
   await createApiClient({ ...server, url: instance.url }, session).get('/users?search=Gina');
 

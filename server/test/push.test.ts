@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { sendPushJob } from '../src/features/push/jobs.ts';
 import { createAdmin, createUser } from './support/agency.ts';
-import { registerPushDevice } from './support/push.ts';
+import { buildDeviceRegistration, registerPushDevice } from './support/push.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -21,7 +20,7 @@ test.each([
   async (_name, createNextUser) => {
     const firstUser = await createAdmin(server);
     const nextUser = await createNextUser(firstUser);
-    const registration = { label: 'Pixel 9', platform: 'android', pushId: `ExponentPushToken[${randomUUID()}]` };
+    const registration = buildDeviceRegistration();
     await firstUser.post('/devices', registration);
     await nextUser.post('/devices', registration);
 

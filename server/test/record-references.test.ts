@@ -55,7 +55,7 @@ async function sendDuringWrite(admin, applyWrite, sendRequest) {
   await runWrite(server.context, caller, async (write) => {
     await applyWrite(write, caller);
     response = sendRequest();
-    await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBeGreaterThan(0);
+    await expect.poll(countBlockedQueries).toBeGreaterThan(0);
   });
   return response;
 }

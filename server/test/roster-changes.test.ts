@@ -104,7 +104,7 @@ test('a missed shift that moves to the future is planned again, against the curr
   expect(body).toMatchObject({ status: 'planned', routePlan: { version: 2 } });
 });
 
-test('a missed shift that gets another route is fixed to that route’s version', async () => {
+test("a missed shift that gets another route is fixed to that route's version", async () => {
   const { admin, shift, route, checkpoints, missShift, requestChange, getShift } = await createRosterAgency(server);
   const shortRoute = await admin.post('/routes', { ...route, name: 'Gate only', checkpointIds: [checkpoints[0].id] });
   await missShift();
@@ -158,7 +158,7 @@ test('reassigning the rest of a series keeps the replacements in that series', a
   expect(items).toMatchObject([shifts[2], shifts[1]].map(({ seriesId, plannedStart }) => ({ seriesId, plannedStart })));
 });
 
-test('cancelling the rest of a series spares earlier and started shifts', async () => {
+test('cancelling the rest of a series skips earlier and started shifts', async () => {
   const { guard, createSeries, requestCancellation, getShift } = await createRosterAgency(server);
   const shifts = await createSeries({ untilDate: '2027-03-11' });
   await guard.syncOperations(buildStart(shifts[2]));

@@ -15,7 +15,7 @@ async function createAgencyWithPhone(guardValues = {}) {
   return { ...agency, guardId: guard.user.id, getPushes, getSortedTitles: () => getTitles().sort() };
 }
 
-test('a guard is told of a change with the new times in site time', async () => {
+test('a guard is notified of a change with the new times in site time', async () => {
   const { guardId, createShift, requestChange, getPushes } = await createAgencyWithPhone();
   const shift = await createShift({ guardId });
 
@@ -30,7 +30,7 @@ test('a guard is told of a change with the new times in site time', async () => 
   );
 });
 
-test('an action on a series sends one push, in the guard’s language', async () => {
+test("an action on a series sends one push, in the guard's language", async () => {
   const { guardId, createSeries, requestCancellation, getSortedTitles } = await createAgencyWithPhone({
     language: 'de',
   });
@@ -41,7 +41,7 @@ test('an action on a series sends one push, in the guard’s language', async ()
   await expect.poll(getSortedTitles).toEqual(['2 Schichten abgesagt', '3 neue Schichten']);
 });
 
-test('a guard is told when a shift is reassigned to them and away from them', async () => {
+test('a guard is notified when a shift is reassigned to them and away from them', async () => {
   const { guardId, shift, requestChange, getSortedTitles } = await createAgencyWithPhone();
 
   const { body: replacement } = await requestChange(shift, { guardId });
@@ -50,7 +50,7 @@ test('a guard is told when a shift is reassigned to them and away from them', as
   await expect.poll(getSortedTitles).toEqual(['New shift', 'Shift cancelled']);
 });
 
-test('shifts that are already over are left out of a push', async () => {
+test('shifts that have already ended are left out of a push', async () => {
   const { guardId, createSeries, getSortedTitles } = await createAgencyWithPhone();
 
   await createSeries({ guardId, date: '2027-02-20', untilDate: '2027-03-02' });

@@ -1,15 +1,13 @@
-import { addMinutes, addSeconds } from '@patrol/domain/rules/time';
+import { addSeconds } from '@patrol/domain/rules/time';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAgency } from './support/agency.ts';
+import { getTimeAt } from './support/alerts.ts';
 import { buildEnd, buildPass, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
-const PLANNED_START = '2027-02-01T17:00:00.000Z';
 
-const getShiftTime = (minutes) => addMinutes(PLANNED_START, minutes);
-
-beforeEach(() => server.clock.setTime(PLANNED_START));
+beforeEach(() => server.clock.setTime(getTimeAt(0)));
 
 async function createScenario() {
   const agency = await createAgency(server);
@@ -25,11 +23,11 @@ describe('Start', () => {
   test('30 min early is allowed', async () => {
     const { guard, shift, getShift } = await createScenario();
 
-    await guard.syncOperations(buildStart(shift, { occurredAt: getShiftTime(-30), lat: 52.5, lng: 13.4 }));
+    await guard.syncOperations(buildStart(shift, { occurredAt: getTimeAt(-30), lat: 52.5, lng: 13.4 }));
 
     expect(await getShift()).toMatchObject({
       status: 'active',
-      actualStart: getShiftTime(-30),
+      actualStart: getTimeAt(-30),
       startLat: 52.5,
       flags: [],
     });
@@ -38,9 +36,7 @@ describe('Start', () => {
   test.each([-31, 481])('%i min after plannedStart is outside the window', async (minutes) => {
     const { guard, shift } = await createScenario();
 
-    const [result] = await guard.syncOperations(
-      buildStart(shift, { occurredAt: getShiftTime(minutes), reason: 'Bus' }),
-    );
+    const [result] = await guard.syncOperations(buildStart(shift, { occurredAt: getTimeAt(minutes), reason: 'Bus' }));
 
     expect(result).toMatchObject({ status: 422, code: 'start_outside_window' });
   });
@@ -48,23 +44,23 @@ describe('Start', () => {
   test('after 60 min needs a reason', async () => {
     const { guard, shift } = await createScenario();
 
-    const [result] = await guard.syncOperations(buildStart(shift, { occurredAt: getShiftTime(61) }));
+    const [result] = await guard.syncOperations(buildStart(shift, { occurredAt: getTimeAt(61) }));
 
     expect(result).toMatchObject({ status: 422, fields: { reason: 'reason_required' } });
   });
 
   test('after 60 min with a reason is flagged late_start', async () => {
     const { guard, shift, getShift } = await createScenario();
-    await runJobsAt(getShiftTime(61));
+    await runJobsAt(getTimeAt(61));
 
-    await guard.syncOperations(buildStart(shift, { occurredAt: getShiftTime(61), reason: 'Flat tyre' }));
+    await guard.syncOperations(buildStart(shift, { occurredAt: getTimeAt(61), reason: 'Flat tyre' }));
 
     expect(await getShift()).toMatchObject({ status: 'active', flags: ['late_start'], lateStartReason: 'Flat tyre' });
   });
 
   test('made offline takes precedence over missed', async () => {
     const { guard, shift, getShift } = await createScenario();
-    await runJobsAt(getShiftTime(90));
+    await runJobsAt(getTimeAt(90));
 
     await guard.syncOperations(buildStart(shift));
 
@@ -73,7 +69,7 @@ describe('Start', () => {
 
   test('made offline takes precedence over a reschedule', async () => {
     const { admin, guard, shift, getShift } = await createScenario();
-    await admin.patch(`/shifts/${shift.id}`, { version: shift.version, plannedStart: getShiftTime(300) });
+    await admin.patch(`/shifts/${shift.id}`, { version: shift.version, plannedStart: getTimeAt(300) });
 
     await guard.syncOperations(buildStart(shift, { shiftVersion: shift.version }));
 
@@ -93,10 +89,10 @@ describe('Start', () => {
     const { guard, shift, getShift } = await createScenario();
 
     await guard.syncOperations(
-      ...[-5, -10, -1].map((minutes) => buildStart(shift, { occurredAt: getShiftTime(minutes) })),
+      ...[-5, -10, -1].map((minutes) => buildStart(shift, { occurredAt: getTimeAt(minutes) })),
     );
 
-    expect((await getShift()).actualStart).toBe(getShiftTime(-10));
+    expect((await getShift()).actualStart).toBe(getTimeAt(-10));
   });
 
   test('makes a pass count that arrived before it', async () => {
@@ -131,18 +127,18 @@ describe('End', () => {
 
   test('the latest of several counts', async () => {
     const { guard, shift, getShift } = await createScenario();
-    const ends = [100, 200, 150].map((minutes) => buildEnd(shift, { occurredAt: getShiftTime(minutes) }));
+    const ends = [100, 200, 150].map((minutes) => buildEnd(shift, { occurredAt: getTimeAt(minutes) }));
 
     await guard.syncOperations(buildStart(shift), ...ends);
 
-    expect((await getShift()).actualEnd).toBe(getShiftTime(200));
+    expect((await getShift()).actualEnd).toBe(getTimeAt(200));
   });
 });
 
 describe('the missed-shift job', () => {
   test.each([
-    [getShiftTime(60), 'planned'],
-    [addSeconds(getShiftTime(60), 1), 'missed'],
+    [getTimeAt(60), 'planned'],
+    [addSeconds(getTimeAt(60), 1), 'missed'],
   ])('at %s leaves the status %s', async (instant, status) => {
     const { getShift } = await createScenario();
 
@@ -153,7 +149,7 @@ describe('the missed-shift job', () => {
 
   test('fixes the route version, so that a later edit does not change the KPI', async () => {
     const { admin, route, getShift } = await createScenario();
-    await runJobsAt(getShiftTime(61));
+    await runJobsAt(getTimeAt(61));
 
     await admin.patch(`/routes/${route.id}`, {
       version: route.version,
@@ -165,36 +161,36 @@ describe('the missed-shift job', () => {
 });
 
 describe('the auto-end job', () => {
-  async function createAbandonedShift(lastRecordMinutes = 400) {
+  async function createShiftWithoutEnd(lastRecordMinutes = 400) {
     const scenario = await createScenario();
     const { guard, shift, checkpoints } = scenario;
-    server.clock.setTime(getShiftTime(lastRecordMinutes));
+    server.clock.setTime(getTimeAt(lastRecordMinutes));
     await guard.syncOperations(
       buildStart(shift),
-      buildPass(shift, checkpoints[0], { scannedAt: getShiftTime(lastRecordMinutes) }),
+      buildPass(shift, checkpoints[0], { scannedAt: getTimeAt(lastRecordMinutes) }),
     );
     return scenario;
   }
 
   test('ends a shift at its last record, 2 h after plannedEnd', async () => {
-    const { getShift } = await createAbandonedShift();
+    const { getShift } = await createShiftWithoutEnd();
 
-    await runJobsAt(getShiftTime(600));
+    await runJobsAt(getTimeAt(600));
 
-    expect(await getShift()).toMatchObject({ status: 'ended', actualEnd: getShiftTime(400), flags: ['auto_ended'] });
+    expect(await getShift()).toMatchObject({ status: 'ended', actualEnd: getTimeAt(400), flags: ['auto_ended'] });
   });
 
   test('waits while the last record is less than 2 h old', async () => {
-    const { getShift } = await createAbandonedShift(500);
+    const { getShift } = await createShiftWithoutEnd(500);
 
-    await runJobsAt(getShiftTime(619));
+    await runJobsAt(getTimeAt(619));
 
     expect((await getShift()).status).toBe('active');
   });
 
   test("is replaced by the guard's own End", async () => {
-    const { guard, shift, getShift } = await createAbandonedShift();
-    await runJobsAt(getShiftTime(600));
+    const { guard, shift, getShift } = await createShiftWithoutEnd();
+    await runJobsAt(getTimeAt(600));
 
     await guard.syncOperations(buildEnd(shift));
 

@@ -1,6 +1,6 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { expect, test } from 'vitest';
-import { createAgency, createSiteWithRoute, createUser } from './support/agency.ts';
+import { createAgency, createSiteWithRoute, createUser, disableModules } from './support/agency.ts';
 import { buildEvent, buildOperation, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
 import { openStream } from './support/stream.ts';
@@ -35,14 +35,6 @@ async function getActiveVisits(guard) {
   return (await guard.get('/guard-cache')).changedSections.activeVisits;
 }
 
-async function disableModules({ user }) {
-  await server.context.database
-    .updateTable('organisations')
-    .set({ modules: [] })
-    .where('id', '=', user.orgId)
-    .execute();
-}
-
 test('a visit is cached for another guard at the site', async () => {
   const agency = await createAgencyWithVisit();
   const { colleague } = await startColleagueShift(agency);
@@ -70,11 +62,19 @@ test('another guard on duty at the site checks the visitor out', async () => {
   expect(await getActiveVisits(agency.guard)).toEqual([]);
 });
 
-test('a guard at another site neither sees the visitor nor checks them out', async () => {
+test('a visit is not cached for a guard at another site', async () => {
   const agency = await createAgencyWithVisit();
-  const { colleague, shift } = await startColleagueShift(agency, (await createSiteWithRoute(agency.admin)).site.id);
+  const { site } = await createSiteWithRoute(agency.admin);
+  const { colleague } = await startColleagueShift(agency, site.id);
 
   expect(await getActiveVisits(colleague)).toEqual([]);
+});
+
+test('a guard at another site cannot check the visitor out', async () => {
+  const agency = await createAgencyWithVisit();
+  const { site } = await createSiteWithRoute(agency.admin);
+  const { colleague, shift } = await startColleagueShift(agency, site.id);
+
   expect(await colleague.syncOperations(buildCheckOut(shift, agency.visit))).toMatchObject([{ status: 404 }]);
 });
 
@@ -94,16 +94,20 @@ test('a check-out from a slow clock does not precede the check-in', async () => 
   expect(await getCheckedOutAt()).toBe(visit.payload.createdAt);
 });
 
-test('with the module disabled, the event endpoints offer no visits', async () => {
-  const { admin, guard, shift, visit } = await createAgencyWithVisit();
-  const { id, payload } = buildVisit(shift);
+test('with the module disabled, the event list leaves out visits', async () => {
+  const { admin } = await createAgencyWithVisit();
 
   await disableModules(admin);
 
   expect((await admin.get('/events')).items).toEqual([]);
-  expect((await admin.request('GET', '/events?type=visit')).body.code).toBe('module_disabled');
-  expect((await admin.request('GET', `/events/${visit.id}`)).body.code).toBe('module_disabled');
-  expect((await guard.request('POST', '/events', { id, ...payload })).body.code).toBe('module_disabled');
+});
+
+test.each(['/events?type=visit', '/events/{id}'])('with the module disabled, GET %s is rejected', async (path) => {
+  const { admin, visit } = await createAgencyWithVisit();
+
+  await disableModules(admin);
+
+  expect((await admin.request('GET', path.replace('{id}', visit.id))).body.code).toBe('module_disabled');
 });
 
 test('with the module disabled, a visit that waited offline still syncs', async () => {

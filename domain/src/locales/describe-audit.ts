@@ -6,7 +6,7 @@ import type { Translate } from './translate.ts';
 
 type Verb = keyof typeof audit.sentence;
 
-export interface ChangeDescription {
+interface ChangeDescription {
   label: string;
   from: string;
   to: string;

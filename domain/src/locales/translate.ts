@@ -8,7 +8,7 @@ type DotPath<Node> = {
 }[keyof Node & string];
 
 export type TranslationKey = DotPath<typeof CATALOGUES.en>;
-export type TranslationValues = Record<string, string | number>;
+type TranslationValues = Record<string, string | number>;
 export type Translate = (key: TranslationKey, values?: TranslationValues) => string;
 
 export function createI18n(language: Language): i18n {

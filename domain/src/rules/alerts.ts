@@ -1,9 +1,8 @@
 import type { Alert, AlertType } from '../schemas/alerts.ts';
-import type { CheckpointState } from '../schemas/shifts.ts';
-import { getCheckpointStates, getShiftRounds, type PatrolShift, type ShiftProgress } from './progress.ts';
+import { getCheckpointStates, getShiftRounds, isScanned, type PatrolShift, type ShiftProgress } from './progress.ts';
 import { addMinutes, type Instant } from './time.ts';
 
-export interface MonitoredShift extends PatrolShift, ShiftProgress {
+interface MonitoredShift extends PatrolShift, ShiftProgress {
   cancelledAt: Instant | null;
   deletedAt: Instant | null;
   lastRecordAt: Instant | null;
@@ -17,10 +16,6 @@ export const ESCALATE_AFTER_MINUTES = 5;
 const START_GRACE_MINUTES = 15;
 const ROUND_GRACE_MINUTES = 5;
 const WELFARE_GRACE_MINUTES = 5;
-
-export function isScanned(state: CheckpointState): boolean {
-  return state === 'passed' || state === 'late';
-}
 
 function isAwaitingStart(shift: MonitoredShift): boolean {
   return shift.actualStart === null && shift.cancelledAt === null && shift.deletedAt === null;

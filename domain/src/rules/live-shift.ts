@@ -1,5 +1,5 @@
 import type { AttentionReason, CurrentRound } from '../schemas/dashboard.ts';
-import { getRoundStates, type PatrolShift, type ShiftProgress } from './progress.ts';
+import { getRoundStates, isScanned, type PatrolShift, type ShiftProgress } from './progress.ts';
 import { countRounds, getRound, getRoundIndex } from './rounds.ts';
 import type { Instant } from './time.ts';
 
@@ -14,7 +14,7 @@ export function getCurrentRound(shift: PatrolShift & ShiftProgress, now: Instant
     number: roundIndex + 1,
     roundCount: countRounds(shift, routePlan),
     dueAt: getRound(shift, routePlan, roundIndex).dueAt,
-    scannedCount: states.filter((state) => state !== 'pending').length,
+    scannedCount: states.filter(isScanned).length,
     checkpointCount: states.length,
     previousMissedCount: previousStates.filter((state) => state === 'missed').length,
   };

@@ -28,6 +28,10 @@ export const EMPTY_PROGRESS: ShiftProgress = { passGrid: '', flaggedCount: 0 };
 
 const CELLS = { passed: 'P', late: 'L', unscanned: '-' };
 
+export function isScanned(state: CheckpointState): boolean {
+  return state === 'passed' || state === 'late';
+}
+
 export function getShiftRounds(shift: PatrolShift): Round[] {
   return shift.routePlan === null ? [] : getRounds(shift, shift.routePlan);
 }

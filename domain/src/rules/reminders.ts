@@ -1,5 +1,4 @@
-import { isScanned } from './alerts.ts';
-import { getCheckpointStates, getShiftRounds, type PatrolShift, type ShiftProgress } from './progress.ts';
+import { getCheckpointStates, getShiftRounds, isScanned, type PatrolShift, type ShiftProgress } from './progress.ts';
 import { addMinutes, type Instant } from './time.ts';
 
 interface PlannedReminder {

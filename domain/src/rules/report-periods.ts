@@ -1,7 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
 import { MAX_REPORT_DAYS } from '../limits.ts';
 import type { ErrorCode } from '../schemas/errors.ts';
-import { getMinutesBetween } from './time.ts';
+import { countDaysBetween } from './time.ts';
 
 /** Two YYYY-MM-DD dates, both included. */
 export interface Period {
@@ -21,7 +21,7 @@ export const PERIOD_PRESETS = [
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 export function countDays({ from, to }: Period): number {
-  return getMinutesBetween(from, to) / (24 * 60) + 1;
+  return countDaysBetween(from, to) + 1;
 }
 
 export function getPeriodError(period: Period): ErrorCode | null {

@@ -16,6 +16,10 @@ function roundHours(hours: number): number {
   return Math.round(hours * 100) / 100;
 }
 
+export function getElapsedHours(start: Instant | null, end: Instant | null): number | null {
+  return start === null || end === null ? null : roundHours(getMinutesBetween(start, end) / 60);
+}
+
 export function isCountedForCompliance({ status }: Pick<Shift, 'status'>): boolean {
   return status === 'ended' || status === 'missed';
 }
@@ -52,7 +56,7 @@ export function getShiftAttendance(
   return {
     attendance: delayMinutes <= MAX_ON_TIME_DELAY_MINUTES ? 'onTime' : 'late',
     delayMinutes,
-    workedHours: actualEnd === null ? null : roundHours(getMinutesBetween(actualStart, actualEnd) / 60),
+    workedHours: getElapsedHours(actualStart, actualEnd),
   };
 }
 

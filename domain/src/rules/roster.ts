@@ -1,9 +1,7 @@
 import { MAX_SHIFT_MINUTES } from '../limits.ts';
 import type { ErrorCode } from '../schemas/errors.ts';
-import type { ShiftFlag } from '../schemas/shifts.ts';
-import { MISSED_AFTER_MINUTES, setShiftFlag } from './shift-status.ts';
 import { addCalendarDays, fromLocalDateTime, toLocalDateTime } from './site-time.ts';
-import { addMinutes, getMinutesBetween, type Instant } from './time.ts';
+import { countDaysBetween, getMinutesBetween, type Instant } from './time.ts';
 
 export interface PlannedTimes {
   plannedStart: Instant;
@@ -11,7 +9,7 @@ export interface PlannedTimes {
 }
 
 /** A shift's times as people enter them: `date` is YYYY-MM-DD and the times are HH:MM, all in site time. */
-export interface WallClockTimes {
+interface WallClockTimes {
   date: string;
   startTime: string;
   endTime: string;
@@ -37,10 +35,6 @@ export function getWeekStart(date: string): string {
 /** Monday to Sunday of the week that contains `date`. */
 export function getWeekDates(date: string): string[] {
   return WEEKDAYS.map((weekday) => addCalendarDays(getWeekStart(date), weekday - 1));
-}
-
-export function countDaysBetween(startDate: string, endDate: string): number {
-  return getMinutesBetween(startDate, endDate) / (24 * 60);
 }
 
 export function isOvernight({ startTime, endTime }: Omit<WallClockTimes, 'date'>): boolean {
@@ -96,12 +90,4 @@ export function findLengthError(times: PlannedTimes): ErrorCode | null {
   const plannedMinutes = getPlannedMinutes(times);
   if (plannedMinutes <= 0) return 'shift_end_before_start';
   return plannedMinutes > MAX_SHIFT_MINUTES ? 'shift_too_long' : null;
-}
-
-export function isStartOverdue({ plannedStart }: PlannedTimes, time: Instant): boolean {
-  return time > addMinutes(plannedStart, MISSED_AFTER_MINUTES);
-}
-
-export function setLateStartFlag(flags: ShiftFlag[], times: PlannedTimes, actualStart: Instant): ShiftFlag[] {
-  return setShiftFlag(flags, 'late_start', isStartOverdue(times, actualStart));
 }

@@ -5,17 +5,21 @@ export const EARLY_START_MINUTES = 30;
 export const MISSED_AFTER_MINUTES = 60;
 export const AUTO_END_AFTER_MINUTES = 120;
 
-export type StartTiming = 'tooEarly' | 'allowed' | 'needsReason' | 'tooLate';
+type StartTiming = 'tooEarly' | 'allowed' | 'needsReason' | 'tooLate';
 
 type ShiftStatusChange = Pick<Shift, 'status' | 'flags'> &
   Partial<Pick<Shift, 'actualStart' | 'actualEnd' | 'cancelledAt'>>;
 
 type Start = Pick<StartShiftPayload, 'occurredAt' | 'shiftVersion'>;
 
+export function isStartOverdue({ plannedStart }: Pick<Shift, 'plannedStart'>, time: Instant): boolean {
+  return time > addMinutes(plannedStart, MISSED_AFTER_MINUTES);
+}
+
 export function getStartTiming(shift: Pick<Shift, 'plannedStart' | 'plannedEnd'>, occurredAt: Instant): StartTiming {
   if (occurredAt < addMinutes(shift.plannedStart, -EARLY_START_MINUTES)) return 'tooEarly';
   if (occurredAt > shift.plannedEnd) return 'tooLate';
-  return occurredAt > addMinutes(shift.plannedStart, MISSED_AFTER_MINUTES) ? 'needsReason' : 'allowed';
+  return isStartOverdue(shift, occurredAt) ? 'needsReason' : 'allowed';
 }
 
 /** Whether the shift was cancelled or edited after the phone cached it. */
@@ -26,6 +30,14 @@ export function hasScheduleChanged(shift: Shift, { shiftVersion = shift.version 
 export function setShiftFlag(flags: ShiftFlag[], flag: ShiftFlag, isSet: boolean): ShiftFlag[] {
   const otherFlags = flags.filter((otherFlag) => otherFlag !== flag);
   return isSet ? [...otherFlags, flag] : otherFlags;
+}
+
+export function setLateStartFlag(
+  flags: ShiftFlag[],
+  shift: Pick<Shift, 'plannedStart'>,
+  actualStart: Instant,
+): ShiftFlag[] {
+  return setShiftFlag(flags, 'late_start', isStartOverdue(shift, actualStart));
 }
 
 /** Returns null if the Start changes nothing: a correction and an earlier Start both take precedence. */

@@ -30,6 +30,11 @@ export function getMinutesBetween(start: Instant, end: Instant): number {
   return (Date.parse(end) - Date.parse(start)) / MS_PER_MINUTE;
 }
 
+/** Both dates are YYYY-MM-DD. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return getMinutesBetween(startDate, endDate) / (24 * 60);
+}
+
 export function getEarlier(first: Instant, second: Instant | null): Instant {
   return second !== null && second < first ? second : first;
 }

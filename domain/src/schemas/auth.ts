@@ -27,7 +27,7 @@ export const SetPasswordSchema = v.object({
 });
 export type SetPassword = v.InferOutput<typeof SetPasswordSchema>;
 
-export const TokensSchema = v.object({ accessToken: v.string(), refreshToken: v.optional(v.string()) });
+const TokensSchema = v.object({ accessToken: v.string(), refreshToken: v.optional(v.string()) });
 export type Tokens = v.InferOutput<typeof TokensSchema>;
 
 /** Tabs of one browser share the cookie, so `userId` tells a tab whose session it has refreshed. */

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createTruncatedListSchema } from './lists.ts';
 import { StoredInstantSchema } from './primitives.ts';
 import { ShiftDetailSchema } from './shifts.ts';
 
@@ -11,11 +12,6 @@ export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
 export const SITE_STATES = ['urgent', 'behind', 'staffed', 'idle'] as const;
 export type SiteState = (typeof SITE_STATES)[number];
-
-/** `items` is capped, and `totalCount` includes the rows that were left out. */
-function createCappedListSchema<ItemSchema extends v.GenericSchema>(itemSchema: ItemSchema) {
-  return v.object({ items: v.array(itemSchema), totalCount: v.number() });
-}
 
 const CurrentRoundSchema = v.object({
   number: v.number(),
@@ -65,10 +61,10 @@ const SiteMarkerSchema = v.object({
 });
 
 export const DashboardSchema = v.object({
-  liveShifts: createCappedListSchema(LiveShiftSchema),
-  dueShifts: createCappedListSchema(UpcomingShiftSchema),
-  unassignedShifts: createCappedListSchema(UpcomingShiftSchema),
-  sites: createCappedListSchema(SiteMarkerSchema),
+  liveShifts: createTruncatedListSchema(LiveShiftSchema),
+  dueShifts: createTruncatedListSchema(UpcomingShiftSchema),
+  unassignedShifts: createTruncatedListSchema(UpcomingShiftSchema),
+  sites: createTruncatedListSchema(SiteMarkerSchema),
   /** SOS and welfare alerts that are not resolved. */
   urgentAlertCount: v.number(),
   /** Urgent events that are not closed. */
@@ -89,4 +85,4 @@ const UrgentRecordSchema = v.object({
 });
 export type UrgentRecord = v.InferOutput<typeof UrgentRecordSchema>;
 
-export const UrgentRecordsSchema = createCappedListSchema(UrgentRecordSchema);
+export const UrgentRecordsSchema = createTruncatedListSchema(UrgentRecordSchema);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MAX_PHOTOS_PER_EVENT } from '../limits.ts';
-import { BooleanParameterSchema, ListQuerySchema } from './lists.ts';
+import { BooleanParameterSchema, createTruncatedListSchema, ListQuerySchema } from './lists.ts';
 import {
   DateSchema,
   defaultToNull,
@@ -16,7 +16,7 @@ import { ShiftActionSchema } from './shifts.ts';
 
 /** The types that control acknowledges and closes. */
 export const REPORTED_EVENT_TYPES = ['incident', 'alarm', 'intervention'] as const;
-export const EVENT_TYPES = [...REPORTED_EVENT_TYPES, 'visit'] as const;
+const EVENT_TYPES = [...REPORTED_EVENT_TYPES, 'visit'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
 export const EVENT_STATUSES = ['open', 'acknowledged', 'closed'] as const;
@@ -119,7 +119,7 @@ export type EventTimelineEntry = v.InferOutput<typeof EventTimelineEntrySchema>;
 export const EventDetailSchema = v.object({ ...FieldEventSchema.entries, timeline: v.array(EventTimelineEntrySchema) });
 export type EventDetail = v.InferOutput<typeof EventDetailSchema>;
 
-export const OpenEventsSchema = v.object({ items: v.array(FieldEventSchema), totalCount: v.number() });
+export const OpenEventsSchema = createTruncatedListSchema(FieldEventSchema);
 export type OpenEvents = v.InferOutput<typeof OpenEventsSchema>;
 
 export const EventListQuerySchema = v.object({

@@ -41,3 +41,8 @@ export interface Page<Item> {
 export function createPageSchema<ItemSchema extends v.GenericSchema>(itemSchema: ItemSchema) {
   return v.object({ items: v.array(itemSchema), nextCursor: v.nullable(v.string()) });
 }
+
+/** `items` is truncated, and `totalCount` includes the rows that were left out. */
+export function createTruncatedListSchema<ItemSchema extends v.GenericSchema>(itemSchema: ItemSchema) {
+  return v.object({ items: v.array(itemSchema), totalCount: v.number() });
+}

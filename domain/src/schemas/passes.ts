@@ -8,14 +8,7 @@ import {
   TextSchema,
 } from './primitives.ts';
 
-export const PASS_FLAGS = [
-  'off_location',
-  'no_location',
-  'mock_location',
-  'manual',
-  'clock_skew',
-  'outside_shift',
-] as const;
+const PASS_FLAGS = ['off_location', 'no_location', 'mock_location', 'manual', 'clock_skew', 'outside_shift'] as const;
 export type PassFlag = (typeof PASS_FLAGS)[number];
 
 const PassMethodSchema = v.picklist(['nfc', 'qr', 'manual']);

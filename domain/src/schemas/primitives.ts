@@ -58,7 +58,7 @@ export const DateSchema = v.pipe(
 
 export const TimeSchema = v.pipe(v.string('required'), v.isoTime('invalid_time'));
 
-export function createRangeSchema(min: number, max: number, errorCode: string) {
+function createRangeSchema(min: number, max: number, errorCode: string) {
   return v.pipe(v.number(errorCode), v.minValue(min, errorCode), v.maxValue(max, errorCode));
 }
 

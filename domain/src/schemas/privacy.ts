@@ -5,10 +5,9 @@ const MAX_RETENTION_MONTHS = 120;
 const MonthsSchema = createIntegerSchema(1, MAX_RETENTION_MONTHS, 'invalid_retention_period');
 
 export const RETENTION_FIELDS = ['coordinateMonths', 'visitorNameMonths', 'eventMonths'] as const;
-export type RetentionField = (typeof RETENTION_FIELDS)[number];
 
 /** Null keeps that data without limit. */
-export const RetentionPeriodsSchema = v.object(v.entriesFromList(RETENTION_FIELDS, v.nullable(MonthsSchema)));
+const RetentionPeriodsSchema = v.object(v.entriesFromList(RETENTION_FIELDS, v.nullable(MonthsSchema)));
 export type RetentionPeriods = v.InferOutput<typeof RetentionPeriodsSchema>;
 
 export const RetentionPatchSchema = v.object({ ...RetentionPeriodsSchema.entries, version: VersionSchema });

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { countDaysBetween, WEEKDAYS } from '../rules/roster.ts';
+import { WEEKDAYS } from '../rules/roster.ts';
+import { countDaysBetween } from '../rules/time.ts';
 import {
   createPatchSchema,
   DateSchema,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { AlertSchema } from './alerts.ts';
+import { FieldEventSchema } from './events.ts';
 import { StoredInstantSchema } from './primitives.ts';
 
 const RECORD_ENTRIES = { id: v.string(), occurredAt: StoredInstantSchema };
@@ -11,11 +12,7 @@ export const ShiftActivitySchema = v.object({
   events: v.array(
     v.object({
       ...RECORD_ENTRIES,
-      type: v.picklist(['incident', 'alarm', 'visit', 'intervention']),
-      category: v.string(),
-      visitorName: v.nullable(v.string()),
-      text: v.string(),
-      isUrgent: v.boolean(),
+      ...v.pick(FieldEventSchema, ['type', 'category', 'visitorName', 'text', 'isUrgent']).entries,
     }),
   ),
   taskResults: v.array(

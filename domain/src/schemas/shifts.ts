@@ -16,7 +16,7 @@ import { RoutePlanSchema } from './routes.ts';
 export const SHIFT_STATUSES = ['planned', 'active', 'ended', 'missed'] as const;
 export type ShiftStatus = (typeof SHIFT_STATUSES)[number];
 
-export const SHIFT_FLAGS = ['late_start', 'schedule_changed', 'auto_ended', 'corrected', 'clock_skew'] as const;
+const SHIFT_FLAGS = ['late_start', 'schedule_changed', 'auto_ended', 'corrected', 'clock_skew'] as const;
 export type ShiftFlag = (typeof SHIFT_FLAGS)[number];
 
 export type CheckpointState = 'pending' | 'passed' | 'late' | 'missed';

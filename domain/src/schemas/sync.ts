@@ -32,7 +32,6 @@ export const SyncRequestSchema = v.object({
   // Each operation is validated on its own, so that an invalid one does not fail its batch.
   operations: v.pipe(v.array(v.unknown()), v.maxLength(MAX_SYNC_OPERATION_COUNT, 'too_many_operations')),
 });
-export type SyncRequest = v.InferOutput<typeof SyncRequestSchema>;
 
 const OperationResultSchema = v.object({
   id: v.string(),
@@ -47,7 +46,6 @@ export const SyncResponseSchema = v.object({
   serverTime: StoredInstantSchema,
   results: v.array(OperationResultSchema),
 });
-export type SyncResponse = v.InferOutput<typeof SyncResponseSchema>;
 
 /** The server's copy of an operation that it rejected. */
 export const RejectedOperationSchema = v.object({

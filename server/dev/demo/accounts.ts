@@ -2,7 +2,7 @@ import { hash } from '@node-rs/argon2';
 import type { User, UserInput } from '@patrol/domain/schemas/users';
 import type { ServerContext } from '../../src/context.ts';
 import { runWrite } from '../../src/database/write.ts';
-import { setInvitationStatus } from '../../src/features/auth/password-links.ts';
+import { storePasswordHash } from '../../src/features/auth/passwords.ts';
 import { createOrganisation } from '../../src/features/organisation/service.ts';
 import { insertUser } from '../../src/features/users/invitations.ts';
 
@@ -20,12 +20,7 @@ export const DEMO_EMAILS = {
 export const SIMULATED_GUARD_DOMAIN = '@guards.example.com';
 
 async function setDemoPassword({ database }: ServerContext, user: User): Promise<User> {
-  await database
-    .updateTable('accounts')
-    .set({ passwordHash: await hash(DEMO_PASSWORD) })
-    .where('id', '=', user.authId)
-    .execute();
-  await setInvitationStatus(database, user.authId, 'accepted');
+  await storePasswordHash(database, user.authId, await hash(DEMO_PASSWORD));
   return user;
 }
 

@@ -1,4 +1,4 @@
-import { addCalendarDays, fromLocalDateTime } from '@patrol/domain/rules/site-time';
+import { toPlannedTimes } from '@patrol/domain/rules/roster';
 import { addDays, addMinutes, getSystemTime } from '@patrol/domain/rules/time';
 import type { Page } from '@patrol/domain/schemas/lists';
 import type { Route } from '@patrol/domain/schemas/routes';
@@ -8,10 +8,10 @@ import type { DemoApi } from './demo-api.ts';
 
 const HISTORY_DAYS = 31;
 const PLANNED_DAYS = 7;
-
-function getBerlinInstant(date: string, time: string): string {
-  return fromLocalDateTime({ date, time }, 'Europe/Berlin');
-}
+const DAILY_SHIFTS = [
+  { startTime: '06:00', endTime: '18:00' },
+  { startTime: '18:00', endTime: '06:00' },
+];
 
 /** Continues a site's day and night shifts after the latest one, up to a week ahead. Its guards take turns. */
 export async function planSiteShifts(api: DemoApi, admin: User, route: Route, guards: User[]): Promise<void> {
@@ -20,12 +20,8 @@ export async function planSiteShifts(api: DemoApi, admin: User, route: Route, gu
   let guardIndex = guards.findIndex(({ id }) => id === latestShift?.guardId);
   for (let dayOffset = -HISTORY_DAYS; dayOffset <= PLANNED_DAYS; dayOffset += 1) {
     const date = addDays(getSystemTime(), dayOffset).slice(0, 10);
-    const dayShift = { plannedStart: getBerlinInstant(date, '06:00'), plannedEnd: getBerlinInstant(date, '18:00') };
-    const nightShift = {
-      plannedStart: dayShift.plannedEnd,
-      plannedEnd: getBerlinInstant(addCalendarDays(date, 1), '06:00'),
-    };
-    for (const times of [dayShift, nightShift]) {
+    for (const dailyShift of DAILY_SHIFTS) {
+      const times = toPlannedTimes({ ...dailyShift, date }, 'Europe/Berlin');
       if (latestShift !== undefined && times.plannedStart < latestShift.plannedEnd) continue;
       guardIndex = (guardIndex + 1) % guards.length;
       await api.sendRequest(admin, 'POST', '/shifts', {

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { getShiftRounds } from '@patrol/domain/rules/progress';
 import { addMinutes, type Instant } from '@patrol/domain/rules/time';
 import type { Checkpoint } from '@patrol/domain/schemas/checkpoints';
@@ -27,8 +28,8 @@ const REPORTS = [
 const VISITOR_NAMES = ['Karl Meyer', 'Fatima Osman', 'Tom Berger', 'Julia Stein'];
 
 /** A number in [0, 1) that is the same on every run, so that a running shift continues where it stopped. */
-function drawNumber(shift: Shift, purpose: string): number {
-  return hash('sha256', `${shift.id} ${purpose}`, 'buffer').readUInt32BE() / 2 ** 32;
+function getSeededRandom(shift: Shift, seed: string): number {
+  return hash('sha256', `${shift.id} ${seed}`, 'buffer').readUInt32BE() / 2 ** 32;
 }
 
 function buildOperation(
@@ -43,15 +44,15 @@ function buildOperation(
 
 function scriptPasses(shift: Shift, checkpoints: Checkpoint[]): ScriptedOperation[] {
   // Most shifts are faultless, and the others have gaps.
-  const faultRate = drawNumber(shift, 'diligence') < 0.7 ? 0 : 0.12;
+  const faultRate = getSeededRandom(shift, 'fault rate') < 0.7 ? 0 : 0.12;
   return getShiftRounds(shift).flatMap((round, roundIndex) =>
     checkpoints.flatMap(({ id, lat, lng }, index) => {
       const name = `pass-${roundIndex}-${index}`;
-      const hasFault = (fault: string, share = 1) => drawNumber(shift, `${name} ${fault}`) < faultRate * share;
+      const hasFault = (fault: string, share = 1) => getSeededRandom(shift, `${name} ${fault}`) < faultRate * share;
       if (hasFault('missed')) return [];
       const scannedAt = addMinutes(
         round.plannedAt,
-        6 + 5 * index + 3 * drawNumber(shift, name) + (hasFault('late', 0.5) ? 40 : 0),
+        6 + 5 * index + 3 * getSeededRandom(shift, name) + (hasFault('late', 0.5) ? 40 : 0),
       );
       const location = { lat: lat && lat + (hasFault('distant', 0.05) ? 0.001 : 0.0001), lng, accuracyM: 9 };
       return buildOperation(shift, name, 'createPass', scannedAt, {
@@ -66,19 +67,19 @@ function scriptPasses(shift: Shift, checkpoints: Checkpoint[]): ScriptedOperatio
 
 function scriptEvents(shift: Shift, location: object): ScriptedOperation[] {
   const operations = [];
-  const report = REPORTS[Math.floor(drawNumber(shift, 'report') * REPORTS.length * 6)];
+  const report = REPORTS[Math.floor(getSeededRandom(shift, 'report') * REPORTS.length * 6)];
   if (report !== undefined) {
-    const createdAt = addMinutes(shift.plannedStart, 30 + 600 * drawNumber(shift, 'report time'));
-    const photoKeys = report.type === 'incident' ? [`org/${shift.orgId}/events/${shift.id}-report/1.jpg`] : [];
+    const createdAt = addMinutes(shift.plannedStart, 30 + 600 * getSeededRandom(shift, 'report time'));
+    const photoKeys = report.type === 'incident' ? [buildEventPhotoKey(shift.orgId, `${shift.id}-report`, 1)] : [];
     operations.push(
       buildOperation(shift, 'report', 'createEvent', createdAt, { ...report, createdAt, photoKeys, ...location }),
     );
   }
-  const visitorName = VISITOR_NAMES[Math.floor(drawNumber(shift, 'visit') * VISITOR_NAMES.length * 4)];
+  const visitorName = VISITOR_NAMES[Math.floor(getSeededRandom(shift, 'visit') * VISITOR_NAMES.length * 4)];
   if (visitorName !== undefined) {
     const [createdAt, occurredAt] = [
       addMinutes(shift.plannedStart, 75),
-      addMinutes(shift.plannedStart, 100 + 90 * drawNumber(shift, 'stay')),
+      addMinutes(shift.plannedStart, 100 + 90 * getSeededRandom(shift, 'visit duration')),
     ];
     const visit = { type: 'visit', category: 'other', severity: 1, text: 'Maintenance', visitorName, createdAt };
     operations.push(
@@ -98,9 +99,9 @@ export function scriptShift(shift: Shift, checkpoints: Checkpoint[]): ScriptedOp
   const location = { lat: checkpoints[0]?.lat, lng: checkpoints[0]?.lng };
   const startedAt = addMinutes(
     shift.plannedStart,
-    drawNumber(shift, 'delay') < 0.04 ? 18 : -10 * drawNumber(shift, 'start'),
+    getSeededRandom(shift, 'delay') < 0.04 ? 18 : -10 * getSeededRandom(shift, 'start'),
   );
-  const endedAt = addMinutes(shift.plannedEnd, 5 * drawNumber(shift, 'end'));
+  const endedAt = addMinutes(shift.plannedEnd, 5 * getSeededRandom(shift, 'end'));
   return [
     buildOperation(shift, 'start', 'startShift', startedAt, { occurredAt: startedAt, ...location }),
     ...[...scriptPasses(shift, checkpoints), ...scriptEvents(shift, location)].filter(

@@ -49,7 +49,7 @@ const SCOPE_RULES = {
   },
 } satisfies Record<string, Partial<Record<Role, ScopeRule>>>;
 
-export type ScopedTable = keyof typeof SCOPE_RULES;
+type ScopedTable = keyof typeof SCOPE_RULES;
 
 /** The condition that every query on behalf of a caller applies to `table`. */
 export function matchScope(caller: Caller, table: ScopedTable): Expression<SqlBool> {

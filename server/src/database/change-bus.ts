@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { StreamTopic } from '@patrol/domain/schemas/stream';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { splitIntoChunks } from '../chunks.ts';
 
 export interface Change {
   orgId: string;
@@ -14,7 +15,7 @@ export interface Change {
   guardId: string | null;
 }
 
-export interface ChangeSubscriber {
+interface ChangeSubscriber {
   onChanges(changes: Change[]): void;
   /** Changes may have been missed. The subscription is over, and the subscriber has to refetch. */
   onInterrupt(): void;
@@ -71,8 +72,7 @@ export async function openChangeBus(databaseUrl: string, logger: Logger) {
     if (client === null || pendingChanges.size === 0) return;
     const changes = [...pendingChanges];
     pendingChanges.clear();
-    const chunks = Map.groupBy(changes, (_change, index) => Math.floor(index / CHANGES_PER_NOTIFICATION));
-    const payloads = [...chunks.values()].map((chunk) => `[${chunk.join(',')}]`);
+    const payloads = splitIntoChunks(changes, CHANGES_PER_NOTIFICATION).map((chunk) => `[${chunk.join(',')}]`);
     try {
       await client.query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads]);
     } catch {

@@ -1,3 +1,4 @@
+import type { AlertTables } from '../features/alerts/tables.ts';
 import type { AuditTables } from '../features/audit/tables.ts';
 import type { AuthTables } from '../features/auth/tables.ts';
 import type { DeviceTables } from '../features/devices/tables.ts';
@@ -15,6 +16,7 @@ import type { UserTables } from '../features/users/tables.ts';
 /** Every table and view. Names are camelCase here and snake_case in SQL. */
 export interface Tables
   extends
+    AlertTables,
     AuditTables,
     AuthTables,
     DeviceTables,

@@ -47,6 +47,10 @@ export function createNotFoundError(entity: string, id: string): ApiError {
   return new ApiError('not_found', `${entity} ${id} does not exist in the caller's scope`);
 }
 
+export function createStaleVersionError(entity: string, id: string, version: number): ApiError {
+  return new ApiError('stale_version', `${entity} ${id} is no longer at version ${version}`);
+}
+
 export function parseInput<Schema extends v.GenericSchema>(schema: Schema, input: unknown): v.InferOutput<Schema> {
   const result = v.safeParse(schema, input, { abortPipeEarly: true });
   if (result.success) return result.output;

@@ -62,3 +62,9 @@ export function createApi(instance: FastifyInstance, context: ServerContext): Ap
   });
   return instance.withTypeProvider<ValibotTypeProvider>();
 }
+
+/** Gives the routes of this plugin every request body as a Buffer, whatever its Content-Type says. */
+export function acceptBinaryBodies(api: Api): void {
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+}

@@ -15,3 +15,4 @@ export interface ScheduledJob {
 
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '0 * * * *';
+export const EVERY_DAY = '30 2 * * *';

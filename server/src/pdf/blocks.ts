@@ -1,5 +1,6 @@
 import type { Fact, Metric } from '@patrol/domain/report-views/view';
 import type { Content, ContentText, CustomTableLayout } from 'pdfmake/interfaces.js';
+import { splitIntoChunks } from '../chunks.ts';
 import { COLORS, CONTENT_WIDTH } from './theme.ts';
 
 const GRID_GAP = 12;
@@ -48,8 +49,7 @@ export function getGridCellWidth(columnCount: number): number {
 /** Rows of `columnCount` cells. A page never breaks within a row. */
 export function drawGrid(cells: Content[], columnCount: number): Content[] {
   const width = getGridCellWidth(columnCount);
-  const rows = Map.groupBy(cells, (_cell, index) => Math.floor(index / columnCount));
-  return [...rows.values()].map((rowCells) => ({
+  return splitIntoChunks(cells, columnCount).map((rowCells) => ({
     columns: rowCells.map((cell) => ({ width, stack: [cell] })),
     columnGap: GRID_GAP,
     marginBottom: GRID_GAP,

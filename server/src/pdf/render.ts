@@ -1,14 +1,12 @@
 import type { Language } from '@patrol/domain/locales/catalogues';
-import { Piscina } from 'piscina';
+import { createWorkerPool } from '../worker-pool.ts';
 import type { PdfInputs, PdfKind, PdfTask } from './worker.ts';
 
-// Layout takes seconds of CPU time, so it runs outside the event loop. One thread bounds the server's memory.
-const pool = new Piscina<PdfTask<PdfKind>, Uint8Array>({
-  filename: new URL('worker.ts', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 30_000,
-  resourceLimits: { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 16 },
+// Layout takes seconds of CPU time, so it runs outside the event loop.
+const pool = createWorkerPool<PdfTask<PdfKind>, Uint8Array>({
+  workerUrl: new URL('worker.ts', import.meta.url),
+  idleTimeoutMs: 30_000,
+  maxHeapMb: 192,
 });
 
 export async function renderPdf<Kind extends PdfKind>(

@@ -3,7 +3,7 @@ import { hash } from '@node-rs/argon2';
 import { addMinutes } from '@patrol/domain/rules/time';
 import type { User } from '@patrol/domain/schemas/users';
 import { runWrite } from '../../src/database/write.ts';
-import { setInvitationStatus } from '../../src/features/auth/password-links.ts';
+import { storePasswordHash } from '../../src/features/auth/passwords.ts';
 import { openSession } from '../../src/features/auth/sessions.ts';
 import { createOrganisation } from '../../src/features/organisation/service.ts';
 import { insertUser } from '../../src/features/users/invitations.ts';
@@ -20,13 +20,7 @@ export function generateEmail() {
 }
 
 async function signInNewUser(server: TestServer, user: User) {
-  const { database } = server.context;
-  await database
-    .updateTable('accounts')
-    .set({ passwordHash: await passwordHashPromise })
-    .where('id', '=', user.authId)
-    .execute();
-  await setInvitationStatus(database, user.authId, 'accepted');
+  await storePasswordHash(server.context.database, user.authId, await passwordHashPromise);
   return createApiClient(server, await openSession(server.context, user.authId));
 }
 
@@ -53,6 +47,11 @@ export async function createUser(server: TestServer, admin: ApiClient, values = 
   };
   const actor = { orgId: admin.user.orgId, userId: admin.user.id };
   return signInNewUser(server, await runWrite(server.context, actor, (write) => insertUser(write, input)));
+}
+
+export async function disableModules(admin: ApiClient) {
+  const { version } = await admin.get('/organisation');
+  await admin.patch('/organisation', { version, modules: [] });
 }
 
 /** A site whose checkpoints are all at SITE_COORDINATES, and a route through them. */

@@ -20,6 +20,10 @@ export async function sendRequest(serverUrl: string, method: string, path: strin
   };
 }
 
+export function requestLogin(serverUrl: string, email: string) {
+  return sendRequest(serverUrl, 'POST', '/auth/login', { email, password: PASSWORD });
+}
+
 export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** A signed-in user. Like the app, it refreshes an expired access token once. */

@@ -1,5 +1,5 @@
-import Papa from 'papaparse';
 import type { ApiClient } from './api-client.ts';
+import { parseCsv } from './report-files.ts';
 
 /** `path` is the collection, with an optional query. `content` is the file's bytes, or its lines. */
 export async function sendImport(client: ApiClient, path: string, content: string[] | Uint8Array) {
@@ -14,5 +14,5 @@ export async function listItems(client: ApiClient, path: string) {
 
 /** The rows of an export as objects, keyed by header. */
 export async function readExport(client: ApiClient, path: string) {
-  return Papa.parse(String(await client.get(`/exports/${path}`)), { header: true }).data;
+  return parseCsv(await client.get(`/exports/${path}`));
 }

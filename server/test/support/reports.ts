@@ -1,7 +1,7 @@
-import { fromLocalDateTime, addCalendarDays } from '@patrol/domain/rules/site-time';
 import { addMinutes } from '@patrol/domain/rules/time';
 import { type Agency, createAgency, createUser } from './agency.ts';
 import { buildEnd, buildPass, buildStart } from './operations.ts';
+import { buildTimes } from './roster.ts';
 import type { TestServer } from './test-server.ts';
 
 /** The date of the shifts that `createReportAgency` plans by default. It is in the past. */
@@ -13,11 +13,7 @@ export function getReportPath(type: string, parameters = {}) {
 
 /** A shift in Berlin time that ends at 06:00 on the day after `date`. */
 export function createNightShift(agency: Agency, { date = REPORT_DATE, time = '18:00', ...values } = {}) {
-  return agency.createShift({
-    plannedStart: fromLocalDateTime({ date, time }, 'Europe/Berlin'),
-    plannedEnd: fromLocalDateTime({ date: addCalendarDays(date, 1), time: '06:00' }, 'Europe/Berlin'),
-    ...values,
-  });
+  return agency.createShift({ ...buildTimes(date, time, '06:00'), ...values });
 }
 
 /** The first passes of a route that repeats every 120 min and allows 40: `onTimeCount` on time, then `lateCount` late. */

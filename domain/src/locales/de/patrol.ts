@@ -20,11 +20,6 @@ export const patrol: typeof english = {
     manual: 'Manuell',
   },
   passFlag: {
-    off_location: 'Zu weit vom Kontrollpunkt gescannt',
-    no_location: 'Kein Standort',
-    mock_location: 'Simulierter Standort',
-    manual: 'Manuell bestätigt',
-    clock_skew: 'Telefonuhr ging falsch',
     outside_shift: 'Außerhalb der Schicht',
   },
   passFlagExplanation: {
@@ -42,7 +37,6 @@ export const patrol: typeof english = {
     corrected: 'Zeiten von der Einsatzleitung korrigiert',
     clock_skew: 'Die Telefonuhr wich um mehr als 5 Minuten ab',
   },
-  roundOf: 'Rundgang {{number}} von {{count}}',
   roundDue: 'Rundgang {{number}} von {{count}} · fällig {{time}}',
   operations: {
     startShift: 'Schichtbeginn',

@@ -32,7 +32,6 @@ export const reports: typeof english = {
   to: 'Bis',
   timezone: 'Zeitzone',
   sites: 'Objekte',
-  allSites: 'Alle Objekte',
   siteCount: '{{count}} Objekte',
   downloadPdf: 'PDF herunterladen',
   noRows: 'In diesem Zeitraum wurde nichts erfasst',

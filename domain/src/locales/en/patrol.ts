@@ -18,11 +18,6 @@ export const patrol = {
     manual: 'By hand',
   },
   passFlag: {
-    off_location: 'Scanned too far from the checkpoint',
-    no_location: 'No location',
-    mock_location: 'Simulated location',
-    manual: 'Confirmed by hand',
-    clock_skew: 'Phone clock was wrong',
     outside_shift: 'Outside the shift',
   },
   passFlagExplanation: {
@@ -40,7 +35,6 @@ export const patrol = {
     corrected: 'Times corrected by a supervisor',
     clock_skew: 'The phone’s clock was more than 5 minutes off',
   },
-  roundOf: 'Round {{number}} of {{count}}',
   roundDue: 'Round {{number}} of {{count}} · due {{time}}',
   operations: {
     startShift: 'Shift start',

@@ -29,7 +29,6 @@ export const reports = {
   to: 'To',
   timezone: 'Time zone',
   sites: 'Sites',
-  allSites: 'All sites',
   siteCount: '{{count}} sites',
   downloadPdf: 'Download PDF',
   noRows: 'Nothing was recorded in this period',

@@ -1,5 +1,5 @@
-import type { Language } from '@patrol/domain/locales/catalogues';
 import { describeEventCategory } from '@patrol/domain/locales/describe';
+import { createFormatter, type Formatter } from '@patrol/domain/locales/format';
 import type { Translate } from '@patrol/domain/locales/translate';
 import { ESCALATE_AFTER_MINUTES } from '@patrol/domain/rules/alerts';
 import { addMinutes } from '@patrol/domain/rules/time';
@@ -10,6 +10,7 @@ import { runWrite, type Write } from '../../database/write.ts';
 import { sendMailJob } from '../../jobs/send-mail.ts';
 import { getTranslator } from '../../translator.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
+import { updateEvent } from '../events/queries.ts';
 import { enqueuePush } from '../push/service.ts';
 import { selectUsers } from '../users/queries.ts';
 import { getAlert } from './queries.ts';
@@ -18,7 +19,7 @@ import { buildAlertText, selectAlertsForUpdate, updateAlert } from './transition
 interface Escalation {
   data: { alertId: string } | { eventId: string };
   url: URL;
-  buildText(t: Translate, language: Language): { title: string; body: string };
+  buildText(t: Translate, formatter: Formatter): { title: string; body: string };
 }
 
 async function notifyAdmins(write: Write, { data, url, buildText }: Escalation): Promise<void> {
@@ -28,8 +29,8 @@ async function notifyAdmins(write: Write, { data, url, buildText }: Escalation):
     .where('active', '=', true)
     .execute();
 
-  function buildEscalationText(t: Translate, language: Language) {
-    const { title, body } = buildText(t, language);
+  function buildEscalationText(t: Translate, formatter: Formatter) {
+    const { title, body } = buildText(t, formatter);
     return { title: t('safety.escalation.title', { title }), body };
   }
 
@@ -37,7 +38,7 @@ async function notifyAdmins(write: Write, { data, url, buildText }: Escalation):
   await enqueuePush(write, { userIds, data, isUrgent: true, buildText: buildEscalationText });
   for (const { email, language } of admins) {
     const t = getTranslator(language);
-    const { title, body } = buildEscalationText(t, language);
+    const { title, body } = buildEscalationText(t, createFormatter(language));
     const text = t('safety.escalation.mail', { body, minutes: ESCALATE_AFTER_MINUTES, url: url.href });
     await write.enqueueJob(sendMailJob, { to: email, subject: title, text });
   }
@@ -55,7 +56,7 @@ async function escalateAlert(write: Write, alertId: string, publicUrl: string): 
   await notifyAdmins(write, {
     data: { alertId },
     url: new URL(`/alerts/${alertId}`, publicUrl),
-    buildText: (t, language) => buildAlertText(alert, t, language),
+    buildText: (t, formatter) => buildAlertText(alert, t, formatter),
   });
 }
 
@@ -88,12 +89,7 @@ async function escalateEvent(write: Write, eventId: string, publicUrl: string): 
     .forNoKeyUpdate('events')
     .executeTakeFirst();
   if (event === undefined) return;
-  await transaction
-    .updateTable('events')
-    .set({ escalatedAt: now })
-    .where('orgId', '=', orgId)
-    .where('id', '=', eventId)
-    .execute();
+  await updateEvent(write, eventId, { escalatedAt: now });
   await insertAuditEntry(write, { action: 'escalate', entity: 'event', entityId: eventId });
   write.publishChange({ topic: 'events', id: eventId, siteId: event.siteId, guardId: null });
   await notifyAdmins(write, {

@@ -5,6 +5,7 @@ import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
 import { matchAny } from '../../database/lists.ts';
 import { runWrite, type Write } from '../../database/write.ts';
+import { lockShift } from '../shifts/queries.ts';
 import { getMonitoredShift, selectMonitoredShifts } from './queries.ts';
 import { resolveShiftAlerts } from './resolution.ts';
 import { insertAlert, pushAlert } from './transitions.ts';
@@ -16,7 +17,7 @@ function listCandidateShifts(database: Database, now: Instant) {
     .where('status', '=', 'active')
     // No shift lasts a day, and the lower bound lets the query use the index on plannedStart.
     .union(shifts.where((eb) => eb.between('plannedStart', addDays(now, -1), now)).where('actualStart', 'is', null))
-    .union(database.selectFrom('alerts').select(['orgId', 'shiftId']).where('status', '<>', 'resolved'));
+    .union(database.selectFrom('alerts').select(['orgId', 'shiftId']).where('status', '!=', 'resolved'));
   return selectMonitoredShifts(database)
     .innerJoin(candidates.as('candidates'), (join) => join.on(joinById('shift', 'candidates.shiftId')))
     .execute();
@@ -29,13 +30,7 @@ function selectCauses(database: Database) {
 /** Decides under the shift's lock, because a sync or another instance may have been faster. */
 async function reconcileAlerts(write: Write, shiftId: string): Promise<void> {
   const { transaction, orgId, now } = write;
-  await transaction
-    .selectFrom('shifts')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where('id', '=', shiftId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockShift(write, shiftId);
   await resolveShiftAlerts(write, shiftId);
   const shift = await getMonitoredShift(write, shiftId);
   const alerts = await selectCauses(transaction).where('orgId', '=', orgId).where('shiftId', '=', shiftId).execute();

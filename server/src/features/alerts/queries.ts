@@ -46,7 +46,7 @@ export async function listAlerts(database: Database, caller: Caller, query: Aler
     .where(
       await matchReferredName(database, caller.orgId, search, { 'alerts.siteId': 'sites', 'alerts.guardId': 'users' }),
     );
-  if (status === 'unresolved') alerts = alerts.where('alerts.status', '<>', 'resolved');
+  if (status === 'unresolved') alerts = alerts.where('alerts.status', '!=', 'resolved');
   else if (status !== undefined) alerts = alerts.where('alerts.status', '=', status);
   return fetchPage(alerts, query, { table: 'alerts', field: 'createdAt', direction: 'desc' });
 }

@@ -7,8 +7,8 @@ import { selectAlertsForUpdate, updateAlert } from './transitions.ts';
 export async function resolveShiftAlerts(write: Write, shiftId: string): Promise<void> {
   const alerts = await selectAlertsForUpdate(write)
     .where('shiftId', '=', shiftId)
-    .where('status', '<>', 'resolved')
-    .where('type', '<>', 'sos')
+    .where('status', '!=', 'resolved')
+    .where('type', '!=', 'sos')
     .execute();
   if (alerts.length === 0) return;
   const shift = await getMonitoredShift(write, shiftId);

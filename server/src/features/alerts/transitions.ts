@@ -1,6 +1,5 @@
-import type { Language } from '@patrol/domain/locales/catalogues';
 import { describeAlert } from '@patrol/domain/locales/describe-alert';
-import { createFormatter } from '@patrol/domain/locales/format';
+import type { Formatter } from '@patrol/domain/locales/format';
 import type { Translate } from '@patrol/domain/locales/translate';
 import { type AlertCause, getEscalationTime } from '@patrol/domain/rules/alerts';
 import type { Alert, AlertEntry } from '@patrol/domain/schemas/alerts';
@@ -10,13 +9,13 @@ import { nanoid } from 'nanoid';
 import type { Write } from '../../database/write.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { enqueuePush, getControlUserIds } from '../push/service.ts';
-import type { AlertRow } from '../safety/tables.ts';
 import { getAlert } from './queries.ts';
+import type { AlertRow } from './tables.ts';
 
 type AlertReference = Pick<AlertRow, 'id' | 'siteId'>;
 type Transition = Pick<AlertEntry, 'action'> & Partial<Pick<AlertEntry, 'note'>>;
 
-const AUDIT_ACTIONS: Record<AlertEntry['action'], AuditAction> = {
+const AUDIT_ACTION_BY_TRANSITION: Record<AlertEntry['action'], AuditAction> = {
   raised: 'create',
   repeated: 'update',
   escalated: 'escalate',
@@ -30,7 +29,11 @@ async function recordTransition(write: Write, { id, siteId }: AlertReference, tr
     .insertInto('alertEntries')
     .values({ ...transition, orgId, userId, alertId: id, at: now })
     .execute();
-  await insertAuditEntry(write, { action: AUDIT_ACTIONS[transition.action], entity: 'alert', entityId: id });
+  await insertAuditEntry(write, {
+    action: AUDIT_ACTION_BY_TRANSITION[transition.action],
+    entity: 'alert',
+    entityId: id,
+  });
   write.publishChange({ topic: 'alerts', id, siteId, guardId: null });
 }
 
@@ -70,10 +73,10 @@ export function selectAlertsForUpdate({ transaction, orgId }: Write) {
   return transaction.selectFrom('alerts').selectAll().where('orgId', '=', orgId).orderBy('id').forNoKeyUpdate();
 }
 
-export function buildAlertText(alert: Alert, t: Translate, language: Language) {
+export function buildAlertText(alert: Alert, t: Translate, formatter: Formatter) {
   return {
     title: `${t(`safety.type.${alert.type}`)} · ${alert.siteName}`,
-    body: describeAlert(t, createFormatter(language), alert),
+    body: describeAlert(t, formatter, alert),
   };
 }
 
@@ -83,6 +86,6 @@ export async function pushAlert(write: Write, alertId: string): Promise<void> {
     userIds: await getControlUserIds(write, alert.siteId),
     data: { alertId },
     isUrgent: alert.escalatesAt !== null,
-    buildText: (t, language) => buildAlertText(alert, t, language),
+    buildText: (t, formatter) => buildAlertText(alert, t, formatter),
   });
 }

@@ -9,10 +9,14 @@ interface AuditEntryInput {
   changes?: AuditChanges;
 }
 
-export async function insertAuditEntry(write: Write, ...entries: AuditEntryInput[]): Promise<void> {
+export async function insertAuditEntries(write: Write, entries: AuditEntryInput[]): Promise<void> {
   if (entries.length === 0) return;
   const rows = entries.map((entry) => ({ ...entry, orgId: write.orgId, userId: write.userId, at: write.now }));
   await write.transaction.insertInto('auditEntries').values(rows).execute();
+}
+
+export function insertAuditEntry(write: Write, entry: AuditEntryInput): Promise<void> {
+  return insertAuditEntries(write, [entry]);
 }
 
 /** The fields of `values` that differ from `current`. An undefined value means unchanged. */

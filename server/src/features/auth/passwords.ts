@@ -1,10 +1,13 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Login, SetPassword } from '@patrol/domain/schemas/auth';
 import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/connection.ts';
 import { runWrite } from '../../database/write.ts';
 import { hashText } from '../../hash.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
+import { deleteSessions } from '../users/accounts.ts';
+import { publishAccessChange } from '../users/queries.ts';
 import { sendPasswordLinkJob, setInvitationStatus } from './password-links.ts';
 import { clearAttempts, countAttempt } from './throttle.ts';
 
@@ -20,9 +23,10 @@ export async function verifyCredentials(
   { email, password }: Login,
   ipAddress: string,
 ): Promise<string> {
-  const throttleKeys = [`login ${email} ${ipAddress}`, `login ${email}`] as const;
-  await countAttempt(context, throttleKeys[0], MAX_LOGINS_PER_EMAIL_AND_IP);
-  await countAttempt(context, throttleKeys[1], MAX_LOGINS_PER_EMAIL);
+  const emailKey = `login ${email}`;
+  const emailAndIpKey = `${emailKey} ${ipAddress}`;
+  await countAttempt(context, emailAndIpKey, MAX_LOGINS_PER_EMAIL_AND_IP);
+  await countAttempt(context, emailKey, MAX_LOGINS_PER_EMAIL);
 
   const account = await context.database
     .selectFrom('accounts')
@@ -34,7 +38,7 @@ export async function verifyCredentials(
   if (!account?.passwordHash || !(await verify(account.passwordHash, password))) {
     throw new ApiError('invalid_credentials', 'no account has this email and password');
   }
-  await clearAttempts(context, throttleKeys);
+  await clearAttempts(context, [emailAndIpKey, emailKey]);
   return account.id;
 }
 
@@ -47,6 +51,12 @@ export async function requestPasswordReset(context: ServerContext, email: string
     .executeTakeFirst();
   // An unknown email enqueues a job too, so the response time does not reveal which emails exist.
   await context.jobQueue.send(sendPasswordLinkJob.name, { accountId: account?.id ?? '', purpose: 'reset' });
+}
+
+/** An account with a password has accepted its invitation. */
+export async function storePasswordHash(database: Database, accountId: string, passwordHash: string): Promise<void> {
+  await database.updateTable('accounts').set({ passwordHash }).where('id', '=', accountId).execute();
+  await setInvitationStatus(database, accountId, 'accepted');
 }
 
 /** Sets the password, and ends the account's sessions and its other codes. */
@@ -72,12 +82,10 @@ export async function setPassword(context: ServerContext, { code, password }: Se
       .returning('codeHash')
       .execute();
     if (!deletedCodes.some((deleted) => deleted.codeHash === codeHash)) throw invalidCodeError;
-    await transaction.updateTable('accounts').set({ passwordHash }).where('id', '=', user.accountId).execute();
-    await transaction.deleteFrom('sessions').where('accountId', '=', user.accountId).execute();
-    await setInvitationStatus(transaction, user.accountId, 'accepted');
+    await storePasswordHash(transaction, user.accountId, passwordHash);
+    await deleteSessions(transaction, [user.accountId]);
     await insertAuditEntry(write, { action: 'setPassword', entity: 'user', entityId: user.userId });
-    for (const topic of ['access', 'users'] as const) {
-      write.publishChange({ topic, id: user.userId, siteId: null, guardId: null });
-    }
+    publishAccessChange(write, user.userId);
+    write.publishChange({ topic: 'users', id: user.userId, siteId: null, guardId: null });
   });
 }

@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Lets further requests join a queued load, and leaves the event loop free for ingest between two loads. */
 const QUEUE_DELAY_MS = 100;
@@ -24,7 +24,7 @@ export function createLoadCoalescer<Result>() {
     const runningLoad = runningLoads.get(key);
     if (runningLoad === undefined) return startLoad(key, loadResult);
     const nextLoad = Promise.allSettled([runningLoad])
-      .then(() => setTimeout(QUEUE_DELAY_MS))
+      .then(() => sleep(QUEUE_DELAY_MS))
       .then(() => startLoad(key, loadResult));
     queuedLoads.set(key, nextLoad);
     return nextLoad;

@@ -35,7 +35,7 @@ export function listUpcomingShifts(database: Database, caller: Caller, now: Inst
     .where('plannedEnd', '>', now)
     .where('plannedStart', '>', addMinutes(now, -MAX_SHIFT_MINUTES))
     .where('plannedStart', '<=', addDays(now, UNASSIGNED_WITHIN_DAYS))
-    .where((match) => match('guardId', 'is', null).or('plannedStart', '<=', addMinutes(now, DUE_WITHIN_MINUTES)))
+    .where((eb) => eb('guardId', 'is', null).or('plannedStart', '<=', addMinutes(now, DUE_WITHIN_MINUTES)))
     .orderBy('plannedStart')
     .orderBy('id')
     .execute();
@@ -50,7 +50,7 @@ export function listUrgentRecords(database: Database, caller: Caller) {
     .select([sql<UrgentReason>`type`.as('reason'), sql<boolean>`status = 'open'`.as('isOpen')])
     .where(matchScope(caller, 'alerts'))
     .where('type', 'in', ['sos', 'welfare_check_overdue'])
-    .where('status', '<>', 'resolved');
+    .where('status', '!=', 'resolved');
   return database
     .selectFrom('events')
     .innerJoin('sites', (join) => join.on(joinById('sites', 'events.siteId')))
@@ -58,7 +58,7 @@ export function listUrgentRecords(database: Database, caller: Caller) {
     .select([sql<UrgentReason>`'urgent_event'`.as('reason'), sql<boolean>`status = 'open'`.as('isOpen')])
     .where(matchScope(caller, 'events'))
     .where('isUrgent', '=', true)
-    .where('status', '<>', 'closed')
+    .where('status', '!=', 'closed')
     .unionAll(alerts)
     .orderBy('receivedAt', 'desc')
     .execute();

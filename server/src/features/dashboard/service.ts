@@ -23,7 +23,7 @@ const MAX_UPCOMING_SHIFT_COUNT = 20;
 const MAX_SITE_COUNT = 200;
 const MAX_URGENT_RECORD_COUNT = 50;
 
-function capList<Item>(items: Item[], maxCount: number) {
+function truncateList<Item>(items: Item[], maxCount: number) {
   return { items: items.slice(0, maxCount), totalCount: items.length };
 }
 
@@ -78,9 +78,9 @@ export async function loadDashboard(database: Database, caller: Caller, now: Ins
 
   return {
     liveShifts: { items: liveShifts, totalCount: activeShifts.length },
-    dueShifts: capList(dueShifts, MAX_UPCOMING_SHIFT_COUNT),
-    unassignedShifts: capList(unassignedShifts, MAX_UPCOMING_SHIFT_COUNT),
-    sites: capList(sortByPriority(sites, 'state', SITE_STATES), MAX_SITE_COUNT),
+    dueShifts: truncateList(dueShifts, MAX_UPCOMING_SHIFT_COUNT),
+    unassignedShifts: truncateList(unassignedShifts, MAX_UPCOMING_SHIFT_COUNT),
+    sites: truncateList(sortByPriority(sites, 'state', SITE_STATES), MAX_SITE_COUNT),
     urgentAlertCount: urgentRecords.filter(({ reason }) => reason !== 'urgent_event').length,
     urgentEventCount: urgentRecords.filter(({ reason }) => reason === 'urgent_event').length,
     behindCount: behindShifts.length,
@@ -91,5 +91,5 @@ export async function loadDashboard(database: Database, caller: Caller, now: Ins
 
 export async function loadUnacknowledgedRecords(database: Database, caller: Caller) {
   const openRecords = (await listUrgentRecords(database, caller)).filter(({ isOpen }) => isOpen);
-  return capList(sortByPriority(openRecords, 'reason', URGENT_REASONS), MAX_URGENT_RECORD_COUNT);
+  return truncateList(sortByPriority(openRecords, 'reason', URGENT_REASONS), MAX_URGENT_RECORD_COUNT);
 }

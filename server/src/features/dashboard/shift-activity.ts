@@ -3,7 +3,9 @@ import type { NotNull } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { matchAny, matchFilters } from '../../database/lists.ts';
+import { matchFilters } from '../../database/lists.ts';
+import { matchEnabledEventTypes } from '../events/queries.ts';
+import { listNames } from '../records/names.ts';
 import { getAccessibleShift } from '../shifts/queries.ts';
 
 export async function loadShiftActivity(database: Database, caller: Caller, shiftId: string): Promise<ShiftActivity> {
@@ -11,16 +13,11 @@ export async function loadShiftActivity(database: Database, caller: Caller, shif
   const { orgId, routePlan } = await getAccessibleShift(database, caller, shiftId);
   const matchShift = (table: string) => matchFilters({ [`${table}.orgId`]: orgId, shiftId });
 
-  const checkpointQuery = database
-    .selectFrom('checkpoints')
-    .select(['id', 'name'])
-    .where('orgId', '=', orgId)
-    .where(matchAny('id', routePlan?.checkpointIds ?? []));
   const eventQuery = database
     .selectFrom('events')
     .select(['id', 'createdAt as occurredAt', 'type', 'category', 'visitorName', 'text', 'isUrgent'])
     .where(matchShift('events'))
-    .$if(!caller.modules.includes('visitors'), (query) => query.where('type', '<>', 'visit'));
+    .where(matchEnabledEventTypes(caller));
   const taskQuery = database
     .selectFrom('tasks')
     .select(['id', 'completedAt as occurredAt', 'title', 'status', 'note'])
@@ -43,7 +40,7 @@ export async function loadShiftActivity(database: Database, caller: Caller, shif
     .where(matchShift('welfareChecks'));
 
   const [checkpoints, events, taskResults, messages, alerts, welfareChecks] = await Promise.all([
-    checkpointQuery.execute(),
+    listNames(database, caller, 'checkpoints', routePlan?.checkpointIds ?? []),
     eventQuery.execute(),
     caller.modules.includes('tasks') ? taskQuery.execute() : [],
     caller.modules.includes('messages') ? messageQuery.execute() : [],

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Database } from '../../database/connection.ts';
 import { matchAny, matchFilters } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
@@ -41,7 +41,7 @@ export async function registerDevice(write: Write, caller: Caller, registration:
   const { label, platform, pushId } = registration;
   const assignedTo = caller.userId;
   // Concurrent registrations of a new token have no row to lock.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${pushId}, 0))`.execute(write.transaction);
+  await acquireAdvisoryLock(write, `push token ${pushId}`);
   const device =
     (await findKnownDevice(write, assignedTo, registration)) ??
     (await insertRecord(write, 'devices', { label, platform, assignedTo }));

@@ -8,7 +8,9 @@ import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { enqueuePush, getControlUserIds } from '../push/service.ts';
-import { assertNotArchived, getAccessibleRecord } from '../records/queries.ts';
+import { getAccessibleRecord } from '../records/queries.ts';
+import { assertNotArchived } from '../records/validation.ts';
+import { publishEventChange } from './queries.ts';
 import type { EventRow } from './tables.ts';
 
 type NewEvent = Omit<EventContent, 'visitorName'> &
@@ -18,10 +20,6 @@ type NewEvent = Omit<EventContent, 'visitorName'> &
 // A push payload is limited to 4,096 bytes.
 const MAX_PUSH_TEXT_LENGTH = 160;
 
-export function publishEventChange(write: Write, event: Pick<EventRow, 'id' | 'siteId' | 'reporterId'>): void {
-  write.publishChange({ topic: 'events', id: event.id, siteId: event.siteId, guardId: event.reporterId });
-}
-
 /** Unlike a sequence, the counter rolls back with its transaction, so the numbers have no gaps. */
 async function allocateEventNumber({ transaction, orgId }: Write, siteId: string): Promise<number> {
   const { lastNumber } = await transaction
@@ -30,7 +28,7 @@ async function allocateEventNumber({ transaction, orgId }: Write, siteId: string
     .onConflict((conflict) =>
       conflict
         .columns(['orgId', 'siteId'])
-        .doUpdateSet((expression) => ({ lastNumber: expression('eventCounters.lastNumber', '+', 1) })),
+        .doUpdateSet((eb) => ({ lastNumber: eb('eventCounters.lastNumber', '+', 1) })),
     )
     .returning('lastNumber')
     .executeTakeFirstOrThrow();

@@ -1,4 +1,5 @@
 import type { FieldEvent } from '@patrol/domain/schemas/events';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import { assertModuleEnabled, type Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
@@ -17,6 +18,11 @@ export function selectAccessibleEvents(database: Database, caller: Caller) {
     .select(['sites.name as siteName', 'sites.timezone'])
     .select(['reporters.name as reporterName', 'handlers.name as handledByName'])
     .where(matchScope(caller, 'events'));
+}
+
+/** Leaves out visits while their module is disabled. */
+export function matchEnabledEventTypes({ modules }: Caller): Expression<SqlBool> {
+  return modules.includes('visitors') ? sql.lit(true) : sql`events.type <> 'visit'`;
 }
 
 export async function getAccessibleEvent(database: Database, caller: Caller, id: string): Promise<FieldEvent> {
@@ -40,4 +46,8 @@ export async function lockAccessibleEvent(write: Write, caller: Caller, id: stri
 
 export async function updateEvent({ transaction, orgId }: Write, id: string, values: Partial<EventRow>): Promise<void> {
   await transaction.updateTable('events').set(values).where('orgId', '=', orgId).where('id', '=', id).execute();
+}
+
+export function publishEventChange(write: Write, event: Pick<EventRow, 'id' | 'siteId' | 'reporterId'>): void {
+  write.publishChange({ topic: 'events', id: event.id, siteId: event.siteId, guardId: event.reporterId });
 }

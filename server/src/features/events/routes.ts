@@ -1,6 +1,5 @@
 import {
   EVENT_PAYLOAD_SCHEMAS,
-  type EventDetail,
   EventDetailSchema,
   EventListQuerySchema,
   EventNoteSchema,
@@ -23,15 +22,9 @@ import { submitOperation } from '../sync/service.ts';
 import { createPhonedInEvent } from './creation.ts';
 import { addEventNote, changeEventStatus } from './handling.ts';
 import { listEvents, listOpenEvents } from './lists.ts';
-import { getAccessibleEvent } from './queries.ts';
-import { listTimelineEntries } from './timeline.ts';
+import { getEventDetail } from './timeline.ts';
 
 const VisitBodySchema = v.object({ type: v.literal('visit') });
-
-async function getEventDetail({ database }: ServerContext, caller: Caller, id: string): Promise<EventDetail> {
-  const event = await getAccessibleEvent(database, caller, id);
-  return { ...event, timeline: await listTimelineEntries(database, event) };
-}
 
 /** Returns the event's id. */
 function submitEvent(context: ServerContext, caller: Caller, body: unknown): Promise<string> {
@@ -77,7 +70,7 @@ export function registerEventRoutes(api: Api, context: ServerContext): void {
         response: { 200: EventDetailSchema },
       },
     },
-    ({ caller, params }) => getEventDetail(context, caller, params.id),
+    ({ caller, params }) => getEventDetail(context.database, caller, params.id),
   );
 
   api.post(
@@ -94,7 +87,7 @@ export function registerEventRoutes(api: Api, context: ServerContext): void {
     async ({ caller, body }, reply) => {
       const id = await submitEvent(context, caller, body);
       reply.code(201);
-      return getEventDetail(context, caller, id);
+      return getEventDetail(context.database, caller, id);
     },
   );
 
@@ -111,7 +104,7 @@ export function registerEventRoutes(api: Api, context: ServerContext): void {
     },
     async ({ caller, params, body }) => {
       await runWrite(context, caller, (write) => changeEventStatus(write, caller, params.id, body));
-      return getEventDetail(context, caller, params.id);
+      return getEventDetail(context.database, caller, params.id);
     },
   );
 
@@ -129,7 +122,7 @@ export function registerEventRoutes(api: Api, context: ServerContext): void {
     async ({ caller, params, body }, reply) => {
       await runWrite(context, caller, (write) => addEventNote(write, caller, params.id, body.note));
       reply.code(201);
-      return getEventDetail(context, caller, params.id);
+      return getEventDetail(context.database, caller, params.id);
     },
   );
 }

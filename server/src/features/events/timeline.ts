@@ -1,9 +1,10 @@
-import type { EventTimelineEntry } from '@patrol/domain/schemas/events';
+import type { EventDetail, EventTimelineEntry } from '@patrol/domain/schemas/events';
+import type { Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
 import type { Write } from '../../database/write.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
-import { publishEventChange } from './creation.ts';
+import { getAccessibleEvent, publishEventChange } from './queries.ts';
 import type { EventRow } from './tables.ts';
 
 type NewEntry = Pick<EventTimelineEntry, 'action' | 'userId'> &
@@ -19,8 +20,14 @@ export async function appendTimelineEntry(write: Write, event: EventRow, entry: 
   publishEventChange(write, event);
 }
 
-export function listTimelineEntries(database: Database, event: EventRow): Promise<EventTimelineEntry[]> {
-  return database
+/** Control's notes can be about the guard. */
+function removeNotes(timeline: EventTimelineEntry[]): EventTimelineEntry[] {
+  return timeline.filter(({ action }) => action !== 'annotate').map((entry) => ({ ...entry, note: null }));
+}
+
+export async function getEventDetail(database: Database, caller: Caller, id: string): Promise<EventDetail> {
+  const event = await getAccessibleEvent(database, caller, id);
+  const timeline = await database
     .selectFrom('eventTimelineEntries as entries')
     .innerJoin('users', (join) => join.on(joinById('users', 'entries.userId')))
     .selectAll('entries')
@@ -29,4 +36,5 @@ export function listTimelineEntries(database: Database, event: EventRow): Promis
     .where('entries.eventId', '=', event.id)
     .orderBy('entries.id')
     .execute();
+  return { ...event, timeline: caller.role === 'guard' ? removeNotes(timeline) : timeline };
 }

@@ -1,19 +1,18 @@
 import { describeEventCategory } from '@patrol/domain/locales/describe';
 import { describeAuditChanges, describeAuditEntry } from '@patrol/domain/locales/describe-audit';
+import { getElapsedHours } from '@patrol/domain/rules/report-totals';
 import { fromLocalDateTime, toLocalDateTime } from '@patrol/domain/rules/site-time';
 import { getMinutesBetween, type Instant } from '@patrol/domain/rules/time';
 import type { AuditEntry } from '@patrol/domain/schemas/audit';
 import type { FieldEvent } from '@patrol/domain/schemas/events';
 import type { Task } from '@patrol/domain/schemas/tasks';
 import { Temporal } from 'temporal-polyfill';
+import { formatDateTimeCell } from '../../csv.ts';
 import type { Columns } from './list-export.ts';
 import type { ExportedShift } from './lists.ts';
 
-/** A form that spreadsheets read as a date in every language. */
 function formatSiteTime(instant: Instant | null, timezone: string): string | null {
-  if (instant === null) return null;
-  const { date, time } = toLocalDateTime(instant, timezone);
-  return `${date} ${time}`;
+  return instant === null ? null : formatDateTimeCell(toLocalDateTime(instant, timezone));
 }
 
 /** The second occurrence of a repeated autumn hour gets its offset, because an import would read the first. */
@@ -21,10 +20,6 @@ function formatPlannedTime(instant: Instant, timezone: string): string {
   const local = toLocalDateTime(instant, timezone);
   if (getMinutesBetween(fromLocalDateTime(local, timezone), instant) < 1) return local.time;
   return local.time + Temporal.Instant.from(instant).toZonedDateTimeISO(timezone).offset;
-}
-
-function getElapsedHours(start: Instant | null, end: Instant | null): number | null {
-  return start === null || end === null ? null : Number((getMinutesBetween(start, end) / 60).toFixed(2));
 }
 
 export const SHIFT_COLUMNS: Columns<ExportedShift> = {

@@ -1,9 +1,10 @@
 import { Readable } from 'node:stream';
+import { MAX_PAGE_SIZE } from '@patrol/domain/limits';
 import { createFormatter, type Formatter } from '@patrol/domain/locales/format';
 import type { Translate, TranslationKey } from '@patrol/domain/locales/translate';
 import type { Page, PageQuery } from '@patrol/domain/schemas/lists';
 import type { Caller } from '../../access/caller.ts';
-import { type CsvCell, formatCsvRows, writeCsv } from '../../csv.ts';
+import { type CsvCell, writeCsv, writeCsvChunk } from '../../csv.ts';
 import type { Database } from '../../database/connection.ts';
 import { getTranslator } from '../../translator.ts';
 
@@ -17,8 +18,6 @@ export interface ListExport<Query, Item> {
   columns: Columns<NoInfer<Item>>;
 }
 
-const ITEMS_PER_PAGE = 200;
-
 /** Streams every page of a list, so that a long list takes no more memory than a short one. */
 export async function streamListAsCsv<Query extends PageQuery, Item>(
   database: Database,
@@ -29,7 +28,7 @@ export async function streamListAsCsv<Query extends PageQuery, Item>(
   const { language } = caller;
   const [t, formatter] = [getTranslator(language), createFormatter(language)];
   const entries = Object.entries(columns) as [TranslationKey, GetCell<Item>][];
-  const fetchItems = (cursor?: string) => listItems(database, caller, { ...query, limit: ITEMS_PER_PAGE, cursor });
+  const fetchItems = (cursor?: string) => listItems(database, caller, { ...query, limit: MAX_PAGE_SIZE, cursor });
   // Read before the response starts, so that a rejected query still gets its error status.
   let page = await fetchItems();
 
@@ -37,7 +36,7 @@ export async function streamListAsCsv<Query extends PageQuery, Item>(
     yield writeCsv([entries.map(([key]) => t(key))], language);
     while (page.items.length > 0) {
       const rows = page.items.map((item) => entries.map(([, getCell]) => getCell(item, t, formatter)));
-      yield `\r\n${formatCsvRows(rows, language)}`;
+      yield writeCsvChunk(rows, language);
       if (page.nextCursor === null) return;
       page = await fetchItems(page.nextCursor);
     }

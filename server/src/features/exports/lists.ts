@@ -4,32 +4,23 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
+import { getNamesById } from '../records/names.ts';
 import { listShifts } from '../shifts/queries.ts';
 import { listUsers, selectUsers } from '../users/queries.ts';
 
 export type ExportedUser = Awaited<ReturnType<typeof listUsersWithNames>>['items'][number];
 export type ExportedShift = Awaited<ReturnType<typeof listShiftsWithEmails>>['items'][number];
 
-async function loadNamesById(database: Database, caller: Caller, table: 'sites' | 'clients', ids: string[]) {
-  const records = await database
-    .selectFrom(table)
-    .select(['id', 'name'])
-    .where(matchScope(caller, table))
-    .where(matchAny('id', ids))
-    .execute();
-  return new Map<string | null, string>(records.map(({ id, name }) => [id, name]));
-}
-
 export async function listUsersWithNames(database: Database, caller: Caller, query: UserListQuery) {
   const page = await listUsers(database, caller, query);
   const siteIds = page.items.flatMap((user) => user.siteIds);
   const clientIds = page.items.flatMap((user) => user.clientId ?? []);
-  const siteNames = await loadNamesById(database, caller, 'sites', siteIds);
-  const clientNames = await loadNamesById(database, caller, 'clients', clientIds);
+  const siteNames = await getNamesById(database, caller, 'sites', siteIds);
+  const clientNames = await getNamesById(database, caller, 'clients', clientIds);
   const items = page.items.map((user) => ({
     ...user,
     siteNames: user.siteIds.flatMap((id) => siteNames.get(id) ?? []),
-    clientName: clientNames.get(user.clientId) ?? null,
+    clientName: user.clientId === null ? null : (clientNames.get(user.clientId) ?? null),
   }));
   return { ...page, items };
 }

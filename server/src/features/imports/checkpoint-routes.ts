@@ -10,7 +10,7 @@ import { indexSiteRecords, normaliseName } from './names.ts';
 
 export type CheckpointPlan = RowPlan<Checkpoint, CheckpointInput>;
 
-interface RoutePlan {
+interface RouteImportPlan {
   current: Route | undefined;
   values: Pick<Route, 'siteId' | 'name' | 'maxMinutes' | 'repeatEveryMinutes'>;
   /** The checkpoints to append, in the order of the file. */
@@ -34,7 +34,7 @@ function readSharedValue(rows: ImportRow[], field: 'maxMinutes' | 'repeatEveryMi
   return value;
 }
 
-function planRoute(first: CheckpointPlan, members: CheckpointPlan[], current?: Route): RoutePlan | undefined {
+function planRoute(first: CheckpointPlan, members: CheckpointPlan[], current?: Route): RouteImportPlan | undefined {
   const rows = members.map(({ row }) => row);
   if (current?.archived) rejectCell(first.row, 'routeId', 'record_archived');
   const cells = parseRow(first.row, RouteCellsSchema, current, {
@@ -51,14 +51,17 @@ function planRoute(first: CheckpointPlan, members: CheckpointPlan[], current?: R
   const additions = members.filter((member) => !storedIds.has(member.current?.id));
   const firstSurplus = additions[MAX_ROUTE_CHECKPOINT_COUNT - storedIds.size];
   if (firstSurplus !== undefined) return rejectCell(firstSurplus.row, 'routeId', 'route_checkpoint_count');
-  const changes: RoutePlan['changes'] = additions.map(({ row }) => [row, 'routeId']);
+  const changes: RouteImportPlan['changes'] = additions.map(({ row }) => [row, 'routeId']);
   for (const field of getChangedFields(current, timing)) changes.push([first.row, field]);
   const values = { ...timing, name, siteId: first.next.siteId };
   return changes.length === 0 ? undefined : { current, values, additions, changes };
 }
 
 /** The routes that the `routeId` column creates or extends. It never removes or reorders a route's checkpoints. */
-export async function planRoutes(context: ImportContext, checkpointPlans: CheckpointPlan[]): Promise<RoutePlan[]> {
+export async function planRoutes(
+  context: ImportContext,
+  checkpointPlans: CheckpointPlan[],
+): Promise<RouteImportPlan[]> {
   const getRouteIndex = indexSiteRecords(await loadRecords(context, 'routes'));
   const findRoute = ({ row, next }: CheckpointPlan) => readMatch(row, 'routeId', getRouteIndex(next.siteId));
   const membersByRoute = Map.groupBy(
@@ -73,7 +76,7 @@ export async function planRoutes(context: ImportContext, checkpointPlans: Checkp
 
 export async function storeRoutes(
   { write, caller }: ImportContext,
-  routePlans: RoutePlan[],
+  routePlans: RouteImportPlan[],
   getCheckpointId: (plan: CheckpointPlan) => string,
 ): Promise<void> {
   for (const { current, values, additions } of routePlans) {

@@ -80,7 +80,7 @@ export async function planCheckpointImport(context: ImportContext, rows: ImportR
 
   async function storeRecords(): Promise<void> {
     const updates = selectUpdates(checkpointPlans);
-    await updateRecords(write, 'checkpoint', updates);
+    await updateRecords(write, 'checkpoints', updates);
     for (const siteId of new Set(updates.map(({ current }) => current.siteId))) await publishSiteChange(write, siteId);
     const creations = selectCreations(checkpointPlans);
     const newCheckpoints = await insertRecords(write, 'checkpoints', creations);

@@ -27,7 +27,7 @@ function getProvenOrder(text = ''): DateOrder {
   return Number(second) > 12 ? 'monthFirst' : 'unknown';
 }
 
-/** One date such as 31/01/2027 settles the order of the file's other dates, unless another one contradicts it. */
+/** One date such as 31/01/2027 determines the order of the file's other dates, unless another one contradicts it. */
 export function findDateOrder(rows: ImportRow[]): DateOrder {
   const orders = new Set(rows.flatMap(({ cells }) => DATE_FIELDS.map((field) => getProvenOrder(cells[field]))));
   if (orders.has('dayFirst') === orders.has('monthFirst')) return 'unknown';

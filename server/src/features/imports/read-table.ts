@@ -1,18 +1,16 @@
 import type { ErrorCode } from '@patrol/domain/schemas/errors';
-import { Piscina } from 'piscina';
 import { ApiError } from '../../http/api-error.ts';
 import { getTranslator } from '../../translator.ts';
+import { createWorkerPool } from '../../worker-pool.ts';
 import type { ImportFile, Table } from './worker.ts';
 
 const PARSE_TIMEOUT_MS = 60_000;
 
 // Parsing takes up to seconds of CPU time, and a small workbook can describe billions of cells.
-const pool = new Piscina<ImportFile, Table | ErrorCode>({
-  filename: new URL('worker.ts', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 120_000,
-  resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16 },
+const pool = createWorkerPool<ImportFile, Table | ErrorCode>({
+  workerUrl: new URL('worker.ts', import.meta.url),
+  idleTimeoutMs: 120_000,
+  maxHeapMb: 256,
 });
 
 export async function readTable(file: ImportFile): Promise<Table> {

@@ -8,14 +8,13 @@ import {
 import type { ServerContext } from '../../context.ts';
 import { writeCsv } from '../../csv.ts';
 import { sendDownload } from '../../download.ts';
-import type { Api } from '../../http/api.ts';
+import { acceptBinaryBodies, type Api } from '../../http/api.ts';
 import { getTranslator } from '../../translator.ts';
 import { importFile } from './service.ts';
 
 export function registerImportRoutes(api: Api, context: ServerContext): void {
   // Browsers and phones disagree about a CSV file's content type, so the content decides the format.
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  acceptBinaryBodies(api);
 
   api.post(
     '/imports/:collection',

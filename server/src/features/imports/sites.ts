@@ -62,7 +62,7 @@ export async function planSiteImport(context: ImportContext, rows: ImportRow[]):
       current,
       values: { ...values, instructionsVersion: getInstructionsVersion(current, values) },
     }));
-    await updateRecords(write, 'site', updates);
+    await updateRecords(write, 'sites', updates);
     for (const { current } of updates) await publishSiteChange(write, current.id);
   }
 

@@ -1,13 +1,13 @@
 import { CATALOGUES } from '@patrol/domain/locales/catalogues';
 import { ROLES, type User, type UserInput, UserInputSchema } from '@patrol/domain/schemas/users';
 import { matchScope } from '../../access/scope.ts';
+import { splitIntoChunks } from '../../chunks.ts';
 import type { Write } from '../../database/write.ts';
 import { getOrganisation } from '../organisation/queries.ts';
 import { updateRecords } from '../records/bulk-update.ts';
 import { findEmailsInUse } from '../users/accounts.ts';
 import { inviteUsers } from '../users/invitations.ts';
-import { selectUsers } from '../users/queries.ts';
-import { publishAccessChange } from '../users/service.ts';
+import { publishAccessChange, selectUsers } from '../users/queries.ts';
 import { normaliseRights } from '../users/validation.ts';
 import {
   createDuplicateCheck,
@@ -59,14 +59,11 @@ function rejectLastAdminDemotion(plans: UserPlan[], storedUsers: User[]): void {
 async function storeUsers(write: Write, plans: UserPlan[]): Promise<void> {
   // The email only identifies the person, and is stored on the account.
   const updates = selectUpdates(plans).map(({ current, values: { email, ...values } }) => ({ current, values }));
-  await updateRecords(write, 'user', updates);
+  await updateRecords(write, 'users', updates);
   for (const { current, values } of updates) {
     if (getChangedFields(current, normaliseRights(values)).length > 0) publishAccessChange(write, current.id);
   }
-  const creations = selectCreations(plans);
-  for (let offset = 0; offset < creations.length; offset += INVITATIONS_PER_BATCH) {
-    await inviteUsers(write, creations.slice(offset, offset + INVITATIONS_PER_BATCH));
-  }
+  for (const inputs of splitIntoChunks(selectCreations(plans), INVITATIONS_PER_BATCH)) await inviteUsers(write, inputs);
 }
 
 export async function planUserImport(context: ImportContext, rows: ImportRow[]): Promise<ImportPlan> {

@@ -1,5 +1,6 @@
 import type { Localiser } from '@patrol/domain/report-views/view';
 import type { TableCell, TDocumentDefinitions } from 'pdfmake/interfaces.js';
+import { splitIntoChunks } from '../../chunks.ts';
 import { createPaddedLayout } from '../../pdf/blocks.ts';
 import { drawQrCode } from '../../pdf/qr-code.ts';
 import { COLORS, PAGE_WIDTH } from '../../pdf/theme.ts';
@@ -35,12 +36,10 @@ function drawLabel(siteName: string, { name, qrValue }: Label): TableCell {
 
 /** Twelve labels on a page, with lines to cut along. */
 export function createLabelDocument({ t }: Localiser, { siteName, labels }: LabelDocumentInput): TDocumentDefinitions {
-  const body = Array.from({ length: Math.ceil(labels.length / COLUMN_COUNT) }, (_row, rowIndex) =>
-    Array.from({ length: COLUMN_COUNT }, (_column, columnIndex) => {
-      const label = labels[rowIndex * COLUMN_COUNT + columnIndex];
-      return label ? drawLabel(siteName, label) : '';
-    }),
-  );
+  const cells = labels.map((label) => drawLabel(siteName, label));
+  // pdfmake requires the last row to be as long as the others.
+  while (cells.length % COLUMN_COUNT !== 0) cells.push('');
+  const body = splitIntoChunks(cells, COLUMN_COUNT);
   return {
     info: { title: `${t('reports.pdf.labels')}, ${siteName}` },
     pageMargins: SHEET_MARGIN,

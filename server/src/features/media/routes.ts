@@ -7,7 +7,7 @@ import * as v from 'valibot';
 import { authenticateCaller, type Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
 import { createNotFoundError, parseInput } from '../../http/api-error.ts';
-import type { Api } from '../../http/api.ts';
+import { acceptBinaryBodies, type Api } from '../../http/api.ts';
 import { authoriseMediaAccess } from './access.ts';
 import { authenticateLink, createMediaLink } from './links.ts';
 import { isFileStored, storePhoto } from './uploads.ts';
@@ -33,9 +33,7 @@ function registerFileRoutes(api: Api, context: ServerContext): void {
   api.addHook('onRequest', async (request) => {
     request.caller = await authenticateFileRequest(context, request);
   });
-  // The bytes decide whether a body is an image, whatever its Content-Type says.
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  acceptBinaryBodies(api);
 
   api.get(
     '/media/*',

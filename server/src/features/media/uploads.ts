@@ -7,8 +7,7 @@ import { matchAny } from '../../database/lists.ts';
 import { runWrite, type Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
-import { publishEventChange } from '../events/creation.ts';
-import { updateEvent } from '../events/queries.ts';
+import { publishEventChange, updateEvent } from '../events/queries.ts';
 import { authoriseMediaAccess } from './access.ts';
 import { normalisePhoto } from './images.ts';
 

@@ -6,7 +6,7 @@ import { joinById } from '../../database/joins.ts';
 import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { insertAuditEntry } from '../audit/entries.ts';
+import { insertAuditEntries, insertAuditEntry } from '../audit/entries.ts';
 import { enqueuePush, getControlUserIds } from '../push/service.ts';
 import { lockAccessibleShift, recordShiftActivity } from '../shifts/queries.ts';
 import type { OperationSource } from '../sync/operation.ts';
@@ -59,9 +59,9 @@ export async function markMessagesRead(
     .where('readAt', 'is', null)
     .returning(['messages.id', 'siteId', 'guardId'])
     .execute();
-  await insertAuditEntry(
+  await insertAuditEntries(
     write,
-    ...messages.map(({ id }) => ({ action: 'read', entity: 'message', entityId: id }) as const),
+    messages.map(({ id }) => ({ action: 'read', entity: 'message', entityId: id })),
   );
   for (const message of messages) write.publishChange({ topic: 'messages', ...message });
 }

@@ -2,8 +2,8 @@ import { OrganisationPatchSchema, OrganisationSchema, SetupStatusSchema } from '
 import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import type { Api } from '../../http/api.ts';
-import { getOrganisation } from './queries.ts';
-import { getSetupStatus, updateOrganisation } from './settings.ts';
+import { getOrganisation, getSetupStatus } from './queries.ts';
+import { updateOrganisation } from './settings.ts';
 
 export function registerOrganisationRoutes(api: Api, context: ServerContext): void {
   const config = { roles: ['admin'] } as const;

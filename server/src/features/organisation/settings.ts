@@ -1,9 +1,8 @@
-import type { Organisation, OrganisationPatch, SetupStatus } from '@patrol/domain/schemas/organisation';
-import type { Database } from '../../database/connection.ts';
+import type { Organisation, OrganisationPatch } from '@patrol/domain/schemas/organisation';
 import type { Write } from '../../database/write.ts';
-import { ApiError } from '../../http/api-error.ts';
+import { createStaleVersionError } from '../../http/api-error.ts';
 import { getChanges, insertAuditEntry } from '../audit/entries.ts';
-import { publishAccessChange } from '../users/service.ts';
+import { publishAccessChange } from '../users/queries.ts';
 import { lockOrganisation } from './queries.ts';
 
 async function resetRemovedLanguages({ transaction, orgId }: Write, { languages }: Organisation): Promise<void> {
@@ -31,9 +30,7 @@ export async function updateOrganisation(
   { version, ...values }: OrganisationPatch,
 ): Promise<Organisation> {
   const current = await lockOrganisation(write);
-  if (current.version !== version) {
-    throw new ApiError('stale_version', `organisation ${current.id} is no longer at version ${version}`);
-  }
+  if (current.version !== version) throw createStaleVersionError('organisation', current.id, version);
   const organisation = await write.transaction
     .updateTable('organisations')
     .set({ ...values, version: version + 1 })
@@ -49,20 +46,4 @@ export async function updateOrganisation(
   });
   await reconnectStreams(write);
   return organisation;
-}
-
-export function getSetupStatus(database: Database, orgId: string): Promise<SetupStatus> {
-  const selectRecords = (table: 'sites' | 'checkpoints' | 'routes' | 'users' | 'shifts') =>
-    database.selectFrom(table).select('id').where('orgId', '=', orgId).where('deletedAt', 'is', null);
-  return database
-    .selectNoFrom(({ exists, selectFrom }) => [
-      exists(selectRecords('sites')).as('site'),
-      exists(selectRecords('checkpoints')).as('checkpoints'),
-      exists(selectRecords('routes')).as('route'),
-      exists(selectRecords('users').where('role', '=', 'guard')).as('guard'),
-      exists(selectRecords('shifts')).as('shift'),
-      exists(selectFrom('retentionPolicies').select('orgId').where('orgId', '=', orgId)).as('retention'),
-    ])
-    .$castTo<SetupStatus>()
-    .executeTakeFirstOrThrow();
 }

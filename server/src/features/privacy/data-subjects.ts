@@ -92,7 +92,7 @@ function matchShareCoverage(timeColumn: string): Expression<SqlBool> {
   return sql`sites.id = any(report_shares.site_ids) and ${siteDate} between report_shares."from" and report_shares."to"`;
 }
 
-export function listSharesNaming(
+export function listSharesNamingSubject(
   database: Database,
   caller: Caller,
   subject: DataSubject,

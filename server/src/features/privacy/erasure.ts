@@ -9,12 +9,12 @@ import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { getTranslator } from '../../translator.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
-import { publishEventChange } from '../events/creation.ts';
+import { publishEventChange } from '../events/queries.ts';
 import { lockOrganisation } from '../organisation/queries.ts';
 import { updateRecord } from '../records/queries.ts';
 import { publishSiteChange } from '../sites/queries.ts';
+import { replaceAccount } from '../users/accounts.ts';
 import { selectUsers } from '../users/queries.ts';
-import { replaceAccount } from '../users/service.ts';
 import { selectUnerasedUsers, selectVisits, toUserSubject } from './data-subjects.ts';
 import { isFullName, redactTerms } from './redaction.ts';
 import { removeRejectedVisitorNames, removeVisitorNames } from './removal.ts';
@@ -30,6 +30,7 @@ async function listIdentifiers({ transaction, orgId }: Write, user: User): Promi
     .selectFrom('auditEntries')
     .select('changes')
     .where('orgId', '=', orgId)
+    .where('entity', '=', 'user')
     .where('entityId', '=', user.id)
     .execute();
   const colleagues = await selectUsers(transaction)
@@ -83,6 +84,7 @@ async function eraseProfile(write: Write, user: User): Promise<void> {
     .updateTable('auditEntries')
     .set({ changes: sql`changes - ${IDENTITY_FIELDS}::text[]` })
     .where('orgId', '=', orgId)
+    .where('entity', '=', 'user')
     .where('entityId', '=', user.id)
     .execute();
   await transaction

@@ -5,6 +5,7 @@ import { matchAny } from '../../database/lists.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Write } from '../../database/write.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
+import { listNames } from '../records/names.ts';
 import { selectUnerasedUsers, selectVisits } from './data-subjects.ts';
 
 type Row = { id: string } & Record<string, unknown>;
@@ -79,15 +80,8 @@ async function collectVisitorRecords(write: Write, caller: Caller, name: string)
   };
 }
 
-/** The names behind the ids in `column`, without which the file would not say where anything happened. */
-function listNames({ transaction, orgId }: Write, table: 'sites' | 'checkpoints', column: string, rows: Row[]) {
-  const ids = [...new Set(rows.map((row) => row[column]))].filter((id) => typeof id === 'string');
-  return transaction
-    .selectFrom(table)
-    .select(['id', 'name'])
-    .where('orgId', '=', orgId)
-    .where(matchAny('id', ids))
-    .execute();
+function collectIds(rows: Row[], column: string): string[] {
+  return rows.map((row) => row[column]).filter((id) => typeof id === 'string');
 }
 
 /** Returns every record about the person as JSON, and audits that it was exported. */
@@ -104,8 +98,9 @@ export async function exportPersonalData(
     name,
     exportedAt: write.now,
     ...records,
-    sites: await listNames(write, 'sites', 'siteId', rows),
-    checkpoints: await listNames(write, 'checkpoints', 'checkpointId', rows),
+    // Without these names the file would not say where anything happened.
+    sites: await listNames(write.transaction, caller, 'sites', collectIds(rows, 'siteId')),
+    checkpoints: await listNames(write.transaction, caller, 'checkpoints', collectIds(rows, 'checkpointId')),
   };
   await insertAuditEntry(write, { action: 'export', entity: type === 'user' ? 'user' : 'event', entityId: id });
   return Buffer.from(JSON.stringify(document, (key, value) => (OMITTED_FIELDS.has(key) ? undefined : value), 2));

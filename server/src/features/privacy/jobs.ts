@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../context.ts';
 import { runWrite, type Write } from '../../database/write.ts';
-import type { ScheduledJob } from '../../jobs/definitions.ts';
+import { EVERY_DAY, type ScheduledJob } from '../../jobs/definitions.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { type ExpiredData, selectExpiredData } from './expired-data.ts';
 import {
@@ -14,8 +14,6 @@ import {
   removeVisitorNames,
 } from './removal.ts';
 import { getRetentionPolicy } from './retention-policy.ts';
-
-const EVERY_DAY = '30 2 * * *';
 
 // A batch of shifts has about 10,000 passes, which keeps its locks and its transaction short.
 const BATCH_SIZE = 200;

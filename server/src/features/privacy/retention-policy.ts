@@ -1,7 +1,7 @@
 import type { RetentionPatch, RetentionPolicy } from '@patrol/domain/schemas/privacy';
 import type { Database } from '../../database/connection.ts';
 import type { Write } from '../../database/write.ts';
-import { ApiError } from '../../http/api-error.ts';
+import { createStaleVersionError } from '../../http/api-error.ts';
 import { getChanges, insertAuditEntry } from '../audit/entries.ts';
 import { lockOrganisation } from '../organisation/queries.ts';
 
@@ -29,9 +29,7 @@ export async function setRetentionPolicy(
   const { transaction, orgId } = write;
   await lockOrganisation(write);
   const current = await getRetentionPolicy(transaction, orgId);
-  if (current.version !== version) {
-    throw new ApiError('stale_version', `the retention policy is no longer at version ${version}`);
-  }
+  if (current.version !== version) throw createStaleVersionError('retentionPolicy', orgId, version);
   const values = { ...periods, version: version + 1 };
   await transaction
     .insertInto('retentionPolicies')

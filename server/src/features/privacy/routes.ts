@@ -14,7 +14,7 @@ import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import { sendDownload } from '../../download.ts';
 import type { Api } from '../../http/api.ts';
-import { getDataSubject, listSharesNaming, searchDataSubjects } from './data-subjects.ts';
+import { getDataSubject, listSharesNamingSubject, searchDataSubjects } from './data-subjects.ts';
 import { eraseDataSubject } from './erasure.ts';
 import { previewRetention } from './expired-data.ts';
 import { exportPersonalData } from './export.ts';
@@ -71,7 +71,7 @@ function registerDataSubjectRoutes(api: Api, context: ServerContext, type: DataS
     },
     async ({ caller, params }) => {
       const subject = await getDataSubject(context.database, caller, type, params.id);
-      return { ...subject, reportShares: await listSharesNaming(context.database, caller, subject) };
+      return { ...subject, reportShares: await listSharesNamingSubject(context.database, caller, subject) };
     },
   );
 

@@ -1,4 +1,4 @@
-import type { Language } from '@patrol/domain/locales/catalogues';
+import { createFormatter, type Formatter } from '@patrol/domain/locales/format';
 import type { Translate } from '@patrol/domain/locales/translate';
 import type { PushMessage } from '../../adapters/push-sender.ts';
 import type { Write } from '../../database/write.ts';
@@ -8,7 +8,7 @@ import { selectRecipientDevices } from './recipients.ts';
 
 interface PushRequest extends Pick<PushMessage, 'data' | 'isUrgent'> {
   userIds: string[];
-  buildText(t: Translate, language: Language): Pick<PushMessage, 'title' | 'body'>;
+  buildText(t: Translate, formatter: Formatter): Pick<PushMessage, 'title' | 'body'>;
 }
 
 /** The site's supervisors, or the admins if it has none. */
@@ -33,7 +33,7 @@ export async function enqueuePush(write: Write, { userIds, buildText, ...content
     .distinct()
     .execute();
   for (const [language, users] of Map.groupBy(recipients, (user) => user.language)) {
-    const message = { ...content, ...buildText(getTranslator(language), language) };
+    const message = { ...content, ...buildText(getTranslator(language), createFormatter(language)) };
     await write.enqueueJob(sendPushJob, { orgId: write.orgId, userIds: users.map(({ id }) => id), message });
   }
 }

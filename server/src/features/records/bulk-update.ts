@@ -1,16 +1,16 @@
-import type { AuditAction, AuditEntity } from '@patrol/domain/schemas/audit';
+import type { AuditAction } from '@patrol/domain/schemas/audit';
 import { sql } from 'kysely';
+import { splitIntoChunks } from '../../chunks.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { getChanges, insertAuditEntry } from '../audit/entries.ts';
+import { getChanges, insertAuditEntries } from '../audit/entries.ts';
+import { ENTITY_BY_TABLE, type RecordTable } from './queries.ts';
 
 interface RecordUpdate {
   current: { id: string; version: number };
   /** An undefined value leaves its field unchanged. */
   values: object;
 }
-
-type BulkEntity = Extract<AuditEntity, 'checkpoint' | 'shift' | 'site' | 'user'>;
 
 const ROWS_PER_UPDATE = 500;
 
@@ -19,7 +19,7 @@ function toColumnValues(values: object): Record<string, unknown> {
   return Object.fromEntries(entries);
 }
 
-async function updateRows(write: Write, tableName: string, updates: RecordUpdate[]): Promise<void> {
+async function updateRows(write: Write, tableName: RecordTable, updates: RecordUpdate[]): Promise<void> {
   const patches = updates.map(({ current, values }) => toColumnValues({ ...values, version: current.version + 1 }));
   const ids = updates.map(({ current }) => current.id);
   const patchesById = JSON.stringify(Object.fromEntries(ids.map((id, index) => [id, patches[index]])));
@@ -40,19 +40,19 @@ async function updateRows(write: Write, tableName: string, updates: RecordUpdate
 /** The set-wise form of updateRecord: two statements for every 500 records. */
 export async function updateRecords(
   write: Write,
-  entity: BulkEntity,
+  table: RecordTable,
   updates: RecordUpdate[],
   action: AuditAction = 'update',
 ): Promise<void> {
-  for (let offset = 0; offset < updates.length; offset += ROWS_PER_UPDATE) {
-    const batch = updates.slice(offset, offset + ROWS_PER_UPDATE);
-    await updateRows(write, `${entity}s`, batch);
-    const entries = batch.map(({ current, values }) => ({
+  const entity = ENTITY_BY_TABLE[table];
+  for (const chunk of splitIntoChunks(updates, ROWS_PER_UPDATE)) {
+    await updateRows(write, table, chunk);
+    const entries = chunk.map(({ current, values }) => ({
       action,
       entity,
       entityId: current.id,
       changes: getChanges(current, values),
     }));
-    await insertAuditEntry(write, ...entries);
+    await insertAuditEntries(write, entries);
   }
 }

@@ -12,16 +12,17 @@ import {
 import { nanoid } from 'nanoid';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { splitIntoChunks } from '../../chunks.ts';
 import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Write } from '../../database/write.ts';
-import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
-import { getChanges, insertAuditEntry } from '../audit/entries.ts';
+import { createNotFoundError, createStaleVersionError } from '../../http/api-error.ts';
+import { getChanges, insertAuditEntries, insertAuditEntry } from '../audit/entries.ts';
 import type { SoftDeletable } from './tables.ts';
 
 /** The tables whose rows have a version, a soft delete and an audit trail. */
-const ENTITY_BY_TABLE = {
+export const ENTITY_BY_TABLE = {
   accessChips: 'accessChip',
   assets: 'asset',
   checkpoints: 'checkpoint',
@@ -35,9 +36,9 @@ const ENTITY_BY_TABLE = {
   users: 'user',
 } satisfies Record<string, AuditEntity>;
 
-type RecordTable = keyof typeof ENTITY_BY_TABLE & keyof Tables;
+export type RecordTable = keyof typeof ENTITY_BY_TABLE & keyof Tables;
 type Row<Table extends RecordTable> = Selectable<Tables[Table]>;
-export type RecordValues<Table extends RecordTable> = Omit<Insertable<Tables[Table]>, keyof RecordMetadata>;
+type RecordValues<Table extends RecordTable> = Omit<Insertable<Tables[Table]>, keyof RecordMetadata>;
 
 /** A record of these tables can be deleted only while no other record refers to it. */
 const DELETE_RESTRICTED_TABLES: RecordTable[] = ['checkpoints', 'clients', 'routes', 'sites'];
@@ -106,18 +107,14 @@ export function matchUndeleted({ orgId }: Write): Expression<SqlBool> {
   return sql`org_id = ${orgId} and deleted_at is null`;
 }
 
-export function assertNotArchived(record: { archived: boolean }, field: string): void {
-  if (record.archived) throw createFieldError(field, 'record_archived');
-}
-
 export async function insertRecords<Table extends RecordTable>(
   write: Write,
   table: Table,
   records: RecordValues<Table>[],
 ): Promise<Row<Table>[]> {
   const insertedRows: RecordMetadata[] = [];
-  for (let offset = 0; offset < records.length; offset += ROWS_PER_INSERT) {
-    const rows = records.slice(offset, offset + ROWS_PER_INSERT).map((values): RecordMetadata => ({
+  for (const chunk of splitIntoChunks(records, ROWS_PER_INSERT)) {
+    const rows = chunk.map((values): RecordMetadata => ({
       ...values,
       id: nanoid(),
       orgId: write.orgId,
@@ -127,7 +124,10 @@ export async function insertRecords<Table extends RecordTable>(
     const insertion = withSharedColumns(write.transaction).insertInto<string>(table).values(rows).returningAll();
     insertedRows.push(...(await insertion.execute()));
     const entity = ENTITY_BY_TABLE[table];
-    await insertAuditEntry(write, ...rows.map(({ id }) => ({ action: 'create' as const, entity, entityId: id })));
+    await insertAuditEntries(
+      write,
+      rows.map(({ id }) => ({ action: 'create', entity, entityId: id })),
+    );
   }
   return insertedRows as Row<Table>[];
 }
@@ -159,9 +159,7 @@ export async function updateRecord<Table extends RecordTable>(
     .where('version', '=', version)
     .returningAll()
     .executeTakeFirst();
-  if (row === undefined) {
-    throw new ApiError('stale_version', `${entity} ${current.id} is no longer at version ${version}`);
-  }
+  if (row === undefined) throw createStaleVersionError(entity, current.id, version);
   await insertAuditEntry(write, { action, entity, entityId: current.id, changes: getChanges(current, values) });
   return row as Row<Table>;
 }

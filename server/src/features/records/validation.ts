@@ -3,7 +3,7 @@ import type { Expression } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
-import { assertNotArchived, getAccessibleRecord } from './queries.ts';
+import { getAccessibleRecord } from './queries.ts';
 
 interface SiteRecord {
   siteId: string;
@@ -12,6 +12,10 @@ interface SiteRecord {
 
 export function assertNoFieldError(error: FieldError | null): void {
   if (error !== null) throw createFieldError(error.field, error.code);
+}
+
+export function assertNotArchived(record: { archived: boolean }, field: string): void {
+  if (record.archived) throw createFieldError(field, 'record_archived');
 }
 
 export async function assertUsableSite(write: Write, caller: Caller, siteId: string): Promise<void> {

@@ -11,13 +11,8 @@ import { type Actor, runWrite, type Write } from '../../database/write.ts';
 import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import { sendMailJob } from '../../jobs/send-mail.ts';
 import { createLocaliser } from '../../localiser.ts';
-import {
-  assertNotArchived,
-  getAccessibleRecord,
-  getAccessibleRecords,
-  insertRecord,
-  softDeleteRecord,
-} from '../records/queries.ts';
+import { getAccessibleRecord, getAccessibleRecords, insertRecord, softDeleteRecord } from '../records/queries.ts';
+import { assertNotArchived } from '../records/validation.ts';
 import { writeReportCsv } from '../reports/report-csv.ts';
 import { computeReport, renderReportPdf } from '../reports/service.ts';
 import { selectUsers } from '../users/queries.ts';

@@ -5,13 +5,8 @@ import { sql } from 'kysely';
 import { takeWithinBudget } from '../../budget.ts';
 import { matchAny } from '../../database/lists.ts';
 import { selectAccessiblePasses } from '../passes/queries.ts';
-import {
-  countCancelledShifts,
-  getCheckpointNames,
-  getRowFields,
-  type ReportSource,
-  selectReportShifts,
-} from './queries.ts';
+import { getNamesById } from '../records/names.ts';
+import { countCancelledShifts, getRowFields, type ReportSource, selectReportShifts } from './queries.ts';
 
 type ReportShift = Awaited<ReturnType<typeof listShifts>>[number];
 type ComplianceRow = ComplianceReport['rows'][number];
@@ -128,7 +123,7 @@ export async function computeComplianceReport(source: ReportSource): Promise<Com
   }));
 
   const checkpointIds = [...mostMissed, ...exceptions.flatMap(({ checkpoints }) => checkpoints)].map(({ id }) => id);
-  const checkpointNames = await getCheckpointNames(source.database, source.caller, checkpointIds);
+  const checkpointNames = await getNamesById(source.database, source.caller, 'checkpoints', checkpointIds);
   const addName = (totals: CheckpointTotals) => ({ ...totals, name: checkpointNames.get(totals.id) ?? '' });
   return {
     type: 'compliance',

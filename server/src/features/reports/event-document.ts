@@ -1,5 +1,5 @@
 import { describeEventCategory } from '@patrol/domain/locales/describe';
-import { NO_VALUE } from '@patrol/domain/locales/format';
+import { formatCoordinates, NO_VALUE } from '@patrol/domain/locales/format';
 import { createTable } from '@patrol/domain/report-views/columns';
 import { describeMinutes } from '@patrol/domain/report-views/describe';
 import { describeEventTitle } from '@patrol/domain/report-views/events';
@@ -40,7 +40,7 @@ function getEventFacts(localiser: Localiser, event: EventDetail): Fact[] {
     ...(event.type === 'visit' ? visitFacts : incidentFacts),
     {
       label: t('reports.pdf.location'),
-      value: hasCoordinates(event) ? `${event.lat.toFixed(5)}, ${event.lng.toFixed(5)}` : NO_VALUE,
+      value: hasCoordinates(event) ? formatCoordinates(event) : NO_VALUE,
     },
     { label: t('reports.timezone'), value: event.timezone },
   ];

@@ -1,4 +1,4 @@
-export function memoise<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
+export function memoiseByKey<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>();
   return (key) => {
     if (!values.has(key)) values.set(key, computeValue(key));

@@ -1,16 +1,15 @@
-import { getDateRangeBounds } from '@patrol/domain/rules/site-time';
 import type { Instant } from '@patrol/domain/rules/time';
 import type { EventType } from '@patrol/domain/schemas/events';
 import type { ReportHeader } from '@patrol/domain/schemas/reports';
 import type { Site } from '@patrol/domain/schemas/sites';
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
-import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
 import { selectAccessibleEvents } from '../events/queries.ts';
 import { selectAccessibleShifts } from '../shifts/queries.ts';
 import type { ShiftRow } from '../shifts/tables.ts';
+import { matchPeriodAtSites } from '../sites/periods.ts';
 import type { ReadWallClock } from './wall-clock.ts';
 
 /** What one report is computed from. */
@@ -30,19 +29,8 @@ interface SiteRecord {
   guardName: string | null;
 }
 
-/** Matches the report's sites and, in the time zone of each, its period. */
-function matchPeriod({ header, sites }: ReportSource, siteColumn: string, timeColumn: string): Expression<SqlBool> {
-  const conditions = [...Map.groupBy(sites, (site) => site.timezone)].map(([timezone, zoneSites]) => {
-    const { start, end } = getDateRangeBounds(header.from, header.to, timezone);
-    const siteIds = zoneSites.map((site) => site.id);
-    const time = sql.ref(timeColumn);
-    return sql`(${matchAny(siteColumn, siteIds)} and ${time} >= ${start} and ${time} < ${end})`;
-  });
-  return sql`(${sql.join([sql.lit(false), ...conditions], sql` or `)})`;
-}
-
-function selectShiftsInPeriod(source: ReportSource) {
-  return selectAccessibleShifts(source.database, source.caller).where(matchPeriod(source, 'siteId', 'plannedStart'));
+function selectShiftsInPeriod({ database, caller, header, sites }: ReportSource) {
+  return selectAccessibleShifts(database, caller).where(matchPeriodAtSites('shiftDetails', header, sites));
 }
 
 /** PostgreSQL formats the timestamps of a year several times faster than the driver's parser does. */
@@ -65,7 +53,7 @@ export function selectReportShifts(source: ReportSource) {
 
 export async function countCancelledShifts(source: ReportSource): Promise<number> {
   const { count } = await selectShiftsInPeriod(source)
-    .select((builder) => builder.fn.countAll<number>().as('count'))
+    .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('cancelledAt', 'is not', null)
     .executeTakeFirstOrThrow();
   return count;
@@ -74,26 +62,11 @@ export async function countCancelledShifts(source: ReportSource): Promise<number
 export function listReportEvents(source: ReportSource, types: readonly EventType[]) {
   return selectAccessibleEvents(source.database, source.caller)
     .select('reporters.name as guardName')
-    .where(matchPeriod(source, 'events.siteId', 'events.createdAt'))
+    .where(matchPeriodAtSites('events', source.header, source.sites))
     .where(matchAny('events.type', types))
     .orderBy('events.createdAt')
     .orderBy('events.number')
     .execute();
-}
-
-/** Includes archived and deleted checkpoints, which an earlier version of a route may name. */
-export async function getCheckpointNames(
-  database: Database,
-  caller: Caller,
-  ids: string[],
-): Promise<Map<string, string>> {
-  const checkpoints = await database
-    .selectFrom('checkpoints')
-    .select(['id', 'name'])
-    .where(matchScope(caller, 'checkpoints'))
-    .where(matchAny('id', ids))
-    .execute();
-  return new Map(checkpoints.map(({ id, name }) => [id, name]));
 }
 
 /** The fields that a row of every report has. `instant` decides the date that the row belongs to. */

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Language } from '@patrol/domain/locales/catalogues';
 import { describeEventCategory } from '@patrol/domain/locales/describe';
 import type { TranslationKey } from '@patrol/domain/locales/translate';
@@ -10,9 +10,10 @@ import type {
   Report,
   VisitorReport,
 } from '@patrol/domain/schemas/reports';
-import { type CsvCell, formatCsvRows, writeCsv } from '../../csv.ts';
+import { splitIntoChunks } from '../../chunks.ts';
+import { type CsvCell, formatDateTimeCell, writeCsv, writeCsvChunk } from '../../csv.ts';
 import { getTranslator } from '../../translator.ts';
-import { memoise } from './memoise.ts';
+import { memoiseByKey } from './memoise.ts';
 import { createWallClock } from './wall-clock.ts';
 
 type CsvColumn<Source extends Report> = [
@@ -87,17 +88,13 @@ const VISITOR_COLUMNS: CsvColumn<VisitorReport>[] = [
 
 function createCellFormatter(language: Language) {
   // Each key is translated once, because i18next would take a second for the cells of a year.
-  const t = memoise(getTranslator(language));
+  const t = memoiseByKey(getTranslator(language));
   const readWallClock = createWallClock();
   return {
     t,
     formatBoolean: (value: boolean) => t(value ? 'common.yes' : 'common.no'),
-    /** A spreadsheet reads `YYYY-MM-DD HH:MM` as a date in every language. */
-    formatInstant(instant: Instant | null, timezone: string): CsvCell {
-      if (instant === null) return null;
-      const { date, time } = readWallClock(instant, timezone);
-      return `${date} ${time}`;
-    },
+    formatInstant: (instant: Instant | null, timezone: string) =>
+      instant === null ? null : formatDateTimeCell(readWallClock(instant, timezone)),
   };
 }
 
@@ -109,12 +106,10 @@ async function writeColumns<Source extends Report>(
   const formatter = createCellFormatter(language);
   const columns = [...COMMON_COLUMNS, ...(report.includeGuardNames ? [GUARD_COLUMN] : []), ...ownColumns];
   const chunks = [writeCsv([columns.map(([header]) => formatter.t(header))], language)];
-  for (let offset = 0; offset < report.rows.length; offset += ROWS_PER_CHUNK) {
-    const rows = report.rows.slice(offset, offset + ROWS_PER_CHUNK);
+  for (const rows of splitIntoChunks<Source['rows'][number]>(report.rows, ROWS_PER_CHUNK)) {
     const cells = rows.map((row) => columns.map(([, getCell]) => getCell(row, formatter)));
-    chunks.push(Buffer.from(`\r\n${formatCsvRows(cells, language)}`));
-    // Lets the server answer other requests.
-    await setImmediate();
+    chunks.push(writeCsvChunk(cells, language));
+    await yieldToEventLoop();
   }
   return Buffer.concat(chunks);
 }

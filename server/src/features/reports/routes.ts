@@ -7,7 +7,7 @@ import type { ServerContext } from '../../context.ts';
 import { sendDownload } from '../../download.ts';
 import type { Api } from '../../http/api.ts';
 import { createLocaliser } from '../../localiser.ts';
-import { printEvent, printShift } from './printouts.ts';
+import { renderEventPdf, renderShiftPdf } from './record-pdfs.ts';
 import { writeReportCsv } from './report-csv.ts';
 import { computeReport, renderReportPdf } from './service.ts';
 
@@ -39,12 +39,12 @@ export function registerReportRoutes(api: Api, context: ServerContext): void {
   api.get(
     '/reports/shifts/:id',
     { config, schema: { summary: 'Get one shift as a PDF', params: IdParamsSchema } },
-    async ({ caller, params }, reply) => sendDownload(reply, await printShift(context, caller, params.id)),
+    async ({ caller, params }, reply) => sendDownload(reply, await renderShiftPdf(context, caller, params.id)),
   );
 
   api.get(
     '/reports/events/:id',
     { config, schema: { summary: 'Get one event as a PDF, with its photos and timeline', params: IdParamsSchema } },
-    async ({ caller, params }, reply) => sendDownload(reply, await printEvent(context, caller, params.id)),
+    async ({ caller, params }, reply) => sendDownload(reply, await renderEventPdf(context, caller, params.id)),
   );
 }

@@ -8,6 +8,7 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { loadPhotos } from '../../pdf/load-photos.ts';
 import { renderPdf } from '../../pdf/render.ts';
+import { getOrganisation } from '../organisation/queries.ts';
 import { getAccessibleRecord, getAccessibleRecords } from '../records/queries.ts';
 import { computeAttendanceReport } from './attendance.ts';
 import { computeComplianceReport } from './compliance.ts';
@@ -28,15 +29,6 @@ const COMPUTE_BY_TYPE: Record<ReportType, (source: ReportSource) => Promise<Repo
   incidents: computeIncidentReport,
   visitors: computeVisitorReport,
 };
-
-export async function getOrganisationName(database: Database, { orgId }: Caller): Promise<string> {
-  const { name } = await database
-    .selectFrom('organisations')
-    .select('name')
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
-  return name;
-}
 
 async function listReportSites(database: Database, caller: Caller, siteIds: string[] | undefined): Promise<Site[]> {
   const sites =
@@ -67,7 +59,7 @@ export function computeReport(context: ServerContext, caller: Caller, request: R
       from: request.from,
       to: request.to,
       generatedAt: context.getNow(),
-      organisationName: await getOrganisationName(database, caller),
+      organisationName: (await getOrganisation(database, caller.orgId)).name,
       clientName: await getCommonClientName(database, caller, sites),
       sites: sites.map(({ id, name, timezone }) => ({ id, name, timezone })),
       includeGuardNames: request.includeGuardNames,

@@ -1,5 +1,4 @@
-import { setLateStartFlag } from '@patrol/domain/rules/roster';
-import { setShiftFlag } from '@patrol/domain/rules/shift-status';
+import { setLateStartFlag, setShiftFlag } from '@patrol/domain/rules/shift-status';
 import type { ShiftCorrection } from '@patrol/domain/schemas/roster';
 import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';

@@ -1,5 +1,4 @@
 import { describeShiftTimes } from '@patrol/domain/locales/describe-shift';
-import { createFormatter } from '@patrol/domain/locales/format';
 import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { enqueuePush } from '../push/service.ts';
@@ -15,7 +14,7 @@ function findEarliestChange(changes: RosterChange[]): RosterChange {
 }
 
 /** Refreshes open screens, and sends each guard one push about the shifts that are not over yet. */
-export async function announceChanges(write: Write, changes: RosterChange[]): Promise<void> {
+export async function publishRosterChanges(write: Write, changes: RosterChange[]): Promise<void> {
   for (const change of changes) publishShiftChange(write, change);
 
   const upcomingChanges = changes.filter(({ guardId, plannedEnd }) => guardId !== null && plannedEnd > write.now);
@@ -37,8 +36,8 @@ export async function announceChanges(write: Write, changes: RosterChange[]): Pr
       userIds: [shift.guardId],
       data: { shiftId: shift.id },
       isUrgent: false,
-      buildText(t, language) {
-        const times = describeShiftTimes(createFormatter(language), shift);
+      buildText(t, formatter) {
+        const times = describeShiftTimes(formatter, shift);
         return {
           title: t(`roster.push.${commonType}`, { count }),
           body: t('roster.push.body', { count, times, site: shift.siteName }),

@@ -1,6 +1,6 @@
 import { hasSameTimes } from '@patrol/domain/rules/roster';
 import type { ShiftInput } from '@patrol/domain/schemas/roster';
-import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Write } from '../../database/write.ts';
 import type { ShiftRow } from '../shifts/tables.ts';
 
@@ -33,8 +33,8 @@ export interface ShiftPlan {
  * the overlap check. An exclusion constraint cannot do this, because an offline Start may reactivate a cancelled
  * shift that overlaps another. Take this lock before any shift's row lock.
  */
-export async function lockRoster({ transaction, orgId }: Write): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`roster ${orgId}`}, 0))`.execute(transaction);
+export async function lockRoster(write: Write): Promise<void> {
+  await acquireAdvisoryLock(write, `roster ${write.orgId}`);
 }
 
 export function changesTimesOrGuard({ current, next }: ShiftPlan): boolean {

@@ -9,20 +9,15 @@ import {
   ShiftSeriesInputSchema,
   ShiftSeriesSchema,
 } from '@patrol/domain/schemas/roster';
-import { type ShiftDetail, ShiftDetailSchema } from '@patrol/domain/schemas/shifts';
+import { ShiftDetailSchema } from '@patrol/domain/schemas/shifts';
 import { CONTROL_ROLES } from '@patrol/domain/schemas/users';
-import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
-import { runWrite, type Write } from '../../database/write.ts';
+import { runWrite } from '../../database/write.ts';
 import type { Api } from '../../http/api.ts';
-import { addSummary, getAccessibleShift } from '../shifts/queries.ts';
+import { getShiftDetail } from '../shifts/queries.ts';
 import { correctShift } from './corrections.ts';
 import { cancelShift, changeShift, createSeries, createShift, deleteShift } from './service.ts';
 import { getRoster } from './week.ts';
-
-async function getShiftDetail(write: Write, caller: Caller, id: string): Promise<ShiftDetail> {
-  return addSummary(await getAccessibleShift(write.transaction, caller, id), write.now);
-}
 
 export function registerRosterRoutes(api: Api, context: ServerContext): void {
   const config = { roles: CONTROL_ROLES };
@@ -45,9 +40,10 @@ export function registerRosterRoutes(api: Api, context: ServerContext): void {
     { config, schema: { summary: 'Plan a shift', body: ShiftInputSchema, response: { 201: ShiftDetailSchema } } },
     ({ caller, body }, reply) => {
       reply.code(201);
-      return runWrite(context, caller, async (write) =>
-        getShiftDetail(write, caller, await createShift(write, caller, body)),
-      );
+      return runWrite(context, caller, async (write) => {
+        const id = await createShift(write, caller, body);
+        return getShiftDetail(write.transaction, caller, id, write.now);
+      });
     },
   );
 
@@ -79,9 +75,10 @@ export function registerRosterRoutes(api: Api, context: ServerContext): void {
       },
     },
     ({ caller, params, body }) =>
-      runWrite(context, caller, async (write) =>
-        getShiftDetail(write, caller, await changeShift(write, caller, params.id, body)),
-      ),
+      runWrite(context, caller, async (write) => {
+        const id = await changeShift(write, caller, params.id, body);
+        return getShiftDetail(write.transaction, caller, id, write.now);
+      }),
   );
 
   api.post(
@@ -98,7 +95,7 @@ export function registerRosterRoutes(api: Api, context: ServerContext): void {
     ({ caller, params, body }) =>
       runWrite(context, caller, async (write) => {
         await cancelShift(write, caller, params.id, body);
-        return getShiftDetail(write, caller, params.id);
+        return getShiftDetail(write.transaction, caller, params.id, write.now);
       }),
   );
 
@@ -116,7 +113,7 @@ export function registerRosterRoutes(api: Api, context: ServerContext): void {
     ({ caller, params, body }) =>
       runWrite(context, caller, async (write) => {
         await correctShift(write, caller, params.id, body);
-        return getShiftDetail(write, caller, params.id);
+        return getShiftDetail(write.transaction, caller, params.id, write.now);
       }),
   );
 

@@ -9,11 +9,11 @@ import type {
 import { nanoid } from 'nanoid';
 import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';
-import { ApiError, createFieldError } from '../../http/api-error.ts';
+import { ApiError, createFieldError, createStaleVersionError } from '../../http/api-error.ts';
 import { getAccessibleRecord, softDeleteRecord } from '../records/queries.ts';
 import { lockAccessibleShift } from '../shifts/queries.ts';
 import type { ShiftRow } from '../shifts/tables.ts';
-import { announceChanges } from './notifications.ts';
+import { publishRosterChanges } from './notifications.ts';
 import { lockRoster, PLANNED_SHIFT_COLUMNS, type PlannedShift, type ShiftPlan } from './plan.ts';
 import { cancelShifts, storePlans } from './store-plans.ts';
 import { assertValidPlans } from './validation.ts';
@@ -85,7 +85,7 @@ export async function changeShift(write: Write, caller: Caller, id: string, patc
   const { version, scope, reason, ...values } = patch;
   await lockRoster(write);
   const shift = await lockAccessibleShift(write, caller, id);
-  if (shift.version !== version) throw new ApiError('stale_version', `shift ${id} is no longer at version ${version}`);
+  if (shift.version !== version) throw createStaleVersionError('shift', id, version);
   assertNotCancelled(shift);
 
   const next = { ...getShiftInput(shift), ...values };
@@ -103,10 +103,10 @@ export async function cancelShift(write: Write, caller: Caller, id: string, inpu
   assertNotCancelled(shift);
   if (shift.actualStart !== null) throw new ApiError('shift_already_started', `shift ${id} has status ${shift.status}`);
   const laterShifts = input.scope === 'series' ? await lockLaterShifts(write, shift) : [];
-  await announceChanges(write, await cancelShifts(write, [shift, ...laterShifts], input.reason));
+  await publishRosterChanges(write, await cancelShifts(write, [shift, ...laterShifts], input.reason));
 }
 
-/** Every record of a guard sets `lastRecordAt`. Alerts and the control room's messages do not. */
+/** In a planned shift, every record but an alert or a message sets `lastRecordAt`. */
 async function hasRecords({ transaction, orgId }: Write, shift: ShiftRow): Promise<boolean> {
   if (shift.status !== 'planned' || shift.lastRecordAt !== null) return true;
   const selectIds = (table: 'alerts' | 'messages') =>
@@ -121,7 +121,7 @@ export async function deleteShift(write: Write, caller: Caller, id: string): Pro
     throw new ApiError('shift_has_records', `shift ${id} with status ${shift.status} has records`);
   }
   await softDeleteRecord(write, 'shifts', shift);
-  // The guard of a cancelled shift has been told already.
+  // The guard of a cancelled shift has already been notified.
   const guardId = shift.cancelledAt === null ? shift.guardId : null;
-  await announceChanges(write, [{ ...shift, guardId, type: 'cancelled' }]);
+  await publishRosterChanges(write, [{ ...shift, guardId, type: 'cancelled' }]);
 }

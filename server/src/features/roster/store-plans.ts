@@ -1,4 +1,4 @@
-import { isStartOverdue, setLateStartFlag } from '@patrol/domain/rules/roster';
+import { isStartOverdue, setLateStartFlag } from '@patrol/domain/rules/shift-status';
 import { getLater } from '@patrol/domain/rules/time';
 import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
@@ -7,7 +7,7 @@ import { resolveShiftAlerts } from '../alerts/resolution.ts';
 import { updateRecords } from '../records/bulk-update.ts';
 import { insertRecords } from '../records/queries.ts';
 import { recomputeProgress } from '../shifts/progress.ts';
-import { announceChanges, type RosterChange } from './notifications.ts';
+import { publishRosterChanges, type RosterChange } from './notifications.ts';
 import { changesShift, type PlannedShift, type ShiftPlan } from './plan.ts';
 
 type ShiftEdit = Required<ShiftPlan>;
@@ -28,8 +28,7 @@ async function resolveObsoleteAlerts(write: Write, shifts: PlannedShift[]): Prom
     .distinct()
     .where('orgId', '=', write.orgId)
     .where(matchAny('shiftId', shiftIds))
-    .where('status', '<>', 'resolved')
-    .$narrowType<{ shiftId: string }>()
+    .where('status', '!=', 'resolved')
     .execute();
   for (const { shiftId } of alerts) await resolveShiftAlerts(write, shiftId);
 }
@@ -51,14 +50,14 @@ async function editShifts(write: Write, edits: ShiftEdit[]): Promise<RosterChang
   const shifts = edits.map(({ current }) => current);
   for (const edit of edits.filter(({ current }) => current.status !== 'planned')) await updateDerivedState(write, edit);
   const updates = edits.map(({ current, next }) => ({ current, values: next }));
-  await updateRecords(write, 'shift', updates);
+  await updateRecords(write, 'shifts', updates);
   for (const { id } of shifts.filter(({ lastRecordAt }) => lastRecordAt !== null)) await recomputeProgress(write, id);
   await resolveObsoleteAlerts(write, shifts);
   return edits.map(({ current, next }) => ({
     ...next,
     type: 'changed',
     id: current.id,
-    // The guard is also told if the edit moves the end into the past.
+    // The guard is also notified if the edit moves the end into the past.
     plannedEnd: getLater(current.plannedEnd, next.plannedEnd),
   }));
 }
@@ -71,7 +70,7 @@ export async function cancelShifts(
   if (!reason && shifts.some(({ status }) => status === 'missed')) throw createFieldError('reason', 'reason_required');
   const values = { cancelledAt: write.now, cancelReason: reason || undefined };
   const updates = shifts.map((shift) => ({ current: { ...shift, cancelledAt: null, cancelReason: null }, values }));
-  await updateRecords(write, 'shift', updates, 'cancel');
+  await updateRecords(write, 'shifts', updates, 'cancel');
   await resolveObsoleteAlerts(write, shifts);
   return shifts.map((shift) => ({ ...shift, type: 'cancelled' }));
 }
@@ -81,7 +80,7 @@ function isEdit(plan: ShiftPlan): plan is ShiftEdit {
   return plan.current !== undefined && [null, plan.next.guardId].includes(plan.current.guardId);
 }
 
-/** Stores plans that findPlanErrors accepts, and tells their guards. Returns the ids of the new shifts, in order. */
+/** Stores plans that findPlanErrors accepts, and notifies their guards. Returns the ids of the new shifts, in order. */
 export async function storePlans(write: Write, plans: ShiftPlan[], options: StoreOptions = {}): Promise<string[]> {
   const creations = plans.filter((plan) => !isEdit(plan));
   const reassignedShifts = creations.flatMap(({ current }) => current ?? []);
@@ -92,9 +91,7 @@ export async function storePlans(write: Write, plans: ShiftPlan[], options: Stor
     'shifts',
     creations.map(({ current, next }) => ({ ...next, seriesId: current?.seriesId ?? options.seriesId ?? null })),
   );
-  const additions = newShifts.map(({ id, siteId, guardId, plannedStart, plannedEnd }): RosterChange => {
-    return { type: 'planned', id, siteId, guardId, plannedStart, plannedEnd };
-  });
-  await announceChanges(write, [...cancellations, ...edits, ...additions]);
+  const additions = newShifts.map((shift): RosterChange => ({ ...shift, type: 'planned' }));
+  await publishRosterChanges(write, [...cancellations, ...edits, ...additions]);
   return newShifts.map(({ id }) => id);
 }

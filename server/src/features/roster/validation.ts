@@ -9,12 +9,12 @@ import { ApiError, createFieldError, createNotFoundError } from '../../http/api-
 import { findOverlaps, type Overlap } from './overlaps.ts';
 import type { ShiftPlan } from './plan.ts';
 
-interface FieldError {
+interface PlanFieldError {
   field: keyof ShiftInput;
   code: ErrorCode;
 }
 
-type PlanError = FieldError & Overlap;
+type PlanError = PlanFieldError & Overlap;
 type References = Awaited<ReturnType<typeof loadReferences>>;
 
 function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
@@ -70,7 +70,7 @@ function findGuardError({ current, next }: ShiftPlan, { users }: References): Er
   return user.role === 'guard' && user.active ? null : 'not_an_active_guard';
 }
 
-function findFieldErrors(plan: ShiftPlan, references: References): FieldError[] {
+function findFieldErrors(plan: ShiftPlan, references: References): PlanFieldError[] {
   const results = [
     ['siteId', findSiteError(plan, references)],
     ['routeId', findRouteError(plan, references)],

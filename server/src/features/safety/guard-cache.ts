@@ -20,7 +20,7 @@ function loadSosSignals(database: Database, { caller, shiftIds }: CacheScope): P
     .where('alerts.orgId', '=', caller.orgId)
     .where('alerts.guardId', '=', caller.userId)
     .where('alerts.type', '=', 'sos')
-    .where((eb) => eb('alerts.status', '<>', 'resolved').or(matchAny('alerts.shiftId', shiftIds)))
+    .where((eb) => eb('alerts.status', '!=', 'resolved').or(matchAny('alerts.shiftId', shiftIds)))
     .orderBy('occurredAt')
     .orderBy('sosSignals.id')
     .execute();

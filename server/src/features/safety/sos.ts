@@ -15,7 +15,7 @@ async function openSosAlert(write: Write, shift: ShiftRow, occurredAt: Instant):
   const alert = await selectAlertsForUpdate(write)
     .where('shiftId', '=', shift.id)
     .where('type', '=', 'sos')
-    .where('status', '<>', 'resolved')
+    .where('status', '!=', 'resolved')
     .executeTakeFirst();
   if (alert === undefined) return insertAlert(write, shift, { type: 'sos', since: occurredAt, roundIndex: null });
   const escalatesAt = alert.escalatesAt ?? getEscalationTime('sos', write.now);

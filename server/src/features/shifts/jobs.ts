@@ -7,7 +7,7 @@ import type { Tables } from '../../database/tables.ts';
 import { runWrite, type Write } from '../../database/write.ts';
 import { EVERY_MINUTE, type ScheduledJob } from '../../jobs/definitions.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
-import { updateShiftState } from './queries.ts';
+import { lockShift, updateShiftState } from './queries.ts';
 import type { ShiftRow } from './tables.ts';
 
 type SelectDueShifts = (database: Database) => SelectQueryBuilder<Tables, 'shiftDetails', object>;
@@ -20,13 +20,7 @@ async function updateDueShifts(
 ): Promise<void> {
   for (const { orgId, id } of await selectDueShifts(context.database).select(['orgId', 'id']).execute()) {
     await runWrite(context, { orgId, userId: null }, async (write) => {
-      await write.transaction
-        .selectFrom('shifts')
-        .select('id')
-        .where('orgId', '=', orgId)
-        .where('id', '=', id)
-        .forNoKeyUpdate()
-        .execute();
+      await lockShift(write, id);
       const shift = await selectDueShifts(write.transaction)
         .selectAll()
         .where('orgId', '=', orgId)

@@ -1,9 +1,9 @@
 import { hasCoordinates } from '@patrol/domain/rules/distance';
 import { getShiftSummary } from '@patrol/domain/rules/progress';
-import { addDays, getEarlier, getLater, type Instant } from '@patrol/domain/rules/time';
+import { getEarlier, getLater, type Instant } from '@patrol/domain/rules/time';
 import type { Page } from '@patrol/domain/schemas/lists';
 import type { Shift, ShiftDetail, ShiftListQuery } from '@patrol/domain/schemas/shifts';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
@@ -11,6 +11,7 @@ import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { matchReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
+import { matchPeriodAtAllSites } from '../sites/periods.ts';
 import type { ShiftRow, ShiftTables } from './tables.ts';
 
 export type ShiftActivity = Pick<ShiftRow, 'lastRecordAt' | 'lastLat' | 'lastLng' | 'lastPositionAt'>;
@@ -37,6 +38,26 @@ export async function getAccessibleShift(database: Database, caller: Caller, id:
   return shift;
 }
 
+export async function getShiftDetail(
+  database: Database,
+  caller: Caller,
+  id: string,
+  now: Instant,
+): Promise<ShiftDetail> {
+  return addSummary(await getAccessibleShift(database, caller, id), now);
+}
+
+/** Takes the lock of `lockAccessibleShift` for a job, which has no caller. */
+export async function lockShift({ transaction, orgId }: Write, id: string): Promise<void> {
+  await transaction
+    .selectFrom('shifts')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 /** Reads a shift and keeps others from changing it, or adding passes to it, until the transaction ends. */
 export async function lockAccessibleShift(write: Write, caller: Caller, id: string): Promise<ShiftRow> {
   await write.transaction
@@ -57,11 +78,8 @@ export async function listShifts(database: Database, caller: Caller, query: Shif
     .where(matchFilters({ siteId: query.siteId, guardId: query.guardId, status: query.status }))
     .where(await matchReferredName(database, caller.orgId, query.search, { siteId: 'sites', guardId: 'users' }));
   if (query.date !== undefined) {
-    // The wider range covers every time zone and lets the query use an index.
-    shifts = shifts
-      .where('plannedStart', '>', addDays(query.date, -1))
-      .where('plannedStart', '<', addDays(query.date, 2))
-      .where(sql`(planned_start at time zone timezone)::date`, '=', query.date);
+    const period = { from: query.date, to: query.date };
+    shifts = shifts.where(await matchPeriodAtAllSites(database, caller.orgId, 'shiftDetails', period));
   }
   if (query.startsFrom !== undefined) shifts = shifts.where('plannedStart', '>=', query.startsFrom);
   if (query.startsBefore !== undefined) shifts = shifts.where('plannedStart', '<', query.startsBefore);

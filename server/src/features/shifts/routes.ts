@@ -4,7 +4,7 @@ import { ShiftDetailSchema, ShiftListQuerySchema } from '@patrol/domain/schemas/
 import { STAFF_ROLES } from '@patrol/domain/schemas/users';
 import type { ServerContext } from '../../context.ts';
 import type { Api } from '../../http/api.ts';
-import { addSummary, getAccessibleShift, listShifts } from './queries.ts';
+import { addSummary, getShiftDetail, listShifts } from './queries.ts';
 
 export function registerShiftRoutes(api: Api, context: ServerContext): void {
   api.get(
@@ -29,7 +29,6 @@ export function registerShiftRoutes(api: Api, context: ServerContext): void {
       config: { roles: STAFF_ROLES },
       schema: { summary: 'Get a shift with its summary', params: IdParamsSchema, response: { 200: ShiftDetailSchema } },
     },
-    async ({ caller, params }) =>
-      addSummary(await getAccessibleShift(context.database, caller, params.id), context.getNow()),
+    ({ caller, params }) => getShiftDetail(context.database, caller, params.id, context.getNow()),
   );
 }

@@ -4,7 +4,6 @@ import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';
 import { getChanges } from '../audit/entries.ts';
 import {
-  assertNotArchived,
   getAccessibleRecord,
   insertRecord,
   lockAccessibleRecord,
@@ -12,7 +11,7 @@ import {
   softDeleteRecord,
   updateRecord,
 } from '../records/queries.ts';
-import { assertUnreferenced } from '../records/validation.ts';
+import { assertNotArchived, assertUnreferenced } from '../records/validation.ts';
 import { publishSiteChange } from './queries.ts';
 
 async function assertUsableClient(write: Write, caller: Caller, clientId: string): Promise<void> {

@@ -5,13 +5,8 @@ import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
 import { getChanges } from '../audit/entries.ts';
 import { enqueuePush } from '../push/service.ts';
-import {
-  assertNotArchived,
-  getAccessibleRecord,
-  insertRecord,
-  softDeleteRecord,
-  updateRecord,
-} from '../records/queries.ts';
+import { getAccessibleRecord, insertRecord, softDeleteRecord, updateRecord } from '../records/queries.ts';
+import { assertUsableSite } from '../records/validation.ts';
 import { getAccessibleTask, publishTaskChange } from './queries.ts';
 
 /** A result is the guard's record, so nobody may change or delete its task afterwards. */
@@ -30,7 +25,7 @@ async function notifyAssignee(write: Write, task: Task, titleKey: TranslationKey
 }
 
 export async function createTask(write: Write, caller: Caller, input: TaskInput): Promise<Task> {
-  assertNotArchived(await getAccessibleRecord(write.transaction, caller, 'sites', input.siteId), 'siteId');
+  await assertUsableSite(write, caller, input.siteId);
   const assignee = await getAccessibleRecord(write.transaction, caller, 'users', input.assigneeId);
   if (assignee.role !== 'guard' || !assignee.active) throw createFieldError('assigneeId', 'not_an_active_guard');
   const { id } = await insertRecord(write, 'tasks', { ...input, status: 'assigned' });

@@ -1,7 +1,9 @@
+import type { User } from '@patrol/domain/schemas/users';
 import { sql } from 'kysely';
 import { nanoid } from 'nanoid';
 import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
+import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import { selectUsers } from './queries.ts';
 
@@ -45,7 +47,7 @@ export async function claimAccounts<Input extends { email: string }>(
 }
 
 /** Deletes an account with its sessions and links, unless a profile, deleted or not, still refers to it. */
-export async function deleteUnusedAccount(database: Database, accountId: string): Promise<void> {
+async function deleteUnusedAccount(database: Database, accountId: string): Promise<void> {
   await database
     .deleteFrom('accounts')
     .where('id', '=', accountId)
@@ -53,4 +55,16 @@ export async function deleteUnusedAccount(database: Database, accountId: string)
       not(exists(selectFrom('users').select('id').where('authId', '=', accountId))),
     )
     .execute();
+}
+
+/** Moves a profile to the account of `email`, and deletes its former account. */
+export async function replaceAccount({ transaction, orgId }: Write, user: User, email: string): Promise<void> {
+  const [claim] = await claimAccounts(transaction, [{ email }]);
+  await transaction
+    .updateTable('users')
+    .set({ authId: claim!.authId })
+    .where('orgId', '=', orgId)
+    .where('id', '=', user.id)
+    .execute();
+  await deleteUnusedAccount(transaction, user.authId);
 }

@@ -32,16 +32,16 @@ export async function insertUser(write: Write, input: UserInput): Promise<User> 
   return user!;
 }
 
-/** Creates profiles, in the order of `inputs`, and enqueues their invitations. */
+/** Creates profiles from `inputs`, whose sites and client are already validated, and enqueues their invitations. */
 export async function inviteUsers(write: Write, inputs: UserInput[]): Promise<User[]> {
-  await assertValidRights(write, inputs);
   const users = await insertUsers(write, inputs);
   const requests = users.map(({ authId }) => ({ accountId: authId, purpose: 'invitation' as const }));
   await write.enqueueJobs(sendPasswordLinkJob, requests);
   return users;
 }
 
-export async function inviteUser(write: Write, input: UserInput): Promise<User> {
+export async function inviteUser(write: Write, caller: Caller, input: UserInput): Promise<User> {
+  await assertValidRights(write, caller, input);
   const [user] = await inviteUsers(write, [input]);
   return user!;
 }

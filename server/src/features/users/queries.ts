@@ -7,6 +7,7 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
+import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { getOrganisation } from '../organisation/queries.ts';
 
@@ -52,4 +53,9 @@ export function listUsers(database: Database, caller: Caller, query: UserListQue
     .where(matchSite(query.siteId))
     .where(matchSearch(query.search, ['name', 'email']));
   return fetchPage(users, query, { table: 'users', field: 'name' });
+}
+
+/** Closes the open streams of the user, so that they reconnect with the current rights. */
+export function publishAccessChange(write: Write, userId: string): void {
+  write.publishChange({ topic: 'access', id: userId, siteId: null, guardId: null });
 }

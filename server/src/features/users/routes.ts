@@ -56,7 +56,7 @@ export function registerUserRoutes(api: Api, context: ServerContext): void {
     },
     ({ caller, body }, reply) => {
       reply.code(201);
-      return runWrite(context, caller, (write) => inviteUser(write, body));
+      return runWrite(context, caller, (write) => inviteUser(write, caller, body));
     },
   );
 

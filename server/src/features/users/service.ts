@@ -7,27 +7,11 @@ import { createFieldError } from '../../http/api-error.ts';
 import { getChanges, insertAuditEntry } from '../audit/entries.ts';
 import { lockOrganisation } from '../organisation/queries.ts';
 import { lockAccessibleRecord, softDeleteRecord, updateRecord } from '../records/queries.ts';
-import { claimAccounts, deletePasswordCodes, deleteSessions, deleteUnusedAccount } from './accounts.ts';
+import { deletePasswordCodes, deleteSessions, replaceAccount } from './accounts.ts';
 import { resendInvitation } from './invitations.ts';
-import { getAccessibleUser, getProfile } from './queries.ts';
+import { getAccessibleUser, getProfile, publishAccessChange } from './queries.ts';
 import { assertUserUnreferenced } from './references.ts';
 import { assertLanguageEnabled, assertNotLastAdmin, assertValidRights, normaliseRights } from './validation.ts';
-
-export function publishAccessChange(write: Write, userId: string): void {
-  write.publishChange({ topic: 'access', id: userId, siteId: null, guardId: null });
-}
-
-/** Moves a profile to the account of `email`, and deletes its former account. */
-export async function replaceAccount({ transaction, orgId }: Write, user: User, email: string): Promise<void> {
-  const [claim] = await claimAccounts(transaction, [{ email }]);
-  await transaction
-    .updateTable('users')
-    .set({ authId: claim!.authId })
-    .where('orgId', '=', orgId)
-    .where('id', '=', user.id)
-    .execute();
-  await deleteUnusedAccount(transaction, user.authId);
-}
 
 /** Corrects a mistyped email. After acceptance that would let an admin write records in the user's name. */
 async function redirectInvitation(write: Write, caller: Caller, user: User, email: string): Promise<void> {
@@ -53,7 +37,7 @@ export async function updateUser(
   const user = await getAccessibleUser(transaction, caller, id);
   const edited = { ...user, ...patch };
   assertLanguageEnabled(organisation, patch.language);
-  await assertValidRights(write, [edited]);
+  await assertValidRights(write, caller, edited);
   if (edited.role !== 'admin' || !edited.active) await assertNotLastAdmin(write, user);
 
   const access = { ...normaliseRights(edited), active: edited.active };

@@ -1,13 +1,14 @@
 import type { Language } from '@patrol/domain/locales/catalogues';
 import type { Organisation } from '@patrol/domain/schemas/organisation';
 import type { User } from '@patrol/domain/schemas/users';
-import { matchAny } from '../../database/lists.ts';
+import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';
-import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
+import { ApiError, createFieldError } from '../../http/api-error.ts';
+import { getAccessibleRecord, getAccessibleRecords } from '../records/queries.ts';
 
 type Rights = Pick<User, 'role' | 'siteIds' | 'clientId'>;
 
-/** Drops the sites or the client that the role has no use for, so that a later change of role revives no access. */
+/** Drops the sites or the client that the role has no use for, so that a later change of role restores no access. */
 export function normaliseRights({ role, siteIds, clientId }: Rights): Rights {
   return {
     role,
@@ -16,36 +17,14 @@ export function normaliseRights({ role, siteIds, clientId }: Rights): Rights {
   };
 }
 
-async function assertRecordsExist(write: Write, entity: 'site' | 'client', ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  const rows = await write.transaction
-    .selectFrom(`${entity}s`)
-    .select('id')
-    .where('orgId', '=', write.orgId)
-    .where('deletedAt', 'is', null)
-    .where(matchAny('id', ids))
-    // The lock keeps a concurrent request from deleting them before this one commits.
-    .forKeyShare()
-    .execute();
-  const existingIds = new Set(rows.map(({ id }) => id));
-  const unknownId = ids.find((id) => !existingIds.has(id));
-  if (unknownId !== undefined) throw createNotFoundError(entity, unknownId);
-}
-
-export async function assertValidRights(write: Write, users: Rights[]): Promise<void> {
-  if (users.some(({ role, clientId }) => role === 'client' && clientId === null)) {
-    throw createFieldError('clientId', 'client_required');
-  }
-  await assertRecordsExist(
-    write,
-    'client',
-    users.flatMap(({ clientId }) => clientId ?? []),
-  );
-  await assertRecordsExist(
-    write,
-    'site',
-    users.flatMap(({ siteIds }) => siteIds),
-  );
+export async function assertValidRights(
+  write: Write,
+  caller: Caller,
+  { role, siteIds, clientId }: Rights,
+): Promise<void> {
+  if (role === 'client' && clientId === null) throw createFieldError('clientId', 'client_required');
+  if (clientId !== null) await getAccessibleRecord(write.transaction, caller, 'clients', clientId);
+  await getAccessibleRecords(write.transaction, caller, 'sites', siteIds);
 }
 
 export function assertLanguageEnabled({ languages }: Organisation, language: Language | undefined): void {

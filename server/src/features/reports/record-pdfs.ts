@@ -6,27 +6,27 @@ import type { Download } from '../../download.ts';
 import { createLocaliser } from '../../localiser.ts';
 import { loadPhotos } from '../../pdf/load-photos.ts';
 import { renderPdf } from '../../pdf/render.ts';
-import { getAccessibleEvent, selectAccessibleEvents } from '../events/queries.ts';
-import { listTimelineEntries } from '../events/timeline.ts';
+import { matchEnabledEventTypes, selectAccessibleEvents } from '../events/queries.ts';
+import { getEventDetail } from '../events/timeline.ts';
+import { getOrganisation } from '../organisation/queries.ts';
 import { selectAccessiblePasses } from '../passes/queries.ts';
-import { addSummary, getAccessibleShift } from '../shifts/queries.ts';
-import { getCheckpointNames } from './queries.ts';
-import { getOrganisationName } from './service.ts';
+import { getNamesById } from '../records/names.ts';
+import { getShiftDetail } from '../shifts/queries.ts';
 
-export async function printShift(context: ServerContext, caller: Caller, id: string): Promise<Download> {
+export async function renderShiftPdf(context: ServerContext, caller: Caller, id: string): Promise<Download> {
   const { database } = context;
   const generatedAt = context.getNow();
-  const shift = addSummary(await getAccessibleShift(database, caller, id), generatedAt);
+  const shift = await getShiftDetail(database, caller, id, generatedAt);
   const events = await selectAccessibleEvents(database, caller)
     .where('events.shiftId', '=', id)
-    .$if(!caller.modules.includes('visitors'), (query) => query.where('events.type', '!=', 'visit'))
+    .where(matchEnabledEventTypes(caller))
     .orderBy('events.createdAt')
     .execute();
   const content = await renderPdf('shift', caller.language, {
-    organisationName: await getOrganisationName(database, caller),
+    organisationName: (await getOrganisation(database, caller.orgId)).name,
     generatedAt,
     shift,
-    checkpointNames: await getCheckpointNames(database, caller, shift.routePlan?.checkpointIds ?? []),
+    checkpointNames: await getNamesById(database, caller, 'checkpoints', shift.routePlan?.checkpointIds ?? []),
     passes: await selectAccessiblePasses(database, caller)
       .where('passes.shiftId', '=', id)
       .orderBy('passes.scannedAt')
@@ -39,13 +39,13 @@ export async function printShift(context: ServerContext, caller: Caller, id: str
   return { name: `${t('reports.pdf.shiftReport')} ${shift.siteName} ${date}`, format: 'pdf', content };
 }
 
-export async function printEvent(context: ServerContext, caller: Caller, id: string): Promise<Download> {
+export async function renderEventPdf(context: ServerContext, caller: Caller, id: string): Promise<Download> {
   const { database } = context;
-  const event = await getAccessibleEvent(database, caller, id);
+  const event = await getEventDetail(database, caller, id);
   const content = await renderPdf('event', caller.language, {
-    organisationName: await getOrganisationName(database, caller),
+    organisationName: (await getOrganisation(database, caller.orgId)).name,
     generatedAt: context.getNow(),
-    event: { ...event, timeline: await listTimelineEntries(database, event) },
+    event,
     photos: await loadPhotos(context.mediaStorage, [event], 'large'),
   });
   return {
