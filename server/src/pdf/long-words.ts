@@ -1,5 +1,5 @@
 /** The keys through which a pdfmake node holds text. Others hold images, links and styles. */
-const TEXT_KEYS = new Set(['body', 'columns', 'content', 'stack', 'table', 'text']);
+export const TEXT_KEYS = new Set(['body', 'columns', 'content', 'stack', 'table', 'text']);
 const LONG_WORD = /[^ \n]{100,}/gu;
 const WORD_SEGMENT = /.{20}/gsu;
 const ZERO_WIDTH_SPACE = '\u200B';

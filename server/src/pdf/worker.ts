@@ -8,6 +8,7 @@ import { createEventDocument } from '../features/reports/event-document.ts';
 import { createReportDocument } from '../features/reports/report-document.ts';
 import { createShiftDocument } from '../features/reports/shift-document.ts';
 import { createLocaliser } from '../localiser.ts';
+import { fitsLayoutCache } from './layout-cache.ts';
 import { breakLongWords } from './long-words.ts';
 import { COLORS } from './theme.ts';
 
@@ -47,5 +48,6 @@ pdfmake.setLocalAccessPolicy((filePath) => Object.values(fontPaths).includes(fil
 export default function runPdfTask<Kind extends PdfKind>({ kind, language, input }: PdfTask<Kind>): Promise<Buffer> {
   const definition = breakLongWords(DOCUMENT_FACTORIES[kind](createLocaliser(language), input));
   const defaultStyle = { font: 'IBMPlexSans', fontSize: 9, color: COLORS.text };
-  return pdfmake.createPdf({ pageSize: 'A4', language, defaultStyle, ...definition }).getBuffer();
+  const options = { fontLayoutCache: fitsLayoutCache(definition) };
+  return pdfmake.createPdf({ pageSize: 'A4', language, defaultStyle, ...definition }, options).getBuffer();
 }
