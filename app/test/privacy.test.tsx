@@ -72,7 +72,6 @@ test('an admin erases a visitor', async () => {
 test('the notice of a first sign-in stays dismissed after an offline restart', async () => {
   const { phone } = await launchGuardApp(backend);
   phone.network.goOffline();
-  await pressText(NOTICE_TITLE);
   await pressButton('Got it');
   await waitFor(() => expect(screen.queryByText(NOTICE_TITLE)).toBeNull());
 
@@ -84,7 +83,6 @@ test('the notice of a first sign-in stays dismissed after an offline restart', a
 
 test('Settings still says what is recorded after the notice was dismissed', async () => {
   await launchGuardApp(backend);
-  await pressText(NOTICE_TITLE);
   await pressButton('Got it');
 
   await openTab('Settings');

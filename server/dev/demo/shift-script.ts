@@ -65,7 +65,7 @@ function scriptPasses(shift: Shift, checkpoints: Checkpoint[]): ScriptedOperatio
   );
 }
 
-function scriptEvents(shift: Shift, location: object): ScriptedOperation[] {
+function scriptOtherRecords(shift: Shift, location: object): ScriptedOperation[] {
   const operations = [];
   const report = REPORTS[Math.floor(getSeededRandom(shift, 'report') * REPORTS.length * 6)];
   if (report !== undefined) {
@@ -91,6 +91,11 @@ function scriptEvents(shift: Shift, location: object): ScriptedOperation[] {
       }),
     );
   }
+  if (drawNumber(shift, 'message') < 0.03) {
+    const sentAt = addMinutes(shift.plannedStart, 45);
+    const message = { sentAt, body: 'A lorry is waiting at the gate without papers. May I let it in?', ...location };
+    operations.push(buildOperation(shift, 'message', 'createMessage', sentAt, message));
+  }
   return operations;
 }
 
@@ -104,7 +109,7 @@ export function scriptShift(shift: Shift, checkpoints: Checkpoint[]): ScriptedOp
   const endedAt = addMinutes(shift.plannedEnd, 5 * getSeededRandom(shift, 'end'));
   return [
     buildOperation(shift, 'start', 'startShift', startedAt, { occurredAt: startedAt, ...location }),
-    ...[...scriptPasses(shift, checkpoints), ...scriptEvents(shift, location)].filter(
+    ...[...scriptPasses(shift, checkpoints), ...scriptOtherRecords(shift, location)].filter(
       ({ occurredAt }) => occurredAt > startedAt && occurredAt < endedAt,
     ),
     buildOperation(shift, 'end', 'endShift', endedAt, {

@@ -38,12 +38,7 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
   // Nothing may push an SOS or an urgent event off the first screen.
   const hasUrgentRecord = dashboard.urgentAlertCount + dashboard.urgentEventCount > 0;
   const areCountsDeferred = hasUrgentRecord && !isDesktop;
-  const livePanels = (
-    <>
-      <LiveShiftsPanel liveShifts={dashboard.liveShifts} now={now} />
-      <DashboardMap dashboard={dashboard} now={now} />
-    </>
-  );
+  const liveShiftsPanel = <LiveShiftsPanel liveShifts={dashboard.liveShifts} now={now} />;
   return (
     <>
       {!hasUrgentRecord && <SetupPrompts />}
@@ -54,7 +49,8 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
           <OpenEventsPanel />
           {areCountsDeferred && <CountStrip dashboard={dashboard} />}
           {hasUrgentRecord && <SetupPrompts />}
-          {!isDesktop && livePanels}
+          {!isDesktop && liveShiftsPanel}
+          <DashboardMap dashboard={dashboard} now={now} />
           <UpcomingShiftsPanel title={t('dashboard.dueShifts')} shifts={dashboard.dueShifts} now={now} />
           <UpcomingShiftsPanel title={t('dashboard.unassignedShifts')} shifts={dashboard.unassignedShifts} now={now} />
           {dashboard.rejectedOperationCount > 0 && (
@@ -71,7 +67,7 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
         </Column>
         {isDesktop && (
           <Column fill gap="lg">
-            {livePanels}
+            {liveShiftsPanel}
           </Column>
         )}
       </Row>

@@ -1,9 +1,7 @@
-import { useState } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { defineTable } from '../../store/local-store.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Dialog } from '../../ui/Dialog.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
@@ -13,51 +11,29 @@ import { useGuardClient, useLocalRows } from '../outbox/use-guard-client.ts';
 /** Has a row once this guard has dismissed the notice on this phone. */
 const dismissalTable = defineTable<true>('privacyNoticeDismissal');
 
-function RecordedDataText() {
+export function RecordedDataPanel({ children }: PropsWithChildren) {
   const t = useTranslate();
   const { organisation } = useProfile();
   return (
-    <>
+    <Panel title={t('privacy.notice.title')}>
       <Text>{t('privacy.notice.records')}</Text>
       <Text>{t('privacy.notice.location')}</Text>
       <Text>{t('privacy.notice.readers', { organisation: organisation.name })}</Text>
-    </>
-  );
-}
-
-export function RecordedDataPanel() {
-  const t = useTranslate();
-  return (
-    <Panel title={t('privacy.notice.title')}>
-      <RecordedDataText />
+      {children}
     </Panel>
   );
 }
 
-/** A row that stays until the guard has read the notice, so that it never stands between them and their shift. */
+/** A panel and not a dialog, so that it never stands between a guard and their shift. */
 export function PrivacyNotice() {
   const t = useTranslate();
   const { store } = useGuardClient();
   const isDismissed = useLocalRows(dismissalTable).length > 0;
-  const [isOpen, setIsOpen] = useState(false);
-  const [dismissNotice] = useAction(() => {
-    setIsOpen(false);
-    return store.commitChanges(() => [dismissalTable.putRow('dismissed', true)]);
-  });
-  const title = t('privacy.notice.title');
+  const [dismissNotice] = useAction(() => store.commitChanges(() => [dismissalTable.putRow('dismissed', true)]));
   if (isDismissed) return null;
   return (
-    <Panel tone="info" isFlush>
-      <ListRow icon="shield-lock-outline" tone="info" title={title} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Dialog
-          title={title}
-          onClose={() => setIsOpen(false)}
-          actions={<Button variant="primary" label={t('privacy.notice.dismiss')} onPress={dismissNotice} />}
-        >
-          <RecordedDataText />
-        </Dialog>
-      )}
-    </Panel>
+    <RecordedDataPanel>
+      <Button label={t('privacy.notice.dismiss')} onPress={dismissNotice} />
+    </RecordedDataPanel>
   );
 }
