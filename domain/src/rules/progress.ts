@@ -47,15 +47,16 @@ export function evaluatePasses<Input extends ScannedPass>(
   shift: PatrolShift,
   passes: Input[],
 ): (Input & PassEvaluation)[] {
-  const rounds = getShiftRounds(shift);
+  const { routePlan } = shift;
+  const rounds: Round[] = [];
   return passes.map((pass) => {
     const flags = pass.flags.filter((flag) => flag !== 'outside_shift');
-    const roundIndex = shift.routePlan === null ? 0 : getRoundIndex(shift, shift.routePlan, pass.scannedAt);
-    const round = rounds[roundIndex];
-    if (round === undefined || isOutsideShift(shift, pass.scannedAt)) {
+    if (routePlan === null || isOutsideShift(shift, pass.scannedAt)) {
       return { ...pass, roundIndex: null, state: null, flags: [...flags, 'outside_shift'] };
     }
-    return { ...pass, roundIndex, state: pass.scannedAt <= round.dueAt ? 'passed' : 'late', flags };
+    const roundIndex = getRoundIndex(shift, routePlan, pass.scannedAt);
+    rounds[roundIndex] ??= getRound(shift, routePlan, roundIndex);
+    return { ...pass, roundIndex, state: pass.scannedAt <= rounds[roundIndex].dueAt ? 'passed' : 'late', flags };
   });
 }
 

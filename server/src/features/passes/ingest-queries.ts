@@ -4,10 +4,10 @@ import type { Pass } from '@patrol/domain/schemas/passes';
 import type { Operation } from '@patrol/domain/schemas/sync';
 import type { Caller } from '../../access/caller.ts';
 import type { BatchedStatement, RunBatched } from '../../database/batched-statement.ts';
-import type { ShiftActivity } from '../shifts/queries.ts';
+import type { LastActivity } from '../shifts/queries.ts';
 import type { OperationSource } from '../sync/operation.ts';
 
-export interface IngestState extends PatrolShift, ShiftProgress, ShiftActivity {
+export interface IngestState extends PatrolShift, ShiftProgress, LastActivity {
   id: string;
   siteId: string;
   rowVersion: string;
@@ -102,7 +102,7 @@ export async function insertPasses(
   runBatched: RunBatched,
   { caller, serverTime: syncedAt }: OperationSource,
   { id: shiftId, rowVersion }: IngestState,
-  values: ShiftProgress & ShiftActivity & { passes: NewPass[] },
+  values: ShiftProgress & LastActivity & { passes: NewPass[] },
 ): Promise<boolean> {
   const input = { orgId: caller.orgId, guardId: caller.userId, shiftId, rowVersion, syncedAt, ...values };
   return (await runBatched(INSERT_PASSES, input)) !== undefined;

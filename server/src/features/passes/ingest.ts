@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import { resolveShiftAlerts } from '../alerts/resolution.ts';
-import { addActivity, type ShiftActivity } from '../shifts/queries.ts';
+import { addActivity, type LastActivity } from '../shifts/queries.ts';
 import { createReplayError, type OperationSource, type ReceivedOperation } from '../sync/operation.ts';
 import { type IngestState, insertPasses, type NewPass, selectIngestState } from './ingest-queries.ts';
 
@@ -69,7 +69,7 @@ export async function ingestPasses(
   const { rejections, passes } = inspectOperations(shift, source, operations);
   if (passes.length === 0) return rejections;
 
-  let activity: ShiftActivity = shift;
+  let activity: LastActivity = shift;
   for (const { scannedAt, lat, lng } of passes) {
     activity = addActivity(activity, { occurredAt: scannedAt, lat, lng }, serverTime);
   }

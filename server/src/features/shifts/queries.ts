@@ -14,7 +14,7 @@ import { createNotFoundError } from '../../http/api-error.ts';
 import { matchPeriodAtAllSites } from '../sites/periods.ts';
 import type { ShiftRow, ShiftTables } from './tables.ts';
 
-export type ShiftActivity = Pick<ShiftRow, 'lastRecordAt' | 'lastLat' | 'lastLng' | 'lastPositionAt'>;
+export type LastActivity = Pick<ShiftRow, 'lastRecordAt' | 'lastLat' | 'lastLng' | 'lastPositionAt'>;
 
 interface FieldAction {
   occurredAt: Instant;
@@ -108,7 +108,7 @@ export async function updateShiftState(
   publishShiftChange(write, shift);
 }
 
-export function addActivity(activity: ShiftActivity, action: FieldAction, now: Instant): ShiftActivity {
+export function addActivity(activity: LastActivity, action: FieldAction, now: Instant): LastActivity {
   // A device clock that runs ahead must not postpone the automatic end or a welfare alert.
   const occurredAt = getEarlier(action.occurredAt, now);
   const lastRecordAt = getLater(occurredAt, activity.lastRecordAt);
