@@ -2,7 +2,7 @@ import type { Pass } from '../schemas/passes.ts';
 import type { RoutePlan } from '../schemas/routes.ts';
 import type { CheckpointState, Shift, ShiftSummary } from '../schemas/shifts.ts';
 import { getPercentRoundedDown, getPercentRoundedHalfUp } from './percent.ts';
-import { countRounds, getRoundIndex, getRounds, type Round } from './rounds.ts';
+import { countRounds, getRound, getRoundIndex, getRounds, type Round } from './rounds.ts';
 import type { Instant } from './time.ts';
 
 /** What a shift stores about its passes, so that no summary has to read them. */

@@ -21,23 +21,18 @@ import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
 import { ExactAlarmPrompt } from '../safety/ExactAlarmPrompt.tsx';
 import { SiteBriefing } from '../safety/SiteBriefing.tsx';
 import { WelfareCheckPanel } from '../safety/WelfareCheckPanel.tsx';
+import { formatShiftDayAndTimes } from '../shifts/shift-labels.ts';
 import { VisitorsButton } from '../visits/VisitorsButton.tsx';
-import { LocationWatch } from './LocationWatch.tsx';
+import { LocationWatch } from '../location/LocationWatch.tsx';
 import { RoundStatus } from './RoundStatus.tsx';
 import { canStartShift, StartShiftButton } from './StartShiftButton.tsx';
 import { ShiftStatusChip } from './StateChips.tsx';
 import { useCurrentRound, useLocalShifts } from './use-local-shifts.ts';
 
-function useScheduleFormatter(): (shift: Shift) => string {
-  const { formatDay, formatTimeRange } = useFormatter();
-  return ({ plannedStart, plannedEnd, timezone }) =>
-    `${formatDay(plannedStart, timezone)} · ${formatTimeRange(plannedStart, plannedEnd, timezone)}`;
-}
-
 /** Answers "where am I posted?". */
 function PostPanel({ shift }: { shift: Shift }) {
   const t = useTranslate();
-  const formatSchedule = useScheduleFormatter();
+  const formatter = useFormatter();
   const round = useCurrentRound(shift);
   const hasLargeText = useHasLargeText();
   const isPatrolling = shift.status === 'active' && round !== null;
@@ -51,7 +46,7 @@ function PostPanel({ shift }: { shift: Shift }) {
           </Column>
         </Row>
         <Text variant="readout" color="muted">
-          {formatSchedule(shift)}
+          {formatShiftDayAndTimes(formatter, shift)}
         </Text>
         {!isPatrolling && <Text color="muted">{shift.routeName ?? t('guard.home.noRoute')}</Text>}
       </Column>
@@ -61,7 +56,7 @@ function PostPanel({ shift }: { shift: Shift }) {
 }
 
 function ShiftListPanel({ title, shifts }: { title: string; shifts: Shift[] }) {
-  const formatSchedule = useScheduleFormatter();
+  const formatter = useFormatter();
   if (shifts.length === 0) return null;
   return (
     <Panel title={title} isFlush>
@@ -69,7 +64,7 @@ function ShiftListPanel({ title, shifts }: { title: string; shifts: Shift[] }) {
         <ListRow
           key={shift.id}
           title={shift.siteName}
-          subtitle={formatSchedule(shift)}
+          subtitle={formatShiftDayAndTimes(formatter, shift)}
           trailing={<ShiftStatusChip shift={shift} />}
         />
       ))}
