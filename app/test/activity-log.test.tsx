@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildPass, buildStart } from '../../server/test/support/operations.ts';
 import { pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -10,7 +10,7 @@ async function openActivityLog(query = '') {
   const { admin, guard, site, shift, checkpoints } = await backend.createAgency(backend.server);
   await guard.syncOperations(buildStart(shift), buildPass(shift, checkpoints[0]));
   await admin.patch(`/sites/${site.id}`, { welfareCheckMinutes: 90, version: site.version });
-  await launchApp(createPhone(backend), { url: `/activity-log${query}`, signedInAs: admin });
+  return launchAppAs(backend, admin, `/activity-log${query}`);
 }
 
 test('an entry reads as a sentence and shows what changed', async () => {
@@ -45,4 +45,13 @@ test('a date range before the first entry matches nothing', async () => {
   await openActivityLog('?from=2020-01-01&to=2020-01-31');
 
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});
+
+test('the exported file is named after the list', async () => {
+  const phone = await openActivityLog();
+  await pressButton('Filters and actions');
+
+  await pressButton('Export CSV');
+
+  await waitFor(() => expect(phone.files.savedFiles).toMatchObject([{ name: 'Activity log.csv' }]));
 });

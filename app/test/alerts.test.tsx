@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildOperation } from '../../server/test/support/operations.ts';
+import { buildSos } from '../../server/test/support/operations.ts';
 import { fillField, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
@@ -13,8 +13,7 @@ async function launchWithAlerts(url) {
   const phone = createPhone(backend);
   const agency = await backend.createAgency(backend.server);
   const { guard, supervisor, shift } = agency;
-  const payload = { shiftId: shift.id, occurredAt: shift.plannedStart, ...backend.SITE_COORDINATES };
-  const sendSos = () => guard.syncOperations(buildOperation('triggerSos', payload));
+  const sendSos = () => guard.syncOperations(buildSos(shift, backend.SITE_COORDINATES));
   await sendSos();
   const [sosAlert] = (await supervisor.get('/alerts')).items;
   backend.server.clock.advanceMinutes(16);

@@ -1,35 +1,23 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildEvent, buildOperation, buildPass, buildStart } from '../../server/test/support/operations.ts';
+import { buildEvent, buildPass, buildSos, buildStart } from '../../server/test/support/operations.ts';
 import { pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs, launchPortal } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
-
-function buildSos(shift) {
-  return buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart });
-}
-
-async function launchPortal(url = '/dashboard') {
-  const agency = await backend.createAgency(backend.server);
-  const phone = createPhone(backend);
-  await launchApp(phone, { signedInAs: agency.supervisor, url });
-  return { ...agency, phone };
-}
 
 /** Opens a page other than the Dashboard while one urgent event is unacknowledged. */
 async function launchWithUrgentEvent() {
   const agency = await backend.createAgency(backend.server);
   const urgentEvent = buildEvent(agency.shift, { severity: 3 });
   await agency.guard.syncOperations(buildStart(agency.shift), urgentEvent);
-  const phone = createPhone(backend);
-  await launchApp(phone, { signedInAs: agency.supervisor, url: '/settings' });
+  const phone = await launchAppAs(backend, agency.supervisor, '/settings');
   await screen.findByText('Urgent event · Harbour depot');
   return { ...agency, phone, urgentEvent };
 }
 
 test('a shift that has not started is listed as due', async () => {
-  await launchPortal();
+  await launchPortal(backend, 'supervisor', '/dashboard');
 
   expect(await screen.findByText('Due to start')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 Not started')).toBeOnTheScreen();
@@ -37,7 +25,7 @@ test('a shift that has not started is listed as due', async () => {
 });
 
 test('a pass updates the round and the progress of its live shift', async () => {
-  const { guard, shift, checkpoints } = await launchPortal();
+  const { guard, shift, checkpoints } = await launchPortal(backend, 'supervisor', '/dashboard');
   await screen.findByText('Nobody is on duty');
 
   await guard.syncOperations(buildStart(shift), buildPass(shift, checkpoints[0]));
@@ -47,7 +35,7 @@ test('a pass updates the round and the progress of its live shift', async () => 
 });
 
 test("a guard's marker that overlaps the site's is reached through a list", async () => {
-  const { guard, shift } = await launchPortal();
+  const { guard, shift } = await launchPortal(backend, 'supervisor', '/dashboard');
   await guard.syncOperations(buildStart(shift, backend.SITE_COORDINATES));
 
   await pressButton(/^Group of 2: Harbour depot, Gina Guard/);
@@ -57,7 +45,7 @@ test("a guard's marker that overlaps the site's is reached through a list", asyn
 });
 
 test('the map stops fitting its markers after the user has moved it, until asked to', async () => {
-  const { guard, shift } = await launchPortal();
+  const { guard, shift } = await launchPortal(backend, 'supervisor', '/dashboard');
   await fireEvent(await screen.findByTestId('map'), 'userMove');
 
   await guard.syncOperations(buildStart(shift, { lat: 53, lng: 14 }));
@@ -69,7 +57,7 @@ test('the map stops fitting its markers after the user has moved it, until asked
 });
 
 test('rejected operations are reached from the Dashboard', async () => {
-  const { guard, shift } = await launchPortal();
+  const { guard, shift } = await launchPortal(backend, 'supervisor', '/dashboard');
   await guard.syncOperations(buildStart(shift), buildEvent(shift, { severity: 9, text: 'Fence is cut' }));
 
   await pressText('Records not accepted');
@@ -108,7 +96,7 @@ test('an SOS that is repeated after its acknowledgement plays the sound again', 
 });
 
 test('on a phone an SOS precedes the counts', async () => {
-  const { guard, shift } = await launchPortal();
+  const { guard, shift } = await launchPortal(backend, 'supervisor', '/dashboard');
 
   await guard.syncOperations(buildSos(shift));
   await screen.findByText('SOS · Harbour depot');
@@ -117,7 +105,7 @@ test('on a phone an SOS precedes the counts', async () => {
 });
 
 test('a count opens its list with the matching filter', async () => {
-  await launchPortal();
+  await launchPortal(backend, 'supervisor', '/dashboard');
 
   await pressButton('0 On duty', 'link');
 

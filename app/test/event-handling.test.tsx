@@ -42,6 +42,15 @@ test('a note appears in the timeline and empties its field', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
 });
 
+test('opening the shift asks before it discards a typed note', async () => {
+  await launchWithIncident();
+  await fillField('Note', 'Police called');
+
+  await pressButton('Open shift');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('closing records the outcome', async () => {
   await launchWithIncident();
 

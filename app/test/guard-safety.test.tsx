@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, launchGuardApp, launchOnDuty, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp, terminateApp } from './support/phone.tsx';
+import { launchAppAs } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -136,7 +137,7 @@ describe('site briefing', () => {
   test("the supervisor sees the guard's confirmation on the site", async () => {
     const { supervisor, site } = await confirmInstructions();
 
-    await launchApp(createPhone(backend), { signedInAs: supervisor, url: `/sites/${site.id}` });
+    await launchAppAs(backend, supervisor, `/sites/${site.id}`);
 
     expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { registerPushDevice } from '../../server/test/support/push.ts';
-import { fillField, launchOnDuty, openTab, pressButton, scanQrCode } from './support/actions.ts';
+import { fillField, launchOnDuty, openTab, pressButton, scanCheckpoint } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
 import { draftIncident, sendReport, takePhoto } from './support/report-actions.ts';
@@ -35,10 +35,7 @@ test('acceptance 4: two scans and an incident made offline sync once with their 
   backend.server.clock.setTime(capturedAt);
   phone.network.goOffline();
   await pressButton('Scan checkpoints');
-  for (const { qrValue, name } of checkpoints.slice(0, 2)) {
-    await scanQrCode(qrValue);
-    await screen.findByText(new RegExp(`^${name} · `));
-  }
+  for (const checkpoint of checkpoints.slice(0, 2)) await scanCheckpoint(checkpoint);
   router.back();
   await draftIncident();
   await sendReport();

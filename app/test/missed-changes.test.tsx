@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildOperation } from '../../server/test/support/operations.ts';
+import { buildSos } from '../../server/test/support/operations.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
 
@@ -18,7 +18,7 @@ test('an SOS that the event stream does not report is shown after 30 s', async (
   await launchApp(phone, { signedInAs: supervisor, url: '/settings' });
   await waitFor(() => expect(isListLoaded).toBe(true));
 
-  await guard.syncOperations(buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart }));
+  await guard.syncOperations(buildSos(shift));
 
   await waitFor(() => {
     phone.clock.fireTimers(30_000);

@@ -1,6 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { fillField, launchGuardApp, launchOnDuty, pressButton, scanQrCode, tapNfcTag } from './support/actions.ts';
+import {
+  fillField,
+  launchGuardApp,
+  launchOnDuty,
+  pressButton,
+  scanCheckpoint,
+  scanQrCode,
+  tapNfcTag,
+} from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchApp } from './support/phone.tsx';
 
@@ -12,11 +20,6 @@ async function openRouteRun(agencyOptions = {}) {
   const getPasses = async () => (await scenario.admin.get(`/passes?shiftId=${scenario.shift.id}`)).items;
   const getShift = () => scenario.admin.get(`/shifts/${scenario.shift.id}`);
   return { ...scenario, getPasses, getShift };
-}
-
-async function scanCheckpoint({ qrValue, name }) {
-  await scanQrCode(qrValue);
-  await screen.findByText(new RegExp(`^${name} · `));
 }
 
 async function endShift() {

@@ -1,29 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs, launchPortal, saveForm } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
-async function openPage(signedInAs, url) {
-  const phone = createPhone(backend);
-  await launchApp(phone, { signedInAs, url });
-  return phone;
-}
-
-async function openAgencyPage(url) {
-  const agency = await backend.createAgency(backend.server);
-  return { ...agency, phone: await openPage(agency.admin, url) };
-}
-
-async function saveForm() {
-  await pressButton('Save');
-  await screen.findByText('Saved');
-}
-
 test('an admin adds the first site at the position of the phone', async () => {
   const admin = await backend.createAdmin(backend.server);
-  const phone = await openPage(admin, '/sites');
+  const phone = await launchAppAs(backend, admin, '/sites');
   phone.locationProvider.setLocation({ lat: 53.5412345678, lng: 9.98 });
 
   await pressButton('Add first site');
@@ -37,7 +21,7 @@ test('an admin adds the first site at the position of the phone', async () => {
 });
 
 test('a time zone is found by its city', async () => {
-  const { admin, site } = await openAgencyPage('/sites');
+  const { admin, site } = await launchPortal(backend, 'admin', '/sites');
 
   await pressText('Harbour depot');
   await pressButton('Time zone: Europe/Berlin');
@@ -49,7 +33,7 @@ test('a time zone is found by its city', async () => {
 });
 
 test('a contact is added to a site', async () => {
-  const { admin, site } = await openAgencyPage('/sites');
+  const { admin, site } = await launchPortal(backend, 'admin', '/sites');
 
   await pressText('Harbour depot');
   await pressButton('Add contact');
@@ -61,7 +45,7 @@ test('a contact is added to a site', async () => {
 });
 
 test('a site’s labels are saved as a PDF', async () => {
-  const { phone } = await openAgencyPage('/sites');
+  const { phone } = await launchPortal(backend, 'admin', '/sites');
 
   await pressText('Harbour depot');
   await pressButton('Print labels');
@@ -71,7 +55,7 @@ test('a site’s labels are saved as a PDF', async () => {
 
 test('a supervisor reads a site without a way to edit it', async () => {
   const { supervisor } = await backend.createAgency(backend.server);
-  await openPage(supervisor, '/sites');
+  await launchAppAs(backend, supervisor, '/sites');
 
   await pressText('Harbour depot');
 
@@ -80,7 +64,7 @@ test('a supervisor reads a site without a way to edit it', async () => {
 });
 
 test('a stale edit overwrites nothing, and can be repeated after reloading', async () => {
-  const { admin, client } = await openAgencyPage('/clients');
+  const { admin, client } = await launchPortal(backend, 'admin', '/clients');
   await pressText('Hanse Logistics');
   await fillField('Contact details', 'Ask for Mia');
   await admin.patch(`/clients/${client.id}`, { version: 1, name: 'Hanse Freight' });
@@ -96,7 +80,7 @@ test('a stale edit overwrites nothing, and can be repeated after reloading', asy
 test('an unused record is deleted after a confirmation', async () => {
   const admin = await backend.createAdmin(backend.server);
   await admin.post('/clients', { name: 'Former client' });
-  await openPage(admin, '/clients');
+  await launchAppAs(backend, admin, '/clients');
 
   await pressText('Former client');
   await pressButton('Delete');
@@ -106,7 +90,7 @@ test('an unused record is deleted after a confirmation', async () => {
 });
 
 test('deleting a record that is in use offers to archive it', async () => {
-  const { admin, client } = await openAgencyPage('/clients');
+  const { admin, client } = await launchPortal(backend, 'admin', '/clients');
 
   await pressText('Hanse Logistics');
   await pressButton('Delete');
@@ -120,7 +104,7 @@ test('deleting a record that is in use offers to archive it', async () => {
 test('saving a record that was just restored does not archive it again', async () => {
   const admin = await backend.createAdmin(backend.server);
   const client = await admin.post('/clients', { name: 'Former client', archived: true });
-  await openPage(admin, '/clients');
+  await launchAppAs(backend, admin, '/clients');
 
   await pressButton('Filters and actions');
   await pressButton('Archived', 'checkbox');
@@ -133,7 +117,7 @@ test('saving a record that was just restored does not archive it again', async (
 });
 
 test('a route’s checkpoints are reordered', async () => {
-  const { admin, route, checkpoints } = await openAgencyPage('/routes');
+  const { admin, route, checkpoints } = await launchPortal(backend, 'admin', '/routes');
 
   await pressText('Perimeter');
   await pressButton('Move Server room up');
@@ -144,7 +128,7 @@ test('a route’s checkpoints are reordered', async () => {
 });
 
 test('the route form shows the rounds of a sample night', async () => {
-  await openAgencyPage('/routes');
+  await launchPortal(backend, 'admin', '/routes');
 
   await pressText('Perimeter');
   await fillField('Time allowed for a round (minutes)', '40');
@@ -155,7 +139,7 @@ test('the route form shows the rounds of a sample night', async () => {
 });
 
 test('an admin adds an asset', async () => {
-  await openAgencyPage('/inventory');
+  await launchPortal(backend, 'admin', '/inventory');
 
   await pressButton('Add first asset');
   await pressButton('Site: Choose…');
@@ -167,8 +151,8 @@ test('an admin adds an asset', async () => {
   expect(await screen.findByText('Harbour depot · MT-0042')).toBeOnTheScreen();
 });
 
-test('an admin hands an access chip to a guard', async () => {
-  const { admin, guard } = await openAgencyPage('/access-chips');
+test('an admin assigns an access chip to a guard', async () => {
+  const { admin, guard } = await launchPortal(backend, 'admin', '/access-chips');
 
   await pressButton('Add first access chip');
   await fillField('Code', 'A-17');
@@ -180,7 +164,7 @@ test('an admin hands an access chip to a guard', async () => {
 });
 
 test('a duplicate chip code is explained at its field, and the typed code stays', async () => {
-  const { admin } = await openAgencyPage('/access-chips/new');
+  const { admin } = await launchPortal(backend, 'admin', '/access-chips/new');
   await admin.post('/access-chips', { code: 'A-17' });
 
   await fillField('Code', 'A-17');

@@ -3,7 +3,7 @@ import { addDays, addMinutes } from '@patrol/domain/rules/time';
 import { buildEnd, buildEvent, buildOperation, buildPass, buildStart } from '../../server/test/support/operations.ts';
 import { pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs, launchPortal } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -11,8 +11,7 @@ const backend = setUpBackend();
 async function openShiftDetail(buildOperations = (_agency) => []) {
   const agency = await backend.createAgency(backend.server, { shift: { plannedStart: '2026-01-09T23:30:00.000Z' } });
   await agency.guard.syncOperations(...buildOperations(agency));
-  const phone = createPhone(backend);
-  await launchApp(phone, { signedInAs: agency.supervisor, url: `/shifts/${agency.shift.id}` });
+  const phone = await launchAppAs(backend, agency.supervisor, `/shifts/${agency.shift.id}`);
   return { ...agency, phone };
 }
 
@@ -27,8 +26,7 @@ function buildPatrol({ shift, checkpoints }) {
 }
 
 test('a row of the list opens its shift', async () => {
-  const { supervisor } = await backend.createAgency(backend.server);
-  await launchApp(createPhone(backend), { signedInAs: supervisor, url: '/shifts' });
+  await launchPortal(backend, 'supervisor', '/shifts');
 
   await pressText('Gina Guard');
 
@@ -38,7 +36,7 @@ test('a row of the list opens its shift', async () => {
 test('a shift of next week is listed only on request', async () => {
   const plannedStart = addDays(backend.server.clock.getNow(), 7);
   const { supervisor } = await backend.createAgency(backend.server, { shift: { plannedStart } });
-  await launchApp(createPhone(backend), { signedInAs: supervisor, url: '/shifts' });
+  await launchAppAs(backend, supervisor, '/shifts');
   await screen.findByText('No shifts yet');
 
   await pressButton('Filters and actions');
@@ -48,8 +46,7 @@ test('a shift of next week is listed only on request', async () => {
 });
 
 test('the status filter hides other shifts', async () => {
-  const { supervisor } = await backend.createAgency(backend.server);
-  await launchApp(createPhone(backend), { signedInAs: supervisor, url: '/shifts' });
+  await launchPortal(backend, 'supervisor', '/shifts');
 
   await pressButton('Filters and actions');
   await pressButton(/^Status: /);
@@ -62,7 +59,7 @@ test("the date filter uses the site's time zone", async () => {
   const agency = await backend.createAgency(backend.server, { shift: { plannedStart: '2026-01-09T23:30:00.000Z' } });
   await agency.createShift({ plannedStart: '2026-01-10T23:30:00.000Z' });
 
-  await launchApp(createPhone(backend), { signedInAs: agency.supervisor, url: '/shifts?date=2026-01-10' });
+  await launchAppAs(backend, agency.supervisor, '/shifts?date=2026-01-10');
 
   expect(await screen.findByText(/ · 00:30–08:30$/)).toHaveTextContent(/^10 Jan 2026/);
 });
@@ -127,7 +124,7 @@ test('an admin sees a malformed operation that names no shift', async () => {
   const { admin, guard } = await backend.createAgency(backend.server);
   await guard.syncOperations(buildOperation('unknownType', { text: { nested: true }, occurredAt: 'yesterday' }));
 
-  await launchApp(createPhone(backend), { signedInAs: admin, url: '/shifts/rejected-operations' });
+  await launchAppAs(backend, admin, '/shifts/rejected-operations');
 
   expect(await screen.findByText('Unknown record')).toBeOnTheScreen();
 });

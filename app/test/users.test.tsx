@@ -3,17 +3,12 @@ import { PASSWORD } from '../../server/test/support/api-client.ts';
 import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
+import { launchPortal } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
-async function openUsers(url = '/users') {
-  const agency = await backend.createAgency(backend.server);
-  await launchApp(createPhone(backend), { url, signedInAs: agency.admin });
-  return agency;
-}
-
 test('an admin invites a supervisor for a site', async () => {
-  const { admin, site } = await openUsers('/users/new');
+  const { admin, site } = await launchPortal(backend, 'admin', '/users/new');
   const email = backend.generateEmail();
 
   await fillField('Name', 'Nina New');
@@ -31,7 +26,7 @@ test('an admin invites a supervisor for a site', async () => {
 });
 
 test('an email that is in use is reported at its field', async () => {
-  const { guard } = await openUsers('/users/new');
+  const { guard } = await launchPortal(backend, 'admin', '/users/new');
 
   await fillField('Name', 'Nina New');
   await fillField('Email', guard.user.email);
@@ -41,7 +36,7 @@ test('an email that is in use is reported at its field', async () => {
 });
 
 test('the role filter narrows the list', async () => {
-  await openUsers();
+  await launchPortal(backend, 'admin', '/users');
   await screen.findByText('Sam Supervisor');
 
   await pressButton('Filters and actions');
@@ -52,8 +47,18 @@ test('the role filter narrows the list', async () => {
   expect(screen.getByText('Gina Guard')).toBeOnTheScreen();
 });
 
+test('a link out of an edited user form asks before it discards the edit', async () => {
+  await launchPortal(backend, 'admin', '/users');
+  await pressText('Sam Supervisor');
+  await fillField('Name', 'Samuel Supervisor');
+
+  await pressText('Show activity');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('the last admin is told why they cannot be deactivated', async () => {
-  await openUsers();
+  await launchPortal(backend, 'admin', '/users');
 
   await pressText('Ada Admin');
   await pressButton('Deactivate');
@@ -63,7 +68,7 @@ test('the last admin is told why they cannot be deactivated', async () => {
 });
 
 test('a deleted user who signs in is told to ask for access', async () => {
-  const { supervisor } = await openUsers();
+  const { supervisor } = await launchPortal(backend, 'admin', '/users');
   await pressText('Sam Supervisor');
   await pressButton('Delete');
   await pressButton('Delete person');

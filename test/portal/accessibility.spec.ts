@@ -1,8 +1,12 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { createAgency } from '../../server/test/support/agency.ts';
-import { buildEvent, buildOperation, buildPass, buildStart } from '../../server/test/support/operations.ts';
-import { signIn, test } from './support/fixtures.ts';
+import { buildEvent, buildPass, buildSos, buildStart } from '../../server/test/support/operations.ts';
+import { openSection, signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
+
+// The Roster opens on the browser's current week, which has to be the site's.
+test.use({ timezoneId: 'Europe/Berlin' });
 
 const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -33,12 +37,12 @@ test('the main pages have no WCAG 2.2 AA violation in the light or the dark them
     buildStart(shift),
     buildPass(shift, checkpoints[0]),
     buildEvent(shift, { severity: 3 }),
-    buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart }),
+    buildSos(shift),
   );
   await signIn(page, admin);
 
   for (const { section, buttonName, loadedText } of PAGES) {
-    await page.getByRole('link', { name: section, exact: true }).click();
+    await openSection(page, section);
     await expect(page.getByRole('heading', { name: section, level: 1 })).toBeVisible();
     if (buttonName) await page.getByRole('button', { name: buttonName }).click();
     await expect(page.getByText(loadedText).first()).toBeVisible();

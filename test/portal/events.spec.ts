@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 import { createAgency } from '../../server/test/support/agency.ts';
 import { buildEvent, buildStart } from '../../server/test/support/operations.ts';
+import { selectOption, signIn } from './support/actions.ts';
 import { findChromium } from './support/chromium.ts';
-import { selectOption, signIn, test } from './support/fixtures.ts';
+import { test } from './support/fixtures.ts';
 
 test.use({
   permissions: ['camera'],

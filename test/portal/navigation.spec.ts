@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createAdmin, createAgency } from '../../server/test/support/agency.ts';
-import { signIn, test } from './support/fixtures.ts';
+import { openSection, signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 const PHONE_VIEWPORT = { width: 360, height: 740 };
 
@@ -26,7 +27,7 @@ test('a sidebar link asks before it discards unsaved changes', async ({ page, se
   await signIn(page, await createAdmin(server), '/clients/new');
   await page.getByLabel('Name').fill('Hanse Logistics');
 
-  await page.getByRole('link', { name: 'Sites' }).click();
+  await openSection(page, 'Sites');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await expect(page.getByLabel('Name')).toHaveValue('Hanse Logistics');
@@ -48,4 +49,15 @@ test('on a phone a record that was opened by its URL leads back to its list', as
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page).toHaveURL('/shifts');
+});
+
+test("the browser's back button returns to the previous section", async ({ page, server }) => {
+  const { supervisor } = await createAgency(server);
+  await signIn(page, supervisor);
+  await openSection(page, 'Settings');
+  await expect(page).toHaveURL(/settings/);
+
+  await page.goBack();
+
+  await expect(page).toHaveURL(/dashboard/);
 });

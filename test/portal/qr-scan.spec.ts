@@ -7,8 +7,9 @@ import sharp from 'sharp';
 import { drawQrCode } from '../../server/src/pdf/qr-code.ts';
 import { createAgency } from '../../server/test/support/agency.ts';
 import { buildStart } from '../../server/test/support/operations.ts';
+import { signIn } from './support/actions.ts';
 import { findChromium } from './support/chromium.ts';
-import { signIn, test } from './support/fixtures.ts';
+import { test } from './support/fixtures.ts';
 
 const videoPath = path.join(tmpdir(), `patrol-webcam-${randomUUID()}.mjpeg`);
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createAdmin, createAgency, generateEmail } from '../../server/test/support/agency.ts';
-import { selectOption, signIn, test } from './support/fixtures.ts';
+import { openSection, selectOption, signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 test.use({ timezoneId: 'Europe/Lisbon' });
 
@@ -12,10 +13,6 @@ function getButton(page, name) {
 
 function getField(page, label) {
   return page.getByRole('textbox', { name: label, exact: true });
-}
-
-async function openSection(page, name) {
-  await page.getByRole('link', { name, exact: true }).click();
 }
 
 test('acceptance 1: a new admin sets up a site, 3 checkpoints, a route and a guard’s shift', async ({
@@ -104,4 +101,13 @@ test('deleting a record with unsaved edits asks only once', async ({ page, serve
 
   await expect(page).toHaveURL(/\/clients$/);
   await expect(getButton(page, 'Add first client')).toBeVisible();
+});
+
+test('coordinates that are picked on the map have at most 6 decimals', async ({ page, server }) => {
+  const { admin } = await createAgency(server);
+  await signIn(page, admin, '/sites/new');
+
+  await page.getByRole('region', { name: 'Map' }).click();
+
+  await expect(page.getByLabel('Latitude')).toHaveValue(/^\d+\.\d{1,6}$/);
 });

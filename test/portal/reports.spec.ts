@@ -1,23 +1,15 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { createSiteWithRoute } from '../../server/test/support/agency.ts';
 import { parseCsv, readFirstPdfLink } from '../../server/test/support/report-files.ts';
 import { createNightShift, createReportAgency } from '../../server/test/support/reports.ts';
-import { signIn, test } from './support/fixtures.ts';
+import { chooseFile, downloadFile, openSection, signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 const REPORT_URL = '/reports?from=2026-06-01&to=2026-06-30';
 
-async function downloadFile(page, buttonName) {
-  const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  return readFile(await (await downloadPromise).path());
-}
-
-async function chooseFile(page, buffer) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose PDF file' }).click();
-  await (await chooserPromise).setFiles({ name: 'report.pdf', mimeType: 'application/pdf', buffer });
+function choosePdf(page, buffer) {
+  return chooseFile(page, 'Choose PDF file', { name: 'report.pdf', mimeType: 'application/pdf', buffer });
 }
 
 test('acceptance 6: the report on 2 of 3 checkpoints shows 1 missed and a compliance of 67%', async ({
@@ -74,7 +66,7 @@ test('acceptance 9: a client sees only the report that was shared with it, read-
   await page.getByRole('button', { name: 'Share with client' }).click();
   await page.getByRole('button', { name: 'Share now' }).click();
   await expect(page.getByText(/^Issued by Nordwacht/)).toBeVisible();
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await openSection(page, 'Settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL(/sign-in/);
 
@@ -100,7 +92,7 @@ test('acceptance 10: the exported CSV has one row per shift with the KPI columns
   ]);
 });
 
-test('the link in a shared PDF tells the original from an altered copy, without an account', async ({
+test('the link in a shared PDF distinguishes the original from an altered copy, without an account', async ({
   page,
   server,
 }) => {
@@ -108,9 +100,9 @@ test('the link in a shared PDF tells the original from an altered copy, without 
   const pdf = await viewer.get(`/media/${(await createShare()).fileKey}`);
   await page.goto((await readFirstPdfLink(pdf)).href);
 
-  await chooseFile(page, pdf);
+  await choosePdf(page, pdf);
   await expect(page.getByText(/^Authentic: /)).toBeVisible();
 
-  await chooseFile(page, Buffer.concat([pdf, Buffer.from(' ')]));
+  await choosePdf(page, Buffer.concat([pdf, Buffer.from(' ')]));
   await expect(page.getByText(/^Altered: /)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createRosterAgency } from '../../server/test/support/roster.ts';
-import { signIn, test } from './support/fixtures.ts';
+import { chooseFile, signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 test('an empty cell of the week grid plans a shift for its guard and day', async ({ page, server }) => {
   const { supervisor } = await createRosterAgency(server);
@@ -21,9 +22,7 @@ test('an imported shift without a guard appears in the week grid as unassigned',
   await signIn(page, admin, '/roster?date=2027-03-01');
   await page.getByRole('button', { name: 'Import' }).click();
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose file' }).click();
-  await (await fileChooser).setFiles({ name: 'march.csv', mimeType: 'text/csv', buffer });
+  await chooseFile(page, 'Choose file', { name: 'march.csv', mimeType: 'text/csv', buffer });
   await page.getByRole('button', { name: 'Import 1 row' }).click();
   await page.getByText('Import finished').waitFor();
   await page.goBack();

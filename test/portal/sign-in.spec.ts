@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { createAgency, generateEmail } from '../../server/test/support/agency.ts';
 import { PASSWORD } from '../../server/test/support/api-client.ts';
-import { signIn, test } from './support/fixtures.ts';
+import { openSection, signIn, submitSignInForm } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 test('an invited guard sets a password and reaches Shift Home', async ({ page, server }) => {
   const { admin } = await createAgency(server);
@@ -31,9 +32,7 @@ test('a link that was opened without a session continues after sign-in', async (
   const { supervisor } = await createAgency(server);
   await page.goto('/settings');
 
-  await page.getByLabel('Email').fill(supervisor.user.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.keyboard.press('Enter');
+  await submitSignInForm(page, supervisor);
 
   await expect(page).toHaveURL(/\/settings$/);
 });
@@ -41,22 +40,11 @@ test('a link that was opened without a session continues after sign-in', async (
 test('signing out returns to the sign-in page', async ({ page, server }) => {
   const { supervisor } = await createAgency(server);
   await signIn(page, supervisor);
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await openSection(page, 'Settings');
 
   await page.getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
-});
-
-test("the browser's back button returns to the previous section", async ({ page, server }) => {
-  const { supervisor } = await createAgency(server);
-  await signIn(page, supervisor);
-  await page.getByRole('link', { name: 'Settings' }).click();
-  await expect(page).toHaveURL(/settings/);
-
-  await page.goBack();
-
-  await expect(page).toHaveURL(/dashboard/);
 });
 
 test('acceptance 8: a guard has no access to Records and no link to them', async ({ page, server }) => {

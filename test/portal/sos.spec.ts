@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 import { createAgency } from '../../server/test/support/agency.ts';
-import { signIn, test } from './support/fixtures.ts';
+import { signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 test("an SOS reaches the Dashboard, and its handling reaches the guard's screen", async ({ page, browser, server }) => {
   const { guard, supervisor } = await createAgency(server);
-  const guardPage = await browser.newPage({ baseURL: server.url });
+  await using guardPage = await browser.newPage({ baseURL: server.url });
   await signIn(page, supervisor);
   await signIn(guardPage, guard);
   await expect(guardPage.getByText('Harbour depot')).toBeVisible();
@@ -22,5 +23,4 @@ test("an SOS reaches the Dashboard, and its handling reaches the guard's screen"
   await page.getByLabel('What happened, and what was done?').fill('Guard is safe');
   await page.getByRole('button', { name: 'Resolve alert' }).click();
   await expect(guardPage.getByText('Closed by Sam Supervisor')).toBeVisible();
-  await guardPage.close();
 });

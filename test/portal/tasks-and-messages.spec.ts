@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createAgency } from '../../server/test/support/agency.ts';
-import { selectOption, signIn, test } from './support/fixtures.ts';
+import { selectOption, signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 test('a copy of a task opens beside the list once it is assigned', async ({ page, server }) => {
   const { supervisor, guard, site } = await createAgency(server);

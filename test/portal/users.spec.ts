@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createAgency, generateEmail } from '../../server/test/support/agency.ts';
-import { signIn, test } from './support/fixtures.ts';
+import { signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 test('an invited person is listed as invited once the mail server has the email', async ({ page, server }) => {
   const { admin } = await createAgency(server);
@@ -18,7 +19,7 @@ test('an invited person is listed as invited once the mail server has the email'
 
 test('deactivating a supervisor signs them out of an open Dashboard', async ({ page, browser, server }) => {
   const { admin, supervisor } = await createAgency(server);
-  const supervisorPage = await browser.newPage({ baseURL: server.url });
+  await using supervisorPage = await browser.newPage({ baseURL: server.url });
   await signIn(supervisorPage, supervisor);
   await signIn(page, admin, '/users');
 
@@ -28,5 +29,4 @@ test('deactivating a supervisor signs them out of an open Dashboard', async ({ p
 
   await expect(page.getByRole('button', { name: /^Sam Supervisor/ })).toContainText('Deactivated');
   await expect(supervisorPage).toHaveURL(/sign-in/);
-  await supervisorPage.close();
 });

@@ -29,7 +29,7 @@ const REFETCH_PAUSE_MS = 500;
 export function followOutdatedCollections(api: ApiClient, clock: Clock, listener: CollectionListener): () => void {
   const abortController = new AbortController();
   const outdatedCollections = new Set<string>();
-  const refetchLoop = createRetryLoop({ clock, sessionSignal: abortController.signal }, async () => {
+  const refetchLoop = createRetryLoop({ clock, signal: abortController.signal }, async () => {
     const refetches = [...outdatedCollections].map(listener.refetchCollection);
     outdatedCollections.clear();
     await Promise.all([...refetches, new Promise<void>((resolve) => clock.startTimer(resolve, REFETCH_PAUSE_MS))]);

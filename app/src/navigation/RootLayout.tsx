@@ -21,7 +21,7 @@ function useSessionResumption(): void {
   const { connectivity } = useAdapters();
   const sessionManager = useSessionManager();
   const isForeground = useIsForeground();
-  // Leaving the foreground syncs too: it is the last chance before the phone is pocketed.
+  // Leaving the foreground syncs too, because the operating system may suspend the app afterwards.
   useEffect(() => void sessionManager.resumeSession(), [sessionManager, isForeground]);
   useEffect(() => connectivity.onReconnect(() => void sessionManager.resumeSession()), [connectivity, sessionManager]);
 }

@@ -14,7 +14,7 @@ export interface NavigationItem {
   tabRoles?: readonly Role[];
 }
 
-export interface NavigationGroup {
+interface NavigationGroup {
   labelKey: TranslationKey;
   items: NavigationItem[];
 }

@@ -27,7 +27,7 @@ export function createSessionManager(
   const state = createObservable<SessionState>({ type: 'loading' });
   const enqueueTransition = createSerialQueue();
   const abortController = new AbortController();
-  const loopOptions = { clock, sessionSignal: abortController.signal };
+  const loopOptions = { clock, signal: abortController.signal };
   const onFailure = () => state.setValue({ type: 'storageFailed' });
   const storesByUserId = new Map<string, LocalStore>();
   let latestSync: Promise<void> | undefined;

@@ -28,7 +28,7 @@ export function createUserSession(adapters: UserSessionAdapters, options: UserSe
   const abortController = new AbortController();
   const sessionSignal = abortController.signal;
   const profile = createObservable(options.profile);
-  const profileLoop = createRetryLoop({ clock: adapters.clock, sessionSignal }, syncProfile);
+  const profileLoop = createRetryLoop({ clock: adapters.clock, signal: sessionSignal }, syncProfile);
   // A 403 means that the role or the organisation's modules have changed.
   function onForbidden(path: string): void {
     if (path !== '/profile') void profileLoop.runNow();

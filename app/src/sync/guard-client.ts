@@ -56,7 +56,8 @@ export function createGuardClient(
 
   const markSynced = () => syncStatus.setValue({ errorCode: null, lastSyncedAt: clock.getNow() });
   const onFailure = (errorCode: string) => syncStatus.setValue({ ...syncStatus.getValue(), errorCode });
-  const createLoop = (runTask: () => Promise<void>) => createRetryLoop({ clock, sessionSignal, onFailure }, runTask);
+  const createLoop = (runTask: () => Promise<void>) =>
+    createRetryLoop({ clock, signal: sessionSignal, onFailure }, runTask);
 
   // Separate loops, so that a slow photo never delays a record, and a long outbox never delays an SOS.
   const urgentLoop = createLoop(() => sendEntries(true));

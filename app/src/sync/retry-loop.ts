@@ -9,7 +9,7 @@ interface RetryLoop {
 interface RetryLoopOptions {
   clock: Clock;
   /** Aborting it stops the loop permanently. */
-  sessionSignal: AbortSignal;
+  signal: AbortSignal;
   onFailure?(errorCode: string): void;
 }
 
@@ -21,14 +21,14 @@ function getRetryDelayMs(failureCount: number): number {
 
 /** Runs a task on demand, never twice at once, and again after a delay for as long as it fails. */
 export function createRetryLoop(
-  { clock, sessionSignal, onFailure }: RetryLoopOptions,
+  { clock, signal, onFailure }: RetryLoopOptions,
   runTask: () => Promise<void>,
 ): RetryLoop {
   let currentRuns: Promise<void> | null = null;
   let isRunRequested = false;
   let failureCount = 0;
   let cancelRetry: (() => void) | undefined;
-  sessionSignal.addEventListener('abort', () => cancelRetry?.());
+  signal.addEventListener('abort', () => cancelRetry?.());
 
   async function runWhileRequested(): Promise<void> {
     do {
@@ -40,14 +40,14 @@ export function createRetryLoop(
       } catch (error) {
         failureCount += 1;
         onFailure?.(getErrorCode(error));
-        if (!sessionSignal.aborted) cancelRetry = clock.startTimer(() => void runNow(), getRetryDelayMs(failureCount));
+        if (!signal.aborted) cancelRetry = clock.startTimer(() => void runNow(), getRetryDelayMs(failureCount));
       }
-    } while (isRunRequested && !sessionSignal.aborted);
+    } while (isRunRequested && !signal.aborted);
     currentRuns = null;
   }
 
   async function runNow(): Promise<void> {
-    if (sessionSignal.aborted) return;
+    if (signal.aborted) return;
     isRunRequested = true;
     currentRuns ??= runWhileRequested();
     await currentRuns;

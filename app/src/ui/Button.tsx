@@ -3,7 +3,16 @@ import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon.tsx';
 import { Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
-import { type Colors, PRIMARY_TARGET_SIZE, RADIUS, SPACING, TARGET_SIZE, useAppTheme, useIsAtLeast } from './theme.ts';
+import {
+  type Colors,
+  PRESSED_STYLE,
+  PRIMARY_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  TARGET_SIZE,
+  useAppTheme,
+  useIsAtLeast,
+} from './theme.ts';
 
 const VARIANTS = {
   primary: { content: 'onAccent', fill: 'accent', border: 'accent' },
@@ -61,7 +70,7 @@ export function Button(props: ButtonProps) {
         isLarge && styles.large,
         isStretched && styles.stretched,
         isLabelHidden && styles.square,
-        pressed && styles.pressed,
+        pressed && PRESSED_STYLE,
         isDisabled && styles.disabled,
       ]}
     >
@@ -91,7 +100,7 @@ export function IconButton({ icon, label, onPress, color = 'text', isDisabled }:
       aria-label={label}
       disabled={isDisabled}
       onPress={() => void onPress()}
-      style={({ pressed }) => [styles.iconButton, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [styles.iconButton, pressed && PRESSED_STYLE, isDisabled && styles.disabled]}
     >
       <Icon name={icon} color={color} size={24} />
     </Pressable>
@@ -116,6 +125,5 @@ const styles = StyleSheet.create({
   square: { width: TARGET_SIZE, paddingHorizontal: 0 },
   stretched: { flexGrow: 1 },
   large: { minHeight: PRIMARY_TARGET_SIZE },
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

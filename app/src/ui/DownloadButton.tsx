@@ -35,17 +35,3 @@ export function DownloadButton({ path, query, fileName, format, label, ...button
     />
   );
 }
-
-/** Exports a list with the filters that it shows. */
-export function ListExportButton({ collection, query }: { collection: string; query?: QueryParameters }) {
-  const t = useTranslate();
-  return (
-    <DownloadButton
-      label={t('common.exportCsv')}
-      path={`/exports/${collection}`}
-      query={query}
-      fileName={collection}
-      format="csv"
-    />
-  );
-}

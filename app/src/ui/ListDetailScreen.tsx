@@ -1,45 +1,12 @@
-import { router, useLocalSearchParams, useRoute } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { IconButton } from './Button.tsx';
-import { useDiscardConfirmation } from './forms/UnsavedChangesProvider.tsx';
 import { Row } from './Layout.tsx';
+import { useRecordNavigation } from './record-navigation.ts';
 import { useScreenTitle } from './Screen.tsx';
 import { Text } from './Text.tsx';
 import { SPACING, useAppTheme, useIsAtLeast } from './theme.ts';
-
-/** The `id` in the URL of the form that creates a record. */
-export const NEW_RECORD_ID = 'new';
-
-/** Goes back, or to `fallbackPath` if the screen was opened by its URL. */
-export function navigateBack(fallbackPath: string): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(fallbackPath);
-}
-
-/**
- * For the routes `${basePath}` and `${basePath}/[id]`. On a desktop a record opens as `${basePath}?id=`,
- * which keeps the list beside it mounted, with its scroll position.
- */
-export function useRecordNavigation(basePath: string) {
-  const { id: selectedId, ...filters } = useLocalSearchParams<{ id?: string }>();
-  const isRecordRoute = useRoute().name.endsWith('[id]');
-  const isDesktop = useIsAtLeast('desktop');
-  const runAfterDiscard = useDiscardConfirmation();
-  return {
-    selectedId,
-    isRecordRoute,
-    openRecord(id: string): void {
-      if (isDesktop || selectedId !== undefined) runAfterDiscard(() => router.setParams({ id }));
-      else router.push({ pathname: `${basePath}/[id]`, params: { ...filters, id } });
-    },
-    closeRecord(): void {
-      if (isRecordRoute) navigateBack(basePath);
-      else runAfterDiscard(() => router.setParams({ id: undefined }));
-    },
-  };
-}
 
 interface ListDetailScreenProps {
   basePath: string;

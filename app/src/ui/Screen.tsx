@@ -4,9 +4,9 @@ import { createContext, type PropsWithChildren, type ReactNode, use, useLayoutEf
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Layout.tsx';
-import { useAppTheme } from './theme.ts';
+import { SPACING, useAppTheme } from './theme.ts';
 
-export interface ScreenBodyProps {
+interface ScreenBodyProps {
   /** Pinned below the content and above the keyboard, for the screen's main action. */
   footer?: ReactNode;
   /** Set it to false if the content is a list that scrolls by itself. */
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   readable: { width: '100%', maxWidth: 760, alignSelf: 'center' },
   footer: { borderTopWidth: 1 },
-  footerContent: { paddingHorizontal: 16 },
+  footerContent: { paddingHorizontal: SPACING.lg },
 });

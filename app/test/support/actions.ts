@@ -25,6 +25,12 @@ export async function scanQrCode(value: string) {
   await fireEvent(await screen.findByTestId('qr-scanner'), 'scan', value);
 }
 
+/** Scans the QR code and waits for its confirmation. */
+export async function scanCheckpoint({ qrValue, name }) {
+  await scanQrCode(qrValue);
+  await screen.findByText(new RegExp(`^${name} · `));
+}
+
 export async function tapNfcTag(phone: Phone, uid: string, { isMifareClassic = false } = {}) {
   if (Platform.OS === 'ios') await pressButton('Scan NFC tag');
   await waitFor(() => expect(phone.nfcReader.isReading()).toBe(true));

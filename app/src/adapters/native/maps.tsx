@@ -15,7 +15,9 @@ function MapView({ styleUrl, backgroundColor, bounds, markers, onUserMove, onZoo
       logo={false}
       scaleBar
       onDidFailLoadingMap={() => setFailedStyleUrl(styleUrl)}
-      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove()}
+      onRegionWillChange={({ nativeEvent }) => {
+        if (nativeEvent.userInteraction) onUserMove();
+      }}
       onRegionDidChange={({ nativeEvent }) => onZoomChange(nativeEvent.zoom)}
       onPress={({ nativeEvent: { lngLat } }) => onPressMap?.({ lng: lngLat[0], lat: lngLat[1] })}
     >

@@ -7,7 +7,7 @@ import { ACCESS_CHIPS } from '../records/collections.ts';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
 import { useRecordForm } from '../records/use-record-form.ts';
 import { useRecordFilters } from '../records/use-record-list.ts';
-import { useStatusOptions } from './chip-status.tsx';
+import { useStatusOptions } from './AccessStatusChip.tsx';
 
 const EMPTY_VALUES = { code: '', holderId: null, status: 'active' } as const;
 

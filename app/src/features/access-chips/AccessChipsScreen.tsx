@@ -9,7 +9,7 @@ import { RecordLoader } from '../records/RecordLoader.tsx';
 import { RecordToolbar } from '../records/RecordToolbar.tsx';
 import { useRecordList } from '../records/use-record-list.ts';
 import { AccessChipForm } from './AccessChipForm.tsx';
-import { AccessStatusChip, useStatusOptions } from './chip-status.tsx';
+import { AccessStatusChip, useStatusOptions } from './AccessStatusChip.tsx';
 
 function AccessChipList() {
   const t = useTranslate();

@@ -10,7 +10,7 @@ import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePhoneCall } from '../../ui/use-phone-call.ts';
-import { isUnresolvedSos } from './AlertSummary.tsx';
+import { isUnresolvedSos } from './appearances.ts';
 
 /** Returns a handler for a catch clause. It names the colleague who was first, and rethrows any other error. */
 function useConflictHandler(): (error: unknown) => void {
@@ -33,7 +33,7 @@ export function CallGuardButton({ alert, isCompact }: { alert: Alert; isCompact?
   return <Button icon="phone" {...action} />;
 }
 
-export function AcknowledgeButton({ alert }: { alert: Alert }) {
+export function AcknowledgeAlertButton({ alert }: { alert: Alert }) {
   const t = useTranslate();
   const api = useApi();
   const handleConflict = useConflictHandler();
@@ -76,7 +76,7 @@ function ResolveDialog({ alert, onClose }: { alert: Alert; onClose(): void }) {
   );
 }
 
-export function ResolveButton({ alert }: { alert: Alert }) {
+export function ResolveAlertButton({ alert }: { alert: Alert }) {
   const t = useTranslate();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (

@@ -9,9 +9,11 @@ import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
-import { AcknowledgeButton, CallGuardButton, ResolveButton } from './AlertActions.tsx';
+import { AcknowledgeAlertButton, CallGuardButton, ResolveAlertButton } from './AlertActions.tsx';
 import { AlertLocationPanel } from './AlertLocationPanel.tsx';
-import { AlertStatusChip, AlertSummary, isUnresolvedSos } from './AlertSummary.tsx';
+import { AlertStatusChip } from './AlertStatusChip.tsx';
+import { AlertSummary } from './AlertSummary.tsx';
+import { isUnresolvedSos } from './appearances.ts';
 
 function HistoryPanel({ alert }: { alert: AlertDetail }) {
   const t = useTranslate();
@@ -53,9 +55,9 @@ export function AlertDetailView({ alert }: { alert: AlertDetail }) {
             {alert.lastRecordAt && formatDateTime(alert.lastRecordAt, alert.timezone)}
           </DetailRow>
           <ButtonRow>
-            <AcknowledgeButton alert={alert} />
+            <AcknowledgeAlertButton alert={alert} />
             <CallGuardButton alert={alert} />
-            <ResolveButton alert={alert} />
+            <ResolveAlertButton alert={alert} />
             <Button
               icon="shield-account-outline"
               label={t('safety.alerts.openShift')}

@@ -7,7 +7,7 @@ import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import type { Marker } from '../map/MarkerPin.tsx';
-import { ALERT_TYPE_APPEARANCES } from './AlertSummary.tsx';
+import { ALERT_TYPE_APPEARANCES } from './appearances.ts';
 
 type Position = Marker & { accuracyM: number | null };
 

@@ -8,8 +8,9 @@ import { Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ErrorState } from '../../ui/States.tsx';
 import { PRESSED_STYLE, SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
-import { AcknowledgeButton, CallGuardButton } from './AlertActions.tsx';
-import { AlertSummary, isUnresolvedSos } from './AlertSummary.tsx';
+import { AcknowledgeAlertButton, CallGuardButton } from './AlertActions.tsx';
+import { AlertSummary } from './AlertSummary.tsx';
+import { isUnresolvedSos } from './appearances.ts';
 
 /** Every SOS is shown, whatever their number. */
 const MAX_ROW_COUNT = 5;
@@ -37,7 +38,7 @@ function AlertRow({ alert }: { alert: Alert }) {
       </Pressable>
       <Row wrap justify="flex-end" style={styles.actions}>
         <CallGuardButton alert={alert} isCompact />
-        <AcknowledgeButton alert={alert} />
+        <AcknowledgeAlertButton alert={alert} />
         {alert.status === 'acknowledged' && <Button label={t('safety.alerts.details')} onPress={openAlert} />}
       </Row>
     </Row>

@@ -4,14 +4,16 @@ import { useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
-import { ListDetailScreen, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
+import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { AlertDetailView } from './AlertDetailView.tsx';
-import { ALERT_TYPE_APPEARANCES, AlertStatusChip } from './AlertSummary.tsx';
+import { AlertStatusChip } from './AlertStatusChip.tsx';
+import { ALERT_TYPE_APPEARANCES } from './appearances.ts';
 
 const FILTER_NAMES = ['siteId', 'status', 'type'] as const;
 const STATUS_FILTERS = ['unresolved', ...ALERT_STATUSES] as const;

@@ -13,7 +13,8 @@ import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { AuditEntryDialog } from './AuditEntryDialog.tsx';
-import { AuditToolbar, useAuditFilters } from './AuditToolbar.tsx';
+import { AuditToolbar } from './AuditToolbar.tsx';
+import { useAuditFilters } from './use-audit-filters.ts';
 
 /** The log spans all sites, so its days and times are those of the device's time zone. */
 function getDayStart(date: string | undefined, offsetDays: number): Instant | undefined {

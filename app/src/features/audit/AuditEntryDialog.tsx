@@ -7,7 +7,7 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useAuditFilters } from './AuditToolbar.tsx';
+import { useAuditFilters } from './use-audit-filters.ts';
 
 const LIST_PATHS: Partial<Record<AuditEntity, string>> = {
   accessChip: '/access-chips',

@@ -2,19 +2,13 @@ import { AUDIT_ACTIONS, AUDIT_ENTITIES } from '@patrol/domain/schemas/audit';
 import type { QueryParameters } from '../../api/http-client.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { ListExportButton } from '../../ui/DownloadButton.tsx';
 import { DateFilter, RecordFilter, SelectFilter } from '../../ui/inputs/Filters.tsx';
+import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
-import { useUrlFilters } from '../../ui/use-url-filters.ts';
-
-const FILTER_NAMES = ['userId', 'action', 'entity', 'entityId', 'from', 'to'] as const;
+import { AUDIT_FILTER_NAMES, useAuditFilters } from './use-audit-filters.ts';
 
 /** The record types that are few enough to pick from a list. Any other record is chosen from one of its entries. */
 const PICKER_PATHS: Record<string, string> = { user: '/users', client: '/clients', site: '/sites', route: '/routes' };
-
-export function useAuditFilters() {
-  return useUrlFilters(...FILTER_NAMES);
-}
 
 export function AuditToolbar({ exportQuery }: { exportQuery: QueryParameters }) {
   const t = useTranslate();
@@ -24,7 +18,7 @@ export function AuditToolbar({ exportQuery }: { exportQuery: QueryParameters }) 
   const entityOptions = AUDIT_ENTITIES.map((value) => ({ value, label: t(`audit.entity.${value}`) }));
   return (
     <ListToolbar
-      filterNames={FILTER_NAMES}
+      filterNames={AUDIT_FILTER_NAMES}
       leading={<RecordFilter name="userId" label={t('audit.person')} path="/users" />}
       secondaryActions={<ListExportButton collection="audit-entries" query={exportQuery} />}
     >

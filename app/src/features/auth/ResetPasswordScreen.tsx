@@ -5,6 +5,7 @@ import { readNoContent } from '../../api/http-client.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { EmailInput } from './EmailInput.tsx';
 import { PublicScreen } from '../../ui/PublicScreen.tsx';
@@ -26,7 +27,7 @@ export function ResetPasswordScreen() {
   return (
     <PublicScreen title={t('auth.resetTitle')}>
       <EmailInput {...form.bindField('email')} />
-      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <SubmitErrorBanner form={form} />
       {isSent && <Banner tone="success" message={t('auth.resetSent')} />}
       <Button variant="primary" label={t('auth.sendLink')} isBusy={form.isSubmitting} onPress={form.submitForm} />
       <Button variant="text" label={t('auth.backToSignIn')} onPress={() => router.dismissTo('/sign-in')} />

@@ -2,8 +2,8 @@ import { SetPasswordSchema } from '@patrol/domain/schemas/auth';
 import { router, useLocalSearchParams } from 'expo-router';
 import { readNoContent } from '../../api/http-client.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
@@ -40,7 +40,7 @@ export function SetPasswordScreen() {
         autoCapitalize="none"
         {...form.bindField('password')}
       />
-      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <SubmitErrorBanner form={form} />
       <Button variant="primary" label={t('auth.setPassword')} isBusy={form.isSubmitting} onPress={form.submitForm} />
       <Button variant="text" label={t('auth.requestNewLink')} onPress={() => router.push('/reset-password')} />
     </PublicScreen>

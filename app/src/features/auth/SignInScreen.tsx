@@ -5,6 +5,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { HomeRedirect } from '../../navigation/HomeRedirect.tsx';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { EmailInput } from './EmailInput.tsx';
@@ -47,7 +48,7 @@ export function SignInScreen() {
         returnKeyType="go"
         {...form.bindField('password')}
       />
-      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <SubmitErrorBanner form={form} />
       <Button variant="primary" isLarge label={t('auth.signIn')} isBusy={form.isSubmitting} onPress={form.submitForm} />
       <Button variant="text" label={t('auth.forgotPassword')} onPress={() => router.push('/reset-password')} />
     </PublicScreen>

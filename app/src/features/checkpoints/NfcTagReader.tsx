@@ -9,7 +9,8 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import type { Tone } from '../../ui/theme.ts';
-import { useNfcScanner } from '../patrol/use-nfc-scanner.ts';
+import { NfcDisabledBanner } from '../scanning/NfcDisabledBanner.tsx';
+import { useNfcScanner } from '../scanning/use-nfc-scanner.ts';
 
 const OUTCOMES = {
   accepted: { messageKey: 'records.checkpoint.tagRead', tone: 'success', pattern: 'success' },
@@ -23,7 +24,7 @@ type Outcome = keyof typeof OUTCOMES;
 /** Reads the UID of a tag that is being registered. It renders nothing on a device without NFC. */
 export function NfcTagReader({ onRead }: { onRead(nfcUid: string): void }) {
   const t = useTranslate();
-  const { haptics, nfcReader } = useAdapters();
+  const { haptics } = useAdapters();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   function showOutcome(newOutcome: Outcome): void {
@@ -41,11 +42,8 @@ export function NfcTagReader({ onRead }: { onRead(nfcUid: string): void }) {
   }
 
   const { availability, isContinuous, requestRead } = useNfcScanner(handleResult);
-  if (nfcReader === null || availability === 'unsupported') return null;
-  if (availability === 'disabled') {
-    const action = { label: t('common.openSettings'), onPress: nfcReader.openNfcSettings };
-    return <Banner tone="warning" icon="nfc-variant-off" message={t('guard.scan.nfcDisabled')} action={action} />;
-  }
+  if (availability === 'unsupported') return null;
+  if (availability === 'disabled') return <NfcDisabledBanner />;
   return (
     <>
       {outcome && <Banner tone={OUTCOMES[outcome].tone} message={t(OUTCOMES[outcome].messageKey)} />}

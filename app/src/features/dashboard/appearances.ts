@@ -1,6 +1,6 @@
 import type { AttentionReason, SiteState } from '@patrol/domain/schemas/dashboard';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
-import { ALERT_TYPE_APPEARANCES } from '../alerts/AlertSummary.tsx';
+import { ALERT_TYPE_APPEARANCES } from '../alerts/appearances.ts';
 
 export const ATTENTION_APPEARANCES: Record<AttentionReason, StatusAppearance> = {
   ...ALERT_TYPE_APPEARANCES,

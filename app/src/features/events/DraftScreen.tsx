@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useScreenTitle } from '../../ui/Screen.tsx';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
-import { ActiveShiftGate } from '../patrol/ActiveShiftGate.tsx';
+import { NotOnDutyState } from '../patrol/NotOnDutyState.tsx';
 import { useActiveShift } from '../patrol/use-local-shifts.ts';
 import { buildEmptyValues, draftTable, type EventDraft } from './drafts.ts';
 
@@ -31,5 +31,5 @@ export function DraftScreen({ title, newDraftType, children }: DraftScreenProps)
       values: buildEmptyValues(newDraftType),
     });
   }
-  return draft === undefined ? <ActiveShiftGate title={title}>{() => null}</ActiveShiftGate> : children(draft);
+  return draft === undefined ? <NotOnDutyState /> : children(draft);
 }

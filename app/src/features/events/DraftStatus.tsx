@@ -2,7 +2,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/Layout.tsx';
-import { navigateBack } from '../../ui/ListDetailScreen.tsx';
+import { navigateBack } from '../../ui/record-navigation.ts';
 import { Text } from '../../ui/Text.tsx';
 import { useLocalRows } from '../outbox/use-guard-client.ts';
 import { draftTable } from './drafts.ts';

@@ -1,7 +1,7 @@
 import type { FieldEvent } from '@patrol/domain/schemas/events';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { StatusChip } from '../../ui/StatusChip.tsx';
-import { EVENT_STATUS_APPEARANCES, SEVERITY_APPEARANCES } from './appearance.ts';
+import { EVENT_STATUS_APPEARANCES, SEVERITY_APPEARANCES } from './appearances.ts';
 
 export function EventStatusChip({ event: { type, status, isUrgent, checkedOutAt } }: { event: FieldEvent }) {
   const t = useTranslate();

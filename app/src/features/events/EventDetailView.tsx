@@ -1,21 +1,23 @@
+import { formatCoordinates } from '@patrol/domain/locales/format';
 import { hasCoordinates } from '@patrol/domain/rules/distance';
 import type { EventDetail } from '@patrol/domain/schemas/events';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
+import { useOpenPage } from '../../ui/forms/use-open-page.ts';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import { StoredPhotos } from '../photos/StoredPhotos.tsx';
-import { AcknowledgeButton } from './AcknowledgeButton.tsx';
-import { describeEvent, EVENT_TYPE_ICONS } from './appearance.ts';
+import { AcknowledgeEventButton } from './AcknowledgeEventButton.tsx';
+import { EVENT_TYPE_ICONS } from './appearances.ts';
 import { CloseEventDialog } from './CloseEventDialog.tsx';
+import { describeEvent } from './describe-event.ts';
 import { EventStatusChip, SeverityChip } from './EventChips.tsx';
 import { EventTimeline } from './EventTimeline.tsx';
 
@@ -24,6 +26,7 @@ const MAP_HEIGHT = 220;
 function ReportPanel({ event }: { event: EventDetail }) {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
+  const openPage = useOpenPage();
   return (
     <Panel>
       {event.text !== '' && <Text selectable>{event.text}</Text>}
@@ -40,7 +43,7 @@ function ReportPanel({ event }: { event: EventDetail }) {
           <Button
             icon="shield-account-outline"
             label={t('events.detail.openShift')}
-            onPress={() => router.push(`/shifts/${event.shiftId}`)}
+            onPress={() => openPage(`/shifts/${event.shiftId}`)}
           />
         )}
         <DownloadButton
@@ -63,7 +66,9 @@ function LocationPanel({ event }: { event: EventDetail }) {
     <Panel title={t('events.detail.location')}>
       <MarkerMap height={MAP_HEIGHT} markers={[{ ...marker, tone: event.isUrgent ? 'danger' : 'info' }]} />
       <Row wrap justify="space-between">
-        <Text variant="readout" selectable>{`${lat.toFixed(5)}, ${lng.toFixed(5)}`}</Text>
+        <Text variant="readout" selectable>
+          {formatCoordinates(event)}
+        </Text>
         {accuracyM !== null && (
           <Text variant="caption">{t('events.detail.accuracy', { accuracy: Math.ceil(accuracyM) })}</Text>
         )}
@@ -82,7 +87,7 @@ export function EventDetailView({ event }: { event: EventDetail }) {
         label={t('events.handling.close')}
         onPress={() => setIsCloseDialogOpen(true)}
       />
-      {event.status === 'open' && <AcknowledgeButton eventId={event.id} variant="primary" />}
+      {event.status === 'open' && <AcknowledgeEventButton eventId={event.id} variant="primary" />}
     </ButtonRow>
   );
   return (

@@ -1,15 +1,16 @@
 import { type FieldEvent, FieldEventSchema } from '@patrol/domain/schemas/events';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
-import { ListExportButton } from '../../ui/DownloadButton.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
-import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
+import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/record-navigation.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
-import { describeEvent, EVENT_TYPE_ICONS } from './appearance.ts';
+import { EVENT_TYPE_ICONS } from './appearances.ts';
+import { describeEvent } from './describe-event.ts';
 import { EventStatusChip, SeverityChip } from './EventChips.tsx';
 import { EVENT_FILTER_NAMES, EventFilters } from './EventFilters.tsx';
 

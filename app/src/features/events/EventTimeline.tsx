@@ -11,7 +11,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { EVENT_STATUS_APPEARANCES } from './appearance.ts';
+import { EVENT_STATUS_APPEARANCES } from './appearances.ts';
 
 const STEP_APPEARANCES = {
   report: { icon: 'file-document-edit-outline', tone: 'muted' },

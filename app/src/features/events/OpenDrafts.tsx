@@ -6,7 +6,7 @@ import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useLocalRows } from '../outbox/use-guard-client.ts';
-import { describeEvent } from './appearance.ts';
+import { describeEvent } from './describe-event.ts';
 import { draftTable, type EventDraft } from './drafts.ts';
 import { useDiscardDraft } from './use-discard-draft.ts';
 

@@ -14,8 +14,9 @@ import { QueryView } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { PRESSED_STYLE, SPACING, TARGET_SIZE } from '../../ui/theme.ts';
 import { useNow } from '../../ui/use-now.ts';
-import { AcknowledgeButton } from './AcknowledgeButton.tsx';
-import { describeEvent, EVENT_TYPE_ICONS } from './appearance.ts';
+import { AcknowledgeEventButton } from './AcknowledgeEventButton.tsx';
+import { EVENT_TYPE_ICONS } from './appearances.ts';
+import { describeEvent } from './describe-event.ts';
 import { EventStatusChip, SeverityChip } from './EventChips.tsx';
 
 function OpenEventRow({ event, now }: { event: FieldEvent; now: Instant }) {
@@ -40,7 +41,7 @@ function OpenEventRow({ event, now }: { event: FieldEvent; now: Instant }) {
           </Column>
         </Pressable>
         {event.status === 'open' ? (
-          <AcknowledgeButton eventId={event.id} variant={event.isUrgent ? 'primary' : 'secondary'} />
+          <AcknowledgeEventButton eventId={event.id} variant={event.isUrgent ? 'primary' : 'secondary'} />
         ) : (
           <EventStatusChip event={event} />
         )}

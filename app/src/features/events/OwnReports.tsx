@@ -10,7 +10,8 @@ import { Panel } from '../../ui/Panel.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useCacheSection, useOperations } from '../outbox/use-guard-client.ts';
-import { describeEvent, EVENT_STATUS_APPEARANCES } from './appearance.ts';
+import { EVENT_STATUS_APPEARANCES } from './appearances.ts';
+import { describeEvent } from './describe-event.ts';
 
 interface OwnReport extends Omit<CachedEvent, 'number' | 'status'> {
   /** Undefined until the cache holds the event. */

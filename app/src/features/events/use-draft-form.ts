@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
-import { navigateBack } from '../../ui/ListDetailScreen.tsx';
+import { navigateBack } from '../../ui/record-navigation.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useProfile } from '../auth/use-session.ts';
+import { useLocationWatch } from '../location/use-location-watch.ts';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
-import { useLocationWatch } from '../patrol/LocationWatch.tsx';
 import { useActiveShift } from '../patrol/use-local-shifts.ts';
 import { type DraftValues, DraftValuesSchema, type EventDraft, saveDraft, submitDraft } from './drafts.ts';
 

@@ -2,7 +2,7 @@ import { describeEventCategory } from '@patrol/domain/locales/describe';
 import { type EventType, REPORTED_EVENT_TYPES, SEVERITIES } from '@patrol/domain/schemas/events';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useProfile } from '../auth/use-session.ts';
-import { SEVERITY_APPEARANCES } from './appearance.ts';
+import { SEVERITY_APPEARANCES } from './appearances.ts';
 
 /** The label and the options of each input that classifies an event. */
 export function useEventOptions() {

@@ -1,11 +1,10 @@
 import { MAX_PAGE_SIZE } from '@patrol/domain/limits';
 import { PushDataSchema } from '@patrol/domain/schemas/push';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import * as v from 'valibot';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { createRetryLoop } from '../../sync/retry-loop.ts';
-import { useIsForeground } from '../../ui/use-is-foreground.ts';
+import { useIsScreenVisible } from '../../ui/use-is-screen-visible.ts';
 
 /** While a thread is on screen, its incoming messages are marked as read and their pushes are not shown. */
 export function useVisibleThread(
@@ -14,8 +13,7 @@ export function useVisibleThread(
   onRead: (messageIds: string[]) => Promise<unknown>,
 ): void {
   const { clock, pushNotifications } = useAdapters();
-  const isFocused = useIsFocused();
-  const isVisible = useIsForeground() && isFocused;
+  const isVisible = useIsScreenVisible();
   const receiptIds = unreadIds.slice(0, MAX_PAGE_SIZE);
   const receiptKey = receiptIds.join();
   const sendReceipt = useEffectEvent(async () => void (await onRead(receiptIds)));
@@ -23,7 +21,7 @@ export function useVisibleThread(
   useEffect(() => {
     if (!isVisible || receiptKey === '') return;
     const abortController = new AbortController();
-    void createRetryLoop({ clock, sessionSignal: abortController.signal }, () => sendReceipt()).runNow();
+    void createRetryLoop({ clock, signal: abortController.signal }, () => sendReceipt()).runNow();
     return () => abortController.abort();
   }, [clock, isVisible, receiptKey]);
 

@@ -2,11 +2,10 @@ import { useAdapters } from '../../adapters/adapters.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { type OutboxEntry, retryEntry } from '../../sync/outbox.ts';
 import { removeRejectedEntry } from '../../sync/photo-uploads.ts';
-import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { RejectedPhotos } from '../photos/RejectedPhotos.tsx';
 import { RejectionPanel } from './RejectionPanel.tsx';
 import { useCacheSection, useGuardClient } from './use-guard-client.ts';
@@ -15,23 +14,19 @@ import { useRejectedCount, useRejectedEntries } from './use-outbox.ts';
 function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
-  const requestConfirmation = useConfirm();
   const { photoStorage } = useAdapters();
   const { store } = useGuardClient();
   const checkpoint = useCacheSection('checkpoints').find(
     ({ id }) => entry.type === 'createPass' && id === entry.payload.checkpointId,
   );
 
-  const [removeEntry] = useAction(async () => {
-    const question = {
-      title: t('guard.rejected.removeTitle'),
-      message: t('guard.rejected.removeMessage'),
-      confirmLabel: t('common.remove'),
-    };
-    if (await requestConfirmation({ ...question, isDestructive: true })) {
-      await removeRejectedEntry(store, photoStorage, entry.id);
-    }
-  });
+  const confirmation = {
+    title: t('guard.rejected.removeTitle'),
+    message: t('guard.rejected.removeMessage'),
+    confirmLabel: t('common.remove'),
+    isDestructive: true,
+  };
+  const [removeEntry] = useConfirmedAction(confirmation, () => removeRejectedEntry(store, photoStorage, entry.id));
 
   return (
     <RejectionPanel

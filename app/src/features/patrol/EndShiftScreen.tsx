@@ -14,9 +14,9 @@ import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { OpenDrafts, useOpenDraftCount } from '../events/OpenDrafts.tsx';
+import { useLocationWatch } from '../location/use-location-watch.ts';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
 import { ActiveShiftGate } from './ActiveShiftGate.tsx';
-import { useLocationWatch } from './LocationWatch.tsx';
 import { useShiftProgress } from './use-local-shifts.ts';
 
 const EndFormSchema = v.object({ handoverNote: TextSchema });

@@ -1,6 +1,5 @@
 import type { Shift } from '@patrol/domain/schemas/shifts';
 import { useState } from 'react';
-import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, type ButtonProps } from '../../ui/Button.tsx';
@@ -12,17 +11,19 @@ import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { ReportShortcutRow } from '../events/ReportActions.tsx';
+import { useLocationWatch } from '../location/use-location-watch.ts';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
+import { NfcDisabledBanner } from '../scanning/NfcDisabledBanner.tsx';
 import { ActiveShiftGate } from './ActiveShiftGate.tsx';
 import type { CurrentRound } from './local-shifts.ts';
-import { LocationWatch, useLocationWatch } from './LocationWatch.tsx';
+import { LocationWatch } from '../location/LocationWatch.tsx';
 import { ManualPassForm } from './ManualPassForm.tsx';
-import { QrScanView } from './QrScanView.tsx';
+import { QrScanView } from '../scanning/QrScanView.tsx';
 import { RoundStatus } from './RoundStatus.tsx';
 import { ScanOutcomeCard } from './ScanOutcomeCard.tsx';
 import { CheckpointStateChip } from './StateChips.tsx';
 import { useCurrentRound, useShiftSite } from './use-local-shifts.ts';
-import { useNfcScanner } from './use-nfc-scanner.ts';
+import { useNfcScanner } from '../scanning/use-nfc-scanner.ts';
 import { useScanRecorder } from './use-scan-recorder.ts';
 
 function CheckpointList({ round }: { round: CurrentRound }) {
@@ -48,7 +49,6 @@ function CheckpointList({ round }: { round: CurrentRound }) {
 
 function RouteRun({ shift }: { shift: Shift }) {
   const t = useTranslate();
-  const { nfcReader } = useAdapters();
   const round = useCurrentRound(shift);
   const site = useShiftSite(shift);
   const [inputMode, setInputMode] = useState<'camera' | 'manual' | null>(null);
@@ -119,14 +119,7 @@ function RouteRun({ shift }: { shift: Shift }) {
         <RoundStatus shift={shift} round={round} />
       </Panel>
       <LocationWatch />
-      {hasNfcTags && nfcReader && nfc.availability === 'disabled' && (
-        <Banner
-          tone="warning"
-          icon="nfc-variant-off"
-          message={t('guard.scan.nfcDisabled')}
-          action={{ label: t('common.openSettings'), onPress: nfcReader.openNfcSettings }}
-        />
-      )}
+      {hasNfcTags && nfc.availability === 'disabled' && <NfcDisabledBanner />}
       <CheckpointList round={round} />
       {manualAction && <Button {...manualAction} />}
     </ScreenBody>

@@ -48,7 +48,7 @@ export function StartShiftButton({ shift }: { shift: Shift }) {
   const { clock, haptics } = useAdapters();
   const client = useGuardClient();
   const isStartable = canStartShift(shift, useNow());
-  const [isAskingReason, setIsAskingReason] = useState(false);
+  const [isReasonDialogOpen, setIsReasonDialogOpen] = useState(false);
 
   // The timing is evaluated at the tap, because the screen may have been rendered seconds before a limit.
   async function submitStart(reason: string | null = null): Promise<void> {
@@ -56,7 +56,7 @@ export function StartShiftButton({ shift }: { shift: Shift }) {
     if (!canStartShift(shift, now)) {
       throw new AppError('start_outside_window', `shift ${shift.id} cannot start at ${now}`);
     }
-    if (reason === null && getStartTiming(shift, now) === 'needsReason') return setIsAskingReason(true);
+    if (reason === null && getStartTiming(shift, now) === 'needsReason') return setIsReasonDialogOpen(true);
     await startShift(client, shift, now, reason);
     haptics.playPattern('success');
   }
@@ -82,7 +82,7 @@ export function StartShiftButton({ shift }: { shift: Shift }) {
         isBusy={isBusy}
         onPress={pressStart}
       />
-      {isAskingReason && <LateStartDialog onStart={submitStart} onClose={() => setIsAskingReason(false)} />}
+      {isReasonDialogOpen && <LateStartDialog onStart={submitStart} onClose={() => setIsReasonDialogOpen(false)} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { Panel } from '../../ui/Panel.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { usePermission } from '../../ui/use-permission.ts';
+import { useTorch } from '../../ui/use-torch.ts';
 import { FullScreenModal } from './FullScreenModal.tsx';
 
 interface PhotoCameraProps {
@@ -36,7 +37,7 @@ export function PhotoCamera({ onCapture, onClose }: PhotoCameraProps) {
   const { status, action } = usePermission(camera.permission, t('guard.camera.allow'));
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isTorchOn, torchAction } = useTorch();
   // A toast would appear behind the modal.
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
 
@@ -51,14 +52,6 @@ export function PhotoCamera({ onCapture, onClose }: PhotoCameraProps) {
   });
 
   const hasPreview = status === 'granted' && cameraState !== 'failed';
-  const torchButton = (
-    <IconButton
-      icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-      color="onChrome"
-      label={t(isTorchOn ? 'guard.camera.torchOff' : 'guard.camera.torchOn')}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
   const footer = (
     <>
       {errorCode && <Banner tone="danger" message={t(`errors.${errorCode}`)} />}
@@ -77,10 +70,12 @@ export function PhotoCamera({ onCapture, onClose }: PhotoCameraProps) {
   return (
     <FullScreenModal
       title={t('media.photo')}
-      headerActions={hasPreview && torchButton}
+      headerActions={hasPreview && <IconButton color="onChrome" {...torchAction} />}
       footer={hasPreview && footer}
       // The form behind must not be submitted while its photo is still being stored.
-      onClose={() => !isTakingPhoto && onClose()}
+      onClose={() => {
+        if (!isTakingPhoto) onClose();
+      }}
     >
       {hasPreview && (
         <Suspense>

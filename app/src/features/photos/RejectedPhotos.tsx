@@ -1,9 +1,8 @@
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { deletePhotos, type PhotoUpload, retryUpload } from '../../sync/photo-uploads.ts';
-import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { RejectionPanel } from '../outbox/RejectionPanel.tsx';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
 import { useRejectedUploads } from '../outbox/use-outbox.ts';
@@ -11,19 +10,16 @@ import { LocalPhotos } from './LocalPhotos.tsx';
 
 function RejectedPhotoPanel({ upload }: { upload: PhotoUpload }) {
   const t = useTranslate();
-  const requestConfirmation = useConfirm();
   const { photoStorage } = useAdapters();
   const { store } = useGuardClient();
 
-  const [removePhoto] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('media.removeTitle'),
-      message: t('media.removeMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletePhotos(store, photoStorage, [upload.photoId]);
-  });
+  const confirmation = {
+    title: t('media.removeTitle'),
+    message: t('media.removeMessage'),
+    confirmLabel: t('common.delete'),
+    isDestructive: true,
+  };
+  const [removePhoto] = useConfirmedAction(confirmation, () => deletePhotos(store, photoStorage, [upload.photoId]));
 
   return (
     <RejectionPanel

@@ -6,14 +6,13 @@ import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 
 function RemainingShares({ shares }: { shares: DataSubjectDetail['reportShares'] }) {
   const t = useTranslate();
@@ -48,15 +47,13 @@ export function DataSubjectView({ subject, path, onErased }: DataSubjectViewProp
   const t = useTranslate();
   const api = useApi();
   const showToast = useToast();
-  const requestConfirmation = useConfirm();
-  const [eraseSubject, isErasing] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('privacy.subject.eraseTitle', { name: subject.name }),
-      message: t('privacy.subject.eraseMessage'),
-      confirmLabel: t('privacy.subject.eraseConfirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  const confirmation = {
+    title: t('privacy.subject.eraseTitle', { name: subject.name }),
+    message: t('privacy.subject.eraseMessage'),
+    confirmLabel: t('privacy.subject.eraseConfirm'),
+    isDestructive: true,
+  };
+  const [eraseSubject, isErasing] = useConfirmedAction(confirmation, async () => {
     await api.sendRequest({ method: 'DELETE', path, timeoutMs: LONG_REQUEST_TIMEOUT_MS }, readNoContent);
     showToast(t('privacy.subject.erased'));
     onErased();

@@ -18,7 +18,7 @@ function useDeviceRegistration(): void {
   useEffect(() => {
     if (pushNotifications === null) return;
     const abortController = new AbortController();
-    const { runNow } = createRetryLoop({ clock, sessionSignal: abortController.signal }, async () => {
+    const { runNow } = createRetryLoop({ clock, signal: abortController.signal }, async () => {
       if (role === 'client') {
         // A client viewer registers no device, so the token could still belong to a user who signed out offline.
         await pushNotifications.deleteRegistration();

@@ -10,7 +10,7 @@ import { Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import type { Marker } from '../map/MarkerPin.tsx';
-import type { Locator } from './use-locator.ts';
+import type { Locator } from '../location/use-locator.ts';
 
 interface NumberField {
   value: number | null | undefined;

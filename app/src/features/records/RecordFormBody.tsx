@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { DeleteButton } from '../../ui/DeleteButton.tsx';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import type { FormStatus } from '../../ui/forms/use-schema-form.ts';
 import { useAction } from '../../ui/use-action.ts';
@@ -62,13 +63,7 @@ export function RecordFormBody({
               onPress={toggleArchived}
             />
           )}
-          <Button
-            variant="danger"
-            icon="trash-can-outline"
-            label={t('common.delete')}
-            isBusy={isDeleting}
-            onPress={deleteRecord}
-          />
+          <DeleteButton isBusy={isDeleting} onPress={deleteRecord} />
         </ButtonRow>
       )}
     </FormBody>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type * as v from 'valibot';
 import { useApiQuery } from '../../queries/use-queries.ts';
-import { NEW_RECORD_ID } from '../../ui/ListDetailScreen.tsx';
+import { NEW_RECORD_ID } from '../../ui/record-navigation.ts';
 import { QueryView } from '../../ui/States.tsx';
 import type { Collection } from './collections.ts';
 

@@ -1,9 +1,9 @@
 import { type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { ListExportButton } from '../../ui/DownloadButton.tsx';
 import { CheckboxFilter } from '../../ui/inputs/Filters.tsx';
-import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
+import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useProfile } from '../auth/use-session.ts';
 import type { Collection } from './collections.ts';
 import { RECORD_FILTER_NAMES, useRecordFilters } from './use-record-list.ts';

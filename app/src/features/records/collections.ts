@@ -1,6 +1,8 @@
+import type { CollectionName } from '../../ui/ListExportButton.tsx';
+
 export interface Collection {
   /** The collection's name in the API. */
-  name: string;
+  name: CollectionName;
   /** The URL of its list in the portal. */
   basePath: string;
 }
@@ -15,3 +17,4 @@ export const ACCESS_CHIPS: Collection = { name: 'access-chips', basePath: '/acce
 export const DEVICES: Collection = { name: 'devices', basePath: '/devices' };
 export const EVENTS: Collection = { name: 'events', basePath: '/events' };
 export const USERS: Collection = { name: 'users', basePath: '/users' };
+export const TASKS: Collection = { name: 'tasks', basePath: '/tasks' };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { hasStatus } from '../../app-error.ts';
 import { useApi } from '../../queries/use-queries.ts';
-import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import type { Collection } from './collections.ts';
 
 export interface StoredRecord {

@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 import { usePagedQuery } from '../../queries/use-queries.ts';
-import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import type { Collection } from './collections.ts';
 

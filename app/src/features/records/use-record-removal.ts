@@ -4,6 +4,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import type { RecordEditor } from './use-record-editor.ts';
 
 /** Delete, archive and restore, with their confirmations. */
@@ -26,14 +27,13 @@ export function useRecordRemoval(editor: RecordEditor, name: string) {
     showToast(t('records.restoreDone'));
   });
 
-  const [deleteRecord, isDeleting] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('records.deleteTitle', { name }),
-      message: t('records.deleteMessage'),
-      confirmLabel: t('records.confirmDelete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  const confirmation = {
+    title: t('records.deleteTitle', { name }),
+    message: t('records.deleteMessage'),
+    confirmLabel: t('records.confirmDelete'),
+    isDestructive: true,
+  };
+  const [deleteRecord, isDeleting] = useConfirmedAction(confirmation, async () => {
     try {
       await editor.deleteRecord();
     } catch (error) {

@@ -1,4 +1,3 @@
-import { CATALOGUES } from '@patrol/domain/locales/catalogues';
 import { getReportFileName } from '@patrol/domain/report-views/report';
 import {
   CreatedReportShareSchema,
@@ -8,12 +7,15 @@ import {
 import { ReportSchema } from '@patrol/domain/schemas/reports';
 import { type Site, SiteSchema } from '@patrol/domain/schemas/sites';
 import { router } from 'expo-router';
+import { LONG_REQUEST_TIMEOUT_MS } from '../../api/api-client.ts';
 import { readJson } from '../../api/http-client.ts';
+import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useLanguage, useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, useApi, useApiQuery } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
+import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
@@ -26,12 +28,9 @@ import { useToast } from '../../ui/ToastProvider.tsx';
 import { useProfile } from '../auth/use-session.ts';
 import { ReportContent } from '../reports/ReportContent.tsx';
 import { ReportHeading } from '../reports/ReportHeading.tsx';
-import { useLocaliser } from '../reports/use-localiser.ts';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useReportFilters } from '../reports/use-report-filters.ts';
 import { ReportFacts } from './ReportFacts.tsx';
-
-/** The server builds the files before it answers. */
-const SHARE_TIMEOUT_MS = 5 * 60_000;
 
 function useShareForm(sites: Site[]) {
   const t = useTranslate();
@@ -47,7 +46,7 @@ function useShareForm(sites: Site[]) {
       : { siteIds: [] };
 
   async function shareReport(body: ReportShareInput) {
-    const request = { method: 'POST', path: '/report-shares', body, timeoutMs: SHARE_TIMEOUT_MS } as const;
+    const request = { method: 'POST', path: '/report-shares', body, timeoutMs: LONG_REQUEST_TIMEOUT_MS } as const;
     const share = await api.sendRequest(request, readJson(CreatedReportShareSchema));
     if (share.recipientCount === 0) showToast(t('shares.sharedWithoutViewers'), 'warning');
     else showToast(t('shares.shared', { count: share.recipientCount }));
@@ -82,7 +81,7 @@ function ShareForm({ sites }: { sites: Site[] }) {
 
   const footer = (
     <>
-      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <SubmitErrorBanner form={form} />
       <ButtonRow justify="flex-end">
         <Button
           variant="primary"
@@ -117,7 +116,7 @@ function ShareForm({ sites }: { sites: Site[] }) {
           <SelectInput
             isInline
             label={t('shares.fileLanguage')}
-            options={languages.map((value) => ({ value, label: CATALOGUES[value].languageName }))}
+            options={languages.map(toLanguageOption)}
             {...form.bindField('language')}
           />
         </Row>

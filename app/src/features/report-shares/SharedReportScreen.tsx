@@ -6,16 +6,15 @@ import { hasStatus } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi, useApiQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
-import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState, QueryView } from '../../ui/States.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useProfile } from '../auth/use-session.ts';
 import { ReportContent } from '../reports/ReportContent.tsx';
 import { ReportHeading } from '../reports/ReportHeading.tsx';
-import { useLocaliser } from '../reports/use-localiser.ts';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { ReportFacts } from './ReportFacts.tsx';
 
 function openShareList(): void {
@@ -26,15 +25,13 @@ function RevokeButton({ share }: { share: ReportShare }) {
   const t = useTranslate();
   const api = useApi();
   const showToast = useToast();
-  const requestConfirmation = useConfirm();
-  const [revokeShare, isBusy] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('shares.revokeTitle'),
-      message: t('shares.revokeMessage', { client: share.clientName }),
-      confirmLabel: t('shares.revokeNow'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  const confirmation = {
+    title: t('shares.revokeTitle'),
+    message: t('shares.revokeMessage', { client: share.clientName }),
+    confirmLabel: t('shares.revokeNow'),
+    isDestructive: true,
+  };
+  const [revokeShare, isBusy] = useConfirmedAction(confirmation, async () => {
     await api.delete(`/report-shares/${share.id}`);
     showToast(t('shares.revoked'));
     openShareList();

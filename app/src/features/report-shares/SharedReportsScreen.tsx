@@ -9,7 +9,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { useProfile } from '../auth/use-session.ts';
-import { useLocaliser } from '../reports/use-localiser.ts';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
 
 export function SharedReportsScreen() {
   const localiser = useLocaliser();

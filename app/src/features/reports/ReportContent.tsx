@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { ReportChart } from './ReportChart.tsx';
 import { ReportTablePanel } from './ReportTablePanel.tsx';
-import { useLocaliser } from './use-localiser.ts';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
 
 /** With `canOpenRecords`, a row leads to its shift or event. */
 export function ReportContent({ report, canOpenRecords = false }: { report: Report; canOpenRecords?: boolean }) {

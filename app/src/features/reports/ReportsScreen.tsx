@@ -11,7 +11,7 @@ import { QueryView } from '../../ui/States.tsx';
 import { ReportContent } from './ReportContent.tsx';
 import { ReportFilters } from './ReportFilters.tsx';
 import { ReportHeading } from './ReportHeading.tsx';
-import { useLocaliser } from './use-localiser.ts';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useReportFilters } from './use-report-filters.ts';
 
 function SelectedReport() {

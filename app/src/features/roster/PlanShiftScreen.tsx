@@ -14,8 +14,8 @@ import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
 import { DateInput } from '../../ui/inputs/DateInput.tsx';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
-import { navigateBack } from '../../ui/ListDetailScreen.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { navigateBack } from '../../ui/record-navigation.ts';
 import { useScreenTitle } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
@@ -23,7 +23,7 @@ import { GuardInput } from './GuardInput.tsx';
 import { NoSitesState } from './NoSitesState.tsx';
 import { ShiftTimeFields } from './ShiftTimeFields.tsx';
 import { usePlanForm } from './use-plan-form.ts';
-import { useToday } from './use-today.ts';
+import { useToday } from '../../ui/use-today.ts';
 import { WeekdayInput } from './WeekdayInput.tsx';
 
 const PlanFormSchema = v.variant('isRepeated', [

@@ -18,14 +18,16 @@ import { DayAgenda } from './DayAgenda.tsx';
 import { DayStrip } from './DayStrip.tsx';
 import { NoSitesState } from './NoSitesState.tsx';
 import { buildRosterRows, type RosterRow, selectUnassigned, sumPlannedMinutes } from './roster-rows.ts';
-import { RosterToolbar, useRosterFilters } from './RosterToolbar.tsx';
+import { RosterToolbar } from './RosterToolbar.tsx';
 import { UNASSIGNED_APPEARANCE } from './ShiftTile.tsx';
-import { useToday } from './use-today.ts';
+import { useToday } from '../../ui/use-today.ts';
+import { useRosterFilters } from './use-roster-filters.ts';
 import { WeekGrid } from './WeekGrid.tsx';
 import { WeekNavigation } from './WeekNavigation.tsx';
 
 function useRosterRows(roster: Roster | undefined): RosterRow[] {
-  const locale = useTranslate()('locale');
+  const t = useTranslate();
+  const locale = t('locale');
   const { view, siteId, guardId, isUnassignedOnly } = useRosterFilters();
   // One site's week by guard would otherwise list every guard of the other sites.
   const hidesEmptyRows = isUnassignedOnly || (view === 'site' ? guardId : siteId) !== undefined;
@@ -53,7 +55,8 @@ export function RosterScreen() {
   const selectDate = (selectedDate: string) => setFilters({ date: selectedDate });
   const openPlanForm = useCallback(
     (planDate: string, row?: RosterRow) => {
-      const params = { date: planDate, siteId, guardId, ...(row && { [`${view}Id`]: row.id ?? undefined }) };
+      const params = { date: planDate, siteId, guardId };
+      if (row !== undefined) params[view === 'site' ? 'siteId' : 'guardId'] = row.id ?? undefined;
       router.push({ pathname: '/roster/new', params });
     },
     [siteId, guardId, view],
@@ -85,7 +88,10 @@ export function RosterScreen() {
         {navigation}
         <DayStrip dates={dates} selectedDate={date} shifts={shifts} onSelect={selectDate} />
         <DayAgenda
-          {...{ rows, view, date, emptyState }}
+          rows={rows}
+          view={view}
+          date={date}
+          emptyState={emptyState}
           toolbar={
             <Column padding="md">
               <RosterToolbar />
@@ -114,7 +120,7 @@ export function RosterScreen() {
         </Row>
         <RosterToolbar />
       </Column>
-      <WeekGrid {...{ rows, view, dates, today, emptyState }} onPlan={openPlanForm} />
+      <WeekGrid rows={rows} view={view} dates={dates} today={today} emptyState={emptyState} onPlan={openPlanForm} />
     </Screen>
   );
 }

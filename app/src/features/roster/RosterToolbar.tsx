@@ -4,18 +4,9 @@ import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { CheckboxFilter, GuardFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Column } from '../../ui/Layout.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
-import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { useProfile } from '../auth/use-session.ts';
 import { ImportButton } from '../imports/ImportButton.tsx';
-import type { RosterView } from './roster-rows.ts';
-
-const FILTER_NAMES = ['siteId', 'guardId', 'unassigned'] as const;
-
-export function useRosterFilters() {
-  const { filters, setFilters } = useUrlFilters('date', 'view', ...FILTER_NAMES);
-  const view: RosterView = filters.view === 'guard' ? 'guard' : 'site';
-  return { ...filters, view, isUnassignedOnly: filters.unassigned === 'true', setFilters };
-}
+import { ROSTER_FILTER_NAMES, useRosterFilters } from './use-roster-filters.ts';
 
 export function RosterToolbar() {
   const t = useTranslate();
@@ -37,7 +28,7 @@ export function RosterToolbar() {
   );
   return (
     <ListToolbar
-      filterNames={FILTER_NAMES}
+      filterNames={ROSTER_FILTER_NAMES}
       leading={viewInput}
       secondaryActions={isAdmin && <ImportButton collection="shifts" />}
     >

@@ -3,10 +3,10 @@ import { type ComponentType, useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
-import { useConfirm } from '../../ui/ConfirmProvider.tsx';
-import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { DeleteButton } from '../../ui/DeleteButton.tsx';
+import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { CorrectTimesDialog } from './CorrectTimesDialog.tsx';
 import { CancelShiftDialog, ChangeShiftDialog, ReassignShiftDialog, type ShiftDialogProps } from './ShiftDialogs.tsx';
 
@@ -19,16 +19,19 @@ function DeleteShiftButton({ shiftId }: { shiftId: string }) {
   const t = useTranslate();
   const api = useApi();
   const showToast = useToast();
-  const requestConfirmation = useConfirm();
   const { closeRecord } = useRecordNavigation('/shifts');
-  const [deleteShift] = useAction(async () => {
-    const question = { title: t('roster.deleteTitle'), message: t('roster.deleteMessage') };
-    if (!(await requestConfirmation({ ...question, confirmLabel: t('roster.delete'), isDestructive: true }))) return;
+  const confirmation = {
+    title: t('roster.deleteTitle'),
+    message: t('roster.deleteMessage'),
+    confirmLabel: t('roster.delete'),
+    isDestructive: true,
+  };
+  const [deleteShift] = useConfirmedAction(confirmation, async () => {
     await api.delete(`/shifts/${shiftId}`);
     showToast(t('roster.deleted'));
     closeRecord();
   });
-  return <Button variant="danger" icon="trash-can-outline" label={t('common.delete')} onPress={deleteShift} />;
+  return <DeleteButton onPress={deleteShift} />;
 }
 
 export function ShiftActions({ shift }: { shift: ShiftDetail }) {

@@ -10,7 +10,7 @@ import { addLocalProgress } from '../patrol/local-shifts.ts';
 import { useActiveShift } from '../patrol/use-local-shifts.ts';
 import { useWelfareStatus } from './use-welfare-status.ts';
 
-/** Keeps the phone's local notifications in step with the active shift. */
+/** Synchronises the phone's local notifications with the active shift. */
 export function ReminderScheduler() {
   const t = useTranslate();
   const { formatTime } = useFormatter();

@@ -4,7 +4,7 @@ import { isUnsent, type OutboxEntry, outboxTable } from '../../sync/outbox.ts';
 import { useCacheSection, useLocalRows } from '../outbox/use-guard-client.ts';
 import { useShiftSite } from '../patrol/use-local-shifts.ts';
 
-export interface WelfareStatus {
+interface WelfareStatus {
   dueAt: Instant;
   /** The server does not know of the latest record, so its deadline is earlier than `dueAt`. */
   hasUnsentRecord: boolean;

@@ -1,5 +1,5 @@
-import { CATALOGUES } from '@patrol/domain/locales/catalogues';
 import { describeErrorCode } from '@patrol/domain/locales/describe';
+import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
@@ -39,14 +39,14 @@ function SignOutButton() {
   const t = useTranslate();
   const requestConfirmation = useConfirm();
   const sessionManager = useSessionManager();
-  const count = useUnsentCount();
+  const unsentCount = useUnsentCount();
   const [signOut, isBusy] = useAction(async () => {
-    const warning = {
-      title: t('guard.signOut.title', { count }),
+    const confirmation = {
+      title: t('guard.signOut.title', { count: unsentCount }),
       message: t('guard.signOut.message'),
       confirmLabel: t('guard.signOut.confirm'),
     };
-    if (count === 0 || (await requestConfirmation(warning))) await sessionManager.signOut();
+    if (unsentCount === 0 || (await requestConfirmation(confirmation))) await sessionManager.signOut();
   });
   return <Button icon="logout" label={t('auth.signOut')} isBusy={isBusy} onPress={signOut} />;
 }
@@ -55,7 +55,7 @@ export function SettingsScreen() {
   const t = useTranslate();
   const { user, organisation } = useProfile();
   const [setLanguage] = useAction(useUserSession().setLanguage);
-  const languageOptions = organisation.languages.map((value) => ({ value, label: CATALOGUES[value].languageName }));
+  const languageOptions = organisation.languages.map(toLanguageOption);
   const isGuard = user.role === 'guard';
   return (
     <Screen title={t('navigation.settings')}>

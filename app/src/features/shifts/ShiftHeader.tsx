@@ -16,19 +16,19 @@ import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { useIsModuleEnabled } from '../auth/use-session.ts';
 import { ShiftStatusChip } from '../patrol/StateChips.tsx';
 import { ShiftActions } from '../roster/ShiftActions.tsx';
+import { formatShiftDateAndTimes } from './shift-labels.ts';
 
 function ShiftFields({ shift }: { shift: ShiftDetail }) {
   const t = useTranslate();
   const now = useNow();
-  const { formatDate, formatTime, formatTimeRange } = useFormatter();
-  const { plannedStart, plannedEnd, actualStart, actualEnd, lastContactAt, timezone } = shift;
+  const formatter = useFormatter();
+  const { formatTime, formatTimeRange } = formatter;
+  const { actualStart, actualEnd, lastContactAt, timezone } = shift;
   return (
     <Column gap="xs">
       <DetailRow label={t('common.guard')}>{shift.guardName ?? t('dashboard.shifts.unassigned')}</DetailRow>
       <DetailRow label={t('common.route')}>{shift.routeName ?? t('dashboard.noRoute')}</DetailRow>
-      <DetailRow label={t('dashboard.shifts.planned')}>
-        {`${formatDate(plannedStart, timezone)} · ${formatTimeRange(plannedStart, plannedEnd, timezone)}`}
-      </DetailRow>
+      <DetailRow label={t('dashboard.shifts.planned')}>{formatShiftDateAndTimes(formatter, shift)}</DetailRow>
       {actualStart !== null && (
         <DetailRow label={t('dashboard.shifts.actual')}>
           {actualEnd === null
@@ -51,12 +51,12 @@ function ShiftFields({ shift }: { shift: ShiftDetail }) {
 function ShiftButtons({ shift }: { shift: ShiftDetail }) {
   const t = useTranslate();
   const canMessage = useIsModuleEnabled('messages') && shift.guardId !== null && shift.cancelledAt === null;
-  const callNumber = usePhoneCall();
+  const callPhone = usePhoneCall();
   const { guardPhone } = shift;
   return (
     <ButtonRow>
       {guardPhone !== null && (
-        <Button icon="phone" label={t('dashboard.shifts.call')} onPress={() => callNumber(guardPhone)} />
+        <Button icon="phone" label={t('dashboard.shifts.call')} onPress={() => callPhone(guardPhone)} />
       )}
       {canMessage && (
         <Button

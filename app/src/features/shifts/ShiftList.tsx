@@ -4,32 +4,33 @@ import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
-import { ListExportButton } from '../../ui/DownloadButton.tsx';
 import { CheckboxFilter, DateFilter, GuardFilter, SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
-import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
+import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { ShiftStatusChip } from '../patrol/StateChips.tsx';
+import { formatShiftDateAndTimes } from './shift-labels.ts';
 
 const FILTER_NAMES = ['siteId', 'guardId', 'status', 'date', 'upcoming'] as const;
 const STATUS_FILTERS = [...SHIFT_STATUSES, 'cancelled'] as const;
 /** The list is newest first, so months of planned shifts would otherwise precede the current ones. */
-const HORIZON_MINUTES = 180;
+const LOOKAHEAD_MINUTES = 180;
 
 function useShiftParameters() {
   const { filters, isFiltered } = useUrlFilters('search', ...FILTER_NAMES);
   const { upcoming, status, ...otherFilters } = filters;
   // Whole hours, because a changed parameter reloads the list from its first page.
-  const horizon = `${addMinutes(useNow(), HORIZON_MINUTES).slice(0, 13)}:00:00.000Z`;
+  const lookaheadEnd = `${addMinutes(useNow(), LOOKAHEAD_MINUTES).slice(0, 13)}:00:00.000Z`;
   const includesUpcoming = Boolean(upcoming ?? filters.date) || status === 'planned' || status === 'cancelled';
   const parameters = {
     ...otherFilters,
     ...(status === 'cancelled' ? { cancelled: 'true' } : { status }),
-    startsBefore: includesUpcoming ? undefined : horizon,
+    startsBefore: includesUpcoming ? undefined : lookaheadEnd,
   };
   return { parameters, isFiltered };
 }
@@ -76,12 +77,11 @@ function ShiftResult({ shift: { status, cancelledAt, summary } }: { shift: Shift
 
 export function ShiftList() {
   const t = useTranslate();
-  const { formatDate, formatTimeRange } = useFormatter();
+  const formatter = useFormatter();
   const { selectedId, openRecord } = useRecordNavigation('/shifts');
   const { parameters, isFiltered } = useShiftParameters();
   const getGuardName = (shift: ShiftDetail) => shift.guardName ?? t('dashboard.shifts.unassigned');
-  const formatPlannedTime = ({ plannedStart, plannedEnd, timezone }: ShiftDetail) =>
-    `${formatDate(plannedStart, timezone)} · ${formatTimeRange(plannedStart, plannedEnd, timezone)}`;
+  const formatPlannedTime = (shift: ShiftDetail) => formatShiftDateAndTimes(formatter, shift);
   return (
     <RecordList
       query={usePagedQuery('/shifts', ShiftDetailSchema, parameters)}

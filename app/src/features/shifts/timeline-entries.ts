@@ -5,7 +5,7 @@ import type { Pass } from '@patrol/domain/schemas/passes';
 import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
 import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
-import { ALERT_TYPE_APPEARANCES } from '../alerts/AlertSummary.tsx';
+import { ALERT_TYPE_APPEARANCES } from '../alerts/appearances.ts';
 
 export interface TimelineEntry extends StatusAppearance {
   id: string;

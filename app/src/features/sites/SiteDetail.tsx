@@ -3,6 +3,7 @@ import { type Checkpoint, CheckpointSchema } from '@patrol/domain/schemas/checkp
 import { ClientSchema } from '@patrol/domain/schemas/clients';
 import { RouteSchema } from '@patrol/domain/schemas/routes';
 import type { Site } from '@patrol/domain/schemas/sites';
+import { formatTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
 import { DetailRow } from '../../ui/DetailRow.tsx';
@@ -17,7 +18,6 @@ import { MarkerMap } from '../map/MarkerMap.tsx';
 import { describeRouteTiming } from '../routes/describe-route.ts';
 import { InstructionConfirmations } from '../safety/InstructionConfirmations.tsx';
 import { getSiteMarkers } from './site-markers.ts';
-import { formatTimeZone } from './TimeZoneInput.tsx';
 
 function SiteContacts({ site }: { site: Site }) {
   const t = useTranslate();

@@ -9,7 +9,7 @@ import { Panel } from '../../ui/Panel.tsx';
 import { SITES } from '../records/collections.ts';
 import { CoordinatesInput } from '../records/CoordinatesInput.tsx';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
-import { useLocator } from '../records/use-locator.ts';
+import { useLocator } from '../location/use-locator.ts';
 import { useRecordForm } from '../records/use-record-form.ts';
 import { InstructionConfirmations } from '../safety/InstructionConfirmations.tsx';
 import { SiteContactsInput } from './SiteContactsInput.tsx';

@@ -1,4 +1,5 @@
 import { SiteListItemSchema, SiteSchema } from '@patrol/domain/schemas/sites';
+import { formatTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
@@ -13,7 +14,6 @@ import { ArchivedFilter, RecordToolbar } from '../records/RecordToolbar.tsx';
 import { useRecordList } from '../records/use-record-list.ts';
 import { SiteDetail } from './SiteDetail.tsx';
 import { SiteForm } from './SiteForm.tsx';
-import { formatTimeZone } from './TimeZoneInput.tsx';
 
 function SiteList({ isAdmin }: { isAdmin: boolean }) {
   const t = useTranslate();

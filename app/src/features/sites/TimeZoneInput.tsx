@@ -1,4 +1,5 @@
 import { TimeZoneListSchema } from '@patrol/domain/schemas/sites';
+import { formatTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApiQuery } from '../../queries/use-queries.ts';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
@@ -7,10 +8,6 @@ interface TimeZoneInputProps {
   value: string;
   onChange(timezone: string | null): void;
   error: string | undefined;
-}
-
-export function formatTimeZone(timezone: string): string {
-  return timezone.replaceAll('_', ' ');
 }
 
 export function TimeZoneInput(props: TimeZoneInputProps) {

@@ -11,7 +11,7 @@ import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { useLocationWatch } from '../patrol/LocationWatch.tsx';
+import { useLocationWatch } from '../location/use-location-watch.ts';
 import { PhotoInput } from '../photos/PhotoInput.tsx';
 import type { LocalTask } from './use-local-tasks.ts';
 import { TaskDescription } from './TaskParts.tsx';

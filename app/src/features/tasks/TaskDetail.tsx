@@ -5,12 +5,12 @@ import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
-import { useConfirm } from '../../ui/ConfirmProvider.tsx';
+import { DeleteButton } from '../../ui/DeleteButton.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { useDiscardConfirmation } from '../../ui/forms/UnsavedChangesProvider.tsx';
-import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { ScreenBody } from '../../ui/Screen.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import { StoredPhotos } from '../photos/StoredPhotos.tsx';
 import { TaskForm } from './TaskForm.tsx';
@@ -19,20 +19,18 @@ import { TaskDescription, TaskResultPanel } from './TaskParts.tsx';
 function DeleteTaskButton({ task }: { task: Task }) {
   const t = useTranslate();
   const api = useApi();
-  const requestConfirmation = useConfirm();
   const { closeRecord } = useRecordNavigation('/tasks');
-  const [deleteTask, isBusy] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('tasks.deleteTitle'),
-      message: t('tasks.deleteMessage', { title: task.title, name: task.assigneeName }),
-      confirmLabel: t('tasks.deleteConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await api.delete(`/tasks/${task.id}`).then(closeRecord);
+  const confirmation = {
+    title: t('tasks.deleteTitle'),
+    message: t('tasks.deleteMessage', { title: task.title, name: task.assigneeName }),
+    confirmLabel: t('tasks.deleteConfirm'),
+    isDestructive: true,
+  };
+  const [deleteTask, isBusy] = useConfirmedAction(confirmation, async () => {
+    await api.delete(`/tasks/${task.id}`);
+    closeRecord();
   });
-  return (
-    <Button variant="danger" icon="trash-can-outline" label={t('common.delete')} isBusy={isBusy} onPress={deleteTask} />
-  );
+  return <DeleteButton isBusy={isBusy} onPress={deleteTask} />;
 }
 
 function ResultLocation({ task }: { task: Task }) {

@@ -1,14 +1,16 @@
 import { NO_VALUE } from '@patrol/domain/locales/format';
 import { TASK_STATUSES, TaskSchema } from '@patrol/domain/schemas/tasks';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
-import { useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
-import { ListExportButton } from '../../ui/DownloadButton.tsx';
+import { usePagedQuery } from '../../queries/use-queries.ts';
 import { SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
-import { ListDetailScreen, NEW_RECORD_ID, useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
+import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
+import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/record-navigation.ts';
 import { RecordList } from '../../ui/RecordList.tsx';
-import { QueryView } from '../../ui/States.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { TASKS } from '../records/collections.ts';
+import { RecordLoader } from '../records/RecordLoader.tsx';
 import { TaskDetail } from './TaskDetail.tsx';
 import { TaskForm } from './TaskForm.tsx';
 import { TaskCard, TaskStatusChips } from './TaskParts.tsx';
@@ -66,20 +68,20 @@ function NewTaskForm() {
   return <TaskForm initialValues={filters} onSaved={({ id }) => openRecord(id)} />;
 }
 
-function StoredTask({ id }: { id: string }) {
-  return <QueryView query={useApiQuery(`/tasks/${id}`, TaskSchema)}>{(task) => <TaskDetail task={task} />}</QueryView>;
-}
-
 export function TasksScreen() {
   const t = useTranslate();
   const { selectedId } = useRecordNavigation('/tasks');
   return (
     <ListDetailScreen
-      basePath="/tasks"
+      basePath={TASKS.basePath}
       listTitle={t('navigation.tasks')}
       detailTitle={t(selectedId === NEW_RECORD_ID ? 'tasks.newTask' : 'tasks.task')}
       list={<TaskList />}
-      renderDetail={(id) => (id === NEW_RECORD_ID ? <NewTaskForm /> : <StoredTask id={id} />)}
+      renderDetail={(id) => (
+        <RecordLoader collection={TASKS} schema={TaskSchema} id={id}>
+          {(task) => (task ? <TaskDetail task={task} /> : <NewTaskForm />)}
+        </RecordLoader>
+      )}
     />
   );
 }

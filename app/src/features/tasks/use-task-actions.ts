@@ -7,7 +7,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import type { LocalStore } from '../../store/local-store.ts';
 import { outboxTable, selectOperations } from '../../sync/outbox.ts';
 import { buildUploadChange, deletePhotos } from '../../sync/photo-uploads.ts';
-import { navigateBack } from '../../ui/ListDetailScreen.tsx';
+import { navigateBack } from '../../ui/record-navigation.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
 import { useActiveShift } from '../patrol/use-local-shifts.ts';

@@ -1,13 +1,13 @@
 import { type User, UserSchema } from '@patrol/domain/schemas/users';
-import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
-import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
+import { DeleteButton } from '../../ui/DeleteButton.tsx';
+import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { getUserStatus, USER_STATUS_APPEARANCES } from './UserStatusChip.tsx';
@@ -66,16 +66,8 @@ export function UserActions({ user }: { user: User }) {
   return (
     <>
       <Panel isFlush>
-        <ListRow
-          icon="history"
-          title={t('users.showActivity')}
-          onPress={() => router.push(`/activity-log?userId=${id}`)}
-        />
-        <ListRow
-          icon="shield-account-outline"
-          title={t('users.personalData')}
-          onPress={() => router.push(`/privacy?userId=${id}`)}
-        />
+        <LinkRow icon="history" title={t('users.showActivity')} url={`/activity-log?userId=${id}`} />
+        <LinkRow icon="shield-account-outline" title={t('users.personalData')} url={`/privacy?userId=${id}`} />
       </Panel>
       <ButtonRow>
         <Button
@@ -84,13 +76,7 @@ export function UserActions({ user }: { user: User }) {
           isBusy={isToggling}
           onPress={toggleActive}
         />
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('common.delete')}
-          isBusy={isDeleting}
-          onPress={deleteUser}
-        />
+        <DeleteButton isBusy={isDeleting} onPress={deleteUser} />
       </ButtonRow>
     </>
   );

@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { MultiRecordInput, RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { NullableTextInput, TextInput } from '../../ui/inputs/TextInput.tsx';
-import { useRecordNavigation } from '../../ui/ListDetailScreen.tsx';
+import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useProfile, useUserSession } from '../auth/use-session.ts';
 import { UserActions, UserStatusBanner } from './UserActions.tsx';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { useIsModuleEnabled } from '../auth/use-session.ts';
-import { EVENT_TYPE_ICONS } from '../events/appearance.ts';
+import { EVENT_TYPE_ICONS } from '../events/appearances.ts';
 import { useActiveVisits } from './use-active-visits.ts';
 
 export function VisitorsButton({ siteId }: { siteId: string }) {

@@ -1,1 +1,1 @@
-export { ReportScreen as default } from '../../features/events/ReportScreen.tsx';
+export { ReportEventScreen as default } from '../../features/events/ReportEventScreen.tsx';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../Banner.tsx';
 import { Button, ButtonRow } from '../Button.tsx';
 import { ScreenBody } from '../Screen.tsx';
+import { SubmitErrorBanner } from './SubmitErrorBanner.tsx';
 import { useUnsavedChangesGuard } from './UnsavedChangesProvider.tsx';
 import type { FormStatus } from './use-schema-form.ts';
 
@@ -32,7 +32,7 @@ export function FormBody({ form, submitLabel, secondaryActions, isLarge, childre
     <ScreenBody
       footer={
         <>
-          {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+          <SubmitErrorBanner form={form} />
           {isLarge ? (
             submitButton
           ) : (

@@ -3,6 +3,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../Banner.tsx';
 import { Button, type ButtonProps } from '../Button.tsx';
 import { Dialog } from '../Dialog.tsx';
+import { SubmitErrorBanner } from './SubmitErrorBanner.tsx';
 import type { FormStatus } from './use-schema-form.ts';
 
 interface FormDialogProps {
@@ -43,7 +44,7 @@ export function FormDialog({
         />
       )}
       {children}
-      {form.submitError ? <Banner tone="danger" message={form.submitError} /> : null}
+      <SubmitErrorBanner form={form} />
     </Dialog>
   );
 }

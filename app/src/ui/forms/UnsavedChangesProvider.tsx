@@ -22,14 +22,14 @@ export function useDiscardConfirmation(): (leaveForm: () => void) => void {
   const t = useTranslate();
   const requestConfirmation = useConfirm();
   const hasUnsavedChanges = useUnsavedChanges();
-  const question = {
+  const confirmation = {
     title: t('common.discardTitle'),
     message: t('common.discardMessage'),
     confirmLabel: t('common.discard'),
     isDestructive: true,
   };
   return async (leaveForm) => {
-    if (!hasUnsavedChanges.getValue() || (await requestConfirmation(question))) leaveForm();
+    if (!hasUnsavedChanges.getValue() || (await requestConfirmation(confirmation))) leaveForm();
   };
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon.tsx';
 import { Column } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
-import { SPACING, TARGET_SIZE } from '../theme.ts';
+import { PRESSED_STYLE, SPACING, TARGET_SIZE } from '../theme.ts';
 import { ChoicePressable } from './ChoicePressable.tsx';
 import { FieldFrame, type FieldProps } from './FieldFrame.tsx';
 
@@ -29,7 +29,7 @@ export function CheckboxInput({
         aria-checked={value}
         disabled={isDisabled}
         onPress={() => onChange(!value)}
-        style={({ pressed }) => [styles.row, (pressed || isDisabled) && styles.dimmed]}
+        style={({ pressed }) => [styles.row, (pressed || isDisabled) && PRESSED_STYLE]}
       >
         <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} color={value ? 'info' : 'muted'} size={26} />
         <Column fill gap="none">
@@ -43,5 +43,4 @@ export function CheckboxInput({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: TARGET_SIZE },
-  dimmed: { opacity: 0.65 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon.tsx';
 import { Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
-import { RADIUS, SPACING, TARGET_SIZE, type Tone, useAppTheme } from '../theme.ts';
+import { PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE, type Tone, useAppTheme } from '../theme.ts';
 import { ChoicePressable } from './ChoicePressable.tsx';
 import { FieldFrame, type FieldProps } from './FieldFrame.tsx';
 
@@ -25,7 +25,7 @@ export function ChipInput<Value extends string | number | null>({
       <Row wrap role="radiogroup" aria-label={fieldProps.label}>
         {options.map(({ value: optionValue, label, tone = 'info' }) => {
           const isSelected = optionValue === (value ?? null);
-          const palette = isSelected
+          const colorStyle = isSelected
             ? { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] }
             : { backgroundColor: colors.surface, borderColor: colors.fieldBorder };
           return (
@@ -36,7 +36,7 @@ export function ChipInput<Value extends string | number | null>({
               aria-checked={isSelected}
               disabled={fieldProps.isDisabled}
               onPress={() => onChange(optionValue)}
-              style={({ pressed }) => [styles.chip, palette, pressed && styles.pressed]}
+              style={({ pressed }) => [styles.chip, colorStyle, pressed && PRESSED_STYLE]}
             >
               {isSelected && <Icon name="check" color={tone} size={18} />}
               <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? tone : 'text'}>
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
-  pressed: { opacity: 0.65 },
 });

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../Icon.tsx';
 import { Column } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
-import { RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '../theme.ts';
+import { PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '../theme.ts';
 
 export interface FieldProps {
   label: string;
@@ -71,7 +71,7 @@ export function PickerField({ valueText, isPlaceholder, icon, onPress, ...fieldP
         aria-label={`${label}: ${valueText}`}
         disabled={fieldProps.isDisabled}
         onPress={onPress}
-        style={({ pressed }) => [boxStyle, highlightStyle, styles.picker, pressed && styles.pressed]}
+        style={({ pressed }) => [boxStyle, highlightStyle, styles.picker, pressed && PRESSED_STYLE]}
       >
         <Column gap="none" style={styles.pickerText}>
           {isLabelInside && <Text variant="caption">{label}</Text>}
@@ -90,5 +90,4 @@ const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET_SIZE, borderWidth: 1, borderRadius: RADIUS },
   picker: { justifyContent: 'space-between', gap: SPACING.xs, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   pickerText: { flexShrink: 1 },
-  pressed: { opacity: 0.65 },
 });

@@ -1,6 +1,6 @@
 import type { Localiser } from '@patrol/domain/report-views/view';
 import { useMemo } from 'react';
-import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { useFormatter, useTranslate } from './use-translate.ts';
 
 export function useLocaliser(): Localiser {
   const t = useTranslate();

@@ -5,7 +5,7 @@ import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { requestStatusChange } from './status-change.ts';
 
-export function AcknowledgeButton({ eventId, variant }: { eventId: string; variant: ButtonProps['variant'] }) {
+export function AcknowledgeEventButton({ eventId, variant }: { eventId: string; variant: ButtonProps['variant'] }) {
   const t = useTranslate();
   const api = useApi();
   const showToast = useToast();

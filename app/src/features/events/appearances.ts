@@ -1,6 +1,4 @@
-import { describeEventCategory } from '@patrol/domain/locales/describe';
-import type { Translate } from '@patrol/domain/locales/translate';
-import type { EventContent, EventStatus, EventType, Severity } from '@patrol/domain/schemas/events';
+import type { EventStatus, EventType, Severity } from '@patrol/domain/schemas/events';
 import type { IconName } from '../../ui/Icon.tsx';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 
@@ -22,13 +20,3 @@ export const SEVERITY_APPEARANCES: Record<Severity, StatusAppearance> = {
   2: { icon: 'chevron-double-up', tone: 'warning' },
   3: { icon: 'chevron-triple-up', tone: 'danger' },
 };
-
-/** Such as "Incident · Break-in" or "Visit · Jo Meier". */
-export function describeEvent(
-  t: Translate,
-  { type, category, visitorName }: Pick<EventContent, 'type' | 'category'> & { visitorName?: string | null },
-): string {
-  const typeName = t(`common.eventType.${type}`);
-  const subject = type === 'visit' ? visitorName : describeEventCategory(t, category);
-  return subject && subject !== typeName ? `${typeName} · ${subject}` : typeName;
-}

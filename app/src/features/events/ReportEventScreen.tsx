@@ -36,7 +36,7 @@ function ReportForm({ draft }: { draft: EventDraft }) {
   );
 }
 
-export function ReportScreen() {
+export function ReportEventScreen() {
   const t = useTranslate();
   return (
     <DraftScreen title={t('events.report.title')} newDraftType="incident">

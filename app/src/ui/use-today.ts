@@ -1,6 +1,6 @@
 import { toLocalDateTime } from '@patrol/domain/rules/site-time';
-import { getDeviceTimeZone } from '../../i18n/time-zone.ts';
-import { useNow } from '../../ui/use-now.ts';
+import { getDeviceTimeZone } from '../i18n/time-zone.ts';
+import { useNow } from './use-now.ts';
 
 /** The date in the device's time zone, for screens that cover sites in several. */
 export function useToday(): string {

@@ -1,15 +1,15 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import type { NfcAvailability, NfcReadResult } from '../../adapters/nfc-reader.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useIsForeground } from '../../ui/use-is-foreground.ts';
+import { useIsScreenVisible } from '../../ui/use-is-screen-visible.ts';
 
 /** Gives the guard time to take the phone off the tag, and keeps a failing reader from looping. */
 const PAUSE_BETWEEN_READS_MS = 500;
 
 /** Read again when the user returns from the system settings. */
-export function useNfcAvailability(): NfcAvailability {
+function useNfcAvailability(): NfcAvailability {
   const { nfcReader } = useAdapters();
   const isForeground = useIsForeground();
   const [availability, setAvailability] = useState<NfcAvailability>('unsupported');
@@ -21,11 +21,11 @@ export function useNfcAvailability(): NfcAvailability {
 
 /** On Android it listens for as long as the screen is visible. On iOS, `requestRead` starts one read. */
 export function useNfcScanner(onResult: (result: NfcReadResult) => void) {
-  const prompt = useTranslate()('guard.scan.holdToTag');
+  const t = useTranslate();
+  const prompt = t('guard.scan.holdToTag');
   const { nfcReader, clock } = useAdapters();
   const availability = useNfcAvailability();
-  const isFocused = useIsFocused();
-  const isVisible = useIsForeground() && isFocused;
+  const isVisible = useIsScreenVisible();
   const [isReadRequested, setIsReadRequested] = useState(false);
   const isContinuous = nfcReader?.canListenContinuously === true;
   const isReading = availability === 'ready' && isVisible && (isContinuous || isReadRequested);

@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING, useAppTheme } from '../../ui/theme.ts';
 import { usePermission } from '../../ui/use-permission.ts';
+import { useTorch } from '../../ui/use-torch.ts';
 
 interface QrScanViewProps {
   onScan(value: string): void;
@@ -25,7 +26,7 @@ export function QrScanView({ onScan, onClose, fallbackAction }: QrScanViewProps)
   const { camera } = useAdapters();
   const isFocused = useIsFocused();
   const { status, action } = usePermission(camera.permission, t('guard.camera.allow'));
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isTorchOn, torchAction } = useTorch();
   const [hasFailed, setHasFailed] = useState(false);
   usePreventRemove(true, onClose);
 
@@ -46,21 +47,13 @@ export function QrScanView({ onScan, onClose, fallbackAction }: QrScanViewProps)
     );
   }
 
-  const torchButton = (
-    <Button
-      isLarge
-      icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-      label={t(isTorchOn ? 'guard.camera.torchOff' : 'guard.camera.torchOn')}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
   return (
     <ScreenBody
       isScrollable={false}
       footer={
         <ButtonRow>
           {closeButton}
-          {torchButton}
+          <Button isLarge {...torchAction} />
         </ButtonRow>
       }
     >

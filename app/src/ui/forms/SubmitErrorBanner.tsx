@@ -1,0 +1,6 @@
+import { Banner } from '../Banner.tsx';
+import type { FormStatus } from './use-schema-form.ts';
+
+export function SubmitErrorBanner({ form }: { form: FormStatus }) {
+  return form.submitError ? <Banner tone="danger" message={form.submitError} /> : null;
+}

@@ -1,0 +1,35 @@
+import { router, useLocalSearchParams, useRoute } from 'expo-router';
+import { useDiscardConfirmation } from './forms/UnsavedChangesProvider.tsx';
+import { useIsAtLeast } from './theme.ts';
+
+/** The `id` in the URL of the form that creates a record. */
+export const NEW_RECORD_ID = 'new';
+
+/** Goes back, or to `fallbackPath` if the screen was opened by its URL. */
+export function navigateBack(fallbackPath: string): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallbackPath);
+}
+
+/**
+ * For the routes `${basePath}` and `${basePath}/[id]`. On a desktop a record opens as `${basePath}?id=`,
+ * which keeps the list beside it mounted, with its scroll position.
+ */
+export function useRecordNavigation(basePath: string) {
+  const { id: selectedId, ...filters } = useLocalSearchParams<{ id?: string }>();
+  const isRecordRoute = useRoute().name.endsWith('[id]');
+  const isDesktop = useIsAtLeast('desktop');
+  const runAfterDiscard = useDiscardConfirmation();
+  return {
+    selectedId,
+    isRecordRoute,
+    openRecord(id: string): void {
+      if (isDesktop || selectedId !== undefined) runAfterDiscard(() => router.setParams({ id }));
+      else router.push({ pathname: `${basePath}/[id]`, params: { ...filters, id } });
+    },
+    closeRecord(): void {
+      if (isRecordRoute) navigateBack(basePath);
+      else runAfterDiscard(() => router.setParams({ id: undefined }));
+    },
+  };
+}
