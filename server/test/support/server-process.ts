@@ -2,15 +2,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import packageJson from '../../../package.json' with { type: 'json' };
 
 const ENTRY_POINT = path.join(import.meta.dirname, '../../src/main.ts');
+const HEAP_FLAGS = packageJson.scripts.start.match(/--(max|heap)-\S+/g);
 const KEPT_LOG_LINE_COUNT = 200;
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** Runs the production entry point in a process of its own, by default on a free port. */
 export async function startServerProcess(environment: Record<string, string>) {
-  const child = spawn(process.execPath, [ENTRY_POINT], {
+  const child = spawn(process.execPath, [...HEAP_FLAGS, ENTRY_POINT], {
     env: { HOST: '127.0.0.1', PORT: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

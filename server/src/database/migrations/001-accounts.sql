@@ -70,6 +70,7 @@ create table users (
   active boolean not null default true,
   invitation_status text not null,
   last_contact_at timestamptz,
+  erased_at timestamptz,
   version integer not null default 1,
   created_at timestamptz not null,
   deleted_at timestamptz,

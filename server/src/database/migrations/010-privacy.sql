@@ -6,5 +6,3 @@ create table retention_policies (
   event_months integer check (event_months > 0),
   version integer not null
 );
-
-alter table users add column erased_at timestamptz;
