@@ -220,3 +220,23 @@ test('an uploaded photo whose deletion failed is deleted after a restart', async
 
   expect(device.photoStorage.photos.size).toBe(0);
 });
+
+test('an upload run that outlasts its session does not report a photo that the next session sent', async () => {
+  const { app, device, guard, ...report } = await startReport({ photos: [JPEG_BYTES, JPEG_BYTES] });
+  const [uploadStart, uploadResponse] = [Promise.withResolvers(), Promise.withResolvers()];
+  report.interceptUploads(() => {
+    uploadStart.resolve();
+    return uploadResponse.promise;
+  });
+  await report.submitReport();
+  await uploadStart.promise;
+  const { syncStatus: firstSyncStatus } = app.getClient();
+  device.network.interceptRequests(null);
+  await app.signOut();
+  await app.signIn(guard);
+
+  uploadResponse.reject(new TypeError('Network request failed'));
+
+  await expect.poll(() => firstSyncStatus.getValue().errorCode).toBe('network_error');
+  expect(report.getRows(photoUploadTable)).toEqual([]);
+});

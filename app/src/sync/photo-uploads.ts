@@ -95,8 +95,11 @@ async function sendPhoto(api: ApiClient, photoStorage: PhotoStorage, upload: Pho
 
 async function uploadPhoto(api: ApiClient, store: LocalStore, photoStorage: PhotoStorage, upload: PhotoUpload) {
   const errorCode = await sendPhoto(api, photoStorage, upload);
-  if (errorCode === null) await deletePhotos(store, photoStorage, [upload.photoId]);
-  else await store.commitChanges(() => [buildUploadChange({ ...upload, errorCode })]);
+  if (errorCode === null) return deletePhotos(store, photoStorage, [upload.photoId]);
+  // A run can outlast its session, and the guard's next session may have uploaded and deleted the photo since.
+  await store.commitChanges(() =>
+    store.getRow(photoUploadTable, upload.photoId) === undefined ? [] : [buildUploadChange({ ...upload, errorCode })],
+  );
 }
 
 /** Uploads one photo at a time, so that each has the whole bandwidth that its timeout assumes. */
