@@ -23,7 +23,7 @@ test('an entry reads as a sentence and shows what changed', async () => {
 test('passes are listed only when their record type is chosen', async () => {
   await openActivityLog();
   await screen.findByText(/^Gina Guard started/);
-  expect(screen.queryByText(/scanned/)).toBeNull();
+  expect(screen.queryByText(/scanned/)).not.toBeOnTheScreen();
 
   await pressButton('Filters and actions');
   await pressButton('Record type: All except scans');

@@ -77,7 +77,7 @@ test('a new SOS plays the sound once, although the list changes again', async ()
   await guard.syncOperations(buildSos(shift));
   await screen.findByText('+1 more');
   await supervisor.patch(`/events/${urgentEvent.id}`, { status: 'acknowledged' });
-  await waitFor(() => expect(screen.queryByText('+1 more')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('+1 more')).not.toBeOnTheScreen());
 
   expect(phone.alarmSignal.playSound).toHaveBeenCalledTimes(1);
 });
@@ -88,7 +88,7 @@ test('an SOS that is repeated after its acknowledgement plays the sound again', 
   await screen.findByText('+1 more');
   const [alert] = (await supervisor.get('/alerts?type=sos')).items;
   await supervisor.post(`/alerts/${alert.id}/acknowledge`);
-  await waitFor(() => expect(screen.queryByText('+1 more')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('+1 more')).not.toBeOnTheScreen());
 
   await guard.syncOperations(buildSos(shift));
 

@@ -20,7 +20,7 @@ test('a module that is switched off disappears from the menu', async () => {
 
   await screen.findByText('Activity log');
   expect(screen.getByText('Access chips')).toBeOnTheScreen();
-  expect(screen.queryByText('Assets')).toBeNull();
+  expect(screen.queryByText('Assets')).not.toBeOnTheScreen();
 });
 
 test('an admin removes one event category and adds another', async () => {
@@ -69,7 +69,7 @@ test('the checklist disappears with its last step', async () => {
   await pressButton('Apply periods');
 
   await waitFor(() =>
-    expect(screen.queryByText('Set up your organisation', { includeHiddenElements: true })).toBeNull(),
+    expect(screen.queryByText('Set up your organisation', { includeHiddenElements: true })).not.toBeOnTheScreen(),
   );
 });
 
@@ -85,6 +85,6 @@ test('acceptance 12: choosing German in Settings changes the labels of every tab
   }
   await openTab('Schicht');
   expect(await screen.findByText('Was diese App aufzeichnet')).toBeOnTheScreen();
-  expect(screen.queryByText(/\b(shift|sign out|settings)\b/i, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/\b(shift|sign out|settings)\b/i, { includeHiddenElements: true })).not.toBeOnTheScreen();
   await waitFor(async () => expect((await guard.get('/profile')).user.language).toBe('de'));
 });

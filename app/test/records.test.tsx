@@ -60,7 +60,7 @@ test('a supervisor reads a site without a way to edit it', async () => {
   await pressText('Harbour depot');
 
   expect(await screen.findByText('North gate → Loading dock → Server room')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
 });
 
 test('a stale edit overwrites nothing, and can be repeated after reloading', async () => {

@@ -60,7 +60,7 @@ test('a long table is shown page by page', async () => {
   await pressButton('Last page');
 
   expect(screen.getByText('Visitor 16')).toBeOnTheScreen();
-  expect(screen.queryByText('Visitor 1')).toBeNull();
+  expect(screen.queryByText('Visitor 1')).not.toBeOnTheScreen();
 });
 
 test('a preset replaces the chosen dates', async () => {
@@ -71,7 +71,7 @@ test('a preset replaces the chosen dates', async () => {
   await pressButton('Last month', 'radio');
 
   expect(await screen.findByRole('button', { name: 'Period: Last month' })).toBeOnTheScreen();
-  expect(screen.queryByText(/10 Jun 2026/)).toBeNull();
+  expect(screen.queryByText(/10 Jun 2026/)).not.toBeOnTheScreen();
 });
 
 test('a period of more than 366 days shows the limit', async () => {
@@ -97,7 +97,7 @@ test('the preview of a share names guards only once the sender includes them', a
   await launchApp(phone, { signedInAs: supervisor, url: REPORT_URL });
   await pressButton('Share with client');
   await screen.findByText(/^This is what the client will see/);
-  expect(screen.queryByText('Gina Guard')).toBeNull();
+  expect(screen.queryByText('Gina Guard')).not.toBeOnTheScreen();
 
   await pressButton('Include guard names', 'checkbox');
 
@@ -125,7 +125,7 @@ test('a viewer opens a share from the list and cannot revoke it', async () => {
   await pressText('Patrol compliance');
 
   await expectMetric('Compliance', '67%');
-  expect(screen.queryByRole('button', { name: 'Revoke' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Revoke' })).not.toBeOnTheScreen();
 });
 
 test('revoking a share removes it from the list', async () => {

@@ -92,7 +92,7 @@ test('an SOS can be sent from a confirmation', async () => {
   await holdSosButtonInModal('1 record has not been sent');
 
   expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
-  expect(screen.queryByText('Sign out anyway', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('Sign out anyway', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('a dialog that an SOS interrupted returns with its text', async () => {
@@ -165,7 +165,7 @@ test("the screen offers a call to the site's emergency number", async () => {
 test('an acknowledged SOS names the supervisor and no longer offers the emergency call', async () => {
   await sendAcknowledgedSos();
 
-  expect(screen.queryByRole('button', { name: /^Call emergency number/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Call emergency number/ })).not.toBeOnTheScreen();
 });
 
 test('a second SOS is not shown as acknowledged because the first was', async () => {

@@ -43,7 +43,7 @@ test('the role filter narrows the list', async () => {
   await pressButton('Role: All');
   await pressButton('Guard', 'radio');
 
-  await waitFor(() => expect(screen.queryByText('Sam Supervisor')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Sam Supervisor')).not.toBeOnTheScreen());
   expect(screen.getByText('Gina Guard')).toBeOnTheScreen();
 });
 
