@@ -27,4 +27,8 @@ function createProject({ watchPlugins: _watchPlugins, passWithNoTests: _passWith
   };
 }
 
-export default { projects: [iosPreset, androidPreset].map(createProject), testTimeout: 120_000 };
+export default {
+  projects: [iosPreset, androidPreset].map(createProject),
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
+};
