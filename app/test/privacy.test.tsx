@@ -73,12 +73,12 @@ test('the notice of a first sign-in stays dismissed after an offline restart', a
   const { phone } = await launchGuardApp(backend);
   phone.network.goOffline();
   await pressButton('Got it');
-  await waitFor(() => expect(screen.queryByText(NOTICE_TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(NOTICE_TITLE)).not.toBeOnTheScreen());
 
   await launchApp(phone);
 
   await screen.findByRole('button', { name: 'Start shift' });
-  expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  expect(screen.queryByText(NOTICE_TITLE)).not.toBeOnTheScreen();
 });
 
 test('Settings still says what is recorded after the notice was dismissed', async () => {

@@ -18,7 +18,7 @@ import { DashboardMap } from './DashboardMap.tsx';
 import { DesktopNotificationPrompt } from './DesktopNotificationPrompt.tsx';
 import { LiveShiftsPanel } from './LiveShiftsPanel.tsx';
 import { UpcomingShiftsPanel } from './UpcomingShiftsPanel.tsx';
-import { usePolledQuery } from './use-polled-query.ts';
+import { usePolledQuery } from '../../queries/use-polled-query.ts';
 
 function SetupPrompts() {
   const { desktopNotifications } = useAdapters().alarmSignal;

@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text.tsx';
 import { SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { ATTENTION_APPEARANCES } from './appearances.ts';
-import { usePolledQuery } from './use-polled-query.ts';
+import { usePolledQuery } from '../../queries/use-polled-query.ts';
 
 /** Reports records that the previous response lacked. The first response reports none, so a reload is silent. */
 function useNewRecordListener(records: UrgentRecord[] | undefined, onNewRecords: (records: UrgentRecord[]) => void) {

@@ -120,8 +120,8 @@ export function ShiftHomeScreen() {
       {activeShift && <VisitorsButton siteId={activeShift.siteId} />}
       <RejectedOperationsLink />
       <OpenDrafts />
-      <PrivacyNotice />
       {shift && (activeShift || canStartShift(shift, now)) && <LocationWatch />}
+      <PrivacyNotice />
       {shift && <SiteBriefing shift={shift} />}
       <NotificationPrompt />
       {activeShift && <ExactAlarmPrompt shift={activeShift} />}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type * as v from 'valibot';
-import { useAdapters } from '../../adapters/adapters.ts';
-import { useApiQuery } from '../../queries/use-queries.ts';
+import { useAdapters } from '../adapters/adapters.ts';
+import { useApiQuery } from './use-queries.ts';
 
 const REFETCH_INTERVAL_MS = 30_000;
 
