@@ -18,7 +18,7 @@ export function createFakeDeviceClock(getServerTime: GetNow) {
           callback();
         },
       };
-      const timeout = setTimeout(timer.fireTimer, delayMs);
+      const timeout = setTimeout(timer.fireTimer, delayMs).unref();
       timers.add(timer);
       return timer.cancelTimer;
     },

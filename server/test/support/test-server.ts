@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { pino } from 'pino';
 import { createRecordingPushSender } from '../../dev/recording-push-sender.ts';
 import type { ServerDependencies } from '../../src/context.ts';
@@ -41,6 +42,9 @@ export async function startTestServer(
       for (const job of SCHEDULED_JOBS) await job.run(context);
     },
     async close() {
+      // The handler of a request that its client aborted keeps running, and close() does not wait for it.
+      const pools = [context.pool, context.batchPool];
+      while (pools.some((pool) => pool.idleCount < pool.totalCount)) await setImmediate();
       const closing = httpServer.close();
       httpServer.server.closeAllConnections();
       await closing;
