@@ -19,7 +19,7 @@ export function startShift(
 
 function getLastScannedAt(store: LocalStore, shiftId: string, checkpointId: string): Instant | undefined {
   const isMatch = (pass: { shiftId: string; checkpointId: string }) =>
-    pass.shiftId === shiftId && pass.checkpointId === checkpointId;
+    pass.checkpointId === checkpointId && pass.shiftId === shiftId;
   const queuedEntries = store
     .getRows(outboxTable)
     .filter((entry) => entry.type === 'createPass' && isMatch(entry.payload));
