@@ -78,5 +78,5 @@ export async function startDemo(context: ServerContext): Promise<void> {
   await planRoster(database, api).catch(printDemoError);
   await advanceDemo().catch(printDemoError);
   if (isFirstStart) await addTaskAndSharedReport(database, api);
-  setInterval(() => advanceDemo().catch(printDemoError), ADVANCE_INTERVAL_MS);
+  setInterval(() => advanceDemo().catch(printDemoError), ADVANCE_INTERVAL_MS).unref();
 }

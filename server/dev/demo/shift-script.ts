@@ -91,7 +91,7 @@ function scriptOtherRecords(shift: Shift, location: object): ScriptedOperation[]
       }),
     );
   }
-  if (drawNumber(shift, 'message') < 0.03) {
+  if (getSeededRandom(shift, 'message') < 0.03) {
     const sentAt = addMinutes(shift.plannedStart, 45);
     const message = { sentAt, body: 'A lorry is waiting at the gate without papers. May I let it in?', ...location };
     operations.push(buildOperation(shift, 'message', 'createMessage', sentAt, message));
