@@ -14,10 +14,12 @@ export function registerStreamRoutes(api: Api, context: ServerContext): void {
       config: { roles: STAFF_ROLES },
       schema: { summary: 'Follow the ids of changed records as server-sent events' },
     },
-    async ({ caller }, { sse }) => {
+    async ({ caller }, { sse, raw: response }) => {
       const unsubscribe = context.changeBus.subscribe({
         onInterrupt: () => sse.close(),
         onChanges(changes) {
+          // Events for a client that has left or stopped reading would pile up. It refetches when it reconnects.
+          if (response.destroyed || response.writableNeedDrain) return sse.close();
           if (changes.some(({ topic, id }) => topic === 'access' && id === caller.userId)) return sse.close();
           const visibleChanges = changes.filter((change) => change.topic !== 'access' && canSeeChange(caller, change));
           for (const [topic, topicChanges] of Map.groupBy(visibleChanges, (change) => change.topic)) {
