@@ -6,6 +6,9 @@ import type { Reminder, Reminders } from '../reminders.ts';
 /** Android fixes a channel's importance and sound when it is created, so changing either needs a new id. */
 const CHANNEL_ID = 'reminders';
 
+/** iOS truncates a date to whole seconds, and rejects one that is then in the past. */
+const MIN_LEAD_TIME_MS = 2000;
+
 // Interleaved updates would cancel each other's notifications.
 const enqueueUpdate = createSerialQueue();
 
@@ -16,8 +19,7 @@ function getIdentifier({ at, title, body }: Reminder, isExact: boolean): string 
 
 async function scheduleReminder(identifier: string, { shiftId, at, title, body }: Reminder): Promise<void> {
   const date = Date.parse(at);
-  // iOS rejects a date in the past.
-  if (date <= Date.now()) return;
+  if (date <= Date.now() + MIN_LEAD_TIME_MS) return;
   await Notifications.scheduleNotificationAsync({
     identifier,
     content: { title, body, data: { shiftId }, sound: true, interruptionLevel: 'timeSensitive' },

@@ -100,7 +100,7 @@ export const guard: typeof english = {
     title: 'Klärung nötig',
     summary_one: '{{count}} Eintrag wurde nicht angenommen',
     summary_other: '{{count}} Einträge wurden nicht angenommen',
-    explanation: 'Diese Einträge wurden nicht angenommen. Die Leitstelle hat von jedem eine Kopie.',
+    explanation: 'Diese Einträge wurden nicht angenommen. Die Leitstelle hat von jedem eine Kopie, ohne Fotos.',
     empty: 'Nichts zu klären',
     sendAgain: 'Erneut senden',
     removeTitle: 'Von diesem Telefon entfernen?',

@@ -97,7 +97,7 @@ export const guard = {
     title: 'Needs attention',
     summary_one: '{{count}} record was not accepted',
     summary_other: '{{count}} records were not accepted',
-    explanation: 'These records were not accepted. The control room has a copy of each.',
+    explanation: 'These records were not accepted. The control room has a copy of each, without photos.',
     empty: 'Nothing needs attention',
     sendAgain: 'Send again',
     removeTitle: 'Remove it from this phone?',
