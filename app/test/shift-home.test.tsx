@@ -99,8 +99,8 @@ test('going back closes the manual pass form and keeps its reason', async () => 
   expect(await screen.findByDisplayValue('Tag painted over')).toBeOnTheScreen();
 });
 
-test('Needs attention shows why the server rejected a record', async () => {
-  const { admin, phone, site } = await launchOnDuty(backend, { site: { allowManualPass: true } });
+async function launchWithRejectedPass(siteValues = {}) {
+  const { admin, phone, site } = await launchOnDuty(backend, { site: { allowManualPass: true, ...siteValues } });
   phone.network.goOffline();
   await pressButton('Scan checkpoints');
   await pressButton('Confirm by hand');
@@ -109,8 +109,21 @@ test('Needs attention shows why the server rejected a record', async () => {
   await admin.patch(`/sites/${site.id}`, { version: site.version, allowManualPass: false });
   phone.network.goOnline();
   await launchApp(phone);
+}
+
+test('Needs attention shows why the server rejected a record', async () => {
+  await launchWithRejectedPass();
 
   await pressText('Needs attention');
 
   expect(await screen.findByText('This site does not allow confirming by hand.')).toBeOnTheScreen();
+});
+
+test("Needs attention shows a record's time in the site's time zone", async () => {
+  backend.server.clock.setTime('2027-02-01T12:00:00Z');
+  await launchWithRejectedPass({ timezone: 'Asia/Kathmandu' });
+
+  await pressText('Needs attention');
+
+  expect(await screen.findByText('1 Feb 2027, 17:45')).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
   const { formatDateTime } = useFormatter();
   const { photoStorage } = useAdapters();
   const { store } = useGuardClient();
+  const shift = useCacheSection('shifts').find(({ id }) => 'shiftId' in entry.payload && id === entry.payload.shiftId);
   const checkpoint = useCacheSection('checkpoints').find(
     ({ id }) => entry.type === 'createPass' && id === entry.payload.checkpointId,
   );
@@ -36,7 +37,7 @@ function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
       onRemove={removeEntry}
     >
       {checkpoint && <Text variant="strong">{checkpoint.name}</Text>}
-      <Text variant="readout">{formatDateTime(entry.capturedAt)}</Text>
+      <Text variant="readout">{formatDateTime(entry.capturedAt, shift?.timezone)}</Text>
     </RejectionPanel>
   );
 }
