@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { PASSWORD } from '../../server/test/support/api-client.ts';
 import { fillField, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
@@ -61,4 +61,36 @@ test('acceptance 8: a guard has no access to Records, and no tab leads there', a
 
   const tabs = await screen.findAllByRole('tab');
   expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(['Shift', 'Tasks', 'Messages', 'Settings']);
+});
+
+async function waitForMail(email) {
+  const findMail = () => backend.server.mails.find(({ to }) => to === email);
+  await waitFor(() => expect(findMail()).toBeDefined());
+  return findMail();
+}
+
+test('a password that was set from an invitation link signs in', async () => {
+  const admin = await backend.createAdmin(backend.server);
+  const user = await admin.post('/users', { email: backend.generateEmail(), name: 'Nina New', role: 'guard' });
+  const [url] = (await waitForMail(user.email)).text.match(/\/set-password\S+/);
+  await launchApp(createPhone(backend), { url });
+
+  await fillField('New password', PASSWORD);
+  await pressButton('Set password');
+  await screen.findByText('Your password is set. Sign in with it.');
+  await submitSignIn({ user });
+
+  expect(await screen.findByText('No shifts in the next 7 days')).toBeOnTheScreen();
+});
+
+test('a forgotten password is answered with a reset email', async () => {
+  const { user } = await backend.createAdmin(backend.server);
+  await launchApp(createPhone(backend));
+  await pressButton('Forgot your password?');
+  await screen.findByText('Reset your password');
+
+  await fillField('Email', user.email);
+  await pressButton('Send link');
+
+  expect((await waitForMail(user.email)).subject).toBe('Reset your password');
 });
