@@ -31,7 +31,7 @@ test('tapping a tag replaces the UID and takes the current position', async () =
   const { phone, saveCheckpoint } = await openNorthGate();
 
   await tapNfcTag(phone, '04a22b1a5c6d80');
-  await screen.findByText('Your position was filled in.');
+  await screen.findByText('Your location was filled in.');
 
   expect(await saveCheckpoint()).toMatchObject({ nfcUid: '04A22B1A5C6D80', ...NEARBY_LOCATION });
 });
@@ -69,7 +69,7 @@ test('the tag of another checkpoint is rejected', async () => {
   const { phone, checkpoints } = await openNorthGate();
 
   await tapNfcTag(phone, checkpoints[1].nfcUid);
-  await screen.findByText('Your position was filled in.');
+  await screen.findByText('Your location was filled in.');
   await pressButton('Save');
 
   expect(await screen.findByText('Another checkpoint already uses this tag.')).toBeOnTheScreen();
@@ -80,7 +80,7 @@ test('scanning an existing QR code keeps what was typed', async () => {
 
   await fillField('Name', 'Main gate');
   await scanQrCode('LEGACY-0017');
-  await screen.findByText('Your position was filled in.');
+  await screen.findByText('Your location was filled in.');
 
   expect(await saveCheckpoint()).toMatchObject({ name: 'Main gate', qrValue: 'LEGACY-0017' });
 });
@@ -89,7 +89,7 @@ test('a denied location permission leads to the system settings', async () => {
   const { phone } = await openNorthGate();
   phone.locationProvider.permission.status = 'denied';
 
-  await pressButton('Use my position');
+  await pressButton('Use my location');
   await pressButton('Open settings');
 
   expect(phone.system.openAppSettings).toHaveBeenCalled();

@@ -12,7 +12,7 @@ test('an admin adds the first site at the position of the phone', async () => {
 
   await pressButton('Add first site');
   await fillField('Name', 'Harbour depot');
-  await pressButton('Use my position');
+  await pressButton('Use my location');
   await screen.findByDisplayValue('53.541235');
   await saveForm();
 

@@ -20,11 +20,11 @@ export const auth: typeof english = {
     'Sie wurden abgemeldet. Noch nicht gesendete Einträge bleiben bis zu Ihrer nächsten Anmeldung auf diesem Telefon.',
   invitationEmail: {
     subject: 'Ihre Einladung zu {{organisation}}',
-    text: 'Guten Tag {{name}},\n\n{{organisation}} hat Sie zu Patrol eingeladen. Legen Sie hier Ihr Passwort fest:\n\n{{url}}\n\nDer Link gilt einmal und 3 Tage lang.',
+    text: 'Guten Tag {{name}},\n\n{{organisation}} hat Sie zu Patrol eingeladen. Legen Sie hier Ihr Passwort fest:\n\n{{url}}\n\nDer Link gilt 3 Tage und lässt sich nur einmal verwenden.',
   },
   resetEmail: {
     subject: 'Passwort zurücksetzen',
-    text: 'Guten Tag {{name}},\n\nlegen Sie hier ein neues Passwort für {{organisation}} fest:\n\n{{url}}\n\nDer Link gilt einmal und eine Stunde lang. Falls Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail.',
+    text: 'Guten Tag {{name}},\n\nlegen Sie hier ein neues Passwort für {{organisation}} fest:\n\n{{url}}\n\nDer Link gilt eine Stunde und lässt sich nur einmal verwenden. Falls Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail.',
   },
   requestNewLink: 'Neuen Link anfordern',
   errors: {

@@ -89,7 +89,7 @@ export const dashboard: typeof english = {
     call: 'Anrufen',
     message: 'Nachricht',
     progress: 'Fortschritt',
-    progressHint: '{{count}} von {{total}} erfasst',
+    progressHint: '{{count}} von {{total}} gescannt',
     compliance: 'Erfüllung',
     complianceHint: '{{onTime}} pünktlich, {{late}} verspätet',
     missed: 'Versäumt',
@@ -120,6 +120,6 @@ export const dashboard: typeof english = {
     taskDone: 'Aufgabe erledigt: {{title}}',
     taskDeclined: 'Aufgabe abgelehnt: {{title}}',
     message: 'Nachricht von {{name}}',
-    welfareCheck: 'Wachperson meldete „Alles in Ordnung“',
+    welfareCheck: 'Wachperson meldete „Alles OK“',
   },
 };

@@ -54,7 +54,7 @@ export const guard: typeof english = {
       accepted: '{{checkpoint}} · {{time}}',
       duplicate: '{{checkpoint}} wurde gerade erst gespeichert.',
       unknownTag: 'Es wurde nichts erfasst.',
-      saveFailed: 'Das Telefon konnte ihn nicht speichern. Schaffen Sie Platz und scannen Sie erneut.',
+      saveFailed: 'Das Telefon konnte ihn nicht speichern. Geben Sie Speicher frei und scannen Sie erneut.',
       readFailed: 'Halten Sie das Telefon ruhig und versuchen Sie es erneut.',
     },
   },

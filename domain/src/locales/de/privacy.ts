@@ -10,7 +10,7 @@ export const privacy: typeof english = {
     eventMonths: 'Ereignisse, Fotos und Nachrichten',
     hint: {
       coordinateMonths:
-        'Wo Wachpersonen beim Scannen oder Melden waren. Ergebnisse, Entfernungen und Hinweise bleiben.',
+        'Wo Wachpersonen beim Scannen oder Melden waren. Ergebnisse, Entfernungen und Auffälligkeiten bleiben.',
       visitorNameMonths: 'Name, Notizen und Fotos eines Besuchs. Die Zeiten bleiben.',
       eventMonths: 'Vorfälle, Alarme, Interventionen und Besuche. Neue Berichte führen sie nicht mehr auf.',
     },

@@ -24,7 +24,7 @@ export const safety: typeof english = {
     noneHint: 'Hier erscheinen SOS, verspätete Schichten, überfällige Rundgänge und fehlende Kontrollmeldungen.',
     type: 'Art',
     raisedAt: 'Ausgelöst',
-    noGuard: 'Keine Wachperson eingeteilt',
+    noGuard: 'Noch unbesetzt',
     lastContact: 'Letzter Kontakt zum Telefon: {{age}}',
     neverInContact: 'Noch kein Kontakt zum Telefon',
     lastRecord: 'Letzter Eintrag',
@@ -75,15 +75,15 @@ export const safety: typeof english = {
       rejected: 'SOS nicht angenommen',
       received: 'SOS gesendet',
       acknowledged: 'Bestätigt von {{name}}',
-      resolved: 'Abgeschlossen von {{name}}',
+      resolved: 'Erledigt von {{name}}',
     },
     explanation: {
       idle: 'Halten Sie im Notfall die rote SOS-Taste oben auf dem Bildschirm eine Sekunde gedrückt. Die Leitstelle erhält Ihren Namen und Standort.',
       noShift:
-        'Auf diesem Telefon ist keine Schicht von Ihnen, daher kann es keine Leitstelle alarmieren. Rufen Sie Hilfe.',
+        'Auf diesem Telefon ist keine Schicht von Ihnen, daher kann es keine Leitstelle alarmieren. Holen Sie telefonisch Hilfe.',
       notSent:
-        'Ihr SOS hat die Leitstelle noch nicht erreicht. Lassen Sie die App geöffnet: Sie versucht es weiter. Rufen Sie Hilfe, wenn Sie können.',
-      rejected: 'Niemand wurde alarmiert. Rufen Sie Hilfe.',
+        'Ihr SOS hat die Leitstelle noch nicht erreicht. Lassen Sie die App geöffnet: Sie versucht es weiter. Holen Sie telefonisch Hilfe, wenn Sie können.',
+      rejected: 'Niemand wurde alarmiert. Holen Sie telefonisch Hilfe.',
       received: 'Die Leitstelle wird alarmiert. Noch hat niemand Ihr SOS bestätigt.',
       acknowledged: 'Die Leitstelle hat Ihr SOS gesehen. Behalten Sie Ihr Telefon bei sich.',
       resolved: 'Wenn Sie wieder Hilfe brauchen, halten Sie die rote SOS-Taste eine Sekunde gedrückt.',

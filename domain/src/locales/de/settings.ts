@@ -18,10 +18,10 @@ export const settings: typeof english = {
     accessChips: 'Zugangschips',
   },
   moduleHint: {
-    visitors: 'Wachpersonen melden Besucher an und ab.',
+    visitors: 'Wachpersonen tragen Besucher ein und aus.',
     tasks: 'Die Einsatzleitung vergibt Aufgaben.',
     messages: 'Wachpersonen und Leitstelle schreiben einander.',
-    assets: 'Eine Liste der Ausrüstung an jedem Objekt.',
+    assets: 'Eine Liste der Ausrüstung in jedem Objekt.',
     accessChips: 'Wer welchen Chip hat und für welche Objekte.',
   },
   eventCategories: 'Ereigniskategorien',
@@ -43,7 +43,7 @@ export const settings: typeof english = {
       site: 'Ein Ort, den Sie bewachen.',
       checkpoints: 'Die NFC-Tags oder QR-Codes, die gescannt werden.',
       route: 'Die Kontrollpunkte eines Rundgangs und die Zeit dafür.',
-      guard: 'Die Person erhält eine E-Mail und meldet sich am Telefon an.',
+      guard: 'Die Person erhält eine E-Mail und meldet sich in der App an.',
       shift: 'Wer wann welche Route geht.',
       retention: 'Bis dahin wird nichts gelöscht. Wir empfehlen 12 Monate für Standorte und Besuchernamen.',
     },
@@ -51,6 +51,6 @@ export const settings: typeof english = {
   },
   errors: {
     language_required: 'Wählen Sie mindestens eine Sprache.',
-    category_count: 'Behalten Sie 1 bis 30 Kategorien.',
+    category_count: 'Es muss 1 bis 30 Kategorien geben.',
   },
 };

@@ -3,7 +3,7 @@ import type { tasks as english } from '../en/tasks.ts';
 export const tasks: typeof english = {
   task: 'Aufgabe',
   newTask: 'Neue Aufgabe',
-  title: 'Was ist zu tun',
+  title: 'Was ist zu tun?',
   detail: 'Details',
   due: 'Fällig',
   dueAt: 'Fällig {{time}}',
@@ -25,7 +25,7 @@ export const tasks: typeof english = {
   deleteMessage: '„{{title}}“ verschwindet vom Telefon von {{name}}.',
   empty: 'Noch keine Aufgaben',
   emptyHint: 'Geben Sie einer Wachperson eine Aufgabe und sehen Sie hier, wann sie erledigt ist.',
-  addFirst: 'Erste Aufgabe hinzufügen',
+  addFirst: 'Erste Aufgabe anlegen',
   outdatedResult:
     'Die Wachperson hat geantwortet, bevor die letzte Änderung oder die Löschung dieser Aufgabe ihr Telefon erreichte.',
   guardEmpty: 'Nichts zu tun',

@@ -20,13 +20,13 @@ export const users: typeof english = {
   empty: 'Hier ist noch niemand',
   addFirst: 'Erste Person hinzufügen',
   roleHint: {
-    guard: 'Arbeitet Schichten am Telefon ab und sieht nur die eigenen Schichten und Aufgaben.',
+    guard: 'Nutzt im Dienst die App und sieht nur die eigenen Schichten und Aufgaben.',
     supervisor: 'Überwacht und plant die unten gewählten Objekte und erstellt Berichte dazu.',
     admin: 'Sieht und ändert alles in der Organisation.',
     client: 'Liest nur die Berichte, die mit einem Kunden geteilt wurden.',
   },
   sitesHint: {
-    guard: 'Lassen Sie das Feld leer, wenn die Person an jedem Objekt eingeplant werden kann.',
+    guard: 'Lassen Sie das Feld leer, wenn die Person in jedem Objekt eingeplant werden kann.',
     supervisor: 'Ohne Objekte sieht diese Person nichts.',
   },
   status: {

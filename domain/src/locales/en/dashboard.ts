@@ -3,7 +3,7 @@ export const dashboard = {
     urgent: 'Urgent',
     behind: 'Behind on rounds',
     notStarted: 'Not started',
-    unassigned: 'Without a guard',
+    unassigned: 'Unassigned',
     onDuty: 'On duty',
   },
   attention: {
@@ -29,12 +29,12 @@ export const dashboard = {
   lastSeen: 'Seen {{age}}',
   flaggedCount: '{{count}} flagged',
   dueShifts: 'Due to start',
-  unassignedShifts: 'Without a guard, next 48 h',
+  unassignedShifts: 'Unassigned, next 48 h',
   startsIn: 'In {{duration}}',
   overdueBy: '{{duration}} late',
   showMore: 'Show {{count, number}} more',
   openAll: 'Open all {{count, number}}',
-  mapTitle: 'Sites and last positions',
+  mapTitle: 'Sites and last locations',
   mapCapped: 'The map shows the sites and guards that need attention first, and leaves some others out.',
   urgent: {
     more: '+{{count}} more',
@@ -69,7 +69,7 @@ export const dashboard = {
     recorded: 'Recorded',
     category: 'Category',
     text: 'Text',
-    position: 'Position',
+    position: 'Location',
     openShift: 'Open the shift',
   },
   shifts: {

@@ -9,7 +9,7 @@ export const imports = {
     users:
       'A new person needs a name and an email address, and is invited at once. Without a role they are a guard. Separate several sites with a semicolon. A person with the same email address is updated.',
     shifts:
-      'A shift needs a site, a date, a start and an end, such as 2027-03-31, 22:00 and 06:00, in the time of the site. Name the guard or give their email address; with neither, the shift is unassigned. Without a route it is a fixed post. A shift with the same site, guard and start is updated.',
+      'A shift needs a site, a date, a start and an end, such as 2027-03-31, 22:00 and 06:00, in the site’s time zone. Name the guard or give their email address; with neither, the shift is unassigned. Without a route it is a fixed post. A shift with the same site, guard and start is updated.',
   },
   rules:
     'CSV or Excel (XLSX), up to 10 MB and 20,000 rows. An empty cell keeps the stored value. You see a preview before anything is saved.',
@@ -50,7 +50,7 @@ export const imports = {
     contractTargetPercent: 'Contract target (%)',
     welfareCheckMinutes: 'Welfare check (minutes)',
     allowManualPass: 'Allow confirming by hand',
-    emergencyPhone: 'Emergency phone',
+    emergencyPhone: 'Emergency number',
     instructions: 'Instructions',
     nfcUid: 'NFC tag',
     qrValue: 'QR code',
@@ -67,7 +67,7 @@ export const imports = {
     plannedEnd: 'End',
     guardId: 'Guard',
     plannedHours: 'Planned hours',
-    workedHours: 'Worked hours',
+    workedHours: 'Hours worked',
     remarks: 'Remarks',
     number: 'Number',
     time: 'Time',
@@ -97,7 +97,7 @@ export const imports = {
     conflicting_route_value: 'This route has another value in the file.',
     unknown_reference: 'No such record exists. Check the spelling, or add it first.',
     ambiguous_reference: 'Several records have this name. Rename one of them, or give a guard’s email address.',
-    guard_mismatch: 'This email address belongs to another person than the one named. Change it or leave it empty.',
+    guard_mismatch: 'This email address does not belong to the person named. Change it or leave it empty.',
     invalid_number: 'Enter a number.',
     ambiguous_number: 'This number can be read in two ways. Write it without a separator.',
     invalid_boolean: 'Enter Yes or No.',

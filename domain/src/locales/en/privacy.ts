@@ -7,7 +7,7 @@ export const privacy = {
     visitorNameMonths: 'Visitors’ names',
     eventMonths: 'Events, photos and messages',
     hint: {
-      coordinateMonths: 'Where guards were when they scanned or reported. Results, distances and warnings stay.',
+      coordinateMonths: 'Where guards were when they scanned or reported. Results, distances and flags stay.',
       visitorNameMonths: 'The name, notes and photos of a visit. Its times stay.',
       eventMonths: 'Incidents, alarms, interventions and visits. New reports no longer list them.',
     },

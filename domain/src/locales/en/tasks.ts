@@ -20,7 +20,7 @@ export const tasks = {
   assignCopy: 'Assign a copy',
   deleteConfirm: 'Delete task',
   deleteTitle: 'Delete this task?',
-  deleteMessage: '“{{title}}” disappears from the phone of {{name}}.',
+  deleteMessage: '“{{title}}” disappears from {{name}}’s phone.',
   empty: 'No tasks yet',
   emptyHint: 'Give a guard something to do, and see here when it is done.',
   addFirst: 'Add first task',
@@ -38,7 +38,7 @@ export const tasks = {
   markedDeclined: 'Task declined',
   removed: 'The control room has removed this task.',
   missing: 'This task is not on your phone',
-  missingHint: 'It was removed, or it appears once you have a signal.',
+  missingHint: 'It was removed, or it appears once you have signal.',
   push: { created: 'New task', updated: 'Task changed', declined: '{{name}} declined a task' },
   operations: { completeTask: 'Completed task', declineTask: 'Declined task' },
   errors: {
