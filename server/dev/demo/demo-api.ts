@@ -1,4 +1,4 @@
-import { getSystemTime, type Instant } from '@patrol/domain/rules/time';
+import type { Instant } from '@patrol/domain/rules/time';
 import type { User } from '@patrol/domain/schemas/users';
 import type { ServerContext } from '../../src/context.ts';
 import { openSession } from '../../src/features/auth/sessions.ts';
@@ -6,10 +6,13 @@ import { createHttpServer } from '../../src/http/http-server.ts';
 
 export type DemoApi = Awaited<ReturnType<typeof createDemoApi>>;
 
-/** Calls the real API in process, as any user and at any past time, so that the demo data obeys every rule. */
+/**
+ * Calls the real API in process, as any user and at any past time, so that the demo data obeys every rule.
+ * Requests must not overlap, because they share one clock.
+ */
 export async function createDemoApi(context: ServerContext) {
-  let simulatedTime: Instant | null = null;
-  const server = await createHttpServer({ ...context, getNow: () => simulatedTime ?? getSystemTime() });
+  let requestTime = context.getNow();
+  const server = await createHttpServer({ ...context, getNow: () => requestTime });
   const accessTokens = new Map<string, string>();
 
   async function sendRequest<Body>(
@@ -17,7 +20,9 @@ export async function createDemoApi(context: ServerContext) {
     method: 'GET' | 'POST' | 'PUT' | 'PATCH',
     path: string,
     payload?: object,
+    sentAt: Instant = context.getNow(),
   ): Promise<Body> {
+    requestTime = sentAt;
     const contentType = Buffer.isBuffer(payload) ? { 'content-type': 'image/jpeg' } : {};
     const injectRequest = () =>
       server.inject({
@@ -37,11 +42,5 @@ export async function createDemoApi(context: ServerContext) {
     return response.json();
   }
 
-  return {
-    sendRequest,
-    /** Null returns to the system time. */
-    setTime(instant: Instant | null): void {
-      simulatedTime = instant;
-    },
-  };
+  return { sendRequest, getNow: context.getNow };
 }

@@ -1,9 +1,11 @@
 import { toPlannedTimes } from '@patrol/domain/rules/roster';
-import { addDays, addMinutes, getSystemTime } from '@patrol/domain/rules/time';
+import { addDays, addMinutes } from '@patrol/domain/rules/time';
 import type { Page } from '@patrol/domain/schemas/lists';
 import type { Route } from '@patrol/domain/schemas/routes';
 import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import type { User } from '@patrol/domain/schemas/users';
+import type { Database } from '../../src/database/connection.ts';
+import { getDemoUser, listSimulatedGuards } from './accounts.ts';
 import type { DemoApi } from './demo-api.ts';
 
 const HISTORY_DAYS = 31;
@@ -14,12 +16,12 @@ const DAILY_SHIFTS = [
 ];
 
 /** Continues a site's day and night shifts after the latest one, up to a week ahead. Its guards take turns. */
-export async function planSiteShifts(api: DemoApi, admin: User, route: Route, guards: User[]): Promise<void> {
+async function planSiteShifts(api: DemoApi, admin: User, route: Route, guards: User[]): Promise<void> {
   const { items } = await api.sendRequest<Page<ShiftDetail>>(admin, 'GET', `/shifts?siteId=${route.siteId}&limit=1`);
   const [latestShift] = items;
   let guardIndex = guards.findIndex(({ id }) => id === latestShift?.guardId);
   for (let dayOffset = -HISTORY_DAYS; dayOffset <= PLANNED_DAYS; dayOffset += 1) {
-    const date = addDays(getSystemTime(), dayOffset).slice(0, 10);
+    const date = addDays(api.getNow(), dayOffset).slice(0, 10);
     for (const dailyShift of DAILY_SHIFTS) {
       const times = toPlannedTimes({ ...dailyShift, date }, 'Europe/Berlin');
       if (latestShift !== undefined && times.plannedStart < latestShift.plannedEnd) continue;
@@ -35,8 +37,8 @@ export async function planSiteShifts(api: DemoApi, admin: User, route: Route, gu
 }
 
 /** Gives the guard a shift that starts now, unless one is running. */
-export async function planStartableShift(api: DemoApi, admin: User, route: Route, guard: User): Promise<void> {
-  const now = getSystemTime();
+async function planStartableShift(api: DemoApi, admin: User, route: Route, guard: User): Promise<void> {
+  const now = api.getNow();
   const { items } = await api.sendRequest<Page<ShiftDetail>>(
     admin,
     'GET',
@@ -53,4 +55,20 @@ export async function planStartableShift(api: DemoApi, admin: User, route: Route
     plannedStart: now,
     plannedEnd: addMinutes(now, 8 * 60),
   });
+}
+
+export async function planRoster(database: Database, api: DemoApi): Promise<void> {
+  const admin = await getDemoUser(database, 'admin');
+  const routes = await database
+    .selectFrom('routes')
+    .selectAll()
+    .where('orgId', '=', admin.orgId)
+    .where('archived', '=', false)
+    .orderBy('createdAt')
+    .execute();
+  for (const [siteId, guards] of Map.groupBy(await listSimulatedGuards(database), ({ siteIds }) => siteIds[0])) {
+    const route = routes.find((candidate) => candidate.siteId === siteId);
+    if (route !== undefined) await planSiteShifts(api, admin, route, guards);
+  }
+  if (routes[0] !== undefined) await planStartableShift(api, admin, routes[0], await getDemoUser(database, 'guard'));
 }

@@ -25,7 +25,12 @@ const REPORTS = [
   { type: 'intervention', category: 'technical', severity: 1, text: 'Barrier stuck open. Reset at the control box.' },
   { type: 'incident', category: 'other', severity: 2, text: 'Fire exit wedged open. Closed and locked.' },
 ];
-const VISITOR_NAMES = ['Karl Meyer', 'Fatima Osman', 'Tom Berger', 'Julia Stein'];
+const VISITORS = [
+  { visitorName: 'Karl Meyer', text: 'Meyer Electrical, for the site manager' },
+  { visitorName: 'Fatima Osman', text: 'Fire safety inspection' },
+  { visitorName: 'Tom Berger', text: 'Courier, B-TB 4471' },
+  { visitorName: 'Julia Stein', text: 'Cleaning contractor' },
+];
 
 /** A number in [0, 1) that is the same on every run, so that a running shift continues where it stopped. */
 function getSeededRandom(shift: Shift, seed: string): number {
@@ -65,38 +70,30 @@ function scriptPasses(shift: Shift, checkpoints: Checkpoint[]): ScriptedOperatio
   );
 }
 
-function scriptOtherRecords(shift: Shift, location: object): ScriptedOperation[] {
-  const operations = [];
-  const report = REPORTS[Math.floor(getSeededRandom(shift, 'report') * REPORTS.length * 6)];
-  if (report !== undefined) {
-    const createdAt = addMinutes(shift.plannedStart, 30 + 600 * getSeededRandom(shift, 'report time'));
-    const photoKeys = report.type === 'incident' ? [buildEventPhotoKey(shift.orgId, `${shift.id}-report`, 1)] : [];
-    operations.push(
-      buildOperation(shift, 'report', 'createEvent', createdAt, { ...report, createdAt, photoKeys, ...location }),
-    );
-  }
-  const visitorName = VISITOR_NAMES[Math.floor(getSeededRandom(shift, 'visit') * VISITOR_NAMES.length * 4)];
-  if (visitorName !== undefined) {
-    const [createdAt, occurredAt] = [
-      addMinutes(shift.plannedStart, 75),
-      addMinutes(shift.plannedStart, 100 + 90 * getSeededRandom(shift, 'visit duration')),
-    ];
-    const visit = { type: 'visit', category: 'other', severity: 1, text: 'Maintenance', visitorName, createdAt };
-    operations.push(
-      buildOperation(shift, 'visit', 'createEvent', createdAt, { ...visit, ...location }),
-      buildOperation(shift, 'check-out', 'checkOutVisit', occurredAt, {
-        eventId: `${shift.id}-visit`,
-        occurredAt,
-        ...location,
-      }),
-    );
-  }
-  if (getSeededRandom(shift, 'message') < 0.03) {
-    const sentAt = addMinutes(shift.plannedStart, 45);
-    const message = { sentAt, body: 'A lorry is waiting at the gate without papers. May I let it in?', ...location };
-    operations.push(buildOperation(shift, 'message', 'createMessage', sentAt, message));
-  }
-  return operations;
+/** Picks one of `items` with the probability `share`, and nothing otherwise. */
+function pickSeededItem<Item>(shift: Shift, seed: string, items: Item[], share: number): Item | undefined {
+  return items[Math.floor((getSeededRandom(shift, seed) / share) * items.length)];
+}
+
+function scriptReport(shift: Shift, location: object): ScriptedOperation[] {
+  const report = pickSeededItem(shift, 'report', REPORTS, 1 / 6);
+  if (report === undefined) return [];
+  const createdAt = addMinutes(shift.plannedStart, 30 + 600 * getSeededRandom(shift, 'report time'));
+  const photoKeys = report.category === 'intrusion' ? [buildEventPhotoKey(shift.orgId, `${shift.id}-report`, 1)] : [];
+  return [buildOperation(shift, 'report', 'createEvent', createdAt, { ...report, createdAt, photoKeys, ...location })];
+}
+
+function scriptVisit(shift: Shift, location: object): ScriptedOperation[] {
+  const visitor = pickSeededItem(shift, 'visit', VISITORS, 1 / 8);
+  if (visitor === undefined) return [];
+  const createdAt = addMinutes(shift.plannedStart, 30 + 150 * getSeededRandom(shift, 'visit time'));
+  const occurredAt = addMinutes(createdAt, 25 + 90 * getSeededRandom(shift, 'visit duration'));
+  const visit = { type: 'visit', category: 'other', severity: 1, ...visitor, createdAt, ...location };
+  const checkOut = { eventId: `${shift.id}-visit`, occurredAt, ...location };
+  return [
+    buildOperation(shift, 'visit', 'createEvent', createdAt, visit),
+    buildOperation(shift, 'check-out', 'checkOutVisit', occurredAt, checkOut),
+  ];
 }
 
 /** Everything that a simulated guard does in a shift, in time order. */
@@ -107,11 +104,14 @@ export function scriptShift(shift: Shift, checkpoints: Checkpoint[]): ScriptedOp
     getSeededRandom(shift, 'delay') < 0.04 ? 18 : -10 * getSeededRandom(shift, 'start'),
   );
   const endedAt = addMinutes(shift.plannedEnd, 5 * getSeededRandom(shift, 'end'));
+  const records = [
+    ...scriptPasses(shift, checkpoints),
+    ...scriptReport(shift, location),
+    ...scriptVisit(shift, location),
+  ];
   return [
     buildOperation(shift, 'start', 'startShift', startedAt, { occurredAt: startedAt, ...location }),
-    ...[...scriptPasses(shift, checkpoints), ...scriptOtherRecords(shift, location)].filter(
-      ({ occurredAt }) => occurredAt > startedAt && occurredAt < endedAt,
-    ),
+    ...records.filter(({ occurredAt }) => occurredAt > startedAt && occurredAt < endedAt),
     buildOperation(shift, 'end', 'endShift', endedAt, {
       occurredAt: endedAt,
       handoverNote: 'Quiet shift. The spare radio is charging.',
