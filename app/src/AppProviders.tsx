@@ -3,6 +3,7 @@ import { type Adapters, AdaptersContext } from './adapters/adapters.ts';
 import { SessionManagerContext } from './features/auth/use-session.ts';
 import { LanguageProvider } from './i18n/LanguageProvider.tsx';
 import type { SessionManager } from './session/session-manager.ts';
+import { ColorSchemeProvider } from './ui/ColorSchemeProvider.tsx';
 
 export interface AppDependencies {
   adapters: Adapters;
@@ -13,7 +14,9 @@ export function AppProviders({ adapters, sessionManager, children }: PropsWithCh
   return (
     <AdaptersContext value={adapters}>
       <SessionManagerContext value={sessionManager}>
-        <LanguageProvider>{children}</LanguageProvider>
+        <ColorSchemeProvider>
+          <LanguageProvider>{children}</LanguageProvider>
+        </ColorSchemeProvider>
       </SessionManagerContext>
     </AdaptersContext>
   );

@@ -1,4 +1,6 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { use } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { IsDarkContext } from './ColorSchemeProvider.tsx';
 
 const SHARED_COLORS = {
   accent: '#FFB224',
@@ -63,6 +65,8 @@ export const SPACING = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = 4;
 export const TARGET_SIZE = 48;
 export const PRIMARY_TARGET_SIZE = 64;
+/** iOS offers more than 300 %, at which one word is wider than the screen. */
+export const MAX_FONT_SCALE = 2;
 export const PRESSED_STYLE = { opacity: 0.65 };
 export const FONTS = {
   regular: 'IBMPlexSans_400Regular',
@@ -73,7 +77,7 @@ export const FONTS = {
 const MIN_WIDTHS = { tablet: 768, desktop: 1180 };
 
 export function useAppTheme(): { colors: Colors; isDark: boolean } {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = use(IsDarkContext);
   return { colors: isDark ? DARK_COLORS : LIGHT_COLORS, isDark };
 }
 
