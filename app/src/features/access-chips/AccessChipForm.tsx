@@ -25,7 +25,7 @@ export function AccessChipForm({ chip }: { chip: AccessChip | undefined }) {
     <RecordFormBody
       form={form}
       recordName={chip?.code}
-      onSaveAndAdd={() => form.submitAndReset({ ...EMPTY_VALUES, siteIds: form.values.siteIds })}
+      onSaveAndAdd={() => form.submitAndAddNext({ ...EMPTY_VALUES, siteIds: form.values.siteIds })}
     >
       <TextInput
         label={t('inventory.chip.code')}

@@ -22,7 +22,7 @@ export function AssetForm({ asset }: { asset: Asset | undefined }) {
     <RecordFormBody
       form={form}
       recordName={asset?.name}
-      onSaveAndAdd={() => form.submitAndReset({ ...EMPTY_VALUES, siteId: form.values.siteId })}
+      onSaveAndAdd={() => form.submitAndAddNext({ ...EMPTY_VALUES, siteId: form.values.siteId })}
     >
       <SiteInput {...form.bindField('siteId')} />
       <TextInput label={t('common.name')} {...form.bindField('name')} />

@@ -84,7 +84,7 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
       // Saving waits for a position that is being measured.
       form={{ ...form, isSubmitting: form.isSubmitting || locator.state.type === 'locating' }}
       recordName={checkpoint?.name}
-      onSaveAndAdd={() => form.submitAndReset(buildNewValues(siteId))}
+      onSaveAndAdd={() => form.submitAndAddNext(buildNewValues(siteId))}
     >
       <SiteInput isDisabled={checkpoint !== undefined} {...form.bindField('siteId')} />
       <TextInput label={t('common.name')} {...form.bindField('name')} />

@@ -5,12 +5,11 @@ import {
   OrganisationInputSchema,
   OrganisationSchema,
 } from '@patrol/domain/schemas/organisation';
-import { useState } from 'react';
 import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useApi, useApiQuery } from '../../queries/use-queries.ts';
+import { useApiQuery } from '../../queries/use-queries.ts';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
-import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { CheckboxGroup } from '../../ui/inputs/CheckboxGroup.tsx';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -18,22 +17,18 @@ import { useScreenTitle } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useUserSession } from '../auth/use-session.ts';
-import { CheckboxGroup } from '../../ui/inputs/CheckboxGroup.tsx';
+import { useRecordEditor } from '../records/use-record-editor.ts';
 import { EventCategoriesPanel } from './EventCategoriesPanel.tsx';
 
 function OrganisationForm({ organisation }: { organisation: Organisation }) {
   const t = useTranslate();
-  const api = useApi();
   const showToast = useToast();
   const { syncNow } = useUserSession();
-  // A refetch must not advance the version, or a stale edit would overwrite a newer one.
-  const [version, setVersion] = useState(organisation.version);
-  const form = useSchemaForm({
+  const form = useRecordEditor({
+    path: '/organisation',
     schema: OrganisationInputSchema,
-    defaultValues: organisation,
-    async onSubmit(values) {
-      const saved = await api.patch('/organisation', OrganisationSchema, { ...values, version });
-      setVersion(saved.version);
+    record: organisation,
+    async onSaved() {
       // The navigation reads the modules from the profile.
       await syncNow();
       showToast(t('common.saved'));

@@ -5,19 +5,17 @@ import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DeleteButton } from '../../ui/DeleteButton.tsx';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import type { FormStatus } from '../../ui/forms/use-schema-form.ts';
-import { useAction } from '../../ui/use-action.ts';
-import type { RecordEditor } from './use-record-editor.ts';
-import { useRecordRemoval } from './use-record-removal.ts';
+import { type RemovableRecordForm, useRecordRemoval } from './use-record-removal.ts';
 
 interface RecordFormBodyProps {
-  form: FormStatus & { editor: RecordEditor; resetCount: number; reloadForm(): Promise<void> };
+  form: FormStatus & RemovableRecordForm & { addedCount: number };
   /** Names the stored record in the question before it is deleted or archived. */
   recordName: string | undefined;
   /** Adds a second submit button to the form of a new record. */
   onSaveAndAdd?(): unknown;
 }
 
-/** The FormBody of a useRecordForm, with the buttons that reload, archive, restore and delete the record. */
+/** The FormBody of a useRecordForm, with the buttons that archive, restore and delete the record. */
 export function RecordFormBody({
   form,
   recordName = '',
@@ -25,25 +23,18 @@ export function RecordFormBody({
   children,
 }: PropsWithChildren<RecordFormBodyProps>) {
   const t = useTranslate();
-  const { record, isStale } = form.editor;
-  const [reloadForm, isReloading] = useAction(form.reloadForm);
-  const { toggleArchived, isArchiving, deleteRecord, isDeleting } = useRecordRemoval(form.editor, recordName);
-  const status: FormStatus = {
-    ...form,
-    hasUnsavedChanges: form.hasUnsavedChanges && !isDeleting,
-    submitError: isStale ? t('records.staleNotice') : form.submitError,
-  };
-  const secondaryActions = (
-    <>
-      {isStale && <Button icon="refresh" label={t('records.reload')} isBusy={isReloading} onPress={reloadForm} />}
-      {!record && onSaveAndAdd && (
-        <Button label={t('records.saveAndAdd')} isDisabled={form.isSubmitting} onPress={onSaveAndAdd} />
-      )}
-    </>
+  const { record } = form;
+  const { toggleArchived, isArchiving, deleteRecord, isDeleting } = useRecordRemoval(form, recordName);
+  const saveAndAddButton = !record && onSaveAndAdd && (
+    <Button label={t('records.saveAndAdd')} isDisabled={form.isSubmitting} onPress={onSaveAndAdd} />
   );
   return (
-    // The key starts the next record at the top of the form, without the previous record's messages.
-    <FormBody key={form.resetCount} form={status} secondaryActions={secondaryActions}>
+    <FormBody
+      // The key starts the next record at the top of the form, without the previous record's messages.
+      key={form.addedCount}
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleting }}
+      secondaryActions={saveAndAddButton}
+    >
       {record?.archived === true && (
         <Banner
           tone="warning"

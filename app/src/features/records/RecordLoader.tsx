@@ -3,7 +3,7 @@ import type * as v from 'valibot';
 import { useApiQuery } from '../../queries/use-queries.ts';
 import { NEW_RECORD_ID } from '../../ui/record-navigation.ts';
 import { QueryView } from '../../ui/States.tsx';
-import type { Collection } from './collections.ts';
+import { type Collection, getApiPath } from './collections.ts';
 
 interface RecordLoaderProps<Schema extends v.GenericSchema> {
   collection: Collection;
@@ -20,6 +20,6 @@ export function RecordLoader<Schema extends v.GenericSchema>({
   children,
 }: RecordLoaderProps<Schema>) {
   const isNew = id === NEW_RECORD_ID;
-  const query = useApiQuery(isNew ? null : `/${collection.name}/${encodeURIComponent(id)}`, schema);
+  const query = useApiQuery(isNew ? null : getApiPath(collection, id), schema);
   return isNew ? children(undefined) : <QueryView query={query}>{children}</QueryView>;
 }

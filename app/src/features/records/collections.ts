@@ -18,3 +18,8 @@ export const DEVICES: Collection = { name: 'devices', basePath: '/devices' };
 export const EVENTS: Collection = { name: 'events', basePath: '/events' };
 export const USERS: Collection = { name: 'users', basePath: '/users' };
 export const TASKS: Collection = { name: 'tasks', basePath: '/tasks' };
+
+/** The API path of a record, or of the collection if `id` is undefined. */
+export function getApiPath({ name }: Collection, id?: string): string {
+  return id === undefined ? `/${name}` : `/${name}/${encodeURIComponent(id)}`;
+}

@@ -1,74 +1,47 @@
 import { useRef, useState } from 'react';
-import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type * as v from 'valibot';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
+import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
-import type { Collection } from './collections.ts';
-import { type StoredRecord, useRecordEditor } from './use-record-editor.ts';
+import { type Collection, getApiPath } from './collections.ts';
+import { type RecordEditorOptions, useRecordEditor } from './use-record-editor.ts';
 
-interface RecordFormOptions<Input, Output> {
+interface RecordFormOptions<Input, Output> extends Omit<RecordEditorOptions<Input, Output>, 'path' | 'onSaved'> {
   collection: Collection;
-  schema: v.GenericSchema<Input, Output>;
-  record: (StoredRecord & DefaultValues<NoInfer<Input>>) | undefined;
-  /** The initial values if there is no `record`. */
-  newValues: DefaultValues<NoInfer<Input>>;
 }
 
 export type RecordForm<Schema extends v.GenericSchema<FieldValues, object>> = ReturnType<
   typeof useRecordForm<v.InferInput<Schema>, v.InferOutput<Schema>>
 >;
 
-/** A form that creates or edits one record and closes when it is saved. */
+/** A useRecordEditor for the detail of a ListDetailScreen, which closes when the record is saved. */
 export function useRecordForm<Input extends FieldValues, Output extends object>({
   collection,
-  schema,
-  record,
-  newValues,
+  ...editorOptions
 }: RecordFormOptions<Input, Output>) {
   const t = useTranslate();
   const showToast = useToast();
-  const editor = useRecordEditor(collection, record);
-  const onSavedRef = useRef<(() => void) | null>(null);
-  const [resetCount, setResetCount] = useState(0);
-  const form = useSchemaForm({
-    schema,
-    defaultValues: record ?? newValues,
-    async onSubmit(values) {
-      // `archived` changes through its own button, so the value that the form was opened with may be outdated.
-      await editor.saveRecord({ ...values, archived: undefined });
+  const { closeRecord } = useRecordNavigation(collection.basePath);
+  const nextValuesRef = useRef<DefaultValues<Input> | null>(null);
+  const [addedCount, setAddedCount] = useState(0);
+  const form = useRecordEditor({
+    ...editorOptions,
+    path: getApiPath(collection, editorOptions.record?.id),
+    onSaved(): void {
       showToast(t('common.saved'));
-      const onSaved = onSavedRef.current ?? editor.closeRecord;
-      onSaved();
+      if (nextValuesRef.current === null) return closeRecord();
+      form.resetForm(nextValuesRef.current);
+      setAddedCount(addedCount + 1);
     },
   });
 
-  /** Shows the stored record, and keeps the user's edit of each field that nobody else changed. */
-  async function reloadForm(): Promise<void> {
-    const baseValues: FieldValues = { ...editor.record };
-    const latestValues: FieldValues = await editor.reloadRecord();
-    const isChanged = (values: FieldValues, field: string) =>
-      JSON.stringify(values[field]) !== JSON.stringify(baseValues[field]);
-    const ownEdits = Object.entries(form.values).filter(
-      ([field]) => isChanged(form.values, field) && !isChanged(latestValues, field),
-    );
-    form.resetForm(latestValues as DefaultValues<Input>);
-    for (const [field, value] of ownEdits) form.setFieldValue(field as Path<Input>, value);
+  /** Saves a new record and keeps the form open with `nextValues`. */
+  async function submitAndAddNext(nextValues: DefaultValues<Input>): Promise<void> {
+    nextValuesRef.current = nextValues;
+    await form.submitForm();
+    nextValuesRef.current = null;
   }
 
-  return {
-    ...form,
-    editor,
-    reloadForm,
-    resetCount,
-    /** Saves a new record and keeps the form open with `nextValues`. */
-    async submitAndReset(nextValues: DefaultValues<Input>): Promise<void> {
-      onSavedRef.current = () => {
-        form.resetForm(nextValues);
-        setResetCount(resetCount + 1);
-      };
-      await form.submitForm();
-      onSavedRef.current = null;
-    },
-  };
+  return { ...form, closeRecord, addedCount, submitAndAddNext };
 }

@@ -2,7 +2,7 @@ import type * as v from 'valibot';
 import { usePagedQuery } from '../../queries/use-queries.ts';
 import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
-import type { Collection } from './collections.ts';
+import { type Collection, getApiPath } from './collections.ts';
 
 export const RECORD_FILTER_NAMES = ['siteId', 'archived', 'status'] as const;
 
@@ -17,7 +17,7 @@ export function useRecordList<Item extends { id: string }>(
 ) {
   const { selectedId, openRecord } = useRecordNavigation(collection.basePath);
   const { filters } = useRecordFilters();
-  const query = usePagedQuery(`/${collection.name}`, itemSchema, filters);
+  const query = usePagedQuery(getApiPath(collection), itemSchema, filters);
   return {
     addRecord: () => openRecord(NEW_RECORD_ID),
     listProps: {

@@ -5,10 +5,17 @@ import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
-import type { RecordEditor } from './use-record-editor.ts';
+import type { StoredRecord } from './use-record-editor.ts';
+
+export interface RemovableRecordForm {
+  record: StoredRecord | undefined;
+  patchRecord(values: { archived: boolean }): Promise<unknown>;
+  deleteRecord(): Promise<unknown>;
+  closeRecord(): void;
+}
 
 /** Delete, archive and restore, with their confirmations. */
-export function useRecordRemoval(editor: RecordEditor, name: string) {
+export function useRecordRemoval(form: RemovableRecordForm, name: string) {
   const t = useTranslate();
   const showToast = useToast();
   const requestConfirmation = useConfirm();
@@ -17,13 +24,13 @@ export function useRecordRemoval(editor: RecordEditor, name: string) {
   async function confirmAndArchive(message: string): Promise<void> {
     const title = t('records.archiveTitle', { name });
     if (!(await requestConfirmation({ title, message, confirmLabel: t('records.archive') }))) return;
-    await editor.saveRecord({ archived: true });
+    await form.patchRecord({ archived: true });
     showToast(t('records.archiveDone'));
   }
 
   const [toggleArchived, isArchiving] = useAction(async () => {
-    if (!editor.record?.archived) return confirmAndArchive(t('records.archiveMessage'));
-    await editor.saveRecord({ archived: false });
+    if (!form.record?.archived) return confirmAndArchive(t('records.archiveMessage'));
+    await form.patchRecord({ archived: false });
     showToast(t('records.restoreDone'));
   });
 
@@ -35,14 +42,14 @@ export function useRecordRemoval(editor: RecordEditor, name: string) {
   };
   const [deleteRecord, isDeleting] = useConfirmedAction(confirmation, async () => {
     try {
-      await editor.deleteRecord();
+      await form.deleteRecord();
     } catch (error) {
-      if (getErrorCode(error) !== 'record_in_use' || editor.record?.archived) throw error;
+      if (getErrorCode(error) !== 'record_in_use' || form.record?.archived) throw error;
       return confirmAndArchive(`${t('errors.record_in_use')} ${t('records.archiveMessage')}`);
     }
     setIsDeleted(true);
     showToast(t('records.deleteDone'));
-    editor.closeRecord();
+    form.closeRecord();
   });
 
   // The router closes the form only after the action has ended.

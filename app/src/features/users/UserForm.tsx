@@ -1,37 +1,33 @@
-import { ROLES, type User, UserInputSchema, UserSchema } from '@patrol/domain/schemas/users';
-import { useState } from 'react';
+import { ROLES, type User, UserInputSchema } from '@patrol/domain/schemas/users';
 import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useApi } from '../../queries/use-queries.ts';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
-import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { MultiRecordInput, RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { NullableTextInput, TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useProfile, useUserSession } from '../auth/use-session.ts';
-import { UserActions, UserStatusBanner } from './UserActions.tsx';
+import { getApiPath, USERS } from '../records/collections.ts';
+import { useRecordEditor } from '../records/use-record-editor.ts';
+import { UserActions } from './UserActions.tsx';
+import { UserStatusBanner } from './UserStatusBanner.tsx';
 
 export function UserForm({ user }: { user?: User }) {
   const t = useTranslate();
-  const api = useApi();
   const showToast = useToast();
   const { syncNow } = useUserSession();
   const { user: currentUser, organisation } = useProfile();
-  const { closeRecord } = useRecordNavigation('/users');
-  // A refetch must not advance the version, or a stale edit would overwrite a newer one.
-  const [version] = useState(user?.version);
-  const form = useSchemaForm({
+  const { closeRecord } = useRecordNavigation(USERS.basePath);
+  const form = useRecordEditor({
+    path: getApiPath(USERS, user?.id),
     schema: UserInputSchema,
-    defaultValues: user ?? { name: '', email: '', role: 'guard', siteIds: [], language: organisation.languages[0] },
-    async onSubmit(values) {
-      await (user
-        ? api.patch(`/users/${user.id}`, UserSchema, { ...values, version })
-        : api.post('/users', UserSchema, values));
-      showToast(user ? t('common.saved') : t('users.invitationQueued', { email: values.email }));
+    record: user,
+    newValues: { name: '', email: '', role: 'guard', siteIds: [], language: organisation.languages[0] },
+    async onSaved({ id }, { email }) {
+      showToast(user ? t('common.saved') : t('users.invitationQueued', { email }));
       closeRecord();
-      if (user?.id === currentUser.id) await syncNow();
+      if (id === currentUser.id) await syncNow();
     },
   });
   const { role } = form.values;

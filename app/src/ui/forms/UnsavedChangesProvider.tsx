@@ -1,5 +1,5 @@
-import { usePreventRemove } from 'expo-router';
-import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
+import { useFocusEffect, usePreventRemove } from 'expo-router';
+import { createContext, type PropsWithChildren, useCallback, useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { createObservable, type Observable } from '../../store/observable.ts';
 import { useRequiredContext } from '../../use-required-context.ts';
@@ -39,10 +39,13 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
   const runAfterDiscard = useDiscardConfirmation();
   const [isDiscarded, setIsDiscarded] = useState(false);
 
-  useEffect(() => {
-    setValue(hasUnsavedChanges);
-    return () => setValue(false);
-  }, [hasUnsavedChanges, setValue]);
+  // On a phone a covered form stays mounted, and reports its changes again when the user returns to it.
+  useFocusEffect(
+    useCallback(() => {
+      setValue(hasUnsavedChanges);
+      return () => setValue(false);
+    }, [hasUnsavedChanges, setValue]),
+  );
 
   usePreventRemove(hasUnsavedChanges && !isDiscarded, ({ repeat }) =>
     runAfterDiscard(() => {

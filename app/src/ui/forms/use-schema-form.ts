@@ -14,12 +14,13 @@ import {
 import type * as v from 'valibot';
 import { getErrorCode, ResponseError } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import type { ButtonProps } from '../Button.tsx';
 
 interface SchemaFormOptions<Input, Output> {
   /** The schema that the server validates the same values with. */
   schema: v.GenericSchema<Input, Output>;
   /** Read once, so a refetch never replaces what was typed. */
-  defaultValues: DefaultValues<NoInfer<Input>>;
+  defaultValues: DefaultValues<NoInfer<Input>> | undefined;
   onSubmit(values: Output): Promise<unknown>;
 }
 
@@ -30,6 +31,8 @@ export interface FormStatus {
   hasUnsavedChanges: boolean;
   /** Why the latest submit failed. */
   submitError: string | undefined;
+  /** Resolves `submitError`, such as Reload after a stale edit. */
+  submitErrorAction?: ButtonProps;
 }
 
 export function useSchemaForm<Input extends FieldValues, Output>({
