@@ -59,6 +59,32 @@ test('a fix that arrives after the confirmation is added to the pass', async () 
   await expect.poll(getPasses).toMatchObject([{ accuracyM: 12, flags: [] }]);
 });
 
+test('a scan that waits for a fix is sent once the waits are ended, without any timer', async () => {
+  const { app, checkpoints, device, getPasses } = await startPatrol(server);
+  server.clock.advanceMinutes(5);
+  device.locationProvider.setLocation(null);
+  await app.scanCheckpoint(checkpoints[0]);
+
+  app.getClient().endLocationWaits();
+
+  await expect.poll(getPasses).toMatchObject([{ flags: ['no_location'] }]);
+});
+
+test('the outbox keeps its order of capture across a restart', async () => {
+  const { app, device, checkpoints } = await startPatrol(server);
+  const expectedIds = ['operation-c', 'operation-b', 'operation-a'];
+  const unusedIds = [...expectedIds];
+  device.generateId = () => unusedIds.shift();
+  device.network.goOffline();
+
+  for (const checkpoint of checkpoints) {
+    await app.scanCheckpoint(checkpoint);
+    await app.restartApp();
+  }
+
+  expect(app.getEntries().map(({ id }) => id)).toEqual(expectedIds);
+});
+
 test('scenario 12: a scan survives termination right after its confirmation', async () => {
   const { app, device, checkpoints, getPasses } = await startPatrol(server);
   device.network.goOffline();

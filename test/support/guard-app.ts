@@ -2,17 +2,15 @@ import { getLocalShifts } from '../../app/src/features/patrol/local-shifts.ts';
 import { recordScan, startShift } from '../../app/src/features/patrol/patrol-actions.ts';
 import { createSessionManager } from '../../app/src/session/session-manager.ts';
 import { getCacheSection } from '../../app/src/sync/cache.ts';
-import { isUnsent, outboxTable, sortByCapture } from '../../app/src/sync/outbox.ts';
+import { isUnsent, outboxTable } from '../../app/src/sync/outbox.ts';
 import type { Device } from '../../app/test/support/device.ts';
 import { PASSWORD } from '../../server/test/support/api-client.ts';
-
-export type GuardApp = ReturnType<typeof createGuardApp>;
 
 /** The app's real session, store and sync code on a device, without screens. */
 export function createGuardApp(device: Device) {
   let sessionManager = createSessionManager(device);
   const getClient = () => sessionManager.getSession().guardClient;
-  const getEntries = () => sortByCapture(getClient().store.getRows(outboxTable));
+  const getEntries = () => getClient().store.getRows(outboxTable);
   const getShifts = () => getLocalShifts(getCacheSection(getClient().store, 'shifts') ?? [], getEntries());
 
   function terminateApp() {

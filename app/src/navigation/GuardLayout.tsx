@@ -27,9 +27,18 @@ function useLiveCache(): void {
   }, [api, clock, guardClient, isForeground]);
 }
 
+function useBackgroundRelease(): void {
+  const { guardClient } = useUserSession();
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (!isForeground) guardClient.endLocationWaits();
+  }, [guardClient, isForeground]);
+}
+
 function GuardStack() {
   const headerOptions = useHeaderOptions();
   useLiveCache();
+  useBackgroundRelease();
   return (
     <SosProvider>
       <HeaderActionContext value={<SosButton />}>

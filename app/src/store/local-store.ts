@@ -1,4 +1,4 @@
-import { createStore } from 'tinybase/store';
+import { createStore, type Store } from 'tinybase/store';
 import type { RowChange, RowStorage } from '../adapters/row-storage.ts';
 import { AppError } from '../app-error.ts';
 import { createSerialQueue } from './serial-queue.ts';
@@ -6,6 +6,8 @@ import { createSerialQueue } from './serial-queue.ts';
 /** A typed table of the local store. Its methods only describe a change; `commitChanges` applies it. */
 export interface LocalTable<Row> {
   name: string;
+  /** Restores the order of insertion after a restart. */
+  compareRows?(first: Row, second: Row): number;
   putRow(id: string, row: Row): RowChange;
   deleteRow(id: string): RowChange;
 }
@@ -13,7 +15,7 @@ export interface LocalTable<Row> {
 export interface LocalStore {
   getRow<Row>(table: LocalTable<Row>, id: string): Row | undefined;
   getRowIds(table: { name: string }): string[];
-  /** The rows in no particular order. The array is the same object until the table changes. */
+  /** The rows in order of insertion, if the table has `compareRows`. The array is reused until the table changes. */
   getRows<Row>(table: LocalTable<Row>): Row[];
   /**
    * Writes the changes atomically to disk, and only then to memory. Commits run one after another, and
@@ -23,15 +25,16 @@ export interface LocalStore {
   subscribe(tableName: string, listener: () => void): () => void;
 }
 
-interface ParsedTable {
-  rowsById: Map<string, unknown>;
+interface ParsedTable<Row> {
+  rowsById: Map<string, Row>;
   /** Undefined after a change, until it is read. */
-  rows?: unknown[];
+  rows?: Row[];
 }
 
-export function defineTable<Row>(name: string): LocalTable<Row> {
+export function defineTable<Row>(name: string, compareRows?: LocalTable<Row>['compareRows']): LocalTable<Row> {
   return {
     name,
+    compareRows,
     putRow: (id, row) => ({ tableName: name, id, json: JSON.stringify(row) }),
     deleteRow: (id) => ({ tableName: name, id, json: null }),
   };
@@ -41,40 +44,38 @@ function throwStorageError(cause: unknown): never {
   throw new AppError('storage_failed', `the local storage failed: ${String(cause)}`);
 }
 
+function parseTable<Row>(store: Store, { name, compareRows }: LocalTable<Row>): ParsedTable<Row> {
+  const parseRow = (id: string): Row => JSON.parse(String(store.getCell(name, id, 'json')));
+  const entries = store.getRowIds(name).map((id) => [id, parseRow(id)] as const);
+  if (compareRows) entries.sort(([, first], [, second]) => compareRows(first, second));
+  return { rowsById: new Map(entries) };
+}
+
 export async function openLocalStore(rowStorage: RowStorage, userId: string): Promise<LocalStore> {
   const store = createStore();
   const enqueueCommit = createSerialQueue();
   // Each row is parsed once, so that a change costs the same in a large table as in a small one.
-  const parsedTables = new Map<string, ParsedTable>();
+  const parsedTables = new Map<string, ParsedTable<unknown>>();
 
-  function getParsedTable(tableName: string): ParsedTable {
-    const parsedTable = parsedTables.get(tableName) ?? { rowsById: new Map() };
-    parsedTables.set(tableName, parsedTable);
-    return parsedTable;
+  function getParsedTable<Row>(table: LocalTable<Row>): ParsedTable<Row> {
+    if (!parsedTables.has(table.name)) parsedTables.set(table.name, parseTable(store, table));
+    return parsedTables.get(table.name) as ParsedTable<Row>;
   }
 
-  function updateParsedRow(tableName: string, id: string, json: unknown): void {
-    const parsedTable = getParsedTable(tableName);
-    if (typeof json === 'string') parsedTable.rowsById.set(id, JSON.parse(json));
-    else parsedTable.rowsById.delete(id);
+  function updateParsedRow({ tableName, id, json }: RowChange): void {
+    const parsedTable = parsedTables.get(tableName);
+    if (parsedTable === undefined || json === (store.getCell(tableName, id, 'json') ?? null)) return;
+    if (json === null) parsedTable.rowsById.delete(id);
+    else parsedTable.rowsById.set(id, JSON.parse(json));
     parsedTable.rows = undefined;
   }
 
-  // TinyBase calls a mutator listener before the listeners of `subscribe`.
-  const isMutator = true;
-  store.addCellListener(
-    null,
-    null,
-    'json',
-    (_store, tableName, id, _cellId, json) => updateParsedRow(tableName, id, json),
-    isMutator,
-  );
-
   function applyChanges(changes: RowChange[]): void {
     store.transaction(() => {
-      for (const { tableName, id, json } of changes) {
-        if (json === null) store.delRow(tableName, id);
-        else store.setCell(tableName, id, 'json', json);
+      for (const change of changes) {
+        updateParsedRow(change);
+        if (change.json === null) store.delRow(change.tableName, change.id);
+        else store.setCell(change.tableName, change.id, 'json', change.json);
       }
     });
   }
@@ -82,12 +83,12 @@ export async function openLocalStore(rowStorage: RowStorage, userId: string): Pr
   applyChanges(await rowStorage.loadRows(userId).catch(throwStorageError));
 
   return {
-    getRow: <Row>(table: LocalTable<Row>, id: string) => getParsedTable(table.name).rowsById.get(id) as Row | undefined,
+    getRow: (table, id) => getParsedTable(table).rowsById.get(id),
     getRowIds: (table) => store.getRowIds(table.name),
-    getRows<Row>(table: LocalTable<Row>) {
-      const parsedTable = getParsedTable(table.name);
+    getRows(table) {
+      const parsedTable = getParsedTable(table);
       parsedTable.rows ??= [...parsedTable.rowsById.values()];
-      return parsedTable.rows as Row[];
+      return parsedTable.rows;
     },
     commitChanges: (getChanges) =>
       enqueueCommit(async () => {

@@ -10,7 +10,7 @@ import type { LocalStore } from '../store/local-store.ts';
 import { createObservable } from '../store/observable.ts';
 import { refreshCache } from './cache.ts';
 import { createLocationTracker } from './location-tracker.ts';
-import { appendEntry, isUnsent, outboxTable, releaseEntry, sortByCapture } from './outbox.ts';
+import { appendEntry, isUnsent, outboxTable, releaseEntry } from './outbox.ts';
 import { uploadPhotos } from './photo-uploads.ts';
 import { createRetryLoop } from './retry-loop.ts';
 import { selectBatch, sendBatch } from './send-outbox.ts';
@@ -53,6 +53,7 @@ export function createGuardClient(
   const locationTracker = createLocationTracker(adapters.locationProvider, clock);
   const syncStatus = createObservable<SyncStatus>({ errorCode: null, lastSyncedAt: null });
   const pendingLocations = new Map<string, Promise<RecordedLocation | null>>();
+  let locationWaits = new AbortController();
 
   const markSynced = () => syncStatus.setValue({ errorCode: null, lastSyncedAt: clock.getNow() });
   const onFailure = (errorCode: string) => syncStatus.setValue({ ...syncStatus.getValue(), errorCode });
@@ -72,16 +73,14 @@ export function createGuardClient(
   }
 
   async function sendEntries(isUrgent: boolean, sentBatchCount = 0): Promise<void> {
-    const entries = sortByCapture(
-      store.getRows(outboxTable).filter((entry) => isUnsent(entry) && entry.isUrgent === isUrgent),
-    );
-    const [firstEntry] = entries;
+    const entries = store.getRows(outboxTable);
+    const firstEntry = entries.find((entry) => isUnsent(entry) && entry.isUrgent === isUrgent);
     if (firstEntry === undefined) return;
     if (firstEntry.state === 'awaitingLocation') {
       await releaseWithLocation(firstEntry.id);
       return sendEntries(isUrgent, sentBatchCount);
     }
-    const batch = selectBatch(entries, sentBatchCount);
+    const batch = selectBatch(entries, isUrgent, sentBatchCount);
     await sendBatch(api, store, clock, batch);
     markSynced();
     // The phone derives all that it shows about a pass. Other records get values from the server, and may have photos.
@@ -119,7 +118,7 @@ export function createGuardClient(
     if (location !== null) return enqueueOperation(type, payload, options);
 
     const id = options.id ?? adapters.generateId();
-    pendingLocations.set(id, locationTracker.waitForLocation(LOCATION_TIMEOUT_MS));
+    pendingLocations.set(id, locationTracker.waitForLocation(LOCATION_TIMEOUT_MS, locationWaits.signal));
     await appendOperation({ id, type, payload } as Operation, 'awaitingLocation', options);
     // If this write fails, sendEntries repeats it when it reaches the entry.
     releaseWithLocation(id).catch(() => undefined);
@@ -133,6 +132,11 @@ export function createGuardClient(
     enqueueOperation,
     enqueueFieldAction,
     refreshCache: cacheLoop.runNow,
+    /** Timers stop in the background, where an entry would wait for its location until the app is opened again. */
+    endLocationWaits(): void {
+      locationWaits.abort();
+      locationWaits = new AbortController();
+    },
     /** Tries everything once, records before photos. It never rejects; `syncStatus` holds the outcome. */
     async syncNow(): Promise<void> {
       await urgentLoop.runNow();

@@ -33,14 +33,17 @@ export function createLocationTracker(provider: LocationProvider, clock: Clock) 
     return Math.abs(getMinutesBetween(measuredAt, clock.getNow())) <= MAX_FIX_AGE_MINUTES ? location : null;
   }
 
-  /** Resolves to null after `timeoutMs`, or at once without the permission. */
-  async function waitForLocation(timeoutMs: number): Promise<FreshLocation | null> {
+  /** Resolves to null after `timeoutMs` or when `signal` aborts, and at once without the permission. */
+  async function waitForLocation(timeoutMs: number, signal?: AbortSignal): Promise<FreshLocation | null> {
     const cleanups = [removeWatcher];
     watcherCount += 1;
     await new Promise<void>((resolve) => {
       function resolveIfFresh(): void {
         if (getFreshLocation() !== null) resolve();
       }
+      const endWait = () => resolve();
+      signal?.addEventListener('abort', endWait);
+      cleanups.push(() => signal?.removeEventListener('abort', endWait));
       cleanups.push(clock.startTimer(resolve, timeoutMs), latestFix.subscribe(resolveIfFresh));
       void startProvider().then((isGranted) => (isGranted ? resolveIfFresh() : resolve()));
     });

@@ -17,21 +17,19 @@ interface Delivery {
 
 export type OutboxEntry<Type extends OperationType = OperationType> = Operation<Type> & Delivery;
 
-export const outboxTable = defineTable<OutboxEntry>('outbox');
+/** Its rows are in order of capture. */
+export const outboxTable = defineTable<OutboxEntry>(
+  'outbox',
+  (first, second) => first.sequenceNumber - second.sequenceNumber,
+);
 
 export function isUnsent(entry: OutboxEntry): boolean {
   return entry.state === 'pending' || entry.state === 'awaitingLocation';
 }
 
-export function sortByCapture<Entry extends Delivery>(entries: Entry[]): Entry[] {
-  return [...entries].sort((first, second) => first.sequenceNumber - second.sequenceNumber);
-}
-
-/** The operations of one type that screens apply on top of the cache, in order of capture. */
+/** The operations of one type that screens apply on top of the cache. */
 export function selectOperations<Type extends OperationType>(entries: OutboxEntry[], type: Type): OutboxEntry<Type>[] {
-  return sortByCapture(
-    entries.filter((entry) => entry.type === type && entry.state !== 'rejected'),
-  ) as OutboxEntry<Type>[];
+  return entries.filter((entry) => entry.type === type && entry.state !== 'rejected') as OutboxEntry<Type>[];
 }
 
 export async function appendEntry(
@@ -42,13 +40,8 @@ export async function appendEntry(
   await store.commitChanges(() => {
     // An operation never changes once it may have been sent, so a second submit of one draft adds nothing.
     if (store.getRow(outboxTable, entry.id) !== undefined) return [];
-    const lastSequenceNumber = store
-      .getRows(outboxTable)
-      .reduce((last, { sequenceNumber }) => Math.max(last, sequenceNumber), 0);
-    return [
-      outboxTable.putRow(entry.id, { ...entry, sequenceNumber: lastSequenceNumber + 1, errorCode: null }),
-      ...otherChanges,
-    ];
+    const sequenceNumber = (store.getRows(outboxTable).at(-1)?.sequenceNumber ?? 0) + 1;
+    return [outboxTable.putRow(entry.id, { ...entry, sequenceNumber, errorCode: null }), ...otherChanges];
   });
 }
 
@@ -63,8 +56,11 @@ export function releaseEntry(store: LocalStore, id: string, location: RecordedLo
   });
 }
 
-export function retryEntry(store: LocalStore, entry: OutboxEntry): Promise<void> {
-  return store.commitChanges(() => [outboxTable.putRow(entry.id, { ...entry, state: 'pending', errorCode: null })]);
+export function retryEntry(store: LocalStore, { id }: OutboxEntry): Promise<void> {
+  return store.commitChanges(() => {
+    const entry = store.getRow(outboxTable, id);
+    return entry?.state === 'rejected' ? [outboxTable.putRow(id, { ...entry, state: 'pending', errorCode: null })] : [];
+  });
 }
 
 export function applyResult(entry: OutboxEntry, { status, code, fields = {} }: OperationResult): OutboxEntry {

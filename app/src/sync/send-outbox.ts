@@ -4,7 +4,7 @@ import type { Clock } from '../adapters/clock.ts';
 import type { ApiClient } from '../api/api-client.ts';
 import { AppError } from '../app-error.ts';
 import type { LocalStore } from '../store/local-store.ts';
-import { applyResult, type OutboxEntry, outboxTable } from './outbox.ts';
+import { applyResult, isUnsent, type OutboxEntry, outboxTable } from './outbox.ts';
 
 // A data plan that is throttled to 32 kbit/s carries 40 kB within the 10 s timeout, which has to include the
 // TLS handshake and the response.
@@ -19,14 +19,17 @@ function toOperation({ id, type, payload }: OutboxEntry) {
   return { id, type, payload };
 }
 
-/** The longest prefix that fits one request. It stops at an entry that waits for its location, to keep the order. */
-export function selectBatch(unsentEntries: OutboxEntry[], sentBatchCount: number): OutboxEntry[] {
+/** The oldest unsent entries that fit one request. To keep the order, it stops at one that waits for its location. */
+export function selectBatch(entries: OutboxEntry[], isUrgent: boolean, sentBatchCount: number): OutboxEntry[] {
   const maxByteCount = getMaxBatchBytes(sentBatchCount);
+  const encoder = new TextEncoder();
   const batch: OutboxEntry[] = [];
   let byteCount = 0;
-  for (const entry of unsentEntries.slice(0, MAX_SYNC_OPERATION_COUNT)) {
-    byteCount += new TextEncoder().encode(JSON.stringify(toOperation(entry))).length;
-    if (entry.state !== 'pending' || (batch.length > 0 && byteCount > maxByteCount)) break;
+  for (const entry of entries) {
+    if (!isUnsent(entry) || entry.isUrgent !== isUrgent) continue;
+    byteCount += encoder.encode(JSON.stringify(toOperation(entry))).length;
+    const isFull = batch.length === MAX_SYNC_OPERATION_COUNT || (batch.length > 0 && byteCount > maxByteCount);
+    if (isFull || entry.state === 'awaitingLocation') break;
     batch.push(entry);
   }
   return batch;

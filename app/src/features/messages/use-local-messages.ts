@@ -1,5 +1,5 @@
 import type { ChatMessage } from '@patrol/domain/schemas/messages';
-import { type OutboxEntry, outboxTable, sortByCapture } from '../../sync/outbox.ts';
+import { type OutboxEntry, outboxTable } from '../../sync/outbox.ts';
 import { useProfile } from '../auth/use-session.ts';
 import { useCacheSection, useLocalRows, useOperations } from '../outbox/use-guard-client.ts';
 import type { DisplayedMessage } from './MessageBubble.tsx';
@@ -24,7 +24,7 @@ export function useLocalMessages(): DisplayedMessage[] {
     readAt: message.readAt ?? receipts.find(({ messageIds }) => messageIds.includes(message.id))?.readAt ?? null,
   }));
   // useOperations would leave out a rejected message, which has to stay in its thread.
-  const entries = sortByCapture(useLocalRows(outboxTable).filter((entry) => entry.type === 'createMessage'));
+  const entries = useLocalRows(outboxTable).filter((entry) => entry.type === 'createMessage');
   const outboxMessages = entries
     .filter((entry) => !cachedMessages.some(({ id }) => id === entry.id))
     .map(({ id, payload, state }) => ({

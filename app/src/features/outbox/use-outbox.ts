@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import type { SyncStatus } from '../../sync/guard-client.ts';
-import { isUnsent, type OutboxEntry, outboxTable, sortByCapture } from '../../sync/outbox.ts';
+import { isUnsent, type OutboxEntry, outboxTable } from '../../sync/outbox.ts';
 import { isUploadRejected, type PhotoUpload, photoUploadTable } from '../../sync/photo-uploads.ts';
 import { useGuardClient, useLocalRows } from './use-guard-client.ts';
 
@@ -11,7 +11,7 @@ export function useUnsentCount(): number {
 }
 
 export function useRejectedEntries(): OutboxEntry[] {
-  return sortByCapture(useLocalRows(outboxTable).filter(({ state }) => state === 'rejected'));
+  return useLocalRows(outboxTable).filter(({ state }) => state === 'rejected');
 }
 
 export function useRejectedUploads(): PhotoUpload[] {

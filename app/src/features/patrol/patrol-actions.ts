@@ -4,7 +4,7 @@ import type { Shift } from '@patrol/domain/schemas/shifts';
 import type { LocalStore } from '../../store/local-store.ts';
 import { getCacheSection } from '../../sync/cache.ts';
 import type { GuardClient } from '../../sync/guard-client.ts';
-import { outboxTable, selectOperations } from '../../sync/outbox.ts';
+import { type OutboxEntry, outboxTable } from '../../sync/outbox.ts';
 import { getRouteCheckpoints } from './local-shifts.ts';
 
 export function startShift(
@@ -20,12 +20,10 @@ export function startShift(
 function getLastScannedAt(store: LocalStore, shiftId: string, checkpointId: string): Instant | undefined {
   const isMatch = (pass: { shiftId: string; checkpointId: string }) =>
     pass.checkpointId === checkpointId && pass.shiftId === shiftId;
-  const queuedEntries = store
-    .getRows(outboxTable)
-    .filter((entry) => entry.type === 'createPass' && isMatch(entry.payload));
+  const isQueuedMatch = (entry: OutboxEntry): entry is OutboxEntry<'createPass'> =>
+    entry.type === 'createPass' && entry.state !== 'rejected' && isMatch(entry.payload);
   const lastPass =
-    selectOperations(queuedEntries, 'createPass').at(-1)?.payload ??
-    getCacheSection(store, 'passes')?.findLast(isMatch);
+    store.getRows(outboxTable).findLast(isQueuedMatch)?.payload ?? getCacheSection(store, 'passes')?.findLast(isMatch);
   return lastPass?.scannedAt;
 }
 

@@ -1,7 +1,7 @@
 import { getMinutesBetween, type Instant } from '@patrol/domain/rules/time';
 import type { CachedSos } from '@patrol/domain/schemas/safety';
 import type { Shift } from '@patrol/domain/schemas/shifts';
-import { type OutboxEntry, sortByCapture } from '../../sync/outbox.ts';
+import type { OutboxEntry } from '../../sync/outbox.ts';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 
 export interface SosStatus {
@@ -54,7 +54,7 @@ function getCachedStatus(signals: CachedSos[]): SosStatus {
 
 /** The status of the guard's latest SOS. */
 export function getSosStatus(signals: CachedSos[], entries: OutboxEntry[]): SosStatus {
-  const entry = sortByCapture(entries.filter(({ type }) => type === 'triggerSos')).at(-1);
+  const entry = entries.findLast(({ type }) => type === 'triggerSos');
   if (entry === undefined || signals.some(({ id }) => id === entry.id)) return getCachedStatus(signals);
   // A rejected entry stays in the outbox after a later SOS has been accepted and has left it.
   const isSuperseded = entry.state === 'rejected' && signals.some(({ occurredAt }) => occurredAt > entry.capturedAt);
