@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getPushPath } from '../src/features/push/push-paths.ts';
-import { launchOnDuty, pressButton } from './support/actions.ts';
+import { fireTimer, launchOnDuty, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp, terminateApp } from './support/phone.tsx';
 
@@ -53,7 +53,7 @@ test('a failed registration is repeated without blocking the app', async () => {
   await launchApp(phone, { signedInAs: guard });
   await screen.findByRole('button', { name: 'Start shift' });
 
-  phone.clock.fireTimers(5000);
+  await fireTimer(phone, 5000);
 
   await expectRegisteredFor(guard);
 });

@@ -1,7 +1,7 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { fillField, launchGuardApp, launchOnDuty, openTab, pressButton } from './support/actions.ts';
+import { fillField, fireTimer, launchGuardApp, launchOnDuty, openTab, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchApp } from './support/phone.tsx';
 
@@ -194,7 +194,7 @@ test('an SOS that can be neither stored nor sent is retried', async () => {
   await screen.findByText('Not sent yet');
 
   phone.network.goOnline();
-  phone.clock.fireTimers(8000);
+  await fireTimer(phone, 8000);
 
   await screen.findByText(RECEIVED_TEXT);
   expect(await getSosSignals(supervisor)).toHaveLength(1);

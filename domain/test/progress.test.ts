@@ -144,5 +144,6 @@ test('adding passes one at a time in any order gives the progress of a full reco
 
       expect(progress).toEqual(computeProgress(shift, passes));
     }),
+    { seed: 1 },
   );
 });

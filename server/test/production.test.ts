@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { getSystemTime } from '@patrol/domain/rules/time';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createAgency, generateEmail } from './support/agency.ts';
 import { createApiClient, PASSWORD, requestLogin, sendRequest } from './support/api-client.ts';
@@ -12,7 +13,8 @@ import { startServerProcess } from './support/server-process.ts';
 import { setUpServer } from './support/set-up-server.ts';
 import { openStream } from './support/stream.ts';
 
-const server = await setUpServer();
+// It issues tokens to the production processes, so it needs their clock.
+const server = await setUpServer({ getNow: getSystemTime });
 
 async function startInstance(environment = server.environment) {
   const instance = await startServerProcess(environment);

@@ -1,6 +1,8 @@
+import { getSystemTime } from '@patrol/domain/rules/time';
 import { DashboardSchema } from '@patrol/domain/schemas/dashboard';
 import { pino } from 'pino';
 import { afterAll, expect, onTestFinished } from 'vitest';
+import { systemClock } from '../../app/src/adapters/clock.ts';
 import { followOutdatedCollections } from '../../app/src/api/outdated-collections.ts';
 import { buildEmptyValues, submitDraft } from '../../app/src/features/events/drafts.ts';
 import { JPEG_BYTES } from '../../app/test/fakes/jpeg.ts';
@@ -16,7 +18,7 @@ const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
 
 /** A database and a push service for the calling file. Its in-process server only creates accounts, and runs no job. */
 export async function setUpInfrastructure() {
-  const server = await setUpServer({ logger: pino({ level: 'silent' }) });
+  const server = await setUpServer({ getNow: getSystemTime, logger: pino({ level: 'silent' }) });
   for (const { name } of QUEUE_JOBS) await server.context.jobQueue.offWork(name);
   const pushService = await startFakeExpoService();
   afterAll(pushService.close);
@@ -40,13 +42,12 @@ async function startKillableProcess(environment: Record<string, string>) {
 
 /** Follows the Dashboard with the portal's own stream code. Returns a function that gives the pass count shown. */
 async function openDashboard(server, supervisor) {
-  const device = createDevice(server);
-  const app = createGuardApp(device);
+  const app = createGuardApp(createDevice(server));
   onTestFinished(app.terminateApp);
   await app.signIn(supervisor);
   const { api } = app.getSessionManager().getSession();
   let dashboard;
-  const stopFollowing = followOutdatedCollections(api, device.clock, {
+  const stopFollowing = followOutdatedCollections(api, systemClock, {
     async refetchCollection(collection) {
       if (collection === 'dashboard') dashboard = await api.get('/dashboard', DashboardSchema);
     },

@@ -10,10 +10,13 @@ test.use({
   launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
 });
 
-test('a webcam photo survives a reload of its draft and reaches the Dashboard', async ({ page, browser, server }) => {
+test('a webcam photo survives a reload of its draft and reaches the Dashboard', async ({
+  page,
+  secondUserPage: controlPage,
+  server,
+}) => {
   const { guard, supervisor, shift } = await createAgency(server);
   await guard.syncOperations(buildStart(shift));
-  await using controlPage = await browser.newPage();
   await signIn(controlPage, supervisor);
   await signIn(page, guard);
   await page.getByRole('button', { name: 'Report incident' }).click();

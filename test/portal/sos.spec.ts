@@ -3,9 +3,12 @@ import { createAgency } from '../../server/test/support/agency.ts';
 import { signIn } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
 
-test("an SOS reaches the Dashboard, and its handling reaches the guard's screen", async ({ page, browser, server }) => {
+test("an SOS reaches the Dashboard, and its handling reaches the guard's screen", async ({
+  page,
+  secondUserPage: guardPage,
+  server,
+}) => {
   const { guard, supervisor } = await createAgency(server);
-  await using guardPage = await browser.newPage({ baseURL: server.url });
   await signIn(page, supervisor);
   await signIn(guardPage, guard);
   await expect(guardPage.getByText('Harbour depot')).toBeVisible();

@@ -17,9 +17,12 @@ test('an invited person is listed as invited once the mail server has the email'
   expect(server.mails.filter(({ to }) => to === email)).toHaveLength(1);
 });
 
-test('deactivating a supervisor signs them out of an open Dashboard', async ({ page, browser, server }) => {
+test('deactivating a supervisor signs them out of an open Dashboard', async ({
+  page,
+  secondUserPage: supervisorPage,
+  server,
+}) => {
   const { admin, supervisor } = await createAgency(server);
-  await using supervisorPage = await browser.newPage({ baseURL: server.url });
   await signIn(supervisorPage, supervisor);
   await signIn(page, admin, '/users');
 

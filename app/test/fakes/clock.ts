@@ -1,6 +1,9 @@
 import { addSeconds, type GetNow } from '@patrol/domain/rules/time';
 
-/** A device clock that follows `getServerTime`. Its timers run in real time, and can be made to fire early. */
+/** A pause or a long press elapses by itself. A timeout must not, or a slow machine would trigger it. */
+const MAX_REAL_TIME_DELAY_MS = 1000;
+
+/** A device clock that follows `getServerTime`. A timer of more than 1 s fires only through `fireTimers`. */
 export function createFakeDeviceClock(getServerTime: GetNow) {
   const timers = new Set<{ delayMs: number; fireTimer(): void; cancelTimer(): void }>();
   let skewMinutes = 0;
@@ -18,7 +21,7 @@ export function createFakeDeviceClock(getServerTime: GetNow) {
           callback();
         },
       };
-      const timeout = setTimeout(timer.fireTimer, delayMs).unref();
+      const timeout = delayMs <= MAX_REAL_TIME_DELAY_MS ? setTimeout(timer.fireTimer, delayMs).unref() : undefined;
       timers.add(timer);
       return timer.cancelTimer;
     },

@@ -20,6 +20,12 @@ export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Waits until the app has started a timer with this delay, and fires it. */
+export async function fireTimer(phone: Phone, delayMs: number) {
+  await waitFor(() => expect(phone.clock.getPendingDelaysMs()).toContain(delayMs));
+  phone.clock.fireTimers(delayMs);
+}
+
 export async function scanQrCode(value: string) {
   await pressButton('Scan QR code');
   await fireEvent(await screen.findByTestId('qr-scanner'), 'scan', value);

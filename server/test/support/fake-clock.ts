@@ -1,21 +1,30 @@
-import { type Instant, toInstant } from '@patrol/domain/rules/time';
+import { addMinutes, type GetNow, type Instant, toInstant } from '@patrol/domain/rules/time';
 
-/** A clock that runs with the system clock until `setTime` stops it at a given instant. */
-export function createFakeClock() {
-  let fixedTimeMs: number | null = null;
-  let offsetMs = 0;
+/** Noon on a Wednesday at the site, far from midnight, a month end and a daylight saving change. */
+const START_TIME = '2027-01-06T12:00:00+01:00';
+
+/** Advances 1 ms at each reading, so records keep their order and no test depends on the date or the machine's speed. */
+function createSteppingTime(): GetNow {
+  let timeMs = Date.parse(START_TIME);
+  return () => toInstant(timeMs++);
+}
+
+/** A clock that follows `getBaseTime` until `setTime` stops it at a given instant. */
+export function createFakeClock(getBaseTime = createSteppingTime()) {
+  let fixedTime: string | null = null;
+  let offsetMinutes = 0;
   return {
-    getNow: (): Instant => toInstant((fixedTimeMs ?? Date.now()) + offsetMs),
+    getNow: (): Instant => addMinutes(fixedTime ?? getBaseTime(), offsetMinutes),
     setTime(instant: string) {
-      fixedTimeMs = Date.parse(instant);
-      offsetMs = 0;
+      fixedTime = instant;
+      offsetMinutes = 0;
     },
     advanceMinutes(minutes: number) {
-      offsetMs += minutes * 60_000;
+      offsetMinutes += minutes;
     },
     resetTime() {
-      fixedTimeMs = null;
-      offsetMs = 0;
+      fixedTime = null;
+      offsetMinutes = 0;
     },
   };
 }

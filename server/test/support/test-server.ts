@@ -12,12 +12,12 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server on its own database, media directory and SMTP inbox. Scheduled jobs run only when called. */
 export async function startTestServer(
-  overrides: Partial<ServerDependencies> = {},
+  { getNow, ...overrides }: Partial<ServerDependencies> = {},
   infrastructure = createInfrastructure(),
 ) {
   const { environment, mails, deleteInfrastructure } = await infrastructure;
   const pushSender = createRecordingPushSender();
-  const clock = createFakeClock();
+  const clock = createFakeClock(getNow);
   const context = await openContext({
     settings: parseSettings(environment),
     logger: pino({ level: 'error' }),
