@@ -6,11 +6,12 @@ export const NO_VALUE = '–';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
+// Without `hourCycle`, Hermes on iOS follows the phone's 12-hour setting, and times are typed with 24 hours.
 const DATE_TIME_STYLES = {
-  time: { hour: '2-digit', minute: '2-digit' },
+  time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   day: { weekday: 'short', day: 'numeric', month: 'short' },
-  dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: '2-digit', minute: '2-digit' },
+  dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** With a decimal point in every language, as maps and emergency services expect. The precision is about 1 m. */
