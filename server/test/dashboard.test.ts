@@ -47,10 +47,17 @@ test('an incomplete round past its due time marks the shift and its site', async
   });
 });
 
-test('checkpoints missed in the previous round need attention until the current round is complete', async () => {
+test('checkpoints missed in the previous round need attention', async () => {
+  const { getLiveShift } = await createAgencyOnDuty(REPEATED_ROUTE);
+
+  server.clock.advanceMinutes(121);
+
+  expect((await getLiveShift()).attentionReason).toBe('checkpoints_missed');
+});
+
+test('a complete round clears the attention for the previous one', async () => {
   const { guard, shift, checkpoints, getLiveShift } = await createAgencyOnDuty(REPEATED_ROUTE);
   server.clock.advanceMinutes(121);
-  expect((await getLiveShift()).attentionReason).toBe('checkpoints_missed');
 
   const scannedAt = server.clock.getNow();
   await guard.syncOperations(...checkpoints.map((checkpoint) => buildPass(shift, checkpoint, { scannedAt })));
@@ -73,26 +80,27 @@ test('a shift with an SOS comes first in a truncated list', async () => {
   expect(liveShifts.totalCount).toBe(151);
 });
 
-test('a missed shift counts as not started until its planned end', async () => {
+test.each([
+  [479, 1],
+  [481, 0],
+])('%i min into a missed 8 h shift, notStartedCount is %i', async (minutes, expectedCount) => {
   const { supervisor } = await createAgency(server);
-  server.clock.advanceMinutes(90);
+
+  server.clock.advanceMinutes(minutes);
   await server.runScheduledJobs();
-  expect((await supervisor.get('/dashboard')).notStartedCount).toBe(1);
 
-  server.clock.advanceMinutes(400);
-
-  expect((await supervisor.get('/dashboard')).notStartedCount).toBe(0);
+  expect((await supervisor.get('/dashboard')).notStartedCount).toBe(expectedCount);
 });
 
-test('an assigned shift is due from 2 h before its start', async () => {
-  const { supervisor } = await createAgency(server, {
-    shift: { plannedStart: addMinutes(server.clock.getNow(), 125) },
-  });
-  expect((await supervisor.get('/dashboard')).dueShifts.totalCount).toBe(0);
+test.each([
+  [120, 1],
+  [121, 0],
+])('%i min before an assigned shift, the count of due shifts is %i', async (minutes, expectedCount) => {
+  const plannedStart = addMinutes(server.clock.getNow(), minutes);
 
-  server.clock.advanceMinutes(5);
+  const { supervisor } = await createAgency(server, { shift: { plannedStart } });
 
-  expect((await supervisor.get('/dashboard')).dueShifts.totalCount).toBe(1);
+  expect((await supervisor.get('/dashboard')).dueShifts.totalCount).toBe(expectedCount);
 });
 
 test('unassigned shifts are listed 48 h ahead', async () => {
@@ -103,14 +111,16 @@ test('unassigned shifts are listed 48 h ahead', async () => {
   expect((await supervisor.get('/dashboard')).unassignedShifts.items).toMatchObject([{ id: nearShift.id }]);
 });
 
-test('a rejected operation is counted for 24 h', async () => {
+test.each([
+  [23, 1],
+  [25, 0],
+])('%i h after an operation was rejected, rejectedOperationCount is %i', async (hours, expectedCount) => {
   const { guard, supervisor, shift } = await createAgencyOnDuty();
   await guard.syncOperations(buildEvent(shift, { severity: 9 }));
-  expect((await supervisor.get('/dashboard')).rejectedOperationCount).toBe(1);
 
-  server.clock.advanceMinutes(24 * 60);
+  server.clock.advanceMinutes(hours * 60);
 
-  expect((await supervisor.get('/dashboard')).rejectedOperationCount).toBe(0);
+  expect((await supervisor.get('/dashboard')).rejectedOperationCount).toBe(expectedCount);
 });
 
 test('concurrent requests of different scopes each get their own sites and shifts', async () => {

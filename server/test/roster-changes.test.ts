@@ -77,6 +77,12 @@ test('cancelling a missed shift needs a reason', async () => {
   await missShift();
 
   expect((await requestCancellation(shift, { reason: ' ' })).body.fields).toEqual({ reason: 'reason_required' });
+});
+
+test('a cancellation stores its reason', async () => {
+  const { shift, missShift, requestCancellation } = await createRosterAgency(server);
+  await missShift();
+
   expect((await requestCancellation(shift, { reason: 'Site closed' })).body.cancelReason).toBe('Site closed');
 });
 

@@ -93,6 +93,7 @@ test.each([
   [{}, { actualStart: 'correction_required' }],
   [{ actualEnd: '2027-03-01T20:00:00Z' }, { actualStart: 'required' }],
   [{ actualStart: '2027-03-09T17:00:00Z' }, { actualStart: 'time_in_future' }],
+  [{ actualStart: '2026-03-01T17:00:00Z' }, { actualStart: 'time_far_from_plan' }],
   [{ actualStart: '2027-03-01T17:00:00Z', actualEnd: '2027-03-01T16:00:00Z' }, { actualEnd: 'shift_end_before_start' }],
 ])('the correction %j is rejected with %j', async (values, expectedFields) => {
   const { shift, requestCorrection } = await createAgencyAfterShift();

@@ -139,7 +139,7 @@ test('a result cannot name the photo of another record', async () => {
 
   const results = await guard.syncOperations(buildResult('completeTask', task, { photoKey }));
 
-  expect(results).toMatchObject([{ status: 422, fields: { photoKey: 'invalid_value' } }]);
+  expect(results).toMatchObject([{ status: 422, fields: { photoKey: 'invalid_media_key' } }]);
 });
 
 test('the guard cache keeps an open task and drops a result that is a day old', async () => {

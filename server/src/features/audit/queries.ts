@@ -9,7 +9,7 @@ import { fetchPage, limitToPage, matchAny, matchFilters } from '../../database/l
 import { createNotFoundError } from '../../http/api-error.ts';
 import { addLabels, type AuditRow } from './labels.ts';
 
-const ENTRY_ID = /^(\d{1,14})-(\d{1,15})$/;
+const ENTRY_ID_PATTERN = /^(\d{1,14})-(\d{1,15})$/;
 const NEWEST_FIRST = { table: 'auditEntries', field: 'at', direction: 'desc' } as const;
 
 /** The index on entity_id leaves out passes, to keep ingest fast. */
@@ -60,7 +60,9 @@ export async function listAuditEntries(
 }
 
 export async function getAuditEntry(database: Database, caller: Caller, id: string): Promise<AuditEntry> {
-  const [, timeMs = 0, rowId = 0] = ENTRY_ID.exec(id) ?? [];
+  const match = ENTRY_ID_PATTERN.exec(id);
+  if (match === null) throw createNotFoundError('auditEntry', id);
+  const [, timeMs, rowId] = match;
   const rows = await database
     .selectFrom('auditEntries')
     .selectAll()

@@ -72,6 +72,7 @@ export function listSiteLocations(database: Database, caller: Caller) {
     .where('deletedAt', 'is', null)
     .where('archived', '=', false)
     .orderBy('name')
+    .orderBy('id')
     .execute();
 }
 

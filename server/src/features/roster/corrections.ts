@@ -1,4 +1,6 @@
+import type { PlannedTimes } from '@patrol/domain/rules/roster';
 import { setLateStartFlag, setShiftFlag } from '@patrol/domain/rules/shift-status';
+import { addDays } from '@patrol/domain/rules/time';
 import type { ShiftCorrection } from '@patrol/domain/schemas/roster';
 import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';
@@ -7,11 +9,17 @@ import { resolveShiftAlerts } from '../alerts/resolution.ts';
 import { getChanges, insertAuditEntry } from '../audit/entries.ts';
 import { recomputeProgress } from '../shifts/progress.ts';
 import { lockAccessibleShift, updateShiftState } from '../shifts/queries.ts';
-import { assertNotCancelled } from './service.ts';
+import { assertNotCancelled } from './validation.ts';
 
-function assertTimesInPast({ now }: Write, correction: ShiftCorrection): void {
+function assertPlausibleTimes({ now }: Write, shift: PlannedTimes, correction: ShiftCorrection): void {
   for (const field of ['actualStart', 'actualEnd'] as const) {
-    if ((correction[field] ?? now) > now) throw createFieldError(field, 'time_in_future');
+    const time = correction[field];
+    if (time === undefined) continue;
+    if (time > now) throw createFieldError(field, 'time_in_future');
+    // A wrong month or year would put thousands of worked hours into a client's report.
+    if (time < addDays(shift.plannedStart, -1) || time > addDays(shift.plannedEnd, 1)) {
+      throw createFieldError(field, 'time_far_from_plan');
+    }
   }
 }
 
@@ -19,12 +27,13 @@ function assertTimesInPast({ now }: Write, correction: ShiftCorrection): void {
 export async function correctShift(write: Write, caller: Caller, id: string, input: ShiftCorrection): Promise<void> {
   const shift = await lockAccessibleShift(write, caller, id);
   const { actualStart = shift.actualStart, actualEnd = shift.actualEnd, reason } = input;
-  const [correctsStart, correctsEnd] = [input.actualStart !== undefined, input.actualEnd !== undefined];
+  const correctsStart = input.actualStart !== undefined;
+  const correctsEnd = input.actualEnd !== undefined;
   assertNotCancelled(shift);
   if (!correctsStart && !correctsEnd) throw createFieldError('actualStart', 'correction_required');
   if (actualStart === null) throw createFieldError('actualStart', 'required');
   if (actualEnd !== null && actualEnd <= actualStart) throw createFieldError('actualEnd', 'shift_end_before_start');
-  assertTimesInPast(write, input);
+  assertPlausibleTimes(write, shift, input);
 
   const flags = setShiftFlag(setLateStartFlag(shift.flags, shift, actualStart), 'corrected', true);
   const values = { actualStart, actualEnd, correctionReason: reason };

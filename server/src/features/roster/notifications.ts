@@ -13,6 +13,11 @@ function findEarliestChange(changes: RosterChange[]): RosterChange {
   return changes.reduce((earliest, change) => (change.plannedStart < earliest.plannedStart ? change : earliest));
 }
 
+function getCommonType(changes: RosterChange[]): RosterChange['type'] {
+  if (changes.every(({ type }) => type === 'planned')) return 'planned';
+  return changes.every(({ type }) => type === 'cancelled') ? 'cancelled' : 'changed';
+}
+
 /** Refreshes open screens, and sends each guard one push about the shifts that are not over yet. */
 export async function publishRosterChanges(write: Write, changes: RosterChange[]): Promise<void> {
   for (const change of changes) publishShiftChange(write, change);
@@ -29,9 +34,8 @@ export async function publishRosterChanges(write: Write, changes: RosterChange[]
     .execute();
 
   for (const shift of earliestShifts) {
-    const types = (changesByGuard.get(shift.guardId) ?? []).map(({ type }) => type);
-    const commonType = types.reduce((first, second) => (first === second ? first : 'changed'));
-    const count = types.length;
+    const guardChanges = changesByGuard.get(shift.guardId) ?? [];
+    const count = guardChanges.length;
     await enqueuePush(write, {
       userIds: [shift.guardId],
       data: { shiftId: shift.id },
@@ -39,7 +43,7 @@ export async function publishRosterChanges(write: Write, changes: RosterChange[]
       buildText(t, formatter) {
         const times = describeShiftTimes(formatter, shift);
         return {
-          title: t(`roster.push.${commonType}`, { count }),
+          title: t(`roster.push.${getCommonType(guardChanges)}`, { count }),
           body: t('roster.push.body', { count, times, site: shift.siteName }),
         };
       },

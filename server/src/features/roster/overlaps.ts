@@ -41,11 +41,12 @@ async function findStoredOverlaps(write: Write, caller: Caller, bookings: Bookin
 }
 
 function findMutualOverlaps(guardBookings: Booking[]): Overlap[] {
+  const sortedBookings = guardBookings.toSorted((first, second) =>
+    first.plannedStart.localeCompare(second.plannedStart),
+  );
   const overlaps: Overlap[] = [];
   let latestEnding: Booking | undefined;
-  for (const booking of guardBookings.toSorted((first, second) =>
-    first.plannedStart < second.plannedStart ? -1 : 1,
-  )) {
+  for (const booking of sortedBookings) {
     if (latestEnding !== undefined && booking.plannedStart < latestEnding.plannedEnd) {
       overlaps.push({ index: booking.index, otherIndex: latestEnding.index });
     }

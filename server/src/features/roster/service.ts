@@ -16,11 +16,7 @@ import type { ShiftRow } from '../shifts/tables.ts';
 import { publishRosterChanges } from './notifications.ts';
 import { lockRoster, PLANNED_SHIFT_COLUMNS, type PlannedShift, type ShiftPlan } from './plan.ts';
 import { cancelShifts, storePlans } from './store-plans.ts';
-import { assertValidPlans } from './validation.ts';
-
-export function assertNotCancelled({ id, cancelledAt }: ShiftRow): void {
-  if (cancelledAt !== null) throw new ApiError('shift_cancelled', `shift ${id} was cancelled at ${cancelledAt}`);
-}
+import { assertNotCancelled, assertValidPlans } from './validation.ts';
 
 /** The later shifts of the series that have neither started nor been cancelled. */
 async function lockLaterShifts(write: Write, shift: ShiftRow): Promise<PlannedShift[]> {

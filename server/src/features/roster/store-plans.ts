@@ -77,7 +77,8 @@ export async function cancelShifts(
 
 /** A shift never gets a second guard, because the first may already have started it offline. */
 function isEdit(plan: ShiftPlan): plan is ShiftEdit {
-  return plan.current !== undefined && [null, plan.next.guardId].includes(plan.current.guardId);
+  const { current, next } = plan;
+  return current !== undefined && (current.guardId === null || current.guardId === next.guardId);
 }
 
 /** Stores plans that findPlanErrors accepts, and notifies their guards. Returns the ids of the new shifts, in order. */

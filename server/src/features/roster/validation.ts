@@ -1,11 +1,13 @@
 import { findLengthError } from '@patrol/domain/rules/roster';
 import type { ErrorCode } from '@patrol/domain/schemas/errors';
 import type { ShiftInput } from '@patrol/domain/schemas/roster';
+import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
+import type { ShiftRow } from '../shifts/tables.ts';
 import { findOverlaps, type Overlap } from './overlaps.ts';
 import type { ShiftPlan } from './plan.ts';
 
@@ -22,27 +24,22 @@ function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
 }
 
 async function loadReferences({ transaction }: Write, caller: Caller, plans: ShiftPlan[]) {
-  const matchIds = (field: keyof ShiftInput) =>
-    matchAny('id', [...new Set(plans.flatMap(({ next }) => next[field] ?? []))]);
-  const sites = transaction.selectFrom('sites').select(['id', 'archived']).where(matchIds('siteId')).forKeyShare();
-  const routes = transaction
-    .selectFrom('routes')
-    .select(['id', 'siteId', 'archived'])
-    .where(matchIds('routeId'))
-    .forKeyShare();
-  const users = transaction
-    .selectFrom('users')
-    .select(['id', 'role', 'active'])
-    .where(matchIds('guardId'))
-    .forKeyShare();
+  function matchReferenced(table: 'sites' | 'routes' | 'users', field: keyof ShiftInput) {
+    const ids = [...new Set(plans.flatMap(({ next }) => next[field] ?? []))];
+    return sql<boolean>`${matchScope(caller, table)} and ${matchAny('id', ids)} and deleted_at is null`;
+  }
+
+  const sites = transaction.selectFrom('sites').where(matchReferenced('sites', 'siteId')).forKeyShare();
+  const routes = transaction.selectFrom('routes').where(matchReferenced('routes', 'routeId')).forKeyShare();
+  const users = transaction.selectFrom('users').where(matchReferenced('users', 'guardId')).forKeyShare();
   return {
-    sites: indexById(await sites.where(matchScope(caller, 'sites')).where('deletedAt', 'is', null).execute()),
-    routes: indexById(await routes.where(matchScope(caller, 'routes')).where('deletedAt', 'is', null).execute()),
-    users: indexById(await users.where(matchScope(caller, 'users')).where('deletedAt', 'is', null).execute()),
+    sites: indexById(await sites.select(['id', 'archived']).execute()),
+    routes: indexById(await routes.select(['id', 'siteId', 'archived']).execute()),
+    users: indexById(await users.select(['id', 'role', 'active']).execute()),
   };
 }
 
-function findSiteError({ current, next }: ShiftPlan, { sites }: References): ErrorCode | null {
+function findSiteIdError({ current, next }: ShiftPlan, { sites }: References): ErrorCode | null {
   if (next.siteId === current?.siteId) return null;
   const site = sites.get(next.siteId);
   if (site === undefined) return 'not_found';
@@ -50,7 +47,7 @@ function findSiteError({ current, next }: ShiftPlan, { sites }: References): Err
   return site.archived ? 'record_archived' : null;
 }
 
-function findRouteError({ current, next }: ShiftPlan, { routes }: References): ErrorCode | null {
+function findRouteIdError({ current, next }: ShiftPlan, { routes }: References): ErrorCode | null {
   if (next.routeId === current?.routeId) return null;
   // The phone may hold passes of the old route, which the server would reject after a change.
   if (current?.actualStart) return 'shift_already_started';
@@ -61,7 +58,7 @@ function findRouteError({ current, next }: ShiftPlan, { routes }: References): E
   return route.archived ? 'record_archived' : null;
 }
 
-function findGuardError({ current, next }: ShiftPlan, { users }: References): ErrorCode | null {
+function findGuardIdError({ current, next }: ShiftPlan, { users }: References): ErrorCode | null {
   if (next.guardId === current?.guardId) return null;
   if (current?.actualStart) return 'shift_already_started';
   if (next.guardId === null) return null;
@@ -72,9 +69,9 @@ function findGuardError({ current, next }: ShiftPlan, { users }: References): Er
 
 function findFieldErrors(plan: ShiftPlan, references: References): PlanFieldError[] {
   const results = [
-    ['siteId', findSiteError(plan, references)],
-    ['routeId', findRouteError(plan, references)],
-    ['guardId', findGuardError(plan, references)],
+    ['siteId', findSiteIdError(plan, references)],
+    ['routeId', findRouteIdError(plan, references)],
+    ['guardId', findGuardIdError(plan, references)],
     ['plannedEnd', findLengthError(plan.next)],
   ] as const;
   return results.flatMap(([field, code]) => (code === null ? [] : { field, code }));
@@ -91,6 +88,10 @@ export async function findPlanErrors(write: Write, caller: Caller, plans: ShiftP
     .filter(({ index, otherIndex }) => !invalidIndexes.has(index) && !invalidIndexes.has(otherIndex))
     .map((overlap): PlanError => ({ ...overlap, field: 'guardId', code: 'shift_overlap' }));
   return [...errors, ...overlapErrors];
+}
+
+export function assertNotCancelled({ id, cancelledAt }: ShiftRow): void {
+  if (cancelledAt !== null) throw new ApiError('shift_cancelled', `shift ${id} was cancelled at ${cancelledAt}`);
 }
 
 export async function assertValidPlans(write: Write, caller: Caller, plans: ShiftPlan[]): Promise<void> {

@@ -26,7 +26,7 @@ function assertStartAllowed(shift: ShiftRow, start: StartShiftPayload): void {
   if (timing === 'tooEarly' || timing === 'tooLate') {
     throw new ApiError(
       'start_outside_window',
-      `occurredAt ${start.occurredAt} is not between 30 min before plannedStart ${shift.plannedStart} and plannedEnd ${shift.plannedEnd}`,
+      `occurredAt ${start.occurredAt} is outside the start window of plannedStart ${shift.plannedStart} and plannedEnd ${shift.plannedEnd}`,
     );
   }
   if (timing === 'needsReason' && !start.reason) throw createFieldError('reason', 'reason_required');

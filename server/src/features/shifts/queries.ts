@@ -47,26 +47,18 @@ export async function getShiftDetail(
   return addSummary(await getAccessibleShift(database, caller, id), now);
 }
 
+function selectShiftForUpdate({ transaction, orgId }: Write, id: string) {
+  return transaction.selectFrom('shifts').select('id').where('orgId', '=', orgId).where('id', '=', id).forNoKeyUpdate();
+}
+
 /** Takes the lock of `lockAccessibleShift` for a job, which has no caller. */
-export async function lockShift({ transaction, orgId }: Write, id: string): Promise<void> {
-  await transaction
-    .selectFrom('shifts')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .execute();
+export async function lockShift(write: Write, id: string): Promise<void> {
+  await selectShiftForUpdate(write, id).execute();
 }
 
 /** Reads a shift and keeps others from changing it, or adding passes to it, until the transaction ends. */
 export async function lockAccessibleShift(write: Write, caller: Caller, id: string): Promise<ShiftRow> {
-  await write.transaction
-    .selectFrom('shifts')
-    .select('id')
-    .where(matchScope(caller, 'shifts'))
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .execute();
+  await selectShiftForUpdate(write, id).where(matchScope(caller, 'shifts')).execute();
   return getAccessibleShift(write.transaction, caller, id);
 }
 

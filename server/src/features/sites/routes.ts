@@ -1,4 +1,5 @@
 import { createPageSchema } from '@patrol/domain/schemas/lists';
+import { MapSettingsSchema } from '@patrol/domain/schemas/map';
 import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
 import {
   SiteInputSchema,
@@ -8,7 +9,7 @@ import {
   SiteSchema,
   TimeZoneListSchema,
 } from '@patrol/domain/schemas/sites';
-import { CONTROL_ROLES } from '@patrol/domain/schemas/users';
+import { CONTROL_ROLES, STAFF_ROLES } from '@patrol/domain/schemas/users';
 import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import type { Api } from '../../http/api.ts';
@@ -25,6 +26,15 @@ export function registerSiteRoutes(api: Api, context: ServerContext): void {
       schema: { summary: 'List the time zones that a site can have', response: { 200: TimeZoneListSchema } },
     },
     async () => [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])],
+  );
+
+  api.get(
+    '/map-settings',
+    {
+      config: { roles: STAFF_ROLES },
+      schema: { summary: 'Get the URL of the map style', response: { 200: MapSettingsSchema } },
+    },
+    async () => ({ styleUrl: context.settings.MAP_STYLE_URL }),
   );
 
   api.get(

@@ -44,7 +44,7 @@ async function storeTaskResult(
   assertTaskOpen(task);
   const result = getTaskResult(operation);
   if (result.photoKey !== null && result.photoKey !== getTaskPhotoKey(task)) {
-    throw createFieldError('photoKey', 'invalid_value');
+    throw createFieldError('photoKey', 'invalid_media_key');
   }
 
   // updateRecord would copy the note and the location into the audit log.
