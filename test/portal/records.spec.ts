@@ -107,7 +107,7 @@ test('coordinates that are picked on the map have at most 6 decimals', async ({ 
   const { admin } = await createAgency(server);
   await signIn(page, admin, '/sites/new');
 
-  await page.getByRole('region', { name: 'Map' }).click();
+  await page.getByRole('region', { name: 'Map' }).click({ position: { x: 120, y: 60 } });
 
   await expect(page.getByLabel('Latitude')).toHaveValue(/^\d+\.\d{1,6}$/);
 });
