@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, launchGuardApp, launchOnDuty, pressButton, pressText } from './support/actions.ts';
+import { fillField, launchGuardApp, launchOnDuty, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp, terminateApp } from './support/phone.tsx';
 import { launchAppAs } from './support/portal-actions.ts';
@@ -58,8 +58,14 @@ describe('welfare checks', () => {
 });
 
 describe('reminders', () => {
-  test('the reminder for the next round outlives the app', async () => {
+  async function launchWithReminders() {
     const { phone } = await launchOnDuty(backend, WELFARE_SITE);
+    await waitFor(() => expect(phone.reminders.getPendingReminders()).not.toEqual([]));
+    return phone;
+  }
+
+  test('the reminder for the next round outlives the app', async () => {
+    const phone = await launchWithReminders();
 
     await terminateApp();
 
@@ -67,7 +73,7 @@ describe('reminders', () => {
   });
 
   test('End cancels all reminders', async () => {
-    const { phone } = await launchOnDuty(backend, WELFARE_SITE);
+    const phone = await launchWithReminders();
 
     await pressButton('End shift');
     await pressButton('End shift now');
@@ -76,11 +82,11 @@ describe('reminders', () => {
   });
 
   test('sign-out cancels all reminders', async () => {
-    const { phone } = await launchOnDuty(backend, WELFARE_SITE);
-    const sessionManager = await launchApp(phone);
-    await screen.findByText('On duty');
+    const phone = await launchWithReminders();
+    await openTab('Settings');
 
-    await sessionManager.signOut();
+    await pressButton('Sign out');
+    await pressButton('Sign out anyway');
 
     await screen.findByLabelText('Password');
     await waitFor(() => expect(phone.reminders.getPendingReminders()).toEqual([]));
@@ -103,6 +109,7 @@ describe('site briefing', () => {
     await pressText('New: read and confirm');
     await pressButton('I have read this');
     await screen.findByText('Confirmed');
+    await screen.findByText('Everything sent');
     return scenario;
   }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
   fillField,
@@ -111,6 +111,57 @@ test('a repeated scan is answered with its own text and vibration', async () => 
 
   expect(await screen.findByText('Already scanned')).toBeOnTheScreen();
   expect(phone.haptics.playPattern).toHaveBeenLastCalledWith('warning');
+});
+
+test('with NFC switched off, Route Run offers the QR code', async () => {
+  const { phone } = await launchOnDuty(backend);
+  phone.nfcReader.availability = 'disabled';
+
+  await pressButton('Scan checkpoints');
+
+  expect(await screen.findByText('NFC is switched off. Switch it on, or scan the QR code.')).toBeOnTheScreen();
+});
+
+test('the scanner starts once the camera is allowed', async () => {
+  const { phone } = await openRouteRun();
+  phone.camera.permission.status = 'undetermined';
+  await pressButton('Scan QR code');
+
+  await pressButton('Allow camera');
+
+  expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
+});
+
+test('a camera that failed to start can be retried', async () => {
+  await openRouteRun();
+  await pressButton('Scan QR code');
+  await fireEvent(await screen.findByTestId('qr-scanner'), 'error');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
+});
+
+test('the torch is on again for the next QR code', async () => {
+  const { checkpoints } = await openRouteRun();
+  await pressButton('Scan QR code');
+  await pressButton('Torch on');
+  await fireEvent(await screen.findByTestId('qr-scanner'), 'scan', checkpoints[0].qrValue);
+
+  await pressButton('Scan QR code');
+
+  expect(await screen.findByTestId('qr-scanner')).toHaveProp('isTorchOn', true);
+});
+
+test('going back closes the manual pass form and keeps its reason', async () => {
+  await openRouteRun({ site: { allowManualPass: true } });
+  await pressButton('Confirm by hand');
+  await fillField('Reason', 'Tag painted over');
+
+  await act(() => router.back());
+  await pressButton('Confirm by hand');
+
+  expect(await screen.findByDisplayValue('Tag painted over')).toBeOnTheScreen();
 });
 
 test('with the camera denied, a manual pass is stored with its reason', async () => {

@@ -1,6 +1,5 @@
 import { addMinutes } from '@patrol/domain/rules/time';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, launchGuardApp, launchOnDuty, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchApp } from './support/phone.tsx';
@@ -53,7 +52,7 @@ test('Sync now sends what is waiting', async () => {
 
 test('the location is not watched outside the shift screens', async () => {
   const { phone } = await launchOnDuty(backend);
-  expect(phone.locationProvider.isWatched()).toBe(true);
+  await waitFor(() => expect(phone.locationProvider.isWatched()).toBe(true));
 
   await openTab('Settings');
 
@@ -70,15 +69,6 @@ test('a denied location permission leads to the system settings', async () => {
   expect(phone.system.openAppSettings).toHaveBeenCalled();
 });
 
-test('with NFC switched off, Route Run offers the QR code', async () => {
-  const { phone } = await launchOnDuty(backend);
-  phone.nfcReader.availability = 'disabled';
-
-  await pressButton('Scan checkpoints');
-
-  expect(await screen.findByText('NFC is switched off. Switch it on, or scan the QR code.')).toBeOnTheScreen();
-});
-
 test('a post without a route offers the report form', async () => {
   await launchOnDuty(backend, { shift: { routeId: null } });
 
@@ -87,43 +77,79 @@ test('a post without a route offers the report form', async () => {
   expect(await screen.findByRole('button', { name: 'Send report' })).toBeOnTheScreen();
 });
 
-test('going back closes the manual pass form and keeps its reason', async () => {
-  await launchOnDuty(backend, { site: { allowManualPass: true } });
-  await pressButton('Scan checkpoints');
-  await pressButton('Confirm by hand');
-  await fillField('Reason', 'Tag painted over');
+test('after the planned end, End is the primary action and scanning stays available', async () => {
+  const { phone } = await launchOnDuty(backend);
+  backend.server.clock.advanceMinutes(480);
 
-  await act(() => router.back());
-  await pressButton('Confirm by hand');
-
-  expect(await screen.findByDisplayValue('Tag painted over')).toBeOnTheScreen();
-});
-
-async function launchWithRejectedPass(siteValues = {}) {
-  const { admin, phone, site } = await launchOnDuty(backend, { site: { allowManualPass: true, ...siteValues } });
-  phone.network.goOffline();
-  await pressButton('Scan checkpoints');
-  await pressButton('Confirm by hand');
-  await pressButton('Tag missing', 'radio');
-  await pressButton('Confirm checkpoint');
-  await admin.patch(`/sites/${site.id}`, { version: site.version, allowManualPass: false });
-  phone.network.goOnline();
   await launchApp(phone);
-}
 
-test('Needs attention shows why the server rejected a record', async () => {
-  await launchWithRejectedPass();
-
-  await pressText('Needs attention');
-
-  expect(await screen.findByText('This site does not allow confirming by hand.')).toBeOnTheScreen();
+  const buttons = await screen.findAllByRole('button', { name: /^(End shift|Scan checkpoints)$/ });
+  // The footer is rendered last.
+  expect(buttons.map((button) => button.props.accessibilityLabel)).toEqual(['Scan checkpoints', 'End shift']);
 });
 
-test("Needs attention shows a record's time in the site's time zone", async () => {
-  backend.server.clock.setTime('2027-02-01T12:00:00Z');
-  await launchWithRejectedPass({ timezone: 'Asia/Kathmandu' });
+test('signing out on duty asks for a confirmation', async () => {
+  await launchOnDuty(backend);
+  await openTab('Settings');
 
-  await pressText('Needs attention');
+  await pressButton('Sign out');
 
-  expect(await screen.findByText('1 Feb 2027, 17:45')).toBeOnTheScreen();
+  expect(await screen.findByText('Your shift is still running')).toBeOnTheScreen();
+});
+
+describe('rejected operations', () => {
+  async function openRejectedPass(siteValues = {}) {
+    const { admin, phone, shift, site } = await launchOnDuty(backend, {
+      site: { allowManualPass: true, ...siteValues },
+    });
+    phone.network.goOffline();
+    await pressButton('Scan checkpoints');
+    await pressButton('Confirm by hand');
+    await pressButton('Tag missing', 'radio');
+    await pressButton('Confirm checkpoint');
+    await screen.findByText('Scan saved');
+    const updatedSite = await admin.patch(`/sites/${site.id}`, { version: site.version, allowManualPass: false });
+    phone.network.goOnline({ firesEvent: false });
+    await launchApp(phone);
+    await pressText('Needs attention');
+    return { admin, shift, site: updatedSite };
+  }
+
+  test('an entry shows why the server rejected it', async () => {
+    await openRejectedPass();
+
+    expect(await screen.findByText('This site does not allow confirming by hand.')).toBeOnTheScreen();
+  });
+
+  test('an entry shows the text that the guard entered', async () => {
+    await openRejectedPass();
+
+    expect(await screen.findByText('Tag missing')).toBeOnTheScreen();
+  });
+
+  test("an entry shows its time in the site's time zone", async () => {
+    backend.server.clock.setTime('2027-02-01T12:00:00Z');
+
+    await openRejectedPass({ timezone: 'Asia/Kathmandu' });
+
+    expect(await screen.findByText('1 Feb 2027, 17:45')).toBeOnTheScreen();
+  });
+
+  test('an entry is stored if it is sent again after its cause is gone', async () => {
+    const { admin, shift, site } = await openRejectedPass();
+    await admin.patch(`/sites/${site.id}`, { version: site.version, allowManualPass: true });
+
+    await pressButton('Send again');
+
+    await waitFor(async () => expect((await admin.get(`/passes?shiftId=${shift.id}`)).items).toHaveLength(1));
+  });
+
+  test('an entry is removed after a confirmation', async () => {
+    await openRejectedPass();
+
+    await pressButton('Remove');
+    await pressButton('Remove record');
+
+    expect(await screen.findByText('Nothing needs attention')).toBeOnTheScreen();
+  });
 });

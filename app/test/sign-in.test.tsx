@@ -33,6 +33,15 @@ test('a wrong password is explained', async () => {
   expect(await screen.findByText('The email or the password is wrong.')).toBeOnTheScreen();
 });
 
+test('Show password unmasks the password', async () => {
+  await launchApp(createPhone(backend));
+  expect(await screen.findByLabelText('Password')).toHaveProp('secureTextEntry', true);
+
+  await pressButton('Show password');
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
 test('without a connection, sign-in is unavailable', async () => {
   const phone = createPhone(backend);
   phone.network.goOffline();

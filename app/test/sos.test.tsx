@@ -3,10 +3,11 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { router } from 'expo-router';
 import { fillField, fireTimer, launchGuardApp, launchOnDuty, openTab, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { launchApp } from './support/phone.tsx';
+import { launchApp, type Phone } from './support/phone.tsx';
 
 const backend = setUpBackend();
 
+const HOLD_DURATION_MS = 1000;
 const RECEIVED_TEXT = 'SOS sent';
 const SITE_WITH_PHONE = { site: { emergencyPhone: '+49 (0)40 555-110' } };
 
@@ -15,12 +16,14 @@ async function findSosButton() {
   return (await screen.findAllByRole('button', { name: 'SOS' }))[0];
 }
 
-async function holdSosButton() {
+async function holdSosButton(phone: Phone) {
   await fireEvent(await findSosButton(), 'pressIn');
+  await fireTimer(phone, HOLD_DURATION_MS);
 }
 
-async function holdSosButtonInModal(label: string) {
+async function holdSosButtonInModal(phone: Phone, label: string) {
   await fireEvent(within(await screen.findByLabelText(label)).getByRole('button', { name: 'SOS' }), 'pressIn');
+  await fireTimer(phone, HOLD_DURATION_MS);
 }
 
 async function getAlerts(supervisor) {
@@ -34,7 +37,7 @@ async function getSosSignals(supervisor) {
 
 async function sendAcknowledgedSos() {
   const scenario = await launchOnDuty(backend, SITE_WITH_PHONE);
-  await holdSosButton();
+  await holdSosButton(scenario.phone);
   await screen.findByText(RECEIVED_TEXT);
   const [alert] = await getAlerts(scenario.supervisor);
   await scenario.supervisor.post(`/alerts/${alert.id}/acknowledge`);
@@ -43,10 +46,10 @@ async function sendAcknowledgedSos() {
 }
 
 test('a long press on a stacked screen sends an SOS with the location', async () => {
-  const { supervisor } = await launchOnDuty(backend);
+  const { phone, supervisor } = await launchOnDuty(backend);
   await pressButton('Scan checkpoints');
 
-  await holdSosButton();
+  await holdSosButton(phone);
 
   expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
   expect(await getSosSignals(supervisor)).toMatchObject([backend.SITE_COORDINATES]);
@@ -67,17 +70,17 @@ test('releasing the button early cancels the hold', async () => {
 
   await fireEvent(button, 'pressIn');
   await fireEvent(button, 'pressOut');
-  phone.clock.fireTimers(1000);
+  phone.clock.fireTimers(HOLD_DURATION_MS);
 
   expect(phone.haptics.playPattern).not.toHaveBeenCalled();
 });
 
 test('an SOS can be sent from the photo camera', async () => {
-  await launchOnDuty(backend);
+  const { phone } = await launchOnDuty(backend);
   await pressButton('Report incident');
   await pressButton('Add photo');
 
-  await holdSosButtonInModal('Photo');
+  await holdSosButtonInModal(phone, 'Photo');
 
   expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
 });
@@ -89,17 +92,19 @@ test('an SOS can be sent from a confirmation', async () => {
   await openTab('Settings');
   await pressButton('Sign out');
 
-  await holdSosButtonInModal('1 record has not been sent');
+  await holdSosButtonInModal(phone, '1 record has not been sent');
 
   expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
   expect(screen.queryByText('Sign out anyway', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('a dialog that an SOS interrupted returns with its text', async () => {
-  await launchGuardApp(backend, { shift: { plannedStart: addMinutes(backend.server.clock.getNow(), -90) } });
+  const { phone } = await launchGuardApp(backend, {
+    shift: { plannedStart: addMinutes(backend.server.clock.getNow(), -90) },
+  });
   await pressButton('Start shift');
   await fillField('Reason', 'Flat tyre');
-  await holdSosButtonInModal('You are more than an hour late');
+  await holdSosButtonInModal(phone, 'You are more than an hour late');
   await screen.findByText(RECEIVED_TEXT);
 
   await act(() => router.back());
@@ -119,7 +124,7 @@ test('an SOS can be sent without a long press', async () => {
 test('an SOS made offline is shown as not sent until the server has it, across a restart', async () => {
   const { phone } = await launchOnDuty(backend);
   phone.network.goOffline();
-  await holdSosButton();
+  await holdSosButton(phone);
   await screen.findByText('Not sent yet');
 
   await launchApp(phone, { url: '/guard/sos' });
@@ -136,7 +141,7 @@ test('an SOS is sent while the request with the Start is stalled', async () => {
   );
   await pressButton('Start shift');
 
-  await holdSosButton();
+  await holdSosButton(phone);
 
   expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
   expect((await admin.get(`/shifts/${shift.id}`)).status).toBe('planned');
@@ -145,7 +150,7 @@ test('an SOS is sent while the request with the Start is stalled', async () => {
 test('an SOS without a location fix is sent at once, and the location follows', async () => {
   const { phone, supervisor } = await launchOnDuty(backend);
   backend.server.clock.advanceMinutes(2);
-  await holdSosButton();
+  await holdSosButton(phone);
   await screen.findByText(RECEIVED_TEXT);
 
   phone.locationProvider.setLocation({ lat: 52.6, lng: 13.5 });
@@ -155,7 +160,7 @@ test('an SOS without a location fix is sent at once, and the location follows', 
 
 test("the screen offers a call to the site's emergency number", async () => {
   const { phone } = await launchGuardApp(backend, SITE_WITH_PHONE);
-  await holdSosButton();
+  await holdSosButton(phone);
 
   await pressButton(/^Call emergency number/);
 
@@ -169,9 +174,9 @@ test('an acknowledged SOS names the supervisor and no longer offers the emergenc
 });
 
 test('a second SOS is not shown as acknowledged because the first was', async () => {
-  await sendAcknowledgedSos();
+  const { phone } = await sendAcknowledgedSos();
 
-  await holdSosButton();
+  await holdSosButton(phone);
 
   expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
 });
@@ -180,7 +185,7 @@ test('an SOS that the phone cannot store reaches control', async () => {
   const { phone, supervisor } = await launchOnDuty(backend);
   phone.sqlite.faults.isDiskFull = true;
 
-  await holdSosButton();
+  await holdSosButton(phone);
 
   await screen.findByText(RECEIVED_TEXT);
   expect(await getSosSignals(supervisor)).toHaveLength(1);
@@ -190,7 +195,7 @@ test('an SOS that can be neither stored nor sent is retried', async () => {
   const { phone, supervisor } = await launchOnDuty(backend);
   phone.sqlite.faults.isDiskFull = true;
   phone.network.goOffline();
-  await holdSosButton();
+  await holdSosButton(phone);
   await screen.findByText('Not sent yet');
 
   phone.network.goOnline();
@@ -207,15 +212,15 @@ test('an SOS that the server rejects is shown as not accepted', async () => {
     return forwardRequest();
   });
 
-  await holdSosButton();
+  await holdSosButton(phone);
 
   expect(await screen.findByText('SOS not accepted')).toBeOnTheScreen();
 });
 
 test('a guard without any shift is told so and offered the public emergency number', async () => {
-  await launchGuardApp(backend, { shift: { guardId: null } });
+  const { phone } = await launchGuardApp(backend, { shift: { guardId: null } });
 
-  await holdSosButton();
+  await holdSosButton(phone);
 
   expect(await screen.findByText('SOS cannot be sent')).toBeOnTheScreen();
   expect(screen.getByText('Emergency number: 112')).toBeOnTheScreen();

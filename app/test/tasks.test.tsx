@@ -4,7 +4,7 @@ import { buildOperation } from '../../server/test/support/operations.ts';
 import { fillField, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
-import { launchPortal } from './support/portal-actions.ts';
+import { launchPortal, saveForm } from './support/portal-actions.ts';
 import { takePhoto } from './support/report-actions.ts';
 
 const backend = setUpBackend();
@@ -32,6 +32,10 @@ async function openTaskAsSupervisor() {
   await launchApp(scenario.phone, { signedInAs: scenario.supervisor, url: '/tasks' });
   await pressText('Check the boiler');
   return scenario;
+}
+
+async function listStoredTableNames(phone, guard) {
+  return (await phone.rowStorage.loadRows(guard.user.id)).map(({ tableName }) => tableName);
 }
 
 test('a task that was done offline reaches the server with its note, location and photo', async () => {
@@ -62,8 +66,9 @@ test('a guard declines a task with a reason', async () => {
 });
 
 test('a note survives a restart of the app', async () => {
-  const { phone, task } = await openTaskAsGuard();
+  const { phone, guard, task } = await openTaskAsGuard();
   await fillField('Note', 'Half done');
+  await waitFor(async () => expect(await listStoredTableNames(phone, guard)).toContain('taskDrafts'));
 
   await launchApp(phone, { url: `/guard/tasks/${task.id}` });
 
@@ -81,8 +86,7 @@ test('an autocorrection that arrives after the result stores no draft', async ()
   phone.network.goOnline();
 
   await waitFor(async () => expect((await getTask()).status).toBe('done'));
-  const storedRows = await phone.rowStorage.loadRows(guard.user.id);
-  expect(storedRows.map(({ tableName }) => tableName)).not.toContain('taskDrafts');
+  expect(await listStoredTableNames(phone, guard)).not.toContain('taskDrafts');
 });
 
 test('a guard can finish a task that control deletes while the note is being typed', async () => {
@@ -137,6 +141,20 @@ test('a supervisor edits a task', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('The key is in the gatehouse')).toBeOnTheScreen();
+});
+
+test("after a stale edit, Reload keeps the supervisor's change and the other user's", async () => {
+  const { admin, task, getTask } = await openTaskAsSupervisor();
+  await pressButton('Edit');
+  await fillField('Details', 'The key is in the gatehouse');
+  await admin.patch(`/tasks/${task.id}`, { version: task.version, title: 'Check both boilers' });
+  await pressButton('Save');
+
+  await pressButton('Reload');
+  await screen.findByDisplayValue('Check both boilers');
+  await saveForm();
+
+  expect(await getTask()).toMatchObject({ title: 'Check both boilers', detail: 'The key is in the gatehouse' });
 });
 
 test('a supervisor deletes a task after confirming', async () => {

@@ -1,14 +1,14 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildEvent } from '../../server/test/support/operations.ts';
-import { fillField, launchOnDuty, pressButton } from './support/actions.ts';
+import { fillField, launchOnDuty, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchApp } from './support/phone.tsx';
 
 const backend = setUpBackend();
 
 async function openCheckInForm() {
-  await pressButton('Visitors');
+  await pressText('Visitors');
   await pressButton('Check in visitor');
 }
 
@@ -52,7 +52,7 @@ test('a visitor of an earlier shift is listed after an offline restart', async (
   phone.network.goOffline();
 
   await launchApp(phone);
-  await pressButton('Visitors (1)');
+  await pressText('Visitors (1)');
 
   expect(await screen.findByText('Jo Meier')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { addSeconds, type GetNow } from '@patrol/domain/rules/time';
 
-/** A pause or a long press elapses by itself. A timeout must not, or a slow machine would trigger it. */
-const MAX_REAL_TIME_DELAY_MS = 1000;
+/** A pause elapses by itself. A timeout or a long press must not, or a slow machine would trigger it. */
+const MAX_REAL_TIME_DELAY_MS = 500;
 
-/** A device clock that follows `getServerTime`. A timer of more than 1 s fires only through `fireTimers`. */
+/** A device clock that follows `getServerTime`. A timer of more than 500 ms fires only through `fireTimers`. */
 export function createFakeDeviceClock(getServerTime: GetNow) {
   const timers = new Set<{ delayMs: number; fireTimer(): void; cancelTimer(): void }>();
   let skewMinutes = 0;

@@ -7,8 +7,8 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
-import { EmailInput } from './EmailInput.tsx';
 import { PublicScreen } from '../../ui/PublicScreen.tsx';
+import { EmailInput } from './EmailInput.tsx';
 import { useSessionManager } from './use-session.ts';
 
 export function ResetPasswordScreen() {
@@ -29,7 +29,13 @@ export function ResetPasswordScreen() {
       <EmailInput {...form.bindField('email')} />
       <SubmitErrorBanner form={form} />
       {isSent && <Banner tone="success" message={t('auth.resetSent')} />}
-      <Button variant="primary" label={t('auth.sendLink')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        variant="primary"
+        isLarge
+        label={t('auth.sendLink')}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
       <Button variant="text" label={t('auth.backToSignIn')} onPress={() => router.dismissTo('/sign-in')} />
     </PublicScreen>
   );

@@ -5,9 +5,9 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
-import { TextInput } from '../../ui/inputs/TextInput.tsx';
-import { useToast } from '../../ui/ToastProvider.tsx';
 import { PublicScreen } from '../../ui/PublicScreen.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
+import { PasswordInput } from './PasswordInput.tsx';
 import { useSessionManager } from './use-session.ts';
 
 export function SetPasswordScreen() {
@@ -32,16 +32,20 @@ export function SetPasswordScreen() {
 
   return (
     <PublicScreen title={t('auth.setPassword')}>
-      <TextInput
+      <PasswordInput
         label={t('auth.newPassword')}
         hint={t('auth.passwordHint')}
-        secureTextEntry
         autoComplete="new-password"
-        autoCapitalize="none"
         {...form.bindField('password')}
       />
       <SubmitErrorBanner form={form} />
-      <Button variant="primary" label={t('auth.setPassword')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        variant="primary"
+        isLarge
+        label={t('auth.setPassword')}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
       <Button variant="text" label={t('auth.requestNewLink')} onPress={() => router.push('/reset-password')} />
     </PublicScreen>
   );

@@ -1,5 +1,6 @@
 import { LoginSchema } from '@patrol/domain/schemas/auth';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { AppError, getErrorCode } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { HomeRedirect } from '../../navigation/HomeRedirect.tsx';
@@ -7,9 +8,10 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
-import { TextInput } from '../../ui/inputs/TextInput.tsx';
-import { EmailInput } from './EmailInput.tsx';
+import type { TextInputHandle } from '../../ui/inputs/TextInput.tsx';
 import { PublicScreen } from '../../ui/PublicScreen.tsx';
+import { EmailInput } from './EmailInput.tsx';
+import { PasswordInput } from './PasswordInput.tsx';
 import { useSessionManager, useSessionState } from './use-session.ts';
 
 /** Keeps `next` from leading to another host. */
@@ -25,6 +27,7 @@ export function SignInScreen() {
   const sessionManager = useSessionManager();
   const state = useSessionState();
   const { next = '' } = useLocalSearchParams<{ next?: string }>();
+  const passwordRef = useRef<TextInputHandle>(null);
   const form = useSchemaForm({
     schema: LoginSchema,
     defaultValues: { email: '', password: '' },
@@ -39,13 +42,17 @@ export function SignInScreen() {
         <Banner tone="warning" icon="account-lock-outline" message={t('auth.noOrganisation')} />
       )}
       {reason === 'sessionRejected' && <Banner tone="info" message={t('auth.sessionEnded')} />}
-      <EmailInput {...form.bindField('email')} />
-      <TextInput
+      <EmailInput
+        {...form.bindField('email')}
+        autoComplete="username"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <PasswordInput
+        ref={passwordRef}
         label={t('auth.password')}
-        secureTextEntry
         autoComplete="current-password"
-        autoCapitalize="none"
-        returnKeyType="go"
         {...form.bindField('password')}
       />
       <SubmitErrorBanner form={form} />

@@ -16,6 +16,7 @@ import { Panel } from '../../ui/Panel.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useLocationWatch } from '../location/use-location-watch.ts';
 import { QrScanView } from '../scanning/QrScanView.tsx';
+import { useTorch } from '../scanning/use-torch.ts';
 import { CHECKPOINTS } from '../records/collections.ts';
 import { CoordinatesInput, setCoordinates } from '../records/CoordinatesInput.tsx';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
@@ -36,6 +37,7 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
   const { generateId } = useAdapters();
   const { filters } = useRecordFilters();
   const locator = useLocator();
+  const torch = useTorch();
   useLocationWatch();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const buildNewValues = (siteId: string | undefined) => ({
@@ -77,7 +79,13 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
   }
 
   if (isCameraOpen) {
-    return <QrScanView onScan={(value) => void registerTag('qrValue', value)} onClose={() => setIsCameraOpen(false)} />;
+    return (
+      <QrScanView
+        torch={torch}
+        onScan={(value) => void registerTag('qrValue', value)}
+        onClose={() => setIsCameraOpen(false)}
+      />
+    );
   }
   return (
     <RecordFormBody

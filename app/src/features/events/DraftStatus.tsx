@@ -15,7 +15,7 @@ export function DraftStatus({ draftId, hasSaveFailed }: { draftId: string; hasSa
   if (hasSaveFailed) return <Banner tone="danger" message={t('errors.storage_failed')} />;
   if (!isStored) return null;
   return (
-    <Row justify="space-between">
+    <Row wrap justify="space-between">
       <Text variant="caption">{t('events.draft.saved')}</Text>
       <Button variant="text" label={t('events.draft.discard')} onPress={discardDraft} />
     </Row>

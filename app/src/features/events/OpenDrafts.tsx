@@ -23,9 +23,11 @@ function DraftRow({ draft: { id, values } }: { draft: EventDraft }) {
       <Column fill gap="sm">
         <Column gap="none">
           <Text variant="strong">{describeEvent(t, values)}</Text>
-          <Text variant="caption" numberOfLines={2}>
-            {values.text}
-          </Text>
+          {values.text !== '' && (
+            <Text variant="caption" numberOfLines={2}>
+              {values.text}
+            </Text>
+          )}
         </Column>
         <Row wrap justify="flex-end">
           <Button variant="text" label={t('events.draft.discard')} onPress={discardDraft} />

@@ -1,14 +1,15 @@
 import type { CachedEvent } from '@patrol/domain/schemas/events';
 import type { Shift } from '@patrol/domain/schemas/shifts';
-import { useState } from 'react';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { isUnsent } from '../../sync/outbox.ts';
-import { Button } from '../../ui/Button.tsx';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { DELIVERY_APPEARANCES } from '../outbox/appearances.ts';
+import { UnsentChip } from '../outbox/UnsentChip.tsx';
 import { useCacheSection, useOperations } from '../outbox/use-guard-client.ts';
 import { EVENT_STATUS_APPEARANCES } from './appearances.ts';
 import { describeEvent } from './describe-event.ts';
@@ -19,7 +20,7 @@ interface OwnReport extends Omit<CachedEvent, 'number' | 'status'> {
   status: CachedEvent['status'] | 'unsent';
 }
 
-const COLLAPSED_REPORT_COUNT = 3;
+const INITIAL_REPORT_COUNT = 3;
 
 /** The shift's reports, newest first. */
 function useOwnReports(shiftId: string): OwnReport[] {
@@ -32,8 +33,8 @@ function useOwnReports(shiftId: string): OwnReport[] {
 
 function DeliveryChip({ status }: Pick<OwnReport, 'status'>) {
   const t = useTranslate();
-  if (status === 'unsent') return <StatusChip icon="clock-outline" tone="warning" label={t('events.report.waiting')} />;
-  if (status === 'open') return <StatusChip icon="check" tone="muted" label={t('events.report.sent')} />;
+  if (status === 'unsent') return <UnsentChip />;
+  if (status === 'open') return <StatusChip {...DELIVERY_APPEARANCES.sent} label={t('guard.delivery.sent')} />;
   return <StatusChip {...EVENT_STATUS_APPEARANCES[status]} label={t(`common.eventStatus.${status}`)} />;
 }
 
@@ -65,21 +66,14 @@ function OwnReportRow({ report, timezone }: { report: OwnReport; timezone: strin
 export function OwnReports({ shift }: { shift: Shift }) {
   const t = useTranslate();
   const reports = useOwnReports(shift.id);
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownReports = isExpanded ? reports : reports.slice(0, COLLAPSED_REPORT_COUNT);
   if (reports.length === 0) return null;
   return (
     <Panel title={t('events.report.own')} isFlush>
-      {shownReports.map((report) => (
-        <OwnReportRow key={report.id} report={report} timezone={shift.timezone} />
-      ))}
-      {shownReports.length < reports.length && (
-        <Button
-          variant="text"
-          label={t('events.showAll', { count: reports.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <ExpandableRows
+        items={reports}
+        initialCount={INITIAL_REPORT_COUNT}
+        renderItem={(report) => <OwnReportRow report={report} timezone={shift.timezone} />}
+      />
     </Panel>
   );
 }

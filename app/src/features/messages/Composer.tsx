@@ -15,6 +15,7 @@ import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { PRIMARY_TARGET_SIZE, SPACING, useIsAtLeast } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 
 export type OutgoingMessage = Pick<ChatMessage, 'id' | 'body' | 'sentAt'>;
 
@@ -31,6 +32,7 @@ export function Composer({ confirmsDiscard, onSend }: ComposerProps) {
   const t = useTranslate();
   const { clock, generateId } = useAdapters();
   const isDesktop = useIsAtLeast('desktop');
+  const hasLargeText = useHasLargeText();
   const [text, setText] = useState('');
   const [errorCode, setErrorCode] = useState<string | null>(null);
   const failedMessageRef = useRef<OutgoingMessage | null>(null);
@@ -84,7 +86,9 @@ export function Composer({ confirmsDiscard, onSend }: ComposerProps) {
         <Button
           isLarge
           variant="primary"
+          icon={hasLargeText ? 'send' : undefined}
           label={t('messages.send')}
+          isLabelHidden={hasLargeText}
           isDisabled={isEmpty || isSending}
           onPress={sendMessage}
         />

@@ -1,31 +1,25 @@
 import { MessageSchema, type MessageThread, MessageThreadSchema } from '@patrol/domain/schemas/messages';
 import { readNoContent } from '../../api/http-client.ts';
 import { hasStatus } from '../../app-error.ts';
-import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi, useApiQuery, usePagedQuery } from '../../queries/use-queries.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { useOpenPage } from '../../ui/forms/use-open-page.ts';
-import { Column, Row } from '../../ui/Layout.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { Chat } from './Chat.tsx';
 import type { OutgoingMessage } from './Composer.tsx';
-import { formatShiftDayAndTimes } from '../shifts/shift-labels.ts';
+import { ThreadHeader } from './ThreadHeader.tsx';
 
-function ThreadHeader({ thread }: { thread: MessageThread }) {
+function ControlThreadHeader({ thread }: { thread: MessageThread }) {
   const t = useTranslate();
-  const formatter = useFormatter();
   const callPhone = usePhoneCall();
-  const { guardPhone } = thread;
   const openPage = useOpenPage();
+  const { guardPhone } = thread;
   const openShift = () => openPage(`/shifts/${thread.id}`);
   return (
-    <Row gap="none">
-      <Column fill gap="none">
-        <Text variant="strong">{[thread.guardName, thread.siteName].filter(Boolean).join(' · ')}</Text>
-        <Text variant="caption">{formatShiftDayAndTimes(formatter, thread)}</Text>
-      </Column>
+    <ThreadHeader title={[thread.guardName, thread.siteName].filter(Boolean).join(' · ')} shift={thread}>
       {guardPhone !== null && (
         <IconButton
           icon="phone-outline"
@@ -35,7 +29,7 @@ function ThreadHeader({ thread }: { thread: MessageThread }) {
         />
       )}
       <IconButton icon="shield-account-outline" color="info" label={t('messages.openShift')} onPress={openShift} />
-    </Row>
+    </ThreadHeader>
   );
 }
 
@@ -66,7 +60,7 @@ export function ControlThread({ shiftId }: { shiftId: string }) {
             <Chat
               shift={thread}
               messages={messages}
-              header={<ThreadHeader thread={thread} />}
+              header={<ControlThreadHeader thread={thread} />}
               onSend={sendMessage}
               onRead={markRead}
               onLoadOlder={messagesQuery.hasMore ? messagesQuery.loadMore : undefined}

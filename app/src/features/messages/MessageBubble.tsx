@@ -3,29 +3,22 @@ import { StyleSheet } from 'react-native';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
-import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { FONTS, RADIUS, SPACING, useAppTheme } from '../../ui/theme.ts';
+import { DELIVERY_APPEARANCES } from '../outbox/appearances.ts';
 
 /** `outboxState` is set while the server does not have the message. */
-export type DisplayedMessage = ChatMessage & { outboxState?: 'queued' | 'rejected' };
-
-const STATE_APPEARANCES = {
-  queued: { icon: 'clock-outline', tone: 'warning' },
-  rejected: { icon: 'alert-circle-outline', tone: 'danger' },
-  sent: { icon: 'check', tone: 'muted' },
-  read: { icon: 'check-all', tone: 'info' },
-} satisfies Record<string, StatusAppearance>;
+export type DisplayedMessage = ChatMessage & { outboxState?: 'unsent' | 'rejected' };
 
 function DeliveryState({ message }: { message: DisplayedMessage }) {
   const t = useTranslate();
   const state = message.outboxState ?? (message.readAt === null ? 'sent' : 'read');
-  const { icon, tone } = STATE_APPEARANCES[state];
+  const { icon, tone } = DELIVERY_APPEARANCES[state];
   return (
     <Row gap="xs">
       <Icon name={icon} color={tone} size={16} />
       <Text variant="caption" color={tone}>
-        {t(`messages.state.${state}`)}
+        {t(`guard.delivery.${state}`)}
       </Text>
     </Row>
   );

@@ -5,8 +5,8 @@ import { useCacheSection, useLocalRows, useOperations } from '../outbox/use-guar
 import type { DisplayedMessage } from './MessageBubble.tsx';
 
 const OUTBOX_STATES: Record<OutboxEntry['state'], DisplayedMessage['outboxState']> = {
-  awaitingLocation: 'queued',
-  pending: 'queued',
+  awaitingLocation: 'unsent',
+  pending: 'unsent',
   rejected: 'rejected',
   acknowledged: undefined,
 };

@@ -16,7 +16,9 @@ export function useVisibleThread(
   const isVisible = useIsScreenVisible();
   const receiptIds = unreadIds.slice(0, MAX_PAGE_SIZE);
   const receiptKey = receiptIds.join();
-  const sendReceipt = useEffectEvent(async () => void (await onRead(receiptIds)));
+  const sendReceipt = useEffectEvent(async () => {
+    await onRead(receiptIds);
+  });
 
   useEffect(() => {
     if (!isVisible || receiptKey === '') return;

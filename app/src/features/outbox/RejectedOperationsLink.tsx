@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { DELIVERY_APPEARANCES } from './appearances.ts';
 import { useRejectedCount } from './use-outbox.ts';
 
 export function RejectedOperationsLink() {
@@ -11,11 +12,10 @@ export function RejectedOperationsLink() {
   return (
     <Panel tone="danger" isFlush>
       <ListRow
-        icon="alert-circle-outline"
-        tone="danger"
+        {...DELIVERY_APPEARANCES.rejected}
         title={t('guard.rejected.title')}
         subtitle={t('guard.rejected.summary', { count })}
-        onPress={() => router.push('/guard/needs-attention')}
+        onPress={() => router.navigate('/guard/needs-attention')}
       />
     </Panel>
   );

@@ -11,6 +11,15 @@ import { RejectionPanel } from './RejectionPanel.tsx';
 import { useCacheSection, useGuardClient } from './use-guard-client.ts';
 import { useRejectedCount, useRejectedEntries } from './use-outbox.ts';
 
+/** The text that the guard entered with the operation, if any. */
+function getEnteredText({ payload }: OutboxEntry): string | null {
+  if ('text' in payload) return payload.text;
+  if ('body' in payload) return payload.body;
+  if ('note' in payload) return payload.note;
+  if ('handoverNote' in payload) return payload.handoverNote;
+  return 'reason' in payload ? payload.reason : null;
+}
+
 function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
@@ -20,11 +29,12 @@ function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
   const checkpoint = useCacheSection('checkpoints').find(
     ({ id }) => entry.type === 'createPass' && id === entry.payload.checkpointId,
   );
+  const enteredText = getEnteredText(entry);
 
   const confirmation = {
     title: t('guard.rejected.removeTitle'),
     message: t('guard.rejected.removeMessage'),
-    confirmLabel: t('common.remove'),
+    confirmLabel: t('guard.rejected.removeConfirm'),
     isDestructive: true,
   };
   const [removeEntry] = useConfirmedAction(confirmation, () => removeRejectedEntry(store, photoStorage, entry.id));
@@ -37,7 +47,10 @@ function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
       onRemove={removeEntry}
     >
       {checkpoint && <Text variant="strong">{checkpoint.name}</Text>}
-      <Text variant="readout">{formatDateTime(entry.capturedAt, shift?.timezone)}</Text>
+      {enteredText ? <Text selectable>{enteredText}</Text> : null}
+      <Text variant="readout" color="muted">
+        {formatDateTime(entry.capturedAt, shift?.timezone)}
+      </Text>
     </RejectionPanel>
   );
 }

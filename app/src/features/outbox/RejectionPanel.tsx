@@ -1,8 +1,7 @@
 import { describeErrorCode } from '@patrol/domain/locales/describe';
 import type { PropsWithChildren } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Row } from '../../ui/Layout.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
@@ -34,10 +33,10 @@ export function RejectionPanel({
     <Panel title={title}>
       {children}
       <Text color="danger">{describeErrorCode(t, errorCode ?? '')}</Text>
-      <Row wrap justify="flex-end">
+      <ButtonRow justify="flex-end">
         <Button label={t('common.remove')} onPress={onRemove} />
         <Button label={t('guard.rejected.sendAgain')} icon="refresh" onPress={retrySending} />
-      </Row>
+      </ButtonRow>
     </Panel>
   );
 }

@@ -9,7 +9,7 @@ import { useNow } from '../../ui/use-now.ts';
 import type { CurrentRound } from './local-shifts.ts';
 import { CHECKPOINT_STATE_APPEARANCES } from './StateChips.tsx';
 
-/** Answers "what is due next?". */
+/** The round's due time, its progress and its next checkpoint. */
 export function RoundStatus({ shift, round }: { shift: Shift; round: CurrentRound }) {
   const t = useTranslate();
   const { formatTime } = useFormatter();

@@ -1,56 +1,41 @@
 import type { Shift } from '@patrol/domain/schemas/shifts';
-import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { useHasLargeText } from '../../ui/use-has-large-text.ts';
+import { useAction } from '../../ui/use-action.ts';
 import { useNow } from '../../ui/use-now.ts';
+import { useIsModuleEnabled } from '../auth/use-session.ts';
 import { OpenDrafts } from '../events/OpenDrafts.tsx';
 import { OwnReports } from '../events/OwnReports.tsx';
-import { ReportButton, ReportShortcutRow } from '../events/ReportActions.tsx';
+import { LocationPrompt } from '../location/LocationPrompt.tsx';
+import { useLocationWatch } from '../location/use-location-watch.ts';
 import { RejectedOperationsLink } from '../outbox/RejectedOperationsLink.tsx';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
 import { useGuardClient, useHasCache } from '../outbox/use-guard-client.ts';
 import { PrivacyNotice } from '../privacy/PrivacyNotice.tsx';
 import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
+import { BriefingRows } from '../safety/BriefingRows.tsx';
 import { ExactAlarmPrompt } from '../safety/ExactAlarmPrompt.tsx';
-import { SiteBriefing } from '../safety/SiteBriefing.tsx';
+import { useBriefing } from '../safety/use-briefing.ts';
 import { WelfareCheckPanel } from '../safety/WelfareCheckPanel.tsx';
 import { formatShiftDayAndTimes } from '../shifts/shift-labels.ts';
-import { VisitorsButton } from '../visits/VisitorsButton.tsx';
-import { LocationWatch } from '../location/LocationWatch.tsx';
-import { RoundStatus } from './RoundStatus.tsx';
-import { canStartShift, StartShiftButton } from './StartShiftButton.tsx';
+import { VisitorsRow } from '../visits/VisitorsRow.tsx';
+import { canStartShift } from './local-shifts.ts';
+import { PostPanel } from './PostPanel.tsx';
+import { PrimaryShiftAction, SecondaryShiftAction } from './ShiftHomeActions.tsx';
 import { ShiftStatusChip } from './StateChips.tsx';
-import { useCurrentRound, useLocalShifts } from './use-local-shifts.ts';
+import { useLocalShifts } from './use-local-shifts.ts';
 
-/** Answers "where am I posted?". */
-function PostPanel({ shift }: { shift: Shift }) {
-  const t = useTranslate();
-  const formatter = useFormatter();
-  const round = useCurrentRound(shift);
-  const hasLargeText = useHasLargeText();
-  const isPatrolling = shift.status === 'active' && round !== null;
+function SitePanel({ shift }: { shift: Shift }) {
+  const briefing = useBriefing(shift.siteId);
+  const hasVisitors = useIsModuleEnabled('visitors') && shift.status === 'active';
+  if (briefing === null && !hasVisitors) return null;
   return (
-    <Panel>
-      <Column gap="xs">
-        <Row wrap={hasLargeText} justify="space-between" align="flex-start">
-          <Text variant="heading">{shift.siteName}</Text>
-          <Column>
-            <ShiftStatusChip shift={shift} />
-          </Column>
-        </Row>
-        <Text variant="readout" color="muted">
-          {formatShiftDayAndTimes(formatter, shift)}
-        </Text>
-        {!isPatrolling && <Text color="muted">{shift.routeName ?? t('guard.home.noRoute')}</Text>}
-      </Column>
-      {isPatrolling && <RoundStatus shift={shift} round={round} />}
+    <Panel isFlush>
+      {hasVisitors && <VisitorsRow siteId={shift.siteId} />}
+      {briefing && <BriefingRows briefing={briefing} />}
     </Panel>
   );
 }
@@ -61,12 +46,9 @@ function ShiftListPanel({ title, shifts }: { title: string; shifts: Shift[] }) {
   return (
     <Panel title={title} isFlush>
       {shifts.map((shift) => (
-        <ListRow
-          key={shift.id}
-          title={shift.siteName}
-          subtitle={formatShiftDayAndTimes(formatter, shift)}
-          trailing={<ShiftStatusChip shift={shift} />}
-        />
+        <ListRow key={shift.id} title={formatShiftDayAndTimes(formatter, shift)} subtitle={shift.siteName}>
+          {shift.status !== 'planned' && <ShiftStatusChip shift={shift} />}
+        </ListRow>
       ))}
     </Panel>
   );
@@ -74,32 +56,21 @@ function ShiftListPanel({ title, shifts }: { title: string; shifts: Shift[] }) {
 
 function NoShiftState() {
   const t = useTranslate();
-  const { syncNow } = useGuardClient();
+  const [syncNow, isSyncing] = useAction(useGuardClient().syncNow);
   const textKey = useHasCache() ? 'noShifts' : 'notLoaded';
   return (
     <EmptyState
       icon="calendar-blank-outline"
       title={t(`guard.home.${textKey}`)}
       hint={t(`guard.home.${textKey}Hint`)}
-      action={{ label: t('guard.sync.syncNow'), variant: 'secondary', onPress: syncNow }}
+      action={{
+        label: t('guard.sync.syncNow'),
+        icon: 'sync',
+        variant: 'secondary',
+        isBusy: isSyncing,
+        onPress: syncNow,
+      }}
     />
-  );
-}
-
-function PrimaryAction({ shift }: { shift: Shift }) {
-  const t = useTranslate();
-  if (shift.status !== 'active') return <StartShiftButton shift={shift} />;
-  if (shift.routePlan === null) return <ReportButton />;
-  return (
-    <ReportShortcutRow>
-      <Button
-        variant="primary"
-        isLarge
-        icon="line-scan"
-        label={t('guard.home.scanCheckpoints')}
-        onPress={() => router.navigate('/guard/route-run')}
-      />
-    </ReportShortcutRow>
   );
 }
 
@@ -111,27 +82,27 @@ export function ShiftHomeScreen() {
   const upcomingShifts = shifts.filter(({ actualStart, plannedEnd }) => actualStart === null && plannedEnd >= now);
   const pastShifts = shifts.filter((candidate) => candidate !== activeShift && !upcomingShifts.includes(candidate));
   const shift = activeShift ?? upcomingShifts[0];
+  const needsLocation = shift !== undefined && (shift === activeShift || canStartShift(shift, now));
+  const locationPermission = useLocationWatch({ isEnabled: needsLocation });
 
   return (
-    <Screen title={t('navigation.shift')} footer={shift && <PrimaryAction shift={shift} />}>
+    // The key resets the scroll position when a shift starts or ends.
+    <Screen key={activeShift?.id} title={t('navigation.shift')} footer={shift && <PrimaryShiftAction shift={shift} />}>
       <SyncBadge />
       {shift ? <PostPanel shift={shift} /> : <NoShiftState />}
       {activeShift && <WelfareCheckPanel shift={activeShift} />}
-      {activeShift && <VisitorsButton siteId={activeShift.siteId} />}
       <RejectedOperationsLink />
       <OpenDrafts />
-      {shift && (activeShift || canStartShift(shift, now)) && <LocationWatch />}
+      {needsLocation && <LocationPrompt permission={locationPermission} />}
       <PrivacyNotice />
-      {shift && <SiteBriefing shift={shift} />}
+      {shift && <SitePanel shift={shift} />}
       <NotificationPrompt />
-      {activeShift && <ExactAlarmPrompt shift={activeShift} />}
-      {activeShift && <OwnReports shift={activeShift} />}
       {activeShift && (
-        <Button
-          icon="flag-checkered"
-          label={t('guard.end.title')}
-          onPress={() => router.navigate('/guard/end-shift')}
-        />
+        <>
+          <ExactAlarmPrompt shift={activeShift} />
+          <OwnReports shift={activeShift} />
+          <SecondaryShiftAction shift={activeShift} />
+        </>
       )}
       <ShiftListPanel
         title={t('guard.home.upcoming')}

@@ -1,5 +1,5 @@
 import { EARLY_START_MINUTES, getStartTiming } from '@patrol/domain/rules/shift-status';
-import { addMinutes, type Instant } from '@patrol/domain/rules/time';
+import { addMinutes } from '@patrol/domain/rules/time';
 import { RequiredTextSchema } from '@patrol/domain/schemas/primitives';
 import type { Shift } from '@patrol/domain/schemas/shifts';
 import { useState } from 'react';
@@ -15,13 +15,10 @@ import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useNow } from '../../ui/use-now.ts';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
+import { canStartShift } from './local-shifts.ts';
 import { startShift } from './patrol-actions.ts';
 
 const LateStartSchema = v.object({ reason: RequiredTextSchema });
-
-export function canStartShift(shift: Shift, now: Instant): boolean {
-  return ['allowed', 'needsReason'].includes(getStartTiming(shift, now));
-}
 
 function LateStartDialog({ onStart, onClose }: { onStart(reason: string): Promise<void>; onClose(): void }) {
   const t = useTranslate();

@@ -5,7 +5,7 @@ import {
   type ShiftProgress,
 } from '@patrol/domain/rules/progress';
 import { getRoundIndex, type Round } from '@patrol/domain/rules/rounds';
-import { getEndChange, getStartChange } from '@patrol/domain/rules/shift-status';
+import { getEndChange, getStartChange, getStartTiming } from '@patrol/domain/rules/shift-status';
 import type { Instant } from '@patrol/domain/rules/time';
 import type { Checkpoint } from '@patrol/domain/schemas/checkpoints';
 import type { CachedPass } from '@patrol/domain/schemas/passes';
@@ -36,6 +36,11 @@ export function getLocalShifts(cachedShifts: Shift[], entries: OutboxEntry[]): S
     }
     return shift;
   });
+}
+
+export function canStartShift(shift: Shift, now: Instant): boolean {
+  const timing = getStartTiming(shift, now);
+  return timing === 'allowed' || timing === 'needsReason';
 }
 
 export function addLocalProgress(shift: Shift, cachedPasses: CachedPass[], entries: OutboxEntry[]): LocalShift {

@@ -1,16 +1,18 @@
 import type { ErrorCode } from '@patrol/domain/schemas/errors';
 import { Suspense, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useAdapters } from '../../adapters/adapters.ts';
 import type { ViewfinderHandle } from '../../adapters/photo-capture.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button, type ButtonProps, IconButton } from '../../ui/Button.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { ShortcutRow } from '../../ui/ShortcutRow.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { usePermission } from '../../ui/use-permission.ts';
-import { useTorch } from '../../ui/use-torch.ts';
+import { type CameraProblem, useCamera } from '../scanning/use-camera.ts';
+import { useTorch } from '../scanning/use-torch.ts';
 import { FullScreenModal } from './FullScreenModal.tsx';
 
 interface PhotoCameraProps {
@@ -19,25 +21,25 @@ interface PhotoCameraProps {
   onClose(): void;
 }
 
-function CameraProblem({ problem, action }: { problem: 'undetermined' | 'denied' | 'failed'; action?: ButtonProps }) {
-  const t = useTranslate();
-  const textKey = problem === 'undetermined' ? 'media.camera.undetermined' : (`guard.camera.${problem}` as const);
+function ProblemPanel({ problem: { title, hint } }: { problem: CameraProblem }) {
   return (
-    <Column padding="lg">
-      <Panel>
-        <EmptyState icon="camera-outline" title={t(textKey)} hint={t(`${textKey}Hint`)} action={action} />
-      </Panel>
-    </Column>
+    <ScrollView>
+      <Column padding="lg">
+        <Panel>
+          <EmptyState icon="camera-outline" title={title} hint={hint} />
+        </Panel>
+      </Column>
+    </ScrollView>
   );
 }
 
 export function PhotoCamera({ onCapture, onClose }: PhotoCameraProps) {
   const t = useTranslate();
-  const { camera, photoCapture, photoStorage, generateId } = useAdapters();
-  const { status, action } = usePermission(camera.permission, t('guard.camera.allow'));
+  const { photoCapture, photoStorage, generateId } = useAdapters();
+  const { isUsable, problem, reportFailure } = useCamera('photo');
+  const torch = useTorch();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
-  const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
-  const { isTorchOn, torchAction } = useTorch();
+  const [isReady, setIsReady] = useState(false);
   // A toast would appear behind the modal.
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
 
@@ -51,49 +53,53 @@ export function PhotoCamera({ onCapture, onClose }: PhotoCameraProps) {
     );
   });
 
-  const hasPreview = status === 'granted' && cameraState !== 'failed';
+  function handleCameraError() {
+    setIsReady(false);
+    reportFailure();
+  }
+
+  // The form behind must not be submitted while its photo is still being stored.
+  function closeUnlessBusy() {
+    if (!isTakingPhoto) onClose();
+  }
+
+  if (problem !== null) {
+    const footer = problem.action && <Button variant="primary" isLarge {...problem.action} />;
+    return (
+      <FullScreenModal title={t('media.photo')} footer={footer} onClose={closeUnlessBusy}>
+        <ProblemPanel problem={problem} />
+      </FullScreenModal>
+    );
+  }
+
   const footer = (
     <>
       {errorCode && <Banner tone="danger" message={t(`errors.${errorCode}`)} />}
-      <Button
-        isLarge
-        variant="primary"
-        icon="camera"
-        label={t('media.takePhoto')}
-        isDisabled={cameraState !== 'ready'}
-        isBusy={isTakingPhoto}
-        onPress={takePhoto}
-      />
+      <ShortcutRow {...torch.action}>
+        <Button
+          isLarge
+          variant="primary"
+          icon="camera"
+          label={t('media.takePhoto')}
+          isDisabled={!isReady}
+          isBusy={isTakingPhoto}
+          onPress={takePhoto}
+        />
+      </ShortcutRow>
     </>
   );
-
   return (
-    <FullScreenModal
-      title={t('media.photo')}
-      headerActions={hasPreview && <IconButton color="onChrome" {...torchAction} />}
-      footer={hasPreview && footer}
-      // The form behind must not be submitted while its photo is still being stored.
-      onClose={() => {
-        if (!isTakingPhoto) onClose();
-      }}
-    >
-      {hasPreview && (
+    <FullScreenModal title={t('media.photo')} footer={footer} onClose={closeUnlessBusy}>
+      {isUsable && (
         <Suspense>
           <photoCapture.Viewfinder
             ref={viewfinderRef}
-            isTorchOn={isTorchOn}
-            onReady={() => setCameraState('ready')}
-            onError={() => setCameraState('failed')}
+            isTorchOn={torch.isOn}
+            onReady={() => setIsReady(true)}
+            onError={handleCameraError}
           />
         </Suspense>
       )}
-      {cameraState === 'failed' && (
-        <CameraProblem
-          problem="failed"
-          action={{ label: t('common.retry'), onPress: () => setCameraState('starting') }}
-        />
-      )}
-      {(status === 'undetermined' || status === 'denied') && <CameraProblem problem={status} action={action} />}
     </FullScreenModal>
   );
 }

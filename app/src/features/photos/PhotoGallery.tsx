@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Button, IconButton } from '../../ui/Button.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { PRESSED_STYLE, RADIUS, useAppTheme, useIsAtLeast } from '../../ui/theme.ts';
 import { FullScreenModal } from './FullScreenModal.tsx';
@@ -15,6 +15,26 @@ interface PhotoGalleryProps {
   onRemove?(id: string): void;
 }
 
+interface StepButtonProps {
+  direction: 'previous' | 'next';
+  /** Undefined at the end of the gallery. */
+  targetId: string | undefined;
+  onOpen(id: string | undefined): void;
+}
+
+function StepButton({ direction, targetId, onOpen }: StepButtonProps) {
+  const t = useTranslate();
+  return (
+    <Button
+      icon={direction === 'next' ? 'chevron-right' : 'chevron-left'}
+      label={t(`media.${direction}`)}
+      isLabelHidden
+      isDisabled={targetId === undefined}
+      onPress={() => onOpen(targetId)}
+    />
+  );
+}
+
 /** Thumbnails, each of which opens its photo at full size. */
 export function PhotoGallery({ ids, renderPhoto, onRemove }: PhotoGalleryProps) {
   const t = useTranslate();
@@ -23,16 +43,6 @@ export function PhotoGallery({ ids, renderPhoto, onRemove }: PhotoGalleryProps) 
   const [openId, setOpenId] = useState<string>();
   const openIndex = ids.findIndex((id) => id === openId);
   const thumbnailStyle = { width: size, height: size, backgroundColor: colors.chrome, borderColor: colors.border };
-
-  const renderStepButton = (direction: 'previous' | 'next', targetId: string | undefined) => (
-    <IconButton
-      icon={direction === 'next' ? 'chevron-right' : 'chevron-left'}
-      color="onChrome"
-      label={t(`media.${direction}`)}
-      isDisabled={targetId === undefined}
-      onPress={() => setOpenId(targetId)}
-    />
-  );
 
   if (ids.length === 0) return null;
   return (
@@ -51,14 +61,6 @@ export function PhotoGallery({ ids, renderPhoto, onRemove }: PhotoGalleryProps) 
       {openId !== undefined && openIndex >= 0 && (
         <FullScreenModal
           title={t('media.photoOf', { number: openIndex + 1, total: ids.length })}
-          headerActions={
-            ids.length > 1 && (
-              <>
-                {renderStepButton('previous', ids[openIndex - 1])}
-                {renderStepButton('next', ids[openIndex + 1])}
-              </>
-            )
-          }
           footer={
             onRemove && (
               <Button
@@ -72,6 +74,12 @@ export function PhotoGallery({ ids, renderPhoto, onRemove }: PhotoGalleryProps) 
           onClose={() => setOpenId(undefined)}
         >
           {renderPhoto(openId, 'contain')}
+          {ids.length > 1 && (
+            <Row justify="space-between" padding="sm" style={StyleSheet.absoluteFill}>
+              <StepButton direction="previous" targetId={ids[openIndex - 1]} onOpen={setOpenId} />
+              <StepButton direction="next" targetId={ids[openIndex + 1]} onOpen={setOpenId} />
+            </Row>
+          )}
         </FullScreenModal>
       )}
     </Row>

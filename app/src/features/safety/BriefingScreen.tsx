@@ -2,12 +2,13 @@ import type { Site } from '@patrol/domain/schemas/sites';
 import { useLocalSearchParams } from 'expo-router';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Panel } from '../../ui/Panel.tsx';
+import { navigateBack } from '../../ui/record-navigation.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
 import { ContactsPanel } from './ContactsPanel.tsx';
@@ -15,11 +16,14 @@ import { useBriefing } from './use-briefing.ts';
 
 function ConfirmButton({ site: { id: siteId, instructionsVersion } }: { site: Site }) {
   const t = useTranslate();
+  const showToast = useToast();
   const { clock } = useAdapters();
   const { enqueueOperation } = useGuardClient();
-  const [confirmInstructions, isBusy] = useAction(() =>
-    enqueueOperation('confirmInstructions', { siteId, instructionsVersion, occurredAt: clock.getNow() }),
-  );
+  const [confirmInstructions, isBusy] = useAction(async () => {
+    await enqueueOperation('confirmInstructions', { siteId, instructionsVersion, occurredAt: clock.getNow() });
+    showToast(t('safety.briefing.confirmed'));
+    navigateBack('/guard');
+  });
   return (
     <Button
       variant="primary"
@@ -49,12 +53,11 @@ export function BriefingScreen() {
     );
   }
 
-  const { site, handovers, isConfirmed, needsConfirmation } = briefing;
+  const { site, handovers, needsConfirmation } = briefing;
   const emergencyContacts =
     site.emergencyPhone === null ? [] : [{ name: t('safety.briefing.emergencyNumber'), phone: site.emergencyPhone }];
-  const confirmation = isConfirmed && <Banner tone="success" message={t('safety.briefing.confirmed')} />;
   return (
-    <Screen title={title} footer={needsConfirmation ? <ConfirmButton site={site} /> : confirmation}>
+    <Screen title={title} footer={needsConfirmation && <ConfirmButton site={site} />}>
       <Text variant="title">{site.name}</Text>
       {handovers.map(({ shiftId, guardName, endedAt, note }) => (
         <Panel key={shiftId} title={t('safety.briefing.handover', { name: guardName })}>

@@ -1,6 +1,8 @@
 import type { Site } from '@patrol/domain/schemas/sites';
 import { useCacheSection, useOperations } from '../outbox/use-guard-client.ts';
 
+export type Briefing = NonNullable<ReturnType<typeof useBriefing>>;
+
 export function hasInstructions({ instructions, contacts }: Site): boolean {
   return instructions !== '' || contacts.length > 0;
 }
@@ -15,5 +17,5 @@ export function useBriefing(siteId: string | undefined) {
   const isConfirmed = [...cachedConfirmations, ...queuedConfirmations].some(
     (confirmation) => confirmation.siteId === siteId && confirmation.instructionsVersion === site.instructionsVersion,
   );
-  return { site, handovers, isConfirmed, needsConfirmation: hasInstructions(site) && !isConfirmed };
+  return { site, handovers, needsConfirmation: hasInstructions(site) && !isConfirmed };
 }

@@ -2,19 +2,19 @@ import { describeErrorCode } from '@patrol/domain/locales/describe';
 import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { useProfile, useSessionManager, useUserSession } from '../auth/use-session.ts';
+import { useProfile, useUserSession } from '../auth/use-session.ts';
 import { RejectedOperationsLink } from '../outbox/RejectedOperationsLink.tsx';
 import { SyncBadge } from '../outbox/SyncBadge.tsx';
-import { useSyncStatus, useUnsentCount } from '../outbox/use-outbox.ts';
+import { useSyncStatus } from '../outbox/use-outbox.ts';
 import { RecordedDataPanel } from '../privacy/PrivacyNotice.tsx';
 import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
+import { SignOutButton } from './SignOutButton.tsx';
 
 function SyncPanel() {
   const t = useTranslate();
@@ -33,22 +33,6 @@ function SyncPanel() {
       <Button icon="sync" label={t('guard.sync.syncNow')} isBusy={isSyncing} onPress={syncNow} />
     </Panel>
   );
-}
-
-function SignOutButton() {
-  const t = useTranslate();
-  const requestConfirmation = useConfirm();
-  const sessionManager = useSessionManager();
-  const unsentCount = useUnsentCount();
-  const [signOut, isBusy] = useAction(async () => {
-    const confirmation = {
-      title: t('guard.signOut.title', { count: unsentCount }),
-      message: t('guard.signOut.message'),
-      confirmLabel: t('guard.signOut.confirm'),
-    };
-    if (unsentCount === 0 || (await requestConfirmation(confirmation))) await sessionManager.signOut();
-  });
-  return <Button icon="logout" label={t('auth.signOut')} isBusy={isBusy} onPress={signOut} />;
 }
 
 export function SettingsScreen() {

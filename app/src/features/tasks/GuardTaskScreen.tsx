@@ -6,9 +6,10 @@ import { ScreenBody, useScreenTitle } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { useLocalRows } from '../outbox/use-guard-client.ts';
 import { LocalPhotos } from '../photos/LocalPhotos.tsx';
-import { useLocalTasks } from './use-local-tasks.ts';
 import { OpenTaskForm } from './OpenTaskForm.tsx';
-import { TaskDescription, TaskResultPanel } from './TaskParts.tsx';
+import { TaskDescription } from './TaskDescription.tsx';
+import { TaskResultPanel } from './TaskResultPanel.tsx';
+import { useLocalTasks } from './use-local-tasks.ts';
 
 /** The phone keeps a photo only until the server has it. */
 function ResultPhoto({ photoKey }: { photoKey: string }) {
@@ -28,7 +29,11 @@ export function GuardTaskScreen() {
   useScreenTitle(t('tasks.task'));
 
   if (task === undefined) {
-    return <EmptyState icon="clipboard-off-outline" title={t('tasks.missing')} hint={t('tasks.missingHint')} />;
+    return (
+      <ScreenBody>
+        <EmptyState icon="clipboard-off-outline" title={t('tasks.missing')} hint={t('tasks.missingHint')} />
+      </ScreenBody>
+    );
   }
   if (task.status === 'assigned') return <OpenTaskForm key={task.id} task={task} />;
   return (

@@ -6,15 +6,15 @@ import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
+import { TaskCard } from './TaskCard.tsx';
 import { type LocalTask, useLocalTasks } from './use-local-tasks.ts';
-import { TaskCard } from './TaskParts.tsx';
 
 function TaskGroup({ title, tasks }: { title: string; tasks: LocalTask[] }) {
   if (tasks.length === 0) return null;
   return (
     <Panel title={title} isFlush>
       {tasks.map((task) => (
-        <RowFrame key={task.id} onPress={() => router.push(`/guard/tasks/${task.id}`)}>
+        <RowFrame key={task.id} onPress={() => router.navigate(`/guard/tasks/${task.id}`)}>
           <Column fill gap="xs">
             <TaskCard task={task} subtitle={task.siteName} />
           </Column>

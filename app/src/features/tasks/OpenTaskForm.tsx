@@ -13,8 +13,8 @@ import { Row } from '../../ui/Layout.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useLocationWatch } from '../location/use-location-watch.ts';
 import { PhotoInput } from '../photos/PhotoInput.tsx';
+import { TaskDescription } from './TaskDescription.tsx';
 import type { LocalTask } from './use-local-tasks.ts';
-import { TaskDescription } from './TaskParts.tsx';
 import { useTaskActions } from './use-task-actions.ts';
 
 const CompletionFormSchema = v.object({ note: TextSchema, photoIds: v.array(v.string()) });

@@ -13,8 +13,9 @@ import { ScreenBody } from '../../ui/Screen.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import { StoredPhotos } from '../photos/StoredPhotos.tsx';
+import { TaskDescription } from './TaskDescription.tsx';
 import { TaskForm } from './TaskForm.tsx';
-import { TaskDescription, TaskResultPanel } from './TaskParts.tsx';
+import { TaskResultPanel } from './TaskResultPanel.tsx';
 
 function DeleteTaskButton({ task }: { task: Task }) {
   const t = useTranslate();
@@ -50,9 +51,7 @@ export function TaskDetail({ task }: { task: Task }) {
   if (mode === 'edit') return <TaskForm editedTask={task} onSaved={() => setMode('view')} onCancel={cancelForm} />;
   if (mode === 'copy') {
     const { siteId, title, detail } = task;
-    return (
-      <TaskForm initialValues={{ siteId, title, detail }} onSaved={({ id }) => openRecord(id)} onCancel={cancelForm} />
-    );
+    return <TaskForm initialValues={{ siteId, title, detail }} onSaved={openRecord} onCancel={cancelForm} />;
   }
   return (
     <ScreenBody>

@@ -1,51 +1,47 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { SiteSchema } from '@patrol/domain/schemas/sites';
-import { type Task, type TaskInput, TaskInputSchema, TaskSchema } from '@patrol/domain/schemas/tasks';
-import { useState } from 'react';
+import { type Task, type TaskInput, TaskInputSchema } from '@patrol/domain/schemas/tasks';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useApi, useApiQuery } from '../../queries/use-queries.ts';
+import { useApiQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
-import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
 import { InstantInput } from '../../ui/inputs/InstantInput.tsx';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
+import { getApiPath, TASKS } from '../records/collections.ts';
+import { useRecordEditor } from '../records/use-record-editor.ts';
 import { AssigneeInput } from './AssigneeInput.tsx';
 
 interface TaskFormProps {
   /** Without it, the form creates a task. */
   editedTask?: Task;
   initialValues?: Partial<TaskInput>;
-  onSaved(task: Task): void;
+  onSaved(taskId: string): void;
   onCancel?(): void;
 }
 
 const DEFAULT_DUE_MINUTES = 60;
 
-export function TaskForm({ editedTask, initialValues = editedTask, onSaved, onCancel }: TaskFormProps) {
+export function TaskForm({ editedTask, initialValues, onSaved, onCancel }: TaskFormProps) {
   const t = useTranslate();
-  const api = useApi();
   const showToast = useToast();
   const { clock } = useAdapters();
-  // A refetch must not advance the version, or a stale edit would overwrite a newer one.
-  const [version] = useState(editedTask?.version);
-  const form = useSchemaForm({
+  const isEditing = editedTask !== undefined;
+  const form = useRecordEditor({
+    path: getApiPath(TASKS, editedTask?.id),
     schema: TaskInputSchema,
-    defaultValues: { title: '', detail: '', dueAt: null, ...initialValues },
-    async onSubmit(values) {
-      const task = await (editedTask
-        ? api.patch(`/tasks/${editedTask.id}`, TaskSchema, { ...values, version })
-        : api.post('/tasks', TaskSchema, values));
-      showToast(editedTask ? t('common.saved') : t('tasks.assignedTo', { name: task.assigneeName }));
-      onSaved(task);
+    record: editedTask,
+    newValues: { title: '', detail: '', dueAt: null, ...initialValues },
+    onSaved({ id }) {
+      showToast(t(isEditing ? 'common.saved' : 'tasks.assigned'));
+      onSaved(id);
     },
   });
   const { siteId, dueAt } = form.values;
   const { data: site } = useApiQuery(siteId ? `/sites/${siteId}` : null, SiteSchema);
-  const isEditing = editedTask !== undefined;
 
   function setHasDueTime(hasDueTime: boolean) {
     form.setFieldValue('dueAt', hasDueTime ? addMinutes(clock.getNow(), DEFAULT_DUE_MINUTES) : null);

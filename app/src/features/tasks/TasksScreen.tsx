@@ -11,9 +11,10 @@ import { RecordList } from '../../ui/RecordList.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { TASKS } from '../records/collections.ts';
 import { RecordLoader } from '../records/RecordLoader.tsx';
+import { TaskCard } from './TaskCard.tsx';
 import { TaskDetail } from './TaskDetail.tsx';
 import { TaskForm } from './TaskForm.tsx';
-import { TaskCard, TaskStatusChips } from './TaskParts.tsx';
+import { TaskStatusChips } from './TaskStatusChips.tsx';
 
 const FILTER_NAMES = ['siteId', 'status'] as const;
 
@@ -65,7 +66,7 @@ function TaskList() {
 function NewTaskForm() {
   const { openRecord } = useRecordNavigation('/tasks');
   const { filters } = useUrlFilters('siteId');
-  return <TaskForm initialValues={filters} onSaved={({ id }) => openRecord(id)} />;
+  return <TaskForm initialValues={filters} onSaved={openRecord} />;
 }
 
 export function TasksScreen() {

@@ -11,7 +11,7 @@ export interface TaskDraft {
   photoIds: string[];
 }
 
-export type LocalTask = Task & { isResultQueued: boolean; isDeleted: boolean };
+export type LocalTask = Task & { isResultUnsent: boolean; isDeleted: boolean };
 
 /** Keyed by task id. */
 export const taskDraftTable = defineTable<TaskDraft>('taskDrafts');
@@ -28,7 +28,7 @@ export function useLocalTasks(): LocalTask[] {
     return {
       ...task,
       ...(result && getTaskResult(result)),
-      isResultQueued: result !== undefined && isUnsent(result),
+      isResultUnsent: result !== undefined && isUnsent(result),
       isDeleted: deletedTasks.includes(task),
     };
   });

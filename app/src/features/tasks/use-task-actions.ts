@@ -63,9 +63,15 @@ export function useTaskActions(task: Task) {
   }
 
   async function declineTask({ reason }: { reason: string }): Promise<void> {
-    await enqueueFieldAction('declineTask', { ...target, occurredAt: clock.getNow(), reason });
+    const { photoIds } = getDraft();
+    await enqueueFieldAction(
+      'declineTask',
+      { ...target, occurredAt: clock.getNow(), reason },
+      { otherChanges: [taskDraftTable.deleteRow(task.id)] },
+    );
     showToast(t('tasks.markedDeclined'));
-    await discardDraft();
+    navigateBack('/guard/tasks');
+    await deletePhotos(store, photoStorage, photoIds);
   }
 
   return { getDraft, saveDraft, discardDraft, completeTask, declineTask };

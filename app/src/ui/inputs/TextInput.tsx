@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -8,7 +8,10 @@ import {
 import { FONTS, SPACING, useAppTheme } from '../theme.ts';
 import { FieldFrame, type FieldProps, useInputBoxStyle } from './FieldFrame.tsx';
 
+export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
+
 export interface TextInputProps extends FieldProps, Omit<NativeTextInputProps, 'value' | 'onChange' | 'onChangeText'> {
+  ref?: Ref<TextInputHandle>;
   value: string | null | undefined;
   onChange(text: string): void;
   /** Shown inside the box, after the text. */

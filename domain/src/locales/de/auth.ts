@@ -6,6 +6,8 @@ export const auth: typeof english = {
   tagline: 'Jeder Kontrollpunkt belegt, mit oder ohne Empfang.',
   email: 'E-Mail',
   password: 'Passwort',
+  showPassword: 'Passwort anzeigen',
+  hidePassword: 'Passwort verbergen',
   newPassword: 'Neues Passwort',
   passwordHint: 'Mindestens 10 Zeichen.',
   forgotPassword: 'Passwort vergessen?',

@@ -17,8 +17,6 @@ export const events: typeof english = {
     saved: 'Meldung gespeichert',
     urgentHint: 'Die Leitstelle wird alarmiert, sobald die Meldung gesendet ist.',
     own: 'Ihre Meldungen',
-    waiting: 'Noch nicht gesendet',
-    sent: 'Gesendet',
   },
   draft: {
     title: 'Unfertige Meldungen',

@@ -11,10 +11,6 @@ export const media: typeof english = {
   previous: 'Voriges Foto',
   next: 'Nächstes Foto',
   uploading: 'Wird noch übertragen',
-  camera: {
-    undetermined: 'Für Fotos wird die Kamera benötigt',
-    undeterminedHint: 'Ein Foto geht nur an Ihre Leitstelle und nicht in die Galerie dieses Telefons.',
-  },
   rejectedHint: 'Der Eintrag wurde gesendet, aber dieses Foto liegt nur auf diesem Telefon.',
   removeTitle: 'Dieses Foto löschen?',
   removeMessage: 'Die Leitstelle hat keine Kopie davon.',

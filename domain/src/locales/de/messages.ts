@@ -5,7 +5,6 @@ export const messages: typeof english = {
   message: 'Nachricht',
   placeholder: 'Nachricht schreiben',
   send: 'Senden',
-  state: { queued: 'Noch nicht gesendet', sent: 'Gesendet', read: 'Gelesen', rejected: 'Nicht angenommen' },
   showOlder: 'Frühere Nachrichten anzeigen',
   emptyThread: 'Noch keine Nachrichten in dieser Schicht',
   guardEmptyHint: 'Schreiben Sie der Leitstelle. Ohne Empfang wird Ihre Nachricht später gesendet.',

@@ -118,11 +118,11 @@ export const safety: typeof english = {
   briefing: {
     title: 'Objektinfo',
     instructions: 'Dienstanweisung',
-    instructionsAndContacts: 'Dienstanweisung und Kontakte',
+    instructionsAndContacts: 'Anweisung und Kontakte',
     contacts: 'Kontakte',
     emergencyNumber: 'Notrufnummer',
     handover: 'Übergabe von {{name}}',
-    unconfirmed: 'Neu: lesen und bestätigen',
+    unconfirmed: 'Neu: bitte lesen',
     confirmed: 'Bestätigt',
     confirm: 'Ich habe das gelesen',
     none: 'Für dieses Objekt gibt es nichts zu lesen',

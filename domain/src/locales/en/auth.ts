@@ -4,6 +4,8 @@ export const auth = {
   tagline: 'Every checkpoint on record, with or without signal.',
   email: 'Email',
   password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
   newPassword: 'New password',
   passwordHint: 'At least 10 characters.',
   forgotPassword: 'Forgot your password?',

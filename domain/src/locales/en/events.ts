@@ -15,8 +15,6 @@ export const events = {
     saved: 'Report saved',
     urgentHint: 'The control room is alerted as soon as this is sent.',
     own: 'Your reports',
-    waiting: 'Waiting to send',
-    sent: 'Sent',
   },
   draft: {
     title: 'Unfinished reports',

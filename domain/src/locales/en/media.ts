@@ -9,10 +9,6 @@ export const media = {
   previous: 'Previous photo',
   next: 'Next photo',
   uploading: 'Still uploading',
-  camera: {
-    undetermined: 'Photos need the camera',
-    undeterminedHint: 'A photo goes only to your control room, and not into this phone’s gallery.',
-  },
   rejectedHint: 'The record was sent, but this photo is only on this phone.',
   removeTitle: 'Delete this photo?',
   removeMessage: 'The control room has no copy of it.',

@@ -3,7 +3,6 @@ export const messages = {
   message: 'Message',
   placeholder: 'Write a message',
   send: 'Send',
-  state: { queued: 'Waiting to send', sent: 'Sent', read: 'Read', rejected: 'Not accepted' },
   showOlder: 'Show earlier messages',
   emptyThread: 'No messages in this shift yet',
   guardEmptyHint: 'Write to the control room. Without signal, your message is sent later.',

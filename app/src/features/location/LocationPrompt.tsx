@@ -1,11 +1,10 @@
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { useLocationWatch } from './use-location-watch.ts';
+import type { LocationPermission } from './use-location-watch.ts';
 
-/** Like useLocationWatch, and asks for the permission if it is missing. */
-export function LocationWatch() {
+/** Asks for the permission that useLocationWatch returned. It renders nothing once that is granted. */
+export function LocationPrompt({ permission: { status, action } }: { permission: LocationPermission }) {
   const t = useTranslate();
-  const { status, action } = useLocationWatch();
   if (status === null || status === 'granted') return null;
   return (
     <Banner

@@ -1,20 +1,15 @@
-import type { Shift } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { Panel } from '../../ui/Panel.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { hasInstructions, useBriefing } from './use-briefing.ts';
+import { type Briefing, hasInstructions } from './use-briefing.ts';
 
-export function SiteBriefing({ shift: { siteId } }: { shift: Shift }) {
+export function BriefingRows({ briefing: { site, handovers, needsConfirmation } }: { briefing: Briefing }) {
   const t = useTranslate();
-  const briefing = useBriefing(siteId);
-  if (briefing === null) return null;
-  const { site, handovers, needsConfirmation } = briefing;
-  const openBriefing = () => router.push({ pathname: '/guard/briefing', params: { siteId } });
+  const openBriefing = () => router.navigate({ pathname: '/guard/briefing', params: { siteId: site.id } });
   return (
-    <Panel isFlush>
+    <>
       {handovers.map(({ shiftId, guardName, note }) => (
         <ListRow
           key={shiftId}
@@ -22,7 +17,7 @@ export function SiteBriefing({ shift: { siteId } }: { shift: Shift }) {
           title={t('safety.briefing.handover', { name: guardName })}
           onPress={openBriefing}
         >
-          <Text color="muted" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={2}>
             {note}
           </Text>
         </ListRow>
@@ -38,6 +33,6 @@ export function SiteBriefing({ shift: { siteId } }: { shift: Shift }) {
           )}
         </ListRow>
       )}
-    </Panel>
+    </>
   );
 }
