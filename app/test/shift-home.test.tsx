@@ -88,6 +88,15 @@ test('after the planned end, End is the primary action and scanning stays availa
   expect(buttons.map((button) => button.props.accessibilityLabel)).toEqual(['Scan checkpoints', 'End shift']);
 });
 
+test('ending a shift early names its planned end', async () => {
+  backend.server.clock.setTime('2027-02-01T21:00:00Z');
+  await launchOnDuty(backend);
+
+  await pressButton('End shift');
+
+  expect(await screen.findByText(/^Your shift is planned until 06:00/)).toBeOnTheScreen();
+});
+
 test('signing out on duty asks for a confirmation', async () => {
   await launchOnDuty(backend);
   await openTab('Settings');

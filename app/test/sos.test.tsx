@@ -104,7 +104,7 @@ test('a dialog that an SOS interrupted returns with its text', async () => {
   });
   await pressButton('Start shift');
   await fillField('Reason', 'Flat tyre');
-  await holdSosButtonInModal(phone, 'You are more than an hour late');
+  await holdSosButtonInModal(phone, 'More than an hour late');
   await screen.findByText(RECEIVED_TEXT);
 
   await act(() => router.back());

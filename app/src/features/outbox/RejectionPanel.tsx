@@ -1,9 +1,10 @@
 import { describeErrorCode } from '@patrol/domain/locales/describe';
 import type { PropsWithChildren } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useGuardClient } from './use-guard-client.ts';
 
@@ -31,8 +32,8 @@ export function RejectionPanel({
   });
   return (
     <Panel title={title}>
-      {children}
-      <Text color="danger">{describeErrorCode(t, errorCode ?? '')}</Text>
+      <Column gap="xs">{children}</Column>
+      <Banner tone="danger" message={describeErrorCode(t, errorCode ?? '')} />
       <ButtonRow justify="flex-end">
         <Button label={t('common.remove')} onPress={onRemove} />
         <Button label={t('guard.rejected.sendAgain')} icon="refresh" onPress={retrySending} />

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import * as v from 'valibot';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { AppError } from '../../app-error.ts';
-import { useTranslate } from '../../i18n/use-translate.ts';
+import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
@@ -23,11 +23,14 @@ const EndFormSchema = v.object({ handoverNote: TextSchema });
 
 function EndShiftForm({ shift }: { shift: Shift }) {
   const t = useTranslate();
+  const { formatTime } = useFormatter();
   const showToast = useToast();
   const { clock } = useAdapters();
   const client = useGuardClient();
   const draftCount = useOpenDraftCount();
-  const { expectedCount, missedCount } = getShiftSummary({ ...useShiftProgress(shift), status: 'ended' }, useNow());
+  const now = useNow();
+  const shiftProgress = useShiftProgress(shift);
+  const { expectedCount, missedCount } = getShiftSummary({ ...shiftProgress, status: 'ended' }, now);
   useLocationWatch();
 
   const form = useSchemaForm({
@@ -48,6 +51,9 @@ function EndShiftForm({ shift }: { shift: Shift }) {
   return (
     <FormBody form={form} submitLabel={t('guard.end.confirm')} isLarge>
       <Text variant="title">{shift.siteName}</Text>
+      {now < shift.plannedEnd && (
+        <Text>{t('guard.end.early', { time: formatTime(shift.plannedEnd, shift.timezone) })}</Text>
+      )}
       {missedCount > 0 && (
         <Banner tone="warning" message={t('guard.end.unscanned', { count: missedCount, total: expectedCount })} />
       )}

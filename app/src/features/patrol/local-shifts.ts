@@ -44,8 +44,10 @@ export function canStartShift(shift: Shift, now: Instant): boolean {
 }
 
 export function addLocalProgress(shift: Shift, cachedPasses: CachedPass[], entries: OutboxEntry[]): LocalShift {
-  const queuedPasses = selectOperations(entries, 'createPass').map(({ payload }) => ({ ...payload, flags: [] }));
-  const passes = [...cachedPasses, ...queuedPasses].filter(({ shiftId }) => shiftId === shift.id);
+  const queuedPasses = selectOperations(entries, 'createPass')
+    .filter(({ payload }) => payload.shiftId === shift.id)
+    .map(({ payload }) => ({ ...payload, flags: [] }));
+  const passes = [...cachedPasses.filter(({ shiftId }) => shiftId === shift.id), ...queuedPasses];
   return { ...shift, ...computeProgress(shift, passes) };
 }
 

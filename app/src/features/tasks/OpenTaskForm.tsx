@@ -30,7 +30,13 @@ function DeclineDialog({ task, onClose }: { task: LocalTask; onClose(): void }) 
   });
   return (
     <FormDialog title={t('tasks.declineTitle')} form={form} submitLabel={t('tasks.declineConfirm')} onClose={onClose}>
-      <TextInput label={t('common.reason')} multiline autoFocus {...form.bindField('reason')} />
+      <TextInput
+        label={t('common.reason')}
+        hint={t('tasks.declineHint')}
+        multiline
+        autoFocus
+        {...form.bindField('reason')}
+      />
     </FormDialog>
   );
 }

@@ -17,14 +17,15 @@ export const guard: typeof english = {
   start: {
     action: 'Schicht beginnen',
     opensAt: 'Beginn möglich ab {{day}}, {{time}}.',
-    lateTitle: 'Sie sind mehr als eine Stunde zu spät',
+    lateTitle: 'Über eine Stunde zu spät',
     lateHint: 'Die Einsatzleitung sieht das bei der Schicht.',
-    confirmLate: 'Jetzt beginnen',
+    confirmLate: 'Beginnen',
   },
   end: {
     title: 'Schicht beenden',
     confirm: 'Schicht jetzt beenden',
     done: 'Schicht beendet',
+    early: 'Ihre Schicht ist bis {{time}} geplant. Eine beendete Schicht lässt sich nicht fortsetzen.',
     unscanned_one: '{{count}} von {{total}} Scans fehlt und zählt als versäumt.',
     unscanned_other: '{{count}} von {{total}} Scans fehlen und zählen als versäumt.',
     allScanned: 'Alle Kontrollpunkte wurden gescannt.',

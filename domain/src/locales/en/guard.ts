@@ -15,7 +15,7 @@ export const guard = {
   start: {
     action: 'Start shift',
     opensAt: 'You can start from {{day}}, {{time}}.',
-    lateTitle: 'You are more than an hour late',
+    lateTitle: 'More than an hour late',
     lateHint: 'Your supervisor sees this with the shift.',
     confirmLate: 'Start now',
   },
@@ -23,6 +23,7 @@ export const guard = {
     title: 'End shift',
     confirm: 'End shift now',
     done: 'Shift ended',
+    early: 'Your shift is planned until {{time}}. Once ended, it cannot be continued.',
     unscanned_one: '{{count}} of {{total}} scans is not done and will count as missed.',
     unscanned_other: '{{count}} of {{total}} scans are not done and will count as missed.',
     allScanned: 'Every checkpoint was scanned.',
