@@ -1,5 +1,6 @@
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
+import { WORKER_COUNT } from '../test/support/worker-count.ts';
 
 /** Dependencies that are published only as ES modules, which Jest has to transform. */
 const ESM_PACKAGES = [
@@ -29,6 +30,8 @@ function createProject({ watchPlugins: _watchPlugins, passWithNoTests: _passWith
 
 export default {
   projects: [iosPreset, androidPreset].map(createProject),
-  testTimeout: 120_000,
+  maxWorkers: WORKER_COUNT,
+  // With an empty cache, a file's first test also transforms the whole app.
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1GB',
 };

@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { buildEmptyValues, draftTable, saveDraft, submitDraft } from '../app/src/features/events/drafts.ts';
 import { photoUploadTable, removeRejectedEntry } from '../app/src/sync/photo-uploads.ts';
 import { JPEG_BYTES } from '../app/test/fakes/jpeg.ts';
+import { dropResponse } from '../app/test/fakes/network.ts';
 import { buildEvent } from '../server/test/support/operations.ts';
 import { registerPushDevice } from '../server/test/support/push.ts';
 import { setUpServer } from '../server/test/support/set-up-server.ts';
@@ -32,11 +33,6 @@ async function startReport({ photos = [JPEG_BYTES], ...draftOverrides } = {}) {
         request.options.method === 'PUT' ? interceptor(request) : request.forwardRequest(),
       ),
   };
-}
-
-async function dropResponse({ forwardRequest }) {
-  await forwardRequest();
-  throw new TypeError('Network request failed');
 }
 
 test('scenario 1: after lost responses there is one record each, one push and an empty outbox', async () => {

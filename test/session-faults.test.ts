@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { dropResponse } from '../app/test/fakes/network.ts';
 import { createUser, SITE_COORDINATES } from '../server/test/support/agency.ts';
 import { setUpServer } from '../server/test/support/set-up-server.ts';
 import { startPatrol } from './support/patrol.ts';
@@ -44,9 +45,7 @@ test('scenario 16: a cold start offline with an expired access token can scan', 
 
 test('scenario 17: a refresh whose response was lost is repeated 30 min later', async () => {
   const { app, device, checkpoints, getPasses } = await startPatrol(server);
-  device.network.interceptRequests(({ forwardRequest }) =>
-    forwardRequest().then(() => Promise.reject(new TypeError('lost'))),
-  );
+  device.network.interceptRequests(dropResponse);
   await app.restartApp();
   server.clock.advanceMinutes(30);
   device.network.interceptRequests(null);

@@ -18,7 +18,7 @@ async function fetchBuffered(url: string, options: RequestInit) {
 }
 
 /** A phone that runs the app's real session, store and sync code. Only its storage outlives a restart. */
-export function createPhone(serverUrl: string, time: VirtualTime, incrementCount: (name: string) => void) {
+export function createPhone(serverUrl: string, time: VirtualTime) {
   const sessionStorage = createFakeSessionStorage();
   let launchCount = 0;
   const phone = {
@@ -45,7 +45,6 @@ export function createPhone(serverUrl: string, time: VirtualTime, incrementCount
   async function sendWithFault(url: string, options: RequestInit, startTimer: VirtualTime['startTimer']) {
     const fault = phone.isOffline ? 'lostRequest' : phone.requestFaults.shift();
     const forwardRequest = () => time.trackRequest(fetchBuffered(url, options));
-    incrementCount(`request ${fault ?? 'withoutFault'}`);
     if (!fault) return forwardRequest();
     const waitSeconds = (seconds: number) => new Promise<void>((resolve) => startTimer(resolve, seconds * 1000));
     return REQUEST_FAULTS[fault]({ forwardRequest, waitSeconds, restartApp });

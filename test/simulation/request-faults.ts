@@ -1,3 +1,5 @@
+import { dropResponse } from '../../app/test/fakes/network.ts';
+
 interface FaultContext {
   /** Sends the request to the real server. */
   forwardRequest(): Promise<Response>;
@@ -5,14 +7,10 @@ interface FaultContext {
   restartApp(): void;
 }
 
-function failConnection(): never {
-  throw new TypeError('Network request failed');
-}
-
 /** What can happen to one request. The app's timeout is 10 s, and its first retry follows 5 s later. */
 export const REQUEST_FAULTS: Record<string, (context: FaultContext) => Promise<Response>> = {
-  lostRequest: async () => failConnection(),
-  lostResponse: ({ forwardRequest }) => forwardRequest().then(failConnection),
+  lostRequest: () => Promise.reject(new TypeError('Network request failed')),
+  lostResponse: dropResponse,
   concurrentDuplicate: async ({ forwardRequest }) => (await Promise.all([forwardRequest(), forwardRequest()]))[1],
   captivePortal: async () => new Response('<html>Accept the terms</html>'),
   proxyLogin: async () => new Response('<html>Sign in to the proxy</html>', { status: 401 }),

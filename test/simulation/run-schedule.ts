@@ -32,10 +32,10 @@ async function planShifts({ server, agency: { admin, site, route, guards } }) {
   return Array.fromAsync(guards, ({ id }) => admin.post('/shifts', { ...plan, guardId: id }));
 }
 
-async function startRun({ server, agency, incrementCount }) {
+async function startRun({ server, agency }) {
   const shifts = await planShifts({ server, agency });
   const time = createVirtualTime(server.clock);
-  const phones = Array.from({ length: PHONE_COUNT }, () => createPhone(server.url, time, incrementCount));
+  const phones = Array.from({ length: PHONE_COUNT }, () => createPhone(server.url, time));
   await Promise.all(phones.map((phone, index) => switchGuard(phone, agency.guards[index])));
   await time.waitUntilIdle();
   return { server, agency, shifts, time, phones, confirmedRecords: [] };
@@ -68,6 +68,7 @@ async function signInOutboxOwners({ agency, time }, phone) {
   }
 }
 
+/** Returns the records that the phones confirmed. */
 export async function runSchedule(simulation, { steps, requestFaults }) {
   const run = await startRun(simulation);
   for (const [index, phone] of run.phones.entries()) phone.requestFaults = [...requestFaults[index]];
@@ -84,9 +85,5 @@ export async function runSchedule(simulation, { steps, requestFaults }) {
   await expectSummariesAgree(run);
 
   for (const phone of run.phones) phone.sqlite.connection.close();
-  for (const { type } of steps) simulation.incrementCount(`step ${type}`);
-  for (const { type, imageIndexes } of run.confirmedRecords) {
-    simulation.incrementCount(`confirmed ${type}`);
-    simulation.incrementCount('confirmed photo', imageIndexes.length);
-  }
+  return run.confirmedRecords;
 }

@@ -17,7 +17,7 @@ export function useLanguage(): Language {
 /** A `t` whose keys the compiler checks. */
 export function useTranslate(): Translate {
   const { i18n } = useTranslation();
-  const language = i18n.language as Language;
+  const language = useLanguage();
   return useMemo(() => createTranslator(i18n, language), [i18n, language]);
 }
 

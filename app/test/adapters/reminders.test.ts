@@ -1,3 +1,4 @@
+import { addSeconds } from '@patrol/domain/rules/time';
 import * as Notifications from 'expo-notifications';
 import { reminders } from '../../src/adapters/native/reminders.ts';
 
@@ -16,8 +17,12 @@ jest.mock('expo-notifications', () => {
   };
 });
 
-function buildReminder(title, at = '2999-01-01T00:00:00.000Z') {
-  return { shiftId: 'shift-id', at, title, body: 'Body' };
+const NOW = '2027-02-01T17:00:00.000Z';
+
+jest.spyOn(Date, 'now').mockReturnValue(Date.parse(NOW));
+
+function buildReminder(title, leadSeconds = 3600) {
+  return { shiftId: 'shift-id', at: addSeconds(NOW, leadSeconds), title, body: 'Body' };
 }
 
 function replaceReminders(...titles) {
@@ -67,10 +72,16 @@ test('a reminder is scheduled again once exact alarms are permitted', async () =
   expect(await getPendingTitles()).toEqual(['First']);
 });
 
-test('a reminder in the past is skipped', async () => {
-  await reminders.replaceReminders([buildReminder('Past', '2020-01-01T00:00:00.000Z')], 'Reminders');
+test.each([-60, 0.5, 2])('a reminder with a lead time of %d s is skipped', async (leadSeconds) => {
+  await reminders.replaceReminders([buildReminder('First', leadSeconds)], 'Reminders');
 
   expect(await getPendingTitles()).toEqual([]);
+});
+
+test('a reminder with a lead time of just over 2 s is scheduled', async () => {
+  await reminders.replaceReminders([buildReminder('First', 2.1)], 'Reminders');
+
+  expect(await getPendingTitles()).toEqual(['First']);
 });
 
 test('a reminder that failed is scheduled by the next replacement', async () => {

@@ -14,9 +14,10 @@ export function createFakeLocationProvider(getNow: GetNow) {
       if (location !== null) onFix(buildFix());
       return () => void listeners.delete(onFix);
     },
-    setLocation(values: Partial<LocationFix>) {
+    /** Null stops the fixes. */
+    setLocation(values: Partial<LocationFix> | null) {
       location = values;
-      for (const listener of listeners) listener(buildFix());
+      if (location !== null) for (const listener of listeners) listener(buildFix());
     },
     isWatched: () => listeners.size > 0,
   };

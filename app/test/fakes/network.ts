@@ -5,6 +5,12 @@ type Interceptor = (request: {
   forwardRequest(): Promise<Response>;
 }) => Promise<Response>;
 
+/** An interceptor: the server handles the request, and its response never arrives. */
+export async function dropResponse({ forwardRequest }: { forwardRequest(): Promise<Response> }): Promise<Response> {
+  await forwardRequest();
+  throw new TypeError('Network request failed');
+}
+
 /** A fetch that reaches the real server unless a fault is injected, with its connectivity events. */
 export function createFakeNetwork(realFetch: Fetch) {
   const reconnectListeners = new Set<() => void>();
