@@ -10,8 +10,7 @@ async function createRosterAgency() {
   const rosterSupport = await globalThis.nodeRealm.importServerSupport('roster.ts');
   const agency = await rosterSupport.createRosterAgency(backend.server);
   const openScreen = (url) => launchAppAs(backend, agency.supervisor, url);
-  const listWeek = async (week) =>
-    (await agency.admin.get(`/roster?week=${week}`)).shifts.map(rosterSupport.formatTimes);
+  const listWeek = async (week) => (await agency.listWeekShifts(week)).map(rosterSupport.formatTimes);
   return { ...agency, openScreen, listWeek };
 }
 
@@ -39,6 +38,16 @@ test('a day with an unassigned shift is marked and leads to that shift', async (
 
   expect(await screen.findByText('08:00–16:00')).toBeOnTheScreen();
   expect(screen.getByText('Unassigned')).toBeOnTheScreen();
+});
+
+test('the view by guard leads to the unassigned shifts that it leaves out', async () => {
+  const { createShift, openScreen } = await createRosterAgency();
+  for (const hour of [10, 11, 12, 13]) await createShift({ plannedStart: `2027-03-02T${hour}:00:00Z`, guardId: null });
+  await openScreen('/roster?date=2027-03-02&view=guard');
+
+  await pressButton('1 more');
+
+  expect(await screen.findByText('14:00–22:00')).toBeOnTheScreen();
 });
 
 test('an end before the start plans a shift that ends the next day', async () => {

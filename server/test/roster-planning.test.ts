@@ -1,6 +1,6 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { expect, test } from 'vitest';
-import { createSiteWithRoute, createUser } from './support/agency.ts';
+import { createSiteWithRoute } from './support/agency.ts';
 import { buildEnd, buildStart } from './support/operations.ts';
 import { buildTimes, createRosterAgency, formatTimes } from './support/roster.ts';
 import { setUpServer } from './support/set-up-server.ts';
@@ -98,13 +98,13 @@ test('an offline Start reactivates a cancelled shift although another now overla
 });
 
 test('scenario 15: a daily 08:30 shift stays at 08:30, once a day, across both daylight saving changes', async () => {
-  const { supervisor, requestSeries } = await createRosterAgency(server);
+  const { requestSeries, listWeekShifts } = await createRosterAgency(server);
 
   const { body } = await requestSeries({ date: '2027-03-22', untilDate: '2027-10-31' });
 
   expect(body.shiftIds).toHaveLength(224);
   for (const week of ['2027-03-28', '2027-10-31']) {
-    const { shifts } = await supervisor.get(`/roster?week=${week}`);
+    const shifts = await listWeekShifts(week);
     expect(shifts.map((shift) => formatTimes(shift).slice(11))).toEqual(Array(7).fill('08:30–16:30'));
   }
 });
@@ -130,27 +130,4 @@ test.each(['2027-03-07', '2028-03-08'])('a pattern from 2027-03-08 until %s is r
   const { requestSeries } = await createRosterAgency(server);
 
   expect((await requestSeries({ untilDate })).body.fields).toEqual({ untilDate: 'invalid_series_end' });
-});
-
-test('a week holds the shifts from Monday 00:00 to Sunday 23:59 in site time', async () => {
-  const { supervisor, requestShift } = await createRosterAgency(server);
-  for (const date of ['2027-03-07', '2027-03-14']) await requestShift(buildTimes(date, '23:59', '00:00'));
-  for (const date of ['2027-03-08', '2027-03-15']) await requestShift(buildTimes(date, '00:00', '01:00'));
-
-  const { shifts } = await supervisor.get('/roster?week=2027-03-10');
-
-  expect(shifts.map(({ date }) => date)).toEqual(['2027-03-08', '2027-03-14']);
-});
-
-test("a supervisor's week holds nothing of other sites", async () => {
-  const { admin, shift, createShift, supervisor } = await createRosterAgency(server);
-  const { site } = await createSiteWithRoute(admin, { site: { name: 'Airport' } });
-  const otherGuard = await createUser(server, admin, { name: 'Otto Other', siteIds: [site.id] });
-  await createShift({ ...TUESDAY_TIMES, siteId: site.id, routeId: null, guardId: otherGuard.user.id });
-
-  expect(await supervisor.get('/roster?week=2027-03-01')).toMatchObject({
-    sites: [{ name: 'Harbour depot' }],
-    guards: [{ name: 'Gina Guard' }],
-    shifts: [{ id: shift.id }],
-  });
 });

@@ -1,7 +1,40 @@
 import { expect } from '@playwright/test';
+import { SITE_COORDINATES } from '../../server/test/support/agency.ts';
 import { createRosterAgency } from '../../server/test/support/roster.ts';
 import { chooseFile, signIn } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
+
+/** Their names put Harbour depot on the second page. */
+async function createPageOfSites(admin) {
+  for (let index = 0; index < 20; index += 1) {
+    await admin.post('/sites', { name: `Airport ${index}`, timezone: 'Europe/Berlin', ...SITE_COORDINATES });
+  }
+}
+
+test('scrolling the week grid loads further sites', async ({ page, server }) => {
+  const { admin } = await createRosterAgency(server);
+  await createPageOfSites(admin);
+  await signIn(page, admin, '/roster?date=2027-03-01');
+  await page.getByText('Airport 0').hover();
+
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 2000);
+      return page.getByRole('button', { name: '18:00–02:00 Gina Guard' }).isVisible();
+    })
+    .toBe(true);
+});
+
+test("a day's header leads to an unassigned shift whose site has not loaded", async ({ page, server }) => {
+  const { admin, createShift } = await createRosterAgency(server);
+  await createPageOfSites(admin);
+  await createShift({ plannedStart: '2027-03-03T07:00:00Z', guardId: null });
+  await signIn(page, admin, '/roster?date=2027-03-01');
+
+  await page.getByRole('button', { name: /3 Mar 1 unassigned/ }).click();
+
+  await expect(page.getByRole('button', { name: '08:00–16:00 Unassigned' })).toBeInViewport();
+});
 
 test('an empty cell of the week grid plans a shift for its guard and day', async ({ page, server }) => {
   const { supervisor } = await createRosterAgency(server);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { WEEKDAYS } from '../rules/roster.ts';
 import { countDaysBetween } from '../rules/time.ts';
+import { BooleanParameterSchema, createPageSchema, PageQuerySchema } from './lists.ts';
 import {
   createPatchSchema,
   DateSchema,
@@ -84,12 +85,20 @@ export const OverlappingShiftSchema = v.object({
 export type OverlappingShift = v.InferOutput<typeof OverlappingShiftSchema>;
 
 export const RosterQuerySchema = v.object({
+  ...PageQuerySchema.entries,
   /** Any date of the week. */
   week: DateSchema,
+  /** Whether a row is a site or a guard. */
+  view: v.optional(v.picklist(['site', 'guard']), 'site'),
   siteId: v.optional(IdSchema),
   guardId: v.optional(IdSchema),
+  /** Keeps only the shifts without a guard. */
+  unassigned: v.optional(BooleanParameterSchema, 'false'),
+  /** Keeps only the rows that have a shift on this date. Each row still holds its whole week. */
+  date: v.optional(DateSchema),
 });
 export type RosterQuery = v.InferOutput<typeof RosterQuerySchema>;
+export type RosterView = RosterQuery['view'];
 
 const RosterShiftSchema = v.object({
   ...v.pick(ShiftDetailSchema, [
@@ -108,12 +117,19 @@ const RosterShiftSchema = v.object({
 });
 export type RosterShift = v.InferOutput<typeof RosterShiftSchema>;
 
-const NamedRecordsSchema = v.array(v.object({ id: v.string(), name: v.string() }));
+const RosterRowSchema = v.object({ id: v.string(), name: v.string(), shifts: v.array(RosterShiftSchema) });
 
-/** A week's shifts, and the sites and guards that more can be planned for. */
-export const RosterSchema = v.object({
-  sites: NamedRecordsSchema,
-  guards: NamedRecordsSchema,
-  shifts: v.array(RosterShiftSchema),
+const RosterSummarySchema = v.object({
+  shiftCount: v.number(),
+  plannedMinutes: v.number(),
+  /** The dates that have shifts without a guard, each with the earliest few of these. */
+  unassignedDays: v.array(v.object({ date: v.string(), shiftCount: v.number(), shifts: v.array(RosterShiftSchema) })),
 });
-export type Roster = v.InferOutput<typeof RosterSchema>;
+export type RosterSummary = v.InferOutput<typeof RosterSummarySchema>;
+
+export const RosterPageSchema = v.object({
+  ...createPageSchema(RosterRowSchema).entries,
+  /** Covers all pages, and is null on every page but the first. */
+  summary: v.nullable(RosterSummarySchema),
+});
+export type RosterPage = v.InferOutput<typeof RosterPageSchema>;

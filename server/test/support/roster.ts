@@ -35,6 +35,10 @@ export async function createRosterAgency(server: TestServer) {
       const { body } = await requestSeries(values);
       return Promise.all(body.shiftIds.map((id) => getShift({ id })));
     },
+    async listWeekShifts(week) {
+      const { items } = await supervisor.get(`/roster?week=${week}`);
+      return items.flatMap(({ shifts }) => shifts);
+    },
     async missShift() {
       server.clock.setTime('2027-03-01T19:01:00+01:00');
       await server.runScheduledJobs();

@@ -152,8 +152,8 @@ const WRITE_REQUESTS: Record<string, BuildRequest> = {
     return { body: { siteId: site.id, guardId: guard.user.id, ...pattern } };
   },
   'POST /shifts/{id}/cancel': async (agency) => addressRecord(await createPlannedShift(agency), {}),
-  'POST /shifts/{id}/correct': async (agency) =>
-    addressRecord(await createPlannedShift(agency), { actualStart: agency.now, reason: 'Phone was lost' }),
+  'POST /shifts/{id}/correct': ({ shift }) =>
+    addressRecord(shift, { actualStart: shift.plannedStart, reason: 'Phone was lost' }),
   'POST /users/{id}/invitation': async (agency) => addressRecord(await createRecord(agency, 'users')),
   'POST /sync': ({ now }) => ({ body: { deviceSentAt: now, operations: [] } }),
 };

@@ -1,9 +1,9 @@
 import { describeDuration } from '@patrol/domain/locales/describe';
-import type { RosterShift } from '@patrol/domain/schemas/roster';
+import type { RosterShift, RosterView } from '@patrol/domain/schemas/roster';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { Button } from '../../ui/Button.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -11,15 +11,19 @@ import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
 import { ShiftStatusChip } from '../patrol/StateChips.tsx';
-import { type RosterRow, type RosterView, sumPlannedMinutes } from './roster-rows.ts';
+import { MoreUnassignedButton } from './MoreUnassignedButton.tsx';
+import { countUnassignedShifts, type RosterRow, sumPlannedMinutes } from './roster-rows.ts';
+import { RosterList } from './RosterList.tsx';
+import { RosterToolbar } from './RosterToolbar.tsx';
 import { UNASSIGNED_APPEARANCE } from './ShiftTile.tsx';
+import type { Roster } from './use-roster.ts';
+import { useRosterFilters } from './use-roster-filters.ts';
 
-interface DayAgendaProps {
-  rows: RosterRow[];
+interface AgendaGroupProps {
+  row: RosterRow;
   view: RosterView;
   date: string;
-  toolbar: ReactElement;
-  emptyState: ReactElement;
+  unassignedCount: number;
 }
 
 function AgendaShift({ shift, view }: { shift: RosterShift; view: RosterView }) {
@@ -42,40 +46,55 @@ function AgendaShift({ shift, view }: { shift: RosterShift; view: RosterView }) 
   );
 }
 
-function AgendaGroup({ row, view, date }: { row: RosterRow } & Pick<DayAgendaProps, 'view' | 'date'>) {
+function AgendaGroup({ row, view, date, unassignedCount }: AgendaGroupProps) {
   const t = useTranslate();
   const duration = describeDuration(t, sumPlannedMinutes(row.shifts));
   const shifts = row.shifts.filter((shift) => shift.date === date);
+  const isUnassignedRow = row.id === null;
   return (
     <View style={styles.group}>
       <Panel
         isFlush
-        title={row.name ?? t('roster.unassigned')}
-        tone={row.id === null ? 'warning' : undefined}
-        action={<Text variant="caption">{t('roster.weekTotal', { duration })}</Text>}
+        title={row.name}
+        tone={isUnassignedRow ? 'warning' : undefined}
+        action={!isUnassignedRow && <Text variant="caption">{t('roster.weekTotal', { duration })}</Text>}
       >
         {shifts.map((shift) => (
           <AgendaShift key={shift.id} shift={shift} view={view} />
         ))}
+        {isUnassignedRow && <MoreUnassignedButton count={unassignedCount - shifts.length} />}
       </Panel>
     </View>
   );
 }
 
-export function DayAgenda({ rows, view, date, toolbar, emptyState }: DayAgendaProps) {
+export function DayAgenda({ roster }: { roster: Roster }) {
+  const t = useTranslate();
+  const { view, date, unassigned, setFilters } = useRosterFilters();
+  const unassignedCount = countUnassignedShifts(roster.summary, date);
+  const header = (
+    <Column padding="lg" gap="sm">
+      <RosterToolbar />
+      {view === 'site' && !unassigned && unassignedCount > 0 && (
+        <Button
+          icon={UNASSIGNED_APPEARANCE.icon}
+          label={t('roster.showUnassigned', { count: unassignedCount })}
+          onPress={() => setFilters({ unassigned: 'true' })}
+        />
+      )}
+    </Column>
+  );
   return (
-    <FlatList
-      data={rows.filter(({ shifts }) => shifts.some((shift) => shift.date === date))}
-      keyExtractor={({ id }) => String(id)}
-      renderItem={({ item }) => <AgendaGroup row={item} view={view} date={date} />}
-      ListHeaderComponent={toolbar}
-      ListEmptyComponent={emptyState}
-      keyboardShouldPersistTaps="handled"
+    <RosterList
+      roster={roster}
+      empty={{ icon: 'calendar-blank-outline', title: t('roster.noShiftsOnDay'), hint: t('roster.noShiftsOnDayHint') }}
+      renderItem={({ item }) => <AgendaGroup row={item} view={view} date={date} unassignedCount={unassignedCount} />}
+      ListHeaderComponent={header}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  group: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  group: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   description: { flexShrink: 1 },
 });

@@ -1,11 +1,9 @@
 import { getPatternDates, getWeekday, toPlannedTimes } from '@patrol/domain/rules/roster';
 import { addCalendarDays } from '@patrol/domain/rules/site-time';
-import { DateSchema } from '@patrol/domain/schemas/primitives';
 import { ShiftSeriesInputSchema, ShiftSeriesSchema, WallClockShiftSchema } from '@patrol/domain/schemas/roster';
 import { type Route, RouteSchema } from '@patrol/domain/schemas/routes';
 import { ShiftSchema } from '@patrol/domain/schemas/shifts';
 import { type Site, SiteSchema } from '@patrol/domain/schemas/sites';
-import { useLocalSearchParams } from 'expo-router';
 import * as v from 'valibot';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, useApi } from '../../queries/use-queries.ts';
@@ -23,7 +21,7 @@ import { GuardInput } from './GuardInput.tsx';
 import { NoSitesState } from './NoSitesState.tsx';
 import { ShiftTimeFields } from './ShiftTimeFields.tsx';
 import { usePlanForm } from './use-plan-form.ts';
-import { useToday } from '../../ui/use-today.ts';
+import { useRosterFilters } from './use-roster-filters.ts';
 import { WeekdayInput } from './WeekdayInput.tsx';
 
 const PlanFormSchema = v.variant('isRepeated', [
@@ -37,8 +35,7 @@ function PlanShiftForm({ sites, routes }: { sites: Site[]; routes: Route[] }) {
   const t = useTranslate();
   const api = useApi();
   const showToast = useToast();
-  const today = useToday();
-  const parameters = useLocalSearchParams<{ date?: string; siteId?: string; guardId?: string }>();
+  const parameters = useRosterFilters();
   const defaultSiteId = sites.length === 1 ? sites[0]?.id : sites.find(({ id }) => id === parameters.siteId)?.id;
   const getSiteRoutes = (siteId?: string | null) => routes.filter((route) => route.siteId === siteId);
   const findTimezone = (siteId: string) => sites.find(({ id }) => id === siteId)?.timezone;
@@ -56,7 +53,7 @@ function PlanShiftForm({ sites, routes }: { sites: Site[]; routes: Route[] }) {
       siteId: defaultSiteId,
       routeId: getSiteRoutes(defaultSiteId)[0]?.id ?? null,
       guardId: parameters.guardId ?? null,
-      date: v.is(DateSchema, parameters.date) ? parameters.date : today,
+      date: parameters.date,
       startTime: '',
       endTime: '',
       isRepeated: false,

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
+import { DateInput } from '../../ui/inputs/DateInput.tsx';
 import { CheckboxFilter, GuardFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Column } from '../../ui/Layout.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
@@ -11,7 +12,7 @@ import { ROSTER_FILTER_NAMES, useRosterFilters } from './use-roster-filters.ts';
 export function RosterToolbar() {
   const t = useTranslate();
   const isAdmin = useProfile().user.role === 'admin';
-  const { view, setFilters } = useRosterFilters();
+  const { view, date, setFilters } = useRosterFilters();
   const viewInput = (
     <Column style={styles.view}>
       <ChipInput
@@ -22,7 +23,7 @@ export function RosterToolbar() {
           { value: 'guard', label: t('roster.byGuard') },
         ]}
         value={view}
-        onChange={(value) => setFilters({ view: value })}
+        onChange={(value) => setFilters({ view: value, unassigned: null })}
       />
     </Column>
   );
@@ -32,6 +33,13 @@ export function RosterToolbar() {
       leading={viewInput}
       secondaryActions={isAdmin && <ImportButton collection="shifts" />}
     >
+      <DateInput
+        isInline
+        isLabelInside
+        label={t('roster.date')}
+        value={date}
+        onChange={(value) => setFilters({ date: value })}
+      />
       <SiteFilter />
       <GuardFilter />
       <CheckboxFilter name="unassigned" label={t('roster.unassignedOnly')} />

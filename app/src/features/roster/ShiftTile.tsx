@@ -1,4 +1,4 @@
-import type { RosterShift } from '@patrol/domain/schemas/roster';
+import type { RosterShift, RosterView } from '@patrol/domain/schemas/roster';
 import { router } from 'expo-router';
 import { Pressable, StyleSheet } from 'react-native';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
@@ -8,11 +8,10 @@ import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE, useAppTheme } from '../../ui/theme.ts';
 import { SHIFT_STATUS_APPEARANCES } from '../patrol/StateChips.tsx';
-import type { RosterView } from './roster-rows.ts';
 
 export const UNASSIGNED_APPEARANCE: StatusAppearance = { icon: 'account-alert-outline', tone: 'warning' };
 
-function StateLine({ icon, tone, label }: StatusAppearance & { label: string }) {
+export function StateLine({ icon, tone, label }: StatusAppearance & { label: string }) {
   return (
     <Row gap="xs">
       <Icon name={icon} color={tone} size={14} />

@@ -1,7 +1,7 @@
 import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
 import {
+  RosterPageSchema,
   RosterQuerySchema,
-  RosterSchema,
   ShiftCancellationSchema,
   ShiftCorrectionSchema,
   ShiftInputSchema,
@@ -17,7 +17,7 @@ import type { Api } from '../../http/api.ts';
 import { getShiftDetail } from '../shifts/queries.ts';
 import { correctShift } from './corrections.ts';
 import { cancelShift, changeShift, createSeries, createShift, deleteShift } from './service.ts';
-import { getRoster } from './week.ts';
+import { getRosterPage } from './week.ts';
 
 export function registerRosterRoutes(api: Api, context: ServerContext): void {
   const config = { roles: CONTROL_ROLES };
@@ -27,12 +27,12 @@ export function registerRosterRoutes(api: Api, context: ServerContext): void {
     {
       config,
       schema: {
-        summary: 'Get the shifts of one week, Monday to Sunday in site time',
+        summary: 'List sites or guards, each with its shifts of one week, Monday to Sunday in site time',
         querystring: RosterQuerySchema,
-        response: { 200: RosterSchema },
+        response: { 200: RosterPageSchema },
       },
     },
-    ({ caller, query }) => getRoster(context.database, caller, query),
+    ({ caller, query }) => getRosterPage(context.database, caller, query),
   );
 
   api.post(

@@ -1,53 +1,96 @@
 import { getWeekDates, getWeekStart } from '@patrol/domain/rules/roster';
-import { getDateRangeBounds } from '@patrol/domain/rules/site-time';
-import { addDays, type Instant } from '@patrol/domain/rules/time';
-import type { Roster, RosterQuery, RosterShift } from '@patrol/domain/schemas/roster';
+import { addCalendarDays, fromLocalDateTime } from '@patrol/domain/rules/site-time';
+import type { RosterPage, RosterQuery, RosterShift, RosterSummary } from '@patrol/domain/schemas/roster';
+import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchFilters } from '../../database/lists.ts';
+import { fetchPage, matchAny, matchFilters } from '../../database/lists.ts';
 import { selectAccessibleShifts } from '../shifts/queries.ts';
+import { listSiteTimezones, matchPeriodInTimezones } from '../sites/periods.ts';
 
-function getDayBounds(week: string, timezone: string): { date: string; start: Instant; end: Instant }[] {
-  return getWeekDates(week).map((date) => ({ date, ...getDateRangeBounds(date, date, timezone) }));
-}
+type ShiftQuery = ReturnType<typeof selectAccessibleShifts>;
 
-async function listWeekShifts(database: Database, caller: Caller, query: RosterQuery): Promise<RosterShift[]> {
-  const { week, ...filters } = query;
-  const monday = getWeekStart(week);
-  const shifts = await selectAccessibleShifts(database, caller)
+const MAX_UNASSIGNED_SHIFTS_PER_DAY = 3;
+
+/** For each view: the table of its rows, the shift column that refers to it, and who can get a new shift. */
+const ROW_SOURCES = {
+  site: { table: 'sites', shiftColumn: 'siteId', plannableFilters: { archived: false } },
+  guard: { table: 'users', shiftColumn: 'guardId', plannableFilters: { role: 'guard', active: true } },
+} as const;
+
+/** Converts each midnight of the week once, because a time zone conversion for each shift costs more than the query. */
+async function listDatedShifts(shifts: ShiftQuery, week: string): Promise<RosterShift[]> {
+  const rows = await shifts
     .select(['id', 'siteId', 'siteName', 'timezone', 'guardId', 'guardName', 'plannedStart', 'plannedEnd', 'status'])
-    .where('cancelledAt', 'is', null)
-    .where(matchFilters(filters))
-    // One more day at each end covers the week in every time zone.
-    .where('plannedStart', '>=', addDays(monday, -1))
-    .where('plannedStart', '<', addDays(monday, 8))
     .orderBy('plannedStart')
     .orderBy('id')
     .execute();
-
-  const timezones = [...new Set(shifts.map(({ timezone }) => timezone))];
-  const daysByTimezone = new Map(timezones.map((timezone) => [timezone, getDayBounds(week, timezone)]));
-  return shifts.flatMap((shift) => {
-    const days = daysByTimezone.get(shift.timezone);
-    const day = days?.find(({ start, end }) => start <= shift.plannedStart && shift.plannedStart < end);
+  const dates = getWeekDates(week);
+  const daysByTimezone = new Map(
+    [...new Set(rows.map(({ timezone }) => timezone))].map((timezone) => [
+      timezone,
+      dates.map((date) => ({ date, start: fromLocalDateTime({ date, time: '00:00' }, timezone) })),
+    ]),
+  );
+  return rows.flatMap((shift) => {
+    const day = daysByTimezone.get(shift.timezone)?.findLast(({ start }) => start <= shift.plannedStart);
     return day === undefined ? [] : { ...shift, date: day.date };
   });
 }
 
-export async function getRoster(database: Database, caller: Caller, query: RosterQuery): Promise<Roster> {
-  const siteQuery = database
-    .selectFrom('sites')
-    .where(matchScope(caller, 'sites'))
-    .where(matchFilters({ id: query.siteId, archived: false }));
-  const guardQuery = database
-    .selectFrom('users')
-    .where(matchScope(caller, 'users'))
-    .where(matchFilters({ id: query.guardId, role: 'guard', active: true }));
-  const [sites, guards, shifts] = await Promise.all([
-    siteQuery.select(['id', 'name']).where('deletedAt', 'is', null).execute(),
-    guardQuery.select(['id', 'name']).where('deletedAt', 'is', null).execute(),
-    listWeekShifts(database, caller, query),
+/** One site's week by guard, for example, would otherwise list every guard of the other sites. */
+function includesEmptyRows({ view, siteId, guardId, unassigned, date }: RosterQuery): boolean {
+  return !unassigned && date === undefined && (view === 'site' ? guardId : siteId) === undefined;
+}
+
+/** An archived site or a deactivated guard has a row if one of `shifts` refers to it. */
+function fetchRowPage(database: Database, caller: Caller, query: RosterQuery, shifts: ShiftQuery) {
+  const { table, shiftColumn, plannableFilters } = ROW_SOURCES[query.view];
+  const rowShifts = shifts.select('shiftDetails.id').where(shiftColumn, '=', sql.ref<string>(`${table}.id`));
+  const isPlannable = sql<boolean>`(${matchScope(caller, table)} and ${matchFilters(plannableFilters)} and deleted_at is null)`;
+  const rows = database
+    .selectFrom(table)
+    .select(['id', 'name'])
+    .where(matchFilters({ orgId: caller.orgId, id: query[shiftColumn] }))
+    .where(({ or, exists }) => (includesEmptyRows(query) ? or([isPlannable, exists(rowShifts)]) : exists(rowShifts)));
+  return fetchPage(rows, query, { table, field: 'name' });
+}
+
+async function summariseWeek(shifts: ShiftQuery, week: string): Promise<RosterSummary> {
+  const totalsQuery = shifts
+    .select(({ fn }) => fn.countAll<number>().as('shiftCount'))
+    .select(sql<number>`coalesce(date_part('epoch', sum(planned_end - planned_start)) / 60, 0)`.as('plannedMinutes'));
+  const [totals, unassignedShifts] = await Promise.all([
+    totalsQuery.executeTakeFirstOrThrow(),
+    listDatedShifts(shifts.where('guardId', 'is', null), week),
   ]);
-  return { sites, guards, shifts };
+  const unassignedDays = [...Map.groupBy(unassignedShifts, ({ date }) => date)].map(([date, dayShifts]) => ({
+    date,
+    shiftCount: dayShifts.length,
+    shifts: dayShifts.slice(0, MAX_UNASSIGNED_SHIFTS_PER_DAY),
+  }));
+  return { ...totals, unassignedDays };
+}
+
+export async function getRosterPage(database: Database, caller: Caller, query: RosterQuery): Promise<RosterPage> {
+  const { week, date, siteId, guardId } = query;
+  const { shiftColumn } = ROW_SOURCES[query.view];
+  const timezones = await listSiteTimezones(database, caller.orgId);
+  const matchPeriod = (from: string, to: string) => matchPeriodInTimezones('shiftDetails', { from, to }, timezones);
+  const monday = getWeekStart(week);
+  let weekShifts = selectAccessibleShifts(database, caller)
+    .where('cancelledAt', 'is', null)
+    .where(matchFilters({ siteId, guardId }))
+    .where(matchPeriod(monday, addCalendarDays(monday, 6)));
+  if (query.unassigned) weekShifts = weekShifts.where('guardId', 'is', null);
+
+  const [{ items: rows, nextCursor }, summary] = await Promise.all([
+    fetchRowPage(database, caller, query, date === undefined ? weekShifts : weekShifts.where(matchPeriod(date, date))),
+    query.cursor === undefined ? summariseWeek(weekShifts, week) : null,
+  ]);
+  const rowIds = rows.map(({ id }) => id);
+  const shifts = await listDatedShifts(weekShifts.where(matchAny(shiftColumn, rowIds)), week);
+  const shiftsByRowId = Map.groupBy(shifts, (shift) => shift[shiftColumn]);
+  return { items: rows.map((row) => ({ ...row, shifts: shiftsByRowId.get(row.id) ?? [] })), nextCursor, summary };
 }

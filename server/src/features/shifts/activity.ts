@@ -6,7 +6,7 @@ import { joinById } from '../../database/joins.ts';
 import { matchFilters } from '../../database/lists.ts';
 import { matchEnabledEventTypes } from '../events/queries.ts';
 import { listNames } from '../records/names.ts';
-import { getAccessibleShift } from '../shifts/queries.ts';
+import { getAccessibleShift } from './queries.ts';
 
 export async function loadShiftActivity(database: Database, caller: Caller, shiftId: string): Promise<ShiftActivity> {
   // Access to the shift grants access to its records.

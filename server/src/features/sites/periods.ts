@@ -26,6 +26,27 @@ export function matchPeriodAtSites(
   return sql`(${sql.join([sql.lit(false), ...conditions], sql` or `)})`;
 }
 
+export async function listSiteTimezones(database: Database, orgId: string): Promise<string[]> {
+  const rows = await database.selectFrom('sites').select('timezone').distinct().where('orgId', '=', orgId).execute();
+  return rows.map(({ timezone }) => timezone);
+}
+
+/** Matches the rows within `period` at any site, in a query that joins the site's `timezone`. */
+export function matchPeriodInTimezones(
+  table: DatedTable,
+  { from, to }: Period,
+  timezones: string[],
+): Expression<SqlBool> {
+  const time = sql.ref(TIME_COLUMNS[table]);
+  const conditions = timezones.map((timezone) => {
+    const { start, end } = getDateRangeBounds(from, to, timezone);
+    return sql`(timezone = ${timezone} and ${time} >= ${start} and ${time} < ${end})`;
+  });
+  // These bounds hold in every time zone, which lets PostgreSQL scan one index range.
+  const outerRange = sql`${time} between ${addDays(from, -1)} and ${addDays(to, 2)}`;
+  return sql`(${outerRange} and (${sql.join([sql.lit(false), ...conditions], sql` or `)}))`;
+}
+
 export async function matchPeriodAtAllSites(
   database: Database,
   orgId: string,
