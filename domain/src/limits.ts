@@ -8,6 +8,9 @@ export const MAX_PHOTOS_PER_EVENT = 5;
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 20_000;
 export const MAX_REPORT_DAYS = 366;
+/** The rows of a report that a screen or a PDF lists. */
+export const MAX_LISTED_ROW_COUNT = 2500;
+export const MAX_EXPLAINED_SHIFT_COUNT = 300;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_ROUTE_CHECKPOINT_COUNT = 100;
 export const MAX_SHIFT_MINUTES = 16 * 60;

@@ -1,5 +1,4 @@
 import { CATALOGUES, type Language } from '@patrol/domain/locales/catalogues';
-import type { LocalDateTime } from '@patrol/domain/rules/site-time';
 import Papa from 'papaparse';
 
 export type CsvCell = string | number | null;
@@ -12,11 +11,6 @@ function formatCell(cell: CsvCell, decimalMark: string): string {
   if (typeof cell === 'number') return String(cell).replace('.', decimalMark);
   // Excel reads a cell that starts with a tab as text. Unlike an apostrophe, the tab is invisible there.
   return FORMULA_START.test(cell) ? `\t${cell}` : cell;
-}
-
-/** `YYYY-MM-DD HH:MM`, which a spreadsheet reads as a date in every language. */
-export function formatDateTimeCell({ date, time }: LocalDateTime): string {
-  return `${date} ${time}`;
 }
 
 function formatCsvRows(rows: CsvCell[][], language: Language): string {

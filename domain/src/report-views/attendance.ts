@@ -1,7 +1,7 @@
 import { NO_VALUE } from '../locales/format.ts';
-import type { AttendanceReport } from '../schemas/reports.ts';
+import type { AttendanceReport, ReportRow } from '../schemas/reports.ts';
 import type { Shift } from '../schemas/shifts.ts';
-import { createCountChart } from './chart.ts';
+import { createCountChart, createPunctualitySeries } from './chart.ts';
 import {
   createExplanationColumn,
   createNumberColumn,
@@ -9,16 +9,12 @@ import {
   createShiftColumns,
   createTable,
 } from './columns.ts';
-import { describeMinutes, describeShiftCounts } from './describe.ts';
+import { describeMinutes, describeShiftCounts, getExceptionTruncation, getRowTruncation } from './describe.ts';
 import type { Localiser, Metric, ReportTable, ReportView } from './view.ts';
 
-type AttendanceRow = AttendanceReport['rows'][number];
+type AttendanceRow = ReportRow<'attendance'>;
 
 const ATTENDANCE_TONES = { onTime: 'success', late: 'warning', missed: 'danger', planned: 'muted' } as const;
-
-function isException({ attendance, flags }: AttendanceRow): boolean {
-  return attendance === 'late' || attendance === 'missed' || flags.length > 0;
-}
 
 export function describeAttendance(
   localiser: Localiser,
@@ -85,6 +81,7 @@ function createShiftTable(localiser: Localiser, report: AttendanceReport): Repor
   const { t, formatNumber } = localiser;
   return createTable(report.rows, {
     title: t('reports.shifts'),
+    ...getRowTruncation(localiser, report),
     collection: 'shifts',
     columns: [
       ...createShiftColumns(localiser, report),
@@ -111,13 +108,9 @@ function createShiftTable(localiser: Localiser, report: AttendanceReport): Repor
 
 export function createAttendanceView(localiser: Localiser, report: AttendanceReport): ReportView {
   const { t } = localiser;
-  const series = (['onTime', 'late', 'missed'] as const).map((attendance) => ({
-    label: t(`reports.${attendance}`),
-    tone: ATTENDANCE_TONES[attendance],
-    matchRow: (row: AttendanceRow) => row.attendance === attendance,
-  }));
-  const exceptionTable = createTable(report.rows.filter(isException), {
+  const exceptionTable = createTable(report.exceptions, {
     title: t('reports.exceptions'),
+    ...getExceptionTruncation(localiser, report),
     collection: 'shifts',
     columns: [
       ...createShiftColumns(localiser, report),
@@ -127,7 +120,7 @@ export function createAttendanceView(localiser: Localiser, report: AttendanceRep
   return {
     metrics: createMetrics(localiser, report),
     notes: [t('reports.definition.attendance'), describeShiftCounts(localiser, report)],
-    chart: createCountChart(localiser, report, t('reports.chart.attendance'), series),
+    chart: createCountChart(localiser, report, t('reports.chart.attendance'), createPunctualitySeries(localiser)),
     tables: [createGuardTable(localiser, report), exceptionTable, createShiftTable(localiser, report)],
   };
 }

@@ -1,6 +1,10 @@
-import { countDays, type Period } from '../rules/report-periods.ts';
+import { countDays } from '../rules/report-periods.ts';
 import { addDays } from '../rules/time.ts';
+import type { Report } from '../schemas/reports.ts';
 import type { BarChartData, Localiser } from './view.ts';
+
+/** `key` names the series in a report's `dailyCounts`. */
+type Series = BarChartData['series'][number] & { key: string };
 
 const MAX_DAILY_BAR_COUNT = 62;
 const TICK_INTERVAL_COUNT = 4;
@@ -11,21 +15,32 @@ const BAR_UNITS = {
   month: { keyLength: 7, labelStyle: { month: 'short', year: 'numeric' } },
 } as const;
 
-/** One bar for each day of the period, or for each month of a long one. */
-export function createBars<Row extends { date: string }>(
-  { t }: Localiser,
-  report: Period & { rows: Row[] },
-  getValues: (rows: Row[]) => number[],
-): BarChartData['bars'] {
+export function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function createPunctualitySeries({ t }: Localiser): Series[] {
+  return [
+    { key: 'onTime', label: t('reports.onTime'), tone: 'success' },
+    { key: 'late', label: t('reports.late'), tone: 'warning' },
+    { key: 'missed', label: t('reports.missed'), tone: 'danger' },
+  ];
+}
+
+/** One bar of counts for each day of the period, or for each month of a long one. */
+export function createBars({ t }: Localiser, report: Report, series: Series[]): BarChartData['bars'] {
   const dayCount = countDays(report);
   const { keyLength, labelStyle } = BAR_UNITS[dayCount <= MAX_DAILY_BAR_COUNT ? 'day' : 'month'];
   const labelFormat = new Intl.DateTimeFormat(t('locale'), { ...labelStyle, timeZone: 'UTC' });
-  const rowsByKey = new Map<string, Row[]>();
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    rowsByKey.set(addDays(report.from, dayIndex).slice(0, keyLength), []);
-  }
-  for (const row of report.rows) rowsByKey.get(row.date.slice(0, keyLength))?.push(row);
-  return [...rowsByKey].map(([key, rows]) => ({ label: labelFormat.format(Date.parse(key)), values: getValues(rows) }));
+  const allDates = Array.from({ length: dayCount }, (_, dayIndex) => addDays(report.from, dayIndex).slice(0, 10));
+  const barKeys = new Set(allDates.map((date) => date.slice(0, keyLength)));
+  return [...barKeys].map((barKey) => {
+    const dates = allDates.filter((date) => date.startsWith(barKey));
+    return {
+      label: labelFormat.format(Date.parse(barKey)),
+      values: series.map(({ key }) => sumValues(dates.map((date) => report.dailyCounts[date]?.[key] ?? 0))),
+    };
+  });
 }
 
 /** Evenly spaced whole numbers from 0 to at least `maxValue`. */
@@ -37,14 +52,8 @@ export function createTicks(maxValue: number, formatValue: (value: number) => st
   }));
 }
 
-/** A chart of the number of rows that each series matches. */
-export function createCountChart<Row extends { date: string }>(
-  localiser: Localiser,
-  report: Period & { rows: Row[] },
-  title: string,
-  series: (BarChartData['series'][number] & { matchRow(row: Row): boolean })[],
-): BarChartData {
-  const bars = createBars(localiser, report, (rows) => series.map(({ matchRow }) => rows.filter(matchRow).length));
-  const maxCount = Math.max(...bars.map(({ values }) => values.reduce((sum, value) => sum + value)));
+export function createCountChart(localiser: Localiser, report: Report, title: string, series: Series[]): BarChartData {
+  const bars = createBars(localiser, report, series);
+  const maxCount = Math.max(...bars.map(({ values }) => sumValues(values)));
   return { title, series, bars, ticks: createTicks(maxCount, localiser.formatNumber) };
 }

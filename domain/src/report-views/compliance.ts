@@ -1,8 +1,7 @@
 import { NO_VALUE } from '../locales/format.ts';
-import { sumSummaries } from '../rules/report-totals.ts';
 import type { ComplianceReport } from '../schemas/reports.ts';
 import type { ShiftStatus, ShiftSummary } from '../schemas/shifts.ts';
-import { createBars, createTicks } from './chart.ts';
+import { createBars, createPunctualitySeries, createTicks, sumValues } from './chart.ts';
 import {
   createExplanationColumn,
   createNumberColumn,
@@ -11,7 +10,7 @@ import {
   createSiteColumns,
   createTable,
 } from './columns.ts';
-import { describeFlaggedPass, describeShiftCounts } from './describe.ts';
+import { describeFlaggedPass, describeShiftCounts, getExceptionTruncation, getRowTruncation } from './describe.ts';
 import type { BarChartData, Localiser, Metric, ReportColumn, ReportTable, ReportTone, ReportView } from './view.ts';
 
 const STATUS_TONES: Record<ShiftStatus, ReportTone> = {
@@ -67,17 +66,14 @@ function createChart(localiser: Localiser, report: ComplianceReport): BarChartDa
   const { t, formatPercent } = localiser;
   const targets = new Set(report.siteTotals.map((site) => site.contractTargetPercent));
   const [target = null] = targets.size === 1 ? targets : [];
+  const series = createPunctualitySeries(localiser);
   return {
     title: t('reports.chart.compliance'),
-    series: [
-      { label: t('reports.onTime'), tone: 'success' },
-      { label: t('reports.late'), tone: 'warning' },
-      { label: t('reports.missed'), tone: 'danger' },
-    ],
-    bars: createBars(localiser, report, (rows) => {
-      const { expectedCount, onTimeCount, lateCount, missedCount } = sumSummaries(rows.filter((row) => row.isCounted));
-      return [onTimeCount, lateCount, missedCount].map((count) => (count === 0 ? 0 : (count * 100) / expectedCount));
-    }),
+    series,
+    bars: createBars(localiser, report, series).map(({ label, values }) => ({
+      label,
+      values: values.map((count) => (count === 0 ? 0 : (count * 100) / sumValues(values))),
+    })),
     ticks: createTicks(100, formatPercent),
     target: target === null ? undefined : { value: target, label: `${t('reports.target')} ${formatPercent(target)}` },
   };
@@ -155,15 +151,14 @@ function describeException(localiser: Localiser, shift: ComplianceReport['except
 
 function createExceptionTable(localiser: Localiser, report: ComplianceReport): ReportTable {
   const { t } = localiser;
-  const counts = { shownCount: report.exceptions.length, totalCount: report.totals.exceptionCount };
   return createTable(report.exceptions, {
     title: t('reports.exceptions'),
+    ...getExceptionTruncation(localiser, report),
     collection: 'shifts',
     columns: [
       ...createShiftColumns(localiser, report),
       createExplanationColumn(localiser, (shift) => describeException(localiser, shift)),
     ],
-    note: counts.shownCount < counts.totalCount ? t('reports.exceptionsTruncated', counts) : undefined,
   });
 }
 
@@ -171,6 +166,7 @@ function createShiftTable(localiser: Localiser, report: ComplianceReport): Repor
   const { t } = localiser;
   return createTable(report.rows, {
     title: t('reports.shifts'),
+    ...getRowTruncation(localiser, report),
     collection: 'shifts',
     columns: [
       ...createShiftColumns(localiser, report),

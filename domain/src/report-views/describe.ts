@@ -1,8 +1,10 @@
 import { describeDuration, describePassFlag } from '../locales/describe.ts';
 import { NO_VALUE } from '../locales/format.ts';
 import type { Period } from '../rules/report-periods.ts';
-import type { AttendanceReport, ComplianceReport, FlaggedPass, ReportHeader } from '../schemas/reports.ts';
-import type { Fact, Localiser } from './view.ts';
+import type { AttendanceReport, ComplianceReport, FlaggedPass, Report, ReportHeader } from '../schemas/reports.ts';
+import type { Fact, Localiser, ReportTable } from './view.ts';
+
+type Truncation = Pick<ReportTable, 'totalCount' | 'note'>;
 
 const MAX_LISTED_SITE_COUNT = 5;
 
@@ -19,12 +21,26 @@ export function describeMinutes({ t }: Localiser, minutes: number | null): strin
   return minutes === null ? NO_VALUE : describeDuration(t, minutes);
 }
 
-export function describeShiftCounts({ t }: Localiser, { rows, totals }: ComplianceReport | AttendanceReport): string {
+export function describeShiftCounts(
+  { t }: Localiser,
+  { rowCount, totals }: ComplianceReport | AttendanceReport,
+): string {
   return t('reports.shiftCounts', {
     counted: totals.countedShiftCount,
-    uncounted: rows.length - totals.countedShiftCount,
+    uncounted: rowCount - totals.countedShiftCount,
     cancelled: totals.cancelledCount,
   });
+}
+
+export function getRowTruncation({ t }: Localiser, { rows, rowCount: totalCount }: Report): Truncation {
+  if (rows.length === totalCount) return {};
+  return { totalCount, note: t('reports.rowsTruncated', { shownCount: rows.length, totalCount }) };
+}
+
+export function getExceptionTruncation({ t }: Localiser, report: ComplianceReport | AttendanceReport): Truncation {
+  const [shownCount, totalCount] = [report.exceptions.length, report.totals.exceptionCount];
+  if (shownCount === totalCount) return {};
+  return { totalCount, note: t('reports.exceptionsTruncated', { shownCount, totalCount }) };
 }
 
 /** One sentence for each flag of the pass. */

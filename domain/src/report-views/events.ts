@@ -1,13 +1,13 @@
 import { describeEventCategory } from '../locales/describe.ts';
 import { NO_VALUE } from '../locales/format.ts';
-import type { IncidentReport, VisitorReport } from '../schemas/reports.ts';
+import type { IncidentReport, ReportRow, VisitorReport } from '../schemas/reports.ts';
 import { createCountChart } from './chart.ts';
 import { createGuardColumns, createSiteColumns, createTable } from './columns.ts';
-import { describeMinutes } from './describe.ts';
+import { describeMinutes, getRowTruncation } from './describe.ts';
 import type { Localiser, ReportColumn, ReportTable, ReportView } from './view.ts';
 
-type IncidentRow = IncidentReport['rows'][number];
-type VisitRow = VisitorReport['rows'][number];
+type IncidentRow = ReportRow<'incidents'>;
+type VisitRow = ReportRow<'visitors'>;
 
 const SEVERITY_TONES = { 1: 'info', 2: 'warning', 3: 'danger' } as const;
 const EVENT_STATUS_TONES = { open: 'danger', acknowledged: 'warning', closed: 'success' } as const;
@@ -65,6 +65,7 @@ function createIncidentTable(localiser: Localiser, report: IncidentReport): Repo
   const { t } = localiser;
   return createTable(report.rows, {
     title: t('reports.events'),
+    ...getRowTruncation(localiser, report),
     collection: 'events',
     columns: [
       createEventColumn(localiser),
@@ -94,9 +95,9 @@ export function createIncidentView(localiser: Localiser, report: IncidentReport)
   const { t, formatNumber } = localiser;
   const { eventCount, urgentCount, unclosedCount, averageMinutesToAcknowledge, averageMinutesToClose } = report.totals;
   const series = ([1, 2, 3] as const).map((severity) => ({
+    key: `severity${severity}`,
     label: t(`common.severity.${severity}`),
     tone: SEVERITY_TONES[severity],
-    matchRow: (row: IncidentRow) => row.severity === severity,
   }));
   const hint = t('reports.average');
   return {
@@ -148,6 +149,7 @@ function createVisitTable(localiser: Localiser, report: VisitorReport): ReportTa
   const { t } = localiser;
   return createTable(report.rows, {
     title: t('reports.visits'),
+    ...getRowTruncation(localiser, report),
     collection: 'events',
     columns: [
       createVisitorColumn(localiser),
@@ -184,7 +186,7 @@ export function createVisitorView(localiser: Localiser, report: VisitorReport): 
     ],
     notes: [t('reports.definition.visitors')],
     chart: createCountChart(localiser, report, t('reports.chart.visitors'), [
-      { label: t('reports.visits'), tone: 'info', matchRow: () => true },
+      { key: 'visits', label: t('reports.visits'), tone: 'info' },
     ]),
     tables: [createVisitTable(localiser, report)],
   };

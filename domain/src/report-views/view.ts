@@ -54,6 +54,8 @@ export interface ReportTable<Row = { id: string }> {
   rows: Row[];
   /** The collection in which the id of each row is a record. */
   collection?: 'shifts' | 'events';
+  /** The number of rows before truncation. `note` tells the reader about it. */
+  totalCount?: number;
   note?: string;
   /** Free text, shown across the table below the row's cells. */
   getDescription?(row: Row): string;

@@ -1,16 +1,30 @@
-import type { AttendanceReport } from '../schemas/reports.ts';
+import type { AttendanceReport, DailyCounts, ReportRow } from '../schemas/reports.ts';
 import type { Shift, ShiftSummary } from '../schemas/shifts.ts';
 import { getPercentRoundedDown, getPercentRoundedHalfUp } from './percent.ts';
 import { getMinutesBetween, type Instant } from './time.ts';
 
-type AttendanceRow = AttendanceReport['rows'][number];
+type AttendanceRow = ReportRow<'attendance'>;
+type AttendanceTotals = Omit<AttendanceReport['totals'], 'cancelledCount' | 'exceptionCount'>;
 type ShiftAttendance = Pick<AttendanceRow, 'attendance' | 'delayMinutes' | 'workedHours'>;
 
 const MAX_ON_TIME_DELAY_MINUTES = 15;
 
-function sumField<Field extends string>(rows: Record<Field, number | null>[], field: Field): number {
-  return rows.reduce((sum, row) => sum + (row[field] ?? 0), 0);
-}
+const ZERO_COUNTS = { onTimeCount: 0, lateCount: 0, missedCount: 0, flaggedCount: 0 };
+
+export const EMPTY_SUMMARY: ShiftSummary = {
+  expectedCount: 0,
+  ...ZERO_COUNTS,
+  progressPercent: null,
+  compliancePercent: null,
+};
+
+export const EMPTY_ATTENDANCE: AttendanceTotals = {
+  countedShiftCount: 0,
+  ...ZERO_COUNTS,
+  attendancePercent: null,
+  workedHours: 0,
+  unconfirmedHours: 0,
+};
 
 function roundHours(hours: number): number {
   return Math.round(hours * 100) / 100;
@@ -24,16 +38,16 @@ export function isCountedForCompliance({ status }: Pick<Shift, 'status'>): boole
   return status === 'ended' || status === 'missed';
 }
 
-export function sumSummaries(summaries: ShiftSummary[]): ShiftSummary {
-  const expectedCount = sumField(summaries, 'expectedCount');
-  const onTimeCount = sumField(summaries, 'onTimeCount');
-  const lateCount = sumField(summaries, 'lateCount');
+export function addSummaries(first: ShiftSummary, second: ShiftSummary): ShiftSummary {
+  const expectedCount = first.expectedCount + second.expectedCount;
+  const onTimeCount = first.onTimeCount + second.onTimeCount;
+  const lateCount = first.lateCount + second.lateCount;
   return {
     expectedCount,
     onTimeCount,
     lateCount,
-    missedCount: sumField(summaries, 'missedCount'),
-    flaggedCount: sumField(summaries, 'flaggedCount'),
+    missedCount: first.missedCount + second.missedCount,
+    flaggedCount: first.flaggedCount + second.flaggedCount,
     progressPercent: getPercentRoundedDown(onTimeCount + lateCount, expectedCount),
     compliancePercent: getPercentRoundedHalfUp(onTimeCount, expectedCount),
   };
@@ -60,22 +74,40 @@ export function getShiftAttendance(
   };
 }
 
-/** Adds the rounded hours of each row, so that a total equals the sum of its column in a spreadsheet. */
-export function sumAttendance(rows: AttendanceRow[]): Omit<AttendanceReport['totals'], 'cancelledCount'> {
-  const countRows = (attendance: AttendanceRow['attendance']) =>
-    rows.filter((row) => row.attendance === attendance).length;
-  const countedShiftCount = rows.length - countRows('planned');
-  const autoEndedRows = rows.filter((row) => row.flags.includes('auto_ended'));
+export function isAttendanceException({ attendance, flags }: AttendanceRow): boolean {
+  return attendance === 'late' || attendance === 'missed' || flags.length > 0;
+}
+
+/** Adds the row's rounded hours, so that a total equals the sum of its column in a spreadsheet. */
+export function addToAttendance(totals: AttendanceTotals, row: AttendanceRow): AttendanceTotals {
+  const countedShiftCount = totals.countedShiftCount + Number(row.isCounted);
+  const onTimeCount = totals.onTimeCount + Number(row.attendance === 'onTime');
+  const hours = row.workedHours ?? 0;
   return {
     countedShiftCount,
-    onTimeCount: countRows('onTime'),
-    lateCount: countRows('late'),
-    missedCount: countRows('missed'),
-    flaggedCount: sumField(rows, 'flaggedCount'),
-    attendancePercent: getPercentRoundedHalfUp(countRows('onTime'), countedShiftCount),
-    workedHours: roundHours(sumField(rows, 'workedHours')),
-    unconfirmedHours: roundHours(sumField(autoEndedRows, 'workedHours')),
+    onTimeCount,
+    lateCount: totals.lateCount + Number(row.attendance === 'late'),
+    missedCount: totals.missedCount + Number(row.attendance === 'missed'),
+    flaggedCount: totals.flaggedCount + row.flaggedCount,
+    attendancePercent: getPercentRoundedHalfUp(onTimeCount, countedShiftCount),
+    workedHours: roundHours(totals.workedHours + hours),
+    unconfirmedHours: roundHours(totals.unconfirmedHours + (row.flags.includes('auto_ended') ? hours : 0)),
   };
+}
+
+/** What the row adds to each series of its report's chart. */
+function getSeriesCounts(row: ReportRow): DailyCounts[string] {
+  if ('attendance' in row) return { [row.attendance]: 1 };
+  if ('severity' in row) return { [`severity${row.severity}`]: 1 };
+  if ('visitorName' in row) return { visits: 1 };
+  return row.isCounted ? { onTime: row.onTimeCount, late: row.lateCount, missed: row.missedCount } : {};
+}
+
+export function addToDailyCounts(dailyCounts: DailyCounts, rows: ReportRow[]): void {
+  for (const row of rows) {
+    const counts = (dailyCounts[row.date] ??= {});
+    for (const [key, count] of Object.entries(getSeriesCounts(row))) counts[key] = (counts[key] ?? 0) + count;
+  }
 }
 
 /** Never negative, although `start` may come from a device clock that runs ahead. */

@@ -38,6 +38,8 @@ export const ReportQuerySchema = createPeriodSchema({
   ),
   format: v.optional(v.picklist(['json', 'csv', 'pdf']), 'json'),
   includeGuardNames: v.optional(BooleanParameterSchema, 'true'),
+  /** Limits the `rows` of JSON to the first MAX_LISTED_ROW_COUNT. */
+  truncate: v.optional(BooleanParameterSchema, 'false'),
   /** The language of a CSV or a PDF. Defaults to the caller's. */
   language: v.optional(LanguageSchema),
 });
@@ -65,7 +67,7 @@ const SHIFT_ROW_ENTRIES = {
 
 const EVENT_ROW_ENTRIES = { ...ROW_ENTRIES, number: v.number(), createdAt: StoredInstantSchema, text: v.string() };
 
-const SHIFT_COUNT_ENTRIES = { countedShiftCount: v.number(), cancelledCount: v.number() };
+const SHIFT_COUNT_ENTRIES = { countedShiftCount: v.number(), cancelledCount: v.number(), exceptionCount: v.number() };
 
 const HEADER_ENTRIES = {
   from: v.string(),
@@ -77,6 +79,13 @@ const HEADER_ENTRIES = {
   sites: v.array(v.object({ id: v.string(), name: v.string(), timezone: v.string() })),
   includeGuardNames: v.boolean(),
 };
+
+/** The chart's counts, by date and then by series. A date without rows is absent. */
+const DailyCountsSchema = v.record(v.string(), v.record(v.string(), v.number()));
+export type DailyCounts = v.InferOutput<typeof DailyCountsSchema>;
+
+/** Every field but `rows` covers all rows, also in a truncated report. */
+const REPORT_ENTRIES = { ...HEADER_ENTRIES, rowCount: v.number(), dailyCounts: DailyCountsSchema };
 
 const CheckpointTotalsSchema = v.object({
   id: v.string(),
@@ -98,9 +107,9 @@ export type FlaggedPass = v.InferOutput<typeof FlaggedPassSchema>;
 
 const ComplianceReportSchema = v.object({
   type: v.literal('compliance'),
-  ...HEADER_ENTRIES,
+  ...REPORT_ENTRIES,
   rows: v.array(v.object({ ...SHIFT_ROW_ENTRIES, routeName: v.nullable(v.string()), ...ShiftSummarySchema.entries })),
-  totals: v.object({ ...ShiftSummarySchema.entries, ...SHIFT_COUNT_ENTRIES, exceptionCount: v.number() }),
+  totals: v.object({ ...ShiftSummarySchema.entries, ...SHIFT_COUNT_ENTRIES }),
   siteTotals: v.array(
     v.object({
       id: v.string(),
@@ -135,27 +144,29 @@ const ATTENDANCE_TOTAL_ENTRIES = {
   unconfirmedHours: v.number(),
 };
 
+const AttendanceRowSchema = v.object({
+  ...SHIFT_ROW_ENTRIES,
+  ...v.pick(ShiftDetailSchema, ['actualStart', 'actualEnd', 'flags', 'lateStartReason', 'flaggedCount']).entries,
+  attendance: v.picklist(['onTime', 'late', 'missed', 'planned']),
+  delayMinutes: NullableNumberSchema,
+  workedHours: NullableNumberSchema,
+});
+
 const AttendanceReportSchema = v.object({
   type: v.literal('attendance'),
-  ...HEADER_ENTRIES,
-  rows: v.array(
-    v.object({
-      ...SHIFT_ROW_ENTRIES,
-      ...v.pick(ShiftDetailSchema, ['actualStart', 'actualEnd', 'flags', 'lateStartReason', 'flaggedCount']).entries,
-      attendance: v.picklist(['onTime', 'late', 'missed', 'planned']),
-      delayMinutes: NullableNumberSchema,
-      workedHours: NullableNumberSchema,
-    }),
-  ),
+  ...REPORT_ENTRIES,
+  rows: v.array(AttendanceRowSchema),
   totals: v.object({ ...ATTENDANCE_TOTAL_ENTRIES, ...SHIFT_COUNT_ENTRIES }),
   /** Empty if the report leaves out guard names. */
   guardTotals: v.array(v.object({ id: v.string(), name: v.string(), ...ATTENDANCE_TOTAL_ENTRIES })),
+  /** The first of the `totals.exceptionCount` shifts that were late, missed or flagged. */
+  exceptions: v.array(AttendanceRowSchema),
 });
 export type AttendanceReport = v.InferOutput<typeof AttendanceReportSchema>;
 
 const IncidentReportSchema = v.object({
   type: v.literal('incidents'),
-  ...HEADER_ENTRIES,
+  ...REPORT_ENTRIES,
   rows: v.array(
     v.object({
       ...EVENT_ROW_ENTRIES,
@@ -176,7 +187,7 @@ export type IncidentReport = v.InferOutput<typeof IncidentReportSchema>;
 
 const VisitorReportSchema = v.object({
   type: v.literal('visitors'),
-  ...HEADER_ENTRIES,
+  ...REPORT_ENTRIES,
   rows: v.array(
     v.object({
       ...EVENT_ROW_ENTRIES,
@@ -196,4 +207,6 @@ export const ReportSchema = v.variant('type', [
   VisitorReportSchema,
 ]);
 export type Report = v.InferOutput<typeof ReportSchema>;
+type RowsByType = { [Type in ReportType]: Extract<Report, { type: Type }>['rows'][number] };
+export type ReportRow<Type extends ReportType = ReportType> = RowsByType[Type];
 export type ReportHeader = Pick<Report, keyof typeof HEADER_ENTRIES>;

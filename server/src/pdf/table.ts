@@ -1,3 +1,4 @@
+import { MAX_LISTED_ROW_COUNT } from '@patrol/domain/limits';
 import type { Localiser, ReportColumn, ReportTable } from '@patrol/domain/report-views/view';
 import type { Content, ContentText, TableCell } from 'pdfmake/interfaces.js';
 import { takeWithinBudget } from '../budget.ts';
@@ -9,7 +10,6 @@ type Row = ReportTable['rows'][number];
 const CELL_PADDING = 3;
 
 // pdfmake keeps the layout of every word in memory until the document is complete.
-const MAX_ROW_COUNT = 2500;
 const MAX_LINE_COUNT = 12_000;
 
 /** A shorter row certainly fits on one page. pdfmake drops an unbreakable row that does not. */
@@ -53,7 +53,7 @@ function drawRows(table: ReportTable, row: Row): TableCell[][] {
 export function drawTable({ t }: Localiser, table: ReportTable): Content {
   if (table.rows.length === 0) return [];
   const { title, columns } = table;
-  const rows = takeWithinBudget(table.rows.slice(0, MAX_ROW_COUNT), MAX_LINE_COUNT, (row) =>
+  const rows = takeWithinBudget(table.rows.slice(0, MAX_LISTED_ROW_COUNT), MAX_LINE_COUNT, (row) =>
     estimateLineCount(getCellText(table, row) + (table.getDescription?.(row) ?? '')),
   );
   const areRowsShort = rows.every((row) => estimateLineCount(getCellText(table, row)) <= MAX_UNBREAKABLE_LINE_COUNT);
@@ -66,7 +66,8 @@ export function drawTable({ t }: Localiser, table: ReportTable): Content {
     color: COLORS.muted,
     fillColor: COLORS.panel,
   }));
-  const counts = { shownCount: rows.length, totalCount: table.rows.length };
+  const counts = { shownCount: rows.length, totalCount: table.totalCount ?? table.rows.length };
+  const note = rows.length < table.rows.length ? t('reports.pdf.rowsTruncated', counts) : table.note;
   return [
     {
       fontSize: 8,
@@ -90,7 +91,6 @@ export function drawTable({ t }: Localiser, table: ReportTable): Content {
       },
       marginTop: 15,
     },
-    counts.shownCount < counts.totalCount ? drawNote(t('reports.pdf.rowsTruncated', counts)) : [],
-    table.note ? drawNote(table.note) : [],
+    note ? drawNote(note) : [],
   ];
 }

@@ -2,20 +2,20 @@ import type { reports as english } from '../en/reports.ts';
 
 export const reports: typeof english = {
   report: 'Bericht',
-  type: { compliance: 'Kontrollnachweis', attendance: 'Anwesenheit', incidents: 'Vorfälle', visitors: 'Besuche' },
+  type: { compliance: 'Kontrollnachweis', attendance: 'Anwesenheit', incidents: 'Vorfälle', visitors: 'Besucher' },
   definition: {
     compliance:
       'Die Erfüllung ist der Anteil der erwarteten Scans, die pünktlich erfolgten, in beendeten und versäumten Schichten.',
     attendance:
       'Die Anwesenheit ist der Anteil der Schichten, die höchstens 15 Minuten nach dem geplanten Beginn anfingen.',
     incidents: 'Umfasst Vorfälle, Alarme und Interventionen. Die Zeiten zählen ab der Meldung durch die Wachperson.',
-    visitors: 'Ein Besuch zählt zum Tag seiner Anmeldung.',
+    visitors: 'Ein Besuch zählt zu dem Tag, an dem er beginnt.',
   },
   chart: {
     compliance: 'Anteil der erwarteten Scans',
     attendance: 'Dienstantritte',
     incidents: 'Ereignisse nach Schweregrad',
-    visitors: 'Anmeldungen',
+    visitors: 'Eingetragene Besucher',
   },
   preset: {
     today: 'Heute',
@@ -40,6 +40,8 @@ export const reports: typeof english = {
   previousPage: 'Vorige Seite',
   nextPage: 'Nächste Seite',
   rowRange: '{{first, number}}–{{last, number}} von {{total, number}}',
+  rowsTruncated:
+    'Dies sind die ersten {{shownCount, number}} von {{totalCount, number}} Zeilen. Summen und Diagramm umfassen alle, und der CSV-Export führt alle auf.',
 
   shifts: 'Schichten',
   shiftCounts:
@@ -98,16 +100,16 @@ export const reports: typeof english = {
   photos: 'Fotos',
   urgent: 'Dringend',
   urgentHint: 'Schweregrad 3 und Alarme',
-  unclosed: 'Unerledigt',
+  unclosed: 'Nicht abgeschlossen',
   toAcknowledge: 'Bis Bestätigung',
   toClose: 'Bis Abschluss',
   average: 'im Durchschnitt',
 
-  visitor: 'Person',
+  visitor: 'Besucher',
   visits: 'Besuche',
-  checkedIn: 'Angemeldet',
-  checkedOut: 'Abgemeldet',
-  notCheckedOut: 'Nicht abgemeldet',
+  checkedIn: 'Eingetragen',
+  checkedOut: 'Ausgetragen',
+  notCheckedOut: 'Nicht ausgetragen',
   duration: 'Aufenthalt',
 
   csv: {

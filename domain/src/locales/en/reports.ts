@@ -37,6 +37,8 @@ export const reports = {
   previousPage: 'Previous page',
   nextPage: 'Next page',
   rowRange: '{{first, number}}–{{last, number}} of {{total, number}}',
+  rowsTruncated:
+    'These are the first {{shownCount, number}} of {{totalCount, number}} rows. The totals and the chart count all of them, and the CSV export lists them all.',
 
   shifts: 'Shifts',
   shiftCounts:
@@ -87,7 +89,7 @@ export const reports = {
 
   event: 'Event',
   events: 'Events',
-  eventTitle: '{{type}} #{{number}}',
+  eventTitle: '{{type}} no. {{number}}',
   reported: 'Reported',
   severity: 'Severity',
   category: 'Category',

@@ -1,30 +1,27 @@
 import { describeEventCategory } from '@patrol/domain/locales/describe';
 import { describeAuditChanges, describeAuditEntry } from '@patrol/domain/locales/describe-audit';
 import { getElapsedHours } from '@patrol/domain/rules/report-totals';
-import { fromLocalDateTime, toLocalDateTime } from '@patrol/domain/rules/site-time';
+import { fromLocalDateTime } from '@patrol/domain/rules/site-time';
 import { getMinutesBetween, type Instant } from '@patrol/domain/rules/time';
 import type { AuditEntry } from '@patrol/domain/schemas/audit';
 import type { FieldEvent } from '@patrol/domain/schemas/events';
 import type { Task } from '@patrol/domain/schemas/tasks';
 import { Temporal } from 'temporal-polyfill';
-import { formatDateTimeCell } from '../../csv.ts';
-import type { Columns } from './list-export.ts';
+import { type CsvColumns, formatTimeCell } from '../../csv-columns.ts';
+import { getConstantOffsetMs, readWallClock } from '../../wall-clock.ts';
 import type { ExportedShift } from './lists.ts';
-
-function formatSiteTime(instant: Instant | null, timezone: string): string | null {
-  return instant === null ? null : formatDateTimeCell(toLocalDateTime(instant, timezone));
-}
 
 /** The second occurrence of a repeated autumn hour gets its offset, because an import would read the first. */
 function formatPlannedTime(instant: Instant, timezone: string): string {
-  const local = toLocalDateTime(instant, timezone);
+  const local = readWallClock(instant, timezone);
+  if (getConstantOffsetMs(Date.parse(instant), timezone) !== null) return local.time;
   if (getMinutesBetween(fromLocalDateTime(local, timezone), instant) < 1) return local.time;
   return local.time + Temporal.Instant.from(instant).toZonedDateTimeISO(timezone).offset;
 }
 
-export const SHIFT_COLUMNS: Columns<ExportedShift> = {
+export const SHIFT_COLUMNS: CsvColumns<ExportedShift> = {
   'imports.column.siteId': (shift) => shift.siteName,
-  'imports.column.date': (shift) => toLocalDateTime(shift.plannedStart, shift.timezone).date,
+  'imports.column.date': (shift) => readWallClock(shift.plannedStart, shift.timezone).date,
   'imports.column.plannedStart': (shift) => formatPlannedTime(shift.plannedStart, shift.timezone),
   'imports.column.plannedEnd': (shift) => formatPlannedTime(shift.plannedEnd, shift.timezone),
   'imports.column.guardId': (shift) => shift.guardName,
@@ -32,16 +29,16 @@ export const SHIFT_COLUMNS: Columns<ExportedShift> = {
   'imports.column.routeId': (shift) => shift.routeName,
   'common.status': (shift, t) => t(`patrol.shiftStatus.${shift.cancelledAt === null ? shift.status : 'cancelled'}`),
   'imports.column.plannedHours': (shift) => getElapsedHours(shift.plannedStart, shift.plannedEnd),
-  'roster.actualStart': (shift) => formatSiteTime(shift.actualStart, shift.timezone),
-  'roster.actualEnd': (shift) => formatSiteTime(shift.actualEnd, shift.timezone),
+  'roster.actualStart': (shift) => formatTimeCell(shift.actualStart, shift.timezone),
+  'roster.actualEnd': (shift) => formatTimeCell(shift.actualEnd, shift.timezone),
   'imports.column.workedHours': (shift) => getElapsedHours(shift.actualStart, shift.actualEnd),
   'imports.column.remarks': (shift, t) => shift.flags.map((flag) => t(`patrol.shiftFlag.${flag}`)).join('. '),
 };
 
-export const EVENT_COLUMNS: Columns<FieldEvent> = {
+export const EVENT_COLUMNS: CsvColumns<FieldEvent> = {
   'imports.column.siteId': (event) => event.siteName,
   'imports.column.number': (event) => event.number,
-  'imports.column.time': (event) => formatSiteTime(event.createdAt, event.timezone),
+  'imports.column.time': (event) => formatTimeCell(event.createdAt, event.timezone),
   'imports.column.type': (event, t) => t(`common.eventType.${event.type}`),
   'imports.column.category': (event, t) => describeEventCategory(t, event.category),
   'imports.column.severity': (event, t) => t(`common.severity.${event.severity}`),
@@ -50,22 +47,22 @@ export const EVENT_COLUMNS: Columns<FieldEvent> = {
   'common.status': (event, t) => t(`common.eventStatus.${event.status}`),
   'imports.column.handledBy': (event) => event.handledByName,
   'imports.column.visitor': (event) => event.visitorName,
-  'imports.column.checkedOutAt': (event) => formatSiteTime(event.checkedOutAt, event.timezone),
+  'imports.column.checkedOutAt': (event) => formatTimeCell(event.checkedOutAt, event.timezone),
 };
 
-export const TASK_COLUMNS: Columns<Task> = {
+export const TASK_COLUMNS: CsvColumns<Task> = {
   'imports.column.siteId': (task) => task.siteName,
   'tasks.task': (task) => task.title,
   'tasks.detail': (task) => task.detail,
   'imports.column.guardId': (task) => task.assigneeName,
-  'tasks.createdAt': (task) => formatSiteTime(task.createdAt, task.timezone),
-  'tasks.due': (task) => formatSiteTime(task.dueAt, task.timezone),
+  'tasks.createdAt': (task) => formatTimeCell(task.createdAt, task.timezone),
+  'tasks.due': (task) => formatTimeCell(task.dueAt, task.timezone),
   'common.status': (task, t) => t(`tasks.status.${task.status}`),
-  'imports.column.completedAt': (task) => formatSiteTime(task.completedAt, task.timezone),
+  'imports.column.completedAt': (task) => formatTimeCell(task.completedAt, task.timezone),
   'tasks.note': (task) => task.note,
 };
 
-export const AUDIT_COLUMNS: Columns<AuditEntry> = {
+export const AUDIT_COLUMNS: CsvColumns<AuditEntry> = {
   'imports.column.utcTime': (entry) => entry.at.slice(0, 19).replace('T', ' '),
   'audit.person': (entry, t) => entry.userName ?? t('audit.system'),
   'audit.what': (entry, t, formatter) => describeAuditEntry(t, formatter, entry),

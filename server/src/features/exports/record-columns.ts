@@ -6,18 +6,18 @@ import type { ClientListItem } from '@patrol/domain/schemas/clients';
 import type { Device } from '@patrol/domain/schemas/devices';
 import type { RouteListItem } from '@patrol/domain/schemas/routes';
 import type { SiteListItem } from '@patrol/domain/schemas/sites';
-import type { Columns } from './list-export.ts';
+import { type CsvColumns, formatBooleanCell } from '../../csv-columns.ts';
 import type { ExportedUser } from './lists.ts';
 
 const NAME_SEPARATOR = ' | ';
 
-export const CLIENT_COLUMNS: Columns<ClientListItem> = {
+export const CLIENT_COLUMNS: CsvColumns<ClientListItem> = {
   'imports.column.name': (client) => client.name,
   'records.client.contactNote': (client) => client.contactNote,
   'imports.column.siteIds': (client) => client.siteCount,
 };
 
-export const SITE_COLUMNS: Columns<SiteListItem> = {
+export const SITE_COLUMNS: CsvColumns<SiteListItem> = {
   'imports.column.name': (site) => site.name,
   'imports.column.clientId': (site) => site.clientName,
   'imports.column.lat': (site) => site.lat,
@@ -26,12 +26,12 @@ export const SITE_COLUMNS: Columns<SiteListItem> = {
   'imports.column.contractTargetPercent': ({ contractTargetPercent: percent }) =>
     percent === null ? null : `${percent}%`,
   'imports.column.welfareCheckMinutes': (site) => site.welfareCheckMinutes,
-  'imports.column.allowManualPass': (site, t) => t(site.allowManualPass ? 'common.yes' : 'common.no'),
+  'imports.column.allowManualPass': (site, t) => formatBooleanCell(t, site.allowManualPass),
   'imports.column.emergencyPhone': (site) => site.emergencyPhone,
   'imports.column.instructions': (site) => site.instructions,
 };
 
-export const CHECKPOINT_COLUMNS: Columns<CheckpointListItem> = {
+export const CHECKPOINT_COLUMNS: CsvColumns<CheckpointListItem> = {
   'imports.column.siteId': (checkpoint) => checkpoint.siteName,
   'imports.column.name': (checkpoint) => checkpoint.name,
   // Without colons, a spreadsheet reads a UID such as 04123456 or 0412E456 as a number.
@@ -42,7 +42,7 @@ export const CHECKPOINT_COLUMNS: Columns<CheckpointListItem> = {
   'imports.column.toleranceM': (checkpoint) => checkpoint.toleranceM,
 };
 
-export const ROUTE_COLUMNS: Columns<RouteListItem> = {
+export const ROUTE_COLUMNS: CsvColumns<RouteListItem> = {
   'imports.column.siteId': (route) => route.siteName,
   'imports.column.name': (route) => route.name,
   'navigation.checkpoints': (route) => route.checkpointIds.length,
@@ -50,7 +50,7 @@ export const ROUTE_COLUMNS: Columns<RouteListItem> = {
   'imports.column.repeatEveryMinutes': (route) => route.repeatEveryMinutes,
 };
 
-export const USER_COLUMNS: Columns<ExportedUser> = {
+export const USER_COLUMNS: CsvColumns<ExportedUser> = {
   'imports.column.name': (user) => user.name,
   'imports.column.email': (user) => user.email,
   'imports.column.role': (user, t) => t(`common.role.${user.role}`),
@@ -61,7 +61,7 @@ export const USER_COLUMNS: Columns<ExportedUser> = {
   'common.status': (user, t) => t(`users.status.${user.active ? user.invitationStatus : 'deactivated'}`),
 };
 
-export const DEVICE_COLUMNS: Columns<Device> = {
+export const DEVICE_COLUMNS: CsvColumns<Device> = {
   'imports.column.name': (device) => device.label,
   'devices.platform': (device) => device.platform,
   'devices.assignedTo': (device) => device.assigneeName,
@@ -69,14 +69,14 @@ export const DEVICE_COLUMNS: Columns<Device> = {
     t(device.receivesPush ? 'devices.notificationsOn' : 'devices.notificationsOff'),
 };
 
-export const ASSET_COLUMNS: Columns<AssetListItem> = {
+export const ASSET_COLUMNS: CsvColumns<AssetListItem> = {
   'imports.column.siteId': (asset) => asset.siteName,
   'imports.column.name': (asset) => asset.name,
   'inventory.asset.serial': (asset) => asset.serial,
   'inventory.asset.condition': (asset) => asset.condition,
 };
 
-export const ACCESS_CHIP_COLUMNS: Columns<AccessChipListItem> = {
+export const ACCESS_CHIP_COLUMNS: CsvColumns<AccessChipListItem> = {
   'inventory.chip.code': (chip) => chip.code,
   'inventory.chip.holder': (chip) => chip.holderName,
   'imports.column.siteIds': (chip) => chip.siteNames.join(NAME_SEPARATOR),

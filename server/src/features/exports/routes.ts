@@ -1,14 +1,17 @@
 import { AccessChipListQuerySchema } from '@patrol/domain/schemas/access-chips';
 import { AuditListQuerySchema } from '@patrol/domain/schemas/audit';
 import { EventListQuerySchema } from '@patrol/domain/schemas/events';
-import { ArchivableListQuerySchema, ListQuerySchema, type PageQuery } from '@patrol/domain/schemas/lists';
+import { ArchivableListQuerySchema, ListQuerySchema, type Page, type PageQuery } from '@patrol/domain/schemas/lists';
 import { ShiftListQuerySchema } from '@patrol/domain/schemas/shifts';
 import { SiteListQuerySchema } from '@patrol/domain/schemas/sites';
 import { TaskListQuerySchema } from '@patrol/domain/schemas/tasks';
 import { CONTROL_ROLES, UserListQuerySchema } from '@patrol/domain/schemas/users';
 import type { FastifyContextConfig } from 'fastify';
 import type * as v from 'valibot';
+import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
+import type { CsvColumns } from '../../csv-columns.ts';
+import type { Database } from '../../database/connection.ts';
 import { sendDownload } from '../../download.ts';
 import type { Api } from '../../http/api.ts';
 import { listAccessChips } from '../access-chips/service.ts';
@@ -22,7 +25,7 @@ import { listRoutes } from '../patrol-routes/service.ts';
 import { listSites } from '../sites/queries.ts';
 import { listTasks } from '../tasks/queries.ts';
 import { AUDIT_COLUMNS, EVENT_COLUMNS, SHIFT_COLUMNS, TASK_COLUMNS } from './activity-columns.ts';
-import { type Columns, type ListExport, streamListAsCsv } from './list-export.ts';
+import { streamListAsCsv } from './list-export.ts';
 import { listShiftsWithEmails, listUsersWithNames } from './lists.ts';
 import {
   ACCESS_CHIP_COLUMNS,
@@ -39,8 +42,8 @@ export function registerExportRoutes(api: Api, context: ServerContext): void {
   function registerExport<Query extends PageQuery, Item>(
     collection: string,
     querystring: v.GenericSchema<unknown, Query>,
-    listItems: ListExport<NoInfer<Query>, Item>['listItems'],
-    columns: Columns<NoInfer<Item>>,
+    listItems: (database: Database, caller: Caller, query: NoInfer<Query>) => Promise<Page<Item>>,
+    columns: CsvColumns<NoInfer<Item>>,
     access: Pick<FastifyContextConfig, 'roles' | 'module'> = {},
   ): void {
     api.get(
@@ -50,7 +53,9 @@ export function registerExportRoutes(api: Api, context: ServerContext): void {
         schema: { summary: `Download every page of /${collection} as CSV`, querystring },
       },
       async ({ caller, query }, reply) => {
-        const content = await streamListAsCsv(context.database, caller, { listItems, columns }, query as Query);
+        const listPage = (pageQuery: PageQuery) =>
+          listItems(context.database, caller, { ...(query as Query), ...pageQuery });
+        const content = await streamListAsCsv(listPage, columns, caller.language);
         return sendDownload(reply, { name: collection, format: 'csv', content });
       },
     );

@@ -14,7 +14,8 @@ import type { ServerContext } from '../../context.ts';
 import type { Api } from '../../http/api.ts';
 import { getAccessibleRecord } from '../records/queries.ts';
 import { addFileKeys, listReportShares } from './queries.ts';
-import { createReportShare, readSharedReport, revokeReportShare } from './service.ts';
+import { createReportShare, revokeReportShare } from './service.ts';
+import { readSharedReport } from './shared-report.ts';
 import { hashRequestBody, verifyPdfHash } from './verification.ts';
 
 const READER_ROLES = [...CONTROL_ROLES, 'client'] as const;

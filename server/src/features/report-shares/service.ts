@@ -1,20 +1,18 @@
 import { hash } from 'node:crypto';
 import { describePeriod, describeSites } from '@patrol/domain/report-views/describe';
 import type { CreatedReportShare, ReportShareInput } from '@patrol/domain/schemas/report-shares';
-import { type Report, ReportSchema } from '@patrol/domain/schemas/reports';
+import type { Report } from '@patrol/domain/schemas/reports';
 import { nanoid } from 'nanoid';
-import * as v from 'valibot';
 import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { type Actor, runWrite, type Write } from '../../database/write.ts';
-import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
+import { createFieldError } from '../../http/api-error.ts';
 import { sendMailJob } from '../../jobs/send-mail.ts';
 import { createLocaliser } from '../../localiser.ts';
 import { getAccessibleRecord, getAccessibleRecords, insertRecord, softDeleteRecord } from '../records/queries.ts';
 import { assertNotArchived } from '../records/validation.ts';
-import { writeReportCsv } from '../reports/report-csv.ts';
-import { computeReport, renderReportPdf } from '../reports/service.ts';
+import { renderReportPdf, writeReportCsv } from '../reports/report-files.ts';
 import { selectUsers } from '../users/queries.ts';
 import { addFileKeys, getShareFileKey, SHARE_FILE_FORMATS } from './queries.ts';
 import type { ReportShareRow } from './tables.ts';
@@ -70,13 +68,15 @@ export async function createReportShare(
   const { PUBLIC_URL } = context.settings;
   // The files take seconds to build, which is too long for a transaction. So access is checked before and after.
   await getShareClient(context.database, caller, input);
-  // Parsing drops every column that is not meant for the client.
-  const report = v.parse(ReportSchema, await computeReport(context, caller, input));
+  const csvChunks: Buffer[] = [];
+  const report = await writeReportCsv(context, caller, { ...input, language }, async (chunk) => {
+    csvChunks.push(chunk);
+  });
   const verificationCode = nanoid();
   const verificationUrl = new URL(`/verify?code=${verificationCode}`, PUBLIC_URL).href;
   const files = {
     pdf: await renderReportPdf(context, report, language, verificationUrl),
-    csv: await writeReportCsv(report, language),
+    csv: Buffer.concat(csvChunks),
     json: Buffer.from(JSON.stringify(report)),
   };
 
@@ -97,12 +97,6 @@ export async function createReportShare(
     }
     return { ...addFileKeys(share), recipientCount: await enqueueViewerMails(write, share, report, PUBLIC_URL) };
   });
-}
-
-export async function readSharedReport(context: ServerContext, share: ReportShareRow): Promise<Report> {
-  const file = await context.mediaStorage.readFile(getShareFileKey(share, 'json'));
-  if (file === null) throw createNotFoundError('reportShare', share.id);
-  return JSON.parse(file.toString());
 }
 
 /** The row stays, so that a copy of the PDF verifies as revoked. The files hold personal data, so they do not. */

@@ -1,41 +1,79 @@
-import { getShiftAttendance, sumAttendance } from '@patrol/domain/rules/report-totals';
-import type { AttendanceReport } from '@patrol/domain/schemas/reports';
-import { countCancelledShifts, getRowFields, type ReportSource, selectReportShifts } from './queries.ts';
+import { MAX_EXPLAINED_SHIFT_COUNT } from '@patrol/domain/limits';
+import {
+  addToAttendance,
+  EMPTY_ATTENDANCE,
+  getShiftAttendance,
+  isAttendanceException,
+} from '@patrol/domain/rules/report-totals';
+import type { AttendanceReport, ReportRow } from '@patrol/domain/schemas/reports';
+import type { InferResult } from 'kysely';
+import {
+  countCancelledShifts,
+  fetchInBatches,
+  getRowFields,
+  type ReportSource,
+  selectReportShifts,
+} from './queries.ts';
+import type { RowCollector } from './row-collector.ts';
 
-type AttendanceRow = AttendanceReport['rows'][number];
+type AttendanceShift = InferResult<ReturnType<typeof selectShifts>>[number];
+type AttendanceRow = ReportRow<'attendance'>;
 
-function sumByGuard(rowsByGuardId: Map<string | null | undefined, AttendanceRow[]>): AttendanceReport['guardTotals'] {
-  return [...rowsByGuardId]
-    .flatMap(([id, rows]) => (id ? { id, name: rows[0]?.guardName ?? '', ...sumAttendance(rows) } : []))
-    .sort((first, second) => first.name.localeCompare(second.name));
+function selectShifts(source: ReportSource) {
+  return selectReportShifts(source).select(['guardId', 'lateStartReason']);
 }
 
-export async function computeAttendanceReport(source: ReportSource): Promise<AttendanceReport> {
-  const shifts = await selectReportShifts(source).select(['guardId', 'lateStartReason']).execute();
-  const rows = shifts.map((shift): AttendanceRow => {
-    const { attendance, delayMinutes, workedHours } = getShiftAttendance(shift);
-    return {
-      ...getRowFields(source, shift, shift.plannedStart),
-      plannedStart: shift.plannedStart,
-      plannedEnd: shift.plannedEnd,
-      actualStart: shift.actualStart,
-      actualEnd: shift.actualEnd,
-      status: shift.status,
-      flags: shift.flags,
-      lateStartReason: shift.lateStartReason,
-      flaggedCount: shift.flaggedCount,
-      isCounted: attendance !== 'planned',
-      attendance,
-      delayMinutes,
-      workedHours,
-    };
-  });
-  const rowsByGuardId = Map.groupBy(rows, (_row, index) => shifts[index]?.guardId);
+function createRow(source: ReportSource, shift: AttendanceShift): AttendanceRow {
+  const { attendance, delayMinutes, workedHours } = getShiftAttendance(shift);
+  return {
+    ...getRowFields(source, shift, shift.plannedStart),
+    plannedStart: shift.plannedStart,
+    plannedEnd: shift.plannedEnd,
+    actualStart: shift.actualStart,
+    actualEnd: shift.actualEnd,
+    status: shift.status,
+    flags: shift.flags,
+    lateStartReason: shift.lateStartReason,
+    flaggedCount: shift.flaggedCount,
+    isCounted: attendance !== 'planned',
+    attendance,
+    delayMinutes,
+    workedHours,
+  };
+}
+
+export async function computeAttendanceReport(
+  source: ReportSource,
+  collector: RowCollector<AttendanceRow>,
+): Promise<AttendanceReport> {
+  let totals = EMPTY_ATTENDANCE;
+  const totalsByGuardId = new Map<string, AttendanceReport['guardTotals'][number]>();
+  let exceptionCount = 0;
+  const exceptions: AttendanceRow[] = [];
+
+  function addShift(shift: AttendanceShift): AttendanceRow {
+    const row = createRow(source, shift);
+    totals = addToAttendance(totals, row);
+    if (shift.guardId !== null && row.guardName) {
+      const guardTotals = addToAttendance(totalsByGuardId.get(shift.guardId) ?? EMPTY_ATTENDANCE, row);
+      totalsByGuardId.set(shift.guardId, { id: shift.guardId, name: row.guardName, ...guardTotals });
+    }
+    if (isAttendanceException(row)) {
+      exceptionCount += 1;
+      if (exceptions.length < MAX_EXPLAINED_SHIFT_COUNT) exceptions.push(row);
+    }
+    return row;
+  }
+
+  for await (const shifts of fetchInBatches(source.transaction, selectShifts(source))) {
+    await collector.addRows(shifts.map(addShift));
+  }
   return {
     type: 'attendance',
     ...source.header,
-    rows,
-    totals: { ...sumAttendance(rows), cancelledCount: await countCancelledShifts(source) },
-    guardTotals: source.header.includeGuardNames ? sumByGuard(rowsByGuardId) : [],
+    ...collector.fields,
+    totals: { ...totals, cancelledCount: await countCancelledShifts(source), exceptionCount },
+    guardTotals: [...totalsByGuardId.values()].sort((first, second) => first.name.localeCompare(second.name)),
+    exceptions,
   };
 }

@@ -2,23 +2,21 @@ import type { Instant } from '@patrol/domain/rules/time';
 import type { EventType } from '@patrol/domain/schemas/events';
 import type { ReportHeader } from '@patrol/domain/schemas/reports';
 import type { Site } from '@patrol/domain/schemas/sites';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
+import { readWallClock } from '../../wall-clock.ts';
 import { selectAccessibleEvents } from '../events/queries.ts';
 import { selectAccessibleShifts } from '../shifts/queries.ts';
-import type { ShiftRow } from '../shifts/tables.ts';
 import { matchPeriodAtSites } from '../sites/periods.ts';
-import type { ReadWallClock } from './wall-clock.ts';
 
 /** What one report is computed from. */
 export interface ReportSource {
-  database: Database;
+  transaction: Database;
   caller: Caller;
   header: ReportHeader;
   sites: Site[];
-  readWallClock: ReadWallClock;
 }
 
 interface SiteRecord {
@@ -29,22 +27,39 @@ interface SiteRecord {
   guardName: string | null;
 }
 
-function selectShiftsInPeriod({ database, caller, header, sites }: ReportSource) {
-  return selectAccessibleShifts(database, caller).where(matchPeriodAtSites('shiftDetails', header, sites));
+/** Other requests wait for at most one batch, which takes about 20 ms. */
+export const ROWS_PER_BATCH = 1000;
+
+/** Reads `query` through a cursor, so that one batch is in memory at a time. No batch is empty. */
+export async function* fetchInBatches<Row>(transaction: Database, query: Expression<Row>): AsyncGenerator<Row[]> {
+  // By default PostgreSQL plans a cursor on the assumption that a tenth of it will be read.
+  await sql`set local cursor_tuple_fraction = 1`.execute(transaction);
+  await sql`declare report_rows no scroll cursor for ${query}`.execute(transaction);
+  while (true) {
+    const { rows } = await sql<Row>`fetch ${sql.lit(ROWS_PER_BATCH)} from report_rows`.execute(transaction);
+    if (rows.length === 0) return;
+    yield rows;
+  }
 }
 
 /** PostgreSQL formats the timestamps of a year several times faster than the driver's parser does. */
-function selectInstant<Column extends keyof ShiftRow>(column: Column) {
-  return sql<ShiftRow[Column]>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(
-    column,
-  );
+export function formatInstant<Value extends Instant | null>(column: Expression<Value>) {
+  return sql<Value>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+function selectShiftsInPeriod({ transaction, caller, header, sites }: ReportSource) {
+  return selectAccessibleShifts(transaction, caller).where(matchPeriodAtSites('shiftDetails', header, sites));
 }
 
 export function selectReportShifts(source: ReportSource) {
   return selectShiftsInPeriod(source)
     .select(['id', 'siteId', 'siteName', 'timezone', 'guardName', 'status', 'flags', 'flaggedCount'])
-    .select([selectInstant('plannedStart'), selectInstant('plannedEnd')])
-    .select([selectInstant('actualStart'), selectInstant('actualEnd')])
+    .select(({ ref }) => [
+      formatInstant(ref('plannedStart')).as('plannedStart'),
+      formatInstant(ref('plannedEnd')).as('plannedEnd'),
+      formatInstant(ref('actualStart')).as('actualStart'),
+      formatInstant(ref('actualEnd')).as('actualEnd'),
+    ])
     .where('cancelledAt', 'is', null)
     .orderBy('shiftDetails.plannedStart')
     .orderBy('siteName')
@@ -59,18 +74,20 @@ export async function countCancelledShifts(source: ReportSource): Promise<number
   return count;
 }
 
-export function listReportEvents(source: ReportSource, types: readonly EventType[]) {
-  return selectAccessibleEvents(source.database, source.caller)
-    .select('reporters.name as guardName')
-    .where(matchPeriodAtSites('events', source.header, source.sites))
+export function selectReportEvents({ transaction, caller, header, sites }: ReportSource, types: readonly EventType[]) {
+  return selectAccessibleEvents(transaction, caller)
+    .clearSelect()
+    .select(['events.id', 'events.siteId', 'events.number', 'events.text'])
+    .select(['sites.name as siteName', 'sites.timezone', 'reporters.name as guardName'])
+    .select(({ ref }) => formatInstant(ref('events.createdAt')).as('createdAt'))
+    .where(matchPeriodAtSites('events', header, sites))
     .where(matchAny('events.type', types))
     .orderBy('events.createdAt')
-    .orderBy('events.number')
-    .execute();
+    .orderBy('events.number');
 }
 
 /** The fields that a row of every report has. `instant` decides the date that the row belongs to. */
-export function getRowFields({ header, readWallClock }: ReportSource, record: SiteRecord, instant: Instant) {
+export function getRowFields({ header }: ReportSource, record: SiteRecord, instant: Instant) {
   return {
     id: record.id,
     siteId: record.siteId,

@@ -7,9 +7,10 @@ import type { ServerContext } from '../../context.ts';
 import { sendDownload } from '../../download.ts';
 import type { Api } from '../../http/api.ts';
 import { createLocaliser } from '../../localiser.ts';
+import { spoolToTemporaryFile } from '../../temporary-file.ts';
 import { renderEventPdf, renderShiftPdf } from './record-pdfs.ts';
-import { writeReportCsv } from './report-csv.ts';
-import { computeReport, renderReportPdf } from './service.ts';
+import { renderReportPdf, writeReportCsv, writeReportJson } from './report-files.ts';
+import { computeReport } from './service.ts';
 
 export function registerReportRoutes(api: Api, context: ServerContext): void {
   const config = { roles: CONTROL_ROLES };
@@ -25,14 +26,18 @@ export function registerReportRoutes(api: Api, context: ServerContext): void {
         response: { 200: ReportSchema },
       },
     },
-    async ({ caller, params, query }, reply) => {
+    async ({ caller, params, query, signal }, reply) => {
       const { format, language = caller.language } = query;
-      const report = await computeReport(context, caller, { ...query, type: params.type, siteIds: query.siteId });
-      if (format === 'json') return report;
-      const content = await (format === 'csv'
-        ? writeReportCsv(report, language)
-        : renderReportPdf(context, report, language));
-      return sendDownload(reply, { name: getReportFileName(createLocaliser(language), report), format, content });
+      const request = { ...query, type: params.type, siteIds: query.siteId, language, signal };
+      if (format === 'json' && query.truncate) return computeReport(context, caller, request);
+      const name = getReportFileName(createLocaliser(language), request);
+      if (format === 'pdf') {
+        const report = await computeReport(context, caller, request);
+        return sendDownload(reply, { name, format, content: await renderReportPdf(context, report, language) });
+      }
+      const writeReport = format === 'csv' ? writeReportCsv : writeReportJson;
+      const content = await spoolToTemporaryFile((writeChunk) => writeReport(context, caller, request, writeChunk));
+      return sendDownload(reply, { name, format, content });
     },
   );
 

@@ -1,34 +1,42 @@
-import type { Language } from '@patrol/domain/locales/catalogues';
 import type { Period } from '@patrol/domain/rules/report-periods';
-import type { Report, ReportType } from '@patrol/domain/schemas/reports';
+import type { Instant } from '@patrol/domain/rules/time';
+import { type Report, type ReportRow, ReportSchema, type ReportType } from '@patrol/domain/schemas/reports';
 import type { Site } from '@patrol/domain/schemas/sites';
+import pLimit from 'p-limit';
+import * as v from 'valibot';
 import { assertModuleEnabled, type Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import { loadPhotos } from '../../pdf/load-photos.ts';
-import { renderPdf } from '../../pdf/render.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { getOrganisation } from '../organisation/queries.ts';
 import { getAccessibleRecord, getAccessibleRecords } from '../records/queries.ts';
 import { computeAttendanceReport } from './attendance.ts';
 import { computeComplianceReport } from './compliance.ts';
-import { computeIncidentReport, computeVisitorReport } from './events.ts';
+import { computeIncidentReport } from './incidents.ts';
 import type { ReportSource } from './queries.ts';
-import { createWallClock } from './wall-clock.ts';
+import { createRowCollector, type RowCollector, type WriteRows } from './row-collector.ts';
+import { computeVisitorReport } from './visitors.ts';
 
-interface ReportRequest extends Period {
-  type: ReportType;
+export interface ReportRequest<Type extends ReportType = ReportType> extends Period {
+  type: Type;
   /** Undefined means all of the caller's sites. */
   siteIds: string[] | undefined;
   includeGuardNames: boolean;
+  signal?: AbortSignal;
 }
 
-const COMPUTE_BY_TYPE: Record<ReportType, (source: ReportSource) => Promise<Report>> = {
+const COMPUTE_BY_TYPE: {
+  [Type in ReportType]: (source: ReportSource, collector: RowCollector<ReportRow<Type>>) => Promise<Report>;
+} = {
   compliance: computeComplianceReport,
   attendance: computeAttendanceReport,
   incidents: computeIncidentReport,
   visitors: computeVisitorReport,
 };
+
+// A report holds a database connection for up to seconds, so reports must not take the whole pool.
+const limitConcurrency = pLimit(4);
 
 async function listReportSites(database: Database, caller: Caller, siteIds: string[] | undefined): Promise<Site[]> {
   const sites =
@@ -49,32 +57,45 @@ async function getCommonClientName(database: Database, caller: Caller, sites: Si
   return (await getAccessibleRecord(database, caller, 'clients', clientId)).name;
 }
 
-export function computeReport(context: ServerContext, caller: Caller, request: ReportRequest): Promise<Report> {
-  if (request.type === 'visitors') assertModuleEnabled(caller, 'visitors');
-  // One snapshot for all queries, so that a sync between two of them cannot make the report contradict itself.
-  const transaction = context.database.transaction().setIsolationLevel('repeatable read');
-  return transaction.execute(async (database) => {
-    const sites = await listReportSites(database, caller, request.siteIds);
-    const header = {
-      from: request.from,
-      to: request.to,
-      generatedAt: context.getNow(),
-      organisationName: (await getOrganisation(database, caller.orgId)).name,
-      clientName: await getCommonClientName(database, caller, sites),
-      sites: sites.map(({ id, name, timezone }) => ({ id, name, timezone })),
-      includeGuardNames: request.includeGuardNames,
-    };
-    return COMPUTE_BY_TYPE[request.type]({ database, caller, header, sites, readWallClock: createWallClock() });
-  });
+async function loadSource(
+  transaction: Database,
+  caller: Caller,
+  { from, to, siteIds, includeGuardNames }: ReportRequest,
+  generatedAt: Instant,
+): Promise<ReportSource> {
+  const sites = await listReportSites(transaction, caller, siteIds);
+  const header = {
+    from,
+    to,
+    generatedAt,
+    organisationName: (await getOrganisation(transaction, caller.orgId)).name,
+    clientName: await getCommonClientName(transaction, caller, sites),
+    sites: sites.map(({ id, name, timezone }) => ({ id, name, timezone })),
+    includeGuardNames,
+  };
+  return { transaction, caller, header, sites };
 }
 
-export async function renderReportPdf(
+/** The result has only the first rows. `writeRows` gets all of them, a batch at a time, within a transaction. */
+export async function computeReport<Type extends ReportType>(
   context: ServerContext,
-  report: Report,
-  language: Language,
-  verificationUrl: string | null = null,
-): Promise<Buffer> {
-  const events = report.type === 'incidents' ? report.rows : [];
-  const photos = await loadPhotos(context.mediaStorage, events, 'small');
-  return renderPdf('report', language, { report, photos, verificationUrl });
+  caller: Caller,
+  request: ReportRequest<Type>,
+  writeRows?: WriteRows<ReportRow<Type>>,
+): Promise<Report> {
+  if (request.type === 'visitors') assertModuleEnabled(caller, 'visitors');
+  const collector = createRowCollector<ReportRow<Type>>(async (rows) => {
+    if (request.signal?.aborted) throw new ApiError('bad_request', 'the client aborted the request');
+    await writeRows?.(rows);
+  });
+  // One snapshot for all queries, so that a sync between two of them cannot make the report contradict itself.
+  const snapshot = context.database.transaction().setIsolationLevel('repeatable read');
+  const report = await limitConcurrency(() =>
+    snapshot.execute(async (transaction) => {
+      const source = await loadSource(transaction, caller, request, context.getNow());
+      return COMPUTE_BY_TYPE[request.type](source, collector);
+    }),
+  );
+  // Parsing drops every column that is not meant for the reader.
+  return v.parse(ReportSchema, report);
 }
