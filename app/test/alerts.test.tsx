@@ -67,6 +67,18 @@ test('the second user to acknowledge is told who was first', async () => {
   expect(await screen.findByText('Ada Admin has already acknowledged this alert.')).toBeOnTheScreen();
 });
 
+test('the second user to resolve is told who was first and keeps the typed note', async () => {
+  const { admin, sosAlert } = await launchWithAlerts('/alerts/:id');
+  await pressButton('Resolve');
+  await fillField(NOTE_LABEL, 'False alarm');
+  await admin.post(`/alerts/${sosAlert.id}/resolve`, { note: 'Guard is safe' });
+
+  await pressButton('Resolve alert');
+
+  expect(await screen.findByText('Ada Admin has already resolved this alert.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('False alarm')).toBeOnTheScreen();
+});
+
 test('resolving an SOS without a note shows an error at the field', async () => {
   await launchWithAlerts('/alerts/:id');
   await pressButton('Resolve');

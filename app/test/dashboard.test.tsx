@@ -100,8 +100,22 @@ test('on a phone an SOS precedes the counts', async () => {
 
   await guard.syncOperations(buildSos(shift));
   await screen.findByText('SOS · Harbour depot');
+  await screen.findByLabelText('1 Urgent');
 
   expect(screen.getAllByText(/^(SOS · Harbour depot|On duty)$/)[0]).toHaveTextContent(/^SOS/);
+});
+
+test('an urgent event precedes an alert that is not urgent', async () => {
+  const { guard, supervisor, shift } = await backend.createAgency(backend.server);
+  await guard.syncOperations(buildEvent(shift, { severity: 3 }));
+  backend.server.clock.advanceMinutes(16);
+  await backend.server.runScheduledJobs();
+
+  await launchAppAs(backend, supervisor, '/dashboard');
+  await screen.findByText('Alerts · 1');
+  await screen.findByText('Gate left open');
+
+  expect(screen.getAllByText(/^(Alerts · 1|Gate left open)$/)[0]).toHaveTextContent('Gate left open');
 });
 
 test('a count opens its list with the matching filter', async () => {
@@ -112,10 +126,11 @@ test('a count opens its list with the matching filter', async () => {
   expect(await screen.findByRole('button', { name: 'Clear filters' })).toBeOnTheScreen();
 });
 
-test('the urgent bar opens its event', async () => {
+test('the urgent bar opens its event and is hidden there', async () => {
   await launchWithUrgentEvent();
 
   await pressText('Urgent event · Harbour depot');
 
   expect(await screen.findByText('Gate left open')).toBeOnTheScreen();
+  expect(screen.queryByText('Urgent event · Harbour depot')).not.toBeOnTheScreen();
 });

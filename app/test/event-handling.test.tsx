@@ -1,10 +1,10 @@
 import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildEvent } from '../../server/test/support/operations.ts';
+import { buildEvent, buildOperation, buildStart } from '../../server/test/support/operations.ts';
 import { JPEG_BYTES } from './fakes/jpeg.ts';
 import { fillField, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchAppAs } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -17,8 +17,7 @@ async function launchWithIncident(url?: string) {
     ...payload,
     photoKeys: [buildEventPhotoKey(agency.site.orgId, id, 1)],
   });
-  const phone = createPhone(backend);
-  await launchApp(phone, { signedInAs: agency.supervisor, url: url ?? `/events/${id}` });
+  const phone = await launchAppAs(backend, agency.supervisor, url ?? `/events/${id}`);
   await screen.findByText('Gate left open');
   return { ...agency, event, phone };
 }
@@ -39,7 +38,7 @@ test('a note appears in the timeline and empties its field', async () => {
   await pressButton('Add note');
 
   expect(await screen.findByText('Police called')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  await waitFor(() => expect(screen.getByLabelText('Note')).toHaveDisplayValue(''));
 });
 
 test('opening the shift asks before it discards a typed note', async () => {
@@ -70,7 +69,7 @@ test('the second user to close an event is told who was first and keeps the type
 
   await pressButton('Close now');
 
-  expect(await screen.findByText('Ada Admin has already closed this.')).toBeOnTheScreen();
+  expect(await screen.findByText('Ada Admin has already closed this event.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Gate locked')).toBeOnTheScreen();
 });
 
@@ -88,6 +87,25 @@ test('a flag is explained in a sentence', async () => {
   await launchWithIncident();
 
   expect(screen.getByText('The phone had no location when this was reported.')).toBeOnTheScreen();
+});
+
+test("the call button dials the reporter's number", async () => {
+  const { phone } = await launchWithIncident();
+
+  await pressButton('Call guard');
+
+  expect(phone.system.openUrl).toHaveBeenCalledWith('tel:+491701234567');
+});
+
+test('a visit shows the location of its check-out', async () => {
+  const { guard, supervisor, shift } = await backend.createAgency(backend.server);
+  const visit = buildEvent(shift, { type: 'visit', visitorName: 'Jo Meier' });
+  const checkOut = { shiftId: shift.id, eventId: visit.id, occurredAt: shift.plannedEnd, lat: 52.6, lng: 13.5 };
+  await guard.syncOperations(buildStart(shift), visit, buildOperation('checkOutVisit', checkOut));
+
+  await launchAppAs(backend, supervisor, `/events/${visit.id}`);
+
+  expect(await screen.findByText('52.60000, 13.50000')).toBeOnTheScreen();
 });
 
 test('printing saves the event as a PDF', async () => {

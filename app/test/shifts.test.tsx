@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, addMinutes } from '@patrol/domain/rules/time';
-import { buildEnd, buildEvent, buildOperation, buildPass, buildStart } from '../../server/test/support/operations.ts';
+import {
+  buildEnd,
+  buildEvent,
+  buildOperation,
+  buildPass,
+  buildSos,
+  buildStart,
+} from '../../server/test/support/operations.ts';
 import { pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchAppAs, launchPortal } from './support/portal-actions.ts';
@@ -108,6 +115,14 @@ test('the timeline is in time order and ends with the handover note', async () =
     'Shift ended',
     'Handover note: Keys are in the safe',
   ]);
+});
+
+test('an SOS is acknowledged from its shift', async () => {
+  await openShiftDetail(({ shift }) => [buildStart(shift), buildSos(shift)]);
+
+  await pressButton('Acknowledge');
+
+  expect(await screen.findByText('Acknowledged by Sam Supervisor')).toBeOnTheScreen();
 });
 
 test('a rejected pass is shown with its reason', async () => {

@@ -71,6 +71,7 @@ test('a live update does not move a map that the user has panned', async ({ page
   await guard.syncOperations(buildStart(shift));
   await signIn(page, supervisor);
   const siteMarker = locateMarker(page, 'Harbour depot');
+  await expect(siteMarker).toBeVisible();
   await page.getByRole('region', { name: 'Map' }).press('ArrowLeft');
   await expect(page.getByRole('button', { name: 'Show all markers' })).toBeVisible();
   // Hovering waits until the marker has stopped moving.

@@ -28,14 +28,16 @@ test('a session survives a reload without a token that scripts can read', async 
   expect(await page.evaluate(() => JSON.stringify(localStorage) + document.cookie)).not.toMatch(/token/i);
 });
 
-test('a link that was opened without a session continues after sign-in', async ({ page, server }) => {
-  const { supervisor } = await createAgency(server);
-  await page.goto('/settings');
+for (const url of ['/alerts?status=open', '/events/new']) {
+  test(`the link ${url}, opened without a session, continues after sign-in`, async ({ page, server }) => {
+    const { supervisor } = await createAgency(server);
+    await page.goto(url);
 
-  await submitSignInForm(page, supervisor);
+    await submitSignInForm(page, supervisor);
 
-  await expect(page).toHaveURL(/\/settings$/);
-});
+    await expect(page).toHaveURL(url);
+  });
+}
 
 test('signing out returns to the sign-in page', async ({ page, server }) => {
   const { supervisor } = await createAgency(server);

@@ -5,7 +5,7 @@ import { useGuardUnreadCount } from '../features/messages/use-unread-count.ts';
 import { useRejectedCount } from '../features/outbox/use-outbox.ts';
 import { SosButton } from '../features/safety/SosButton.tsx';
 import { useOpenTaskCount } from '../features/tasks/use-open-task-count.ts';
-import { HasTabBarContext } from '../ui/Screen.tsx';
+import { IsBottomInsetCoveredContext } from '../ui/Screen.tsx';
 import { GUARD_ITEMS, isItemAvailable } from './items.ts';
 import { TabBar } from './TabBar.tsx';
 import { useHeaderOptions } from './use-header-options.ts';
@@ -30,13 +30,13 @@ function GuardTabBar() {
 export function GuardTabs() {
   const headerOptions = useHeaderOptions();
   return (
-    <HasTabBarContext value>
+    <IsBottomInsetCoveredContext value>
       <Tabs tabBar={() => <GuardTabBar />} screenOptions={{ ...headerOptions, headerRight: () => <SosButton /> }}>
         <Tabs.Screen name="index" />
         <Tabs.Screen name="tasks" />
         <Tabs.Screen name="messages" />
         <Tabs.Screen name="settings" />
       </Tabs>
-    </HasTabBarContext>
+    </IsBottomInsetCoveredContext>
   );
 }

@@ -1,13 +1,6 @@
-import type { Role } from '@patrol/domain/schemas/users';
 import { Redirect } from 'expo-router';
 import { useOptionalProfile } from '../features/auth/use-session.ts';
-
-const HOME_PATHS: Record<Role, string> = {
-  guard: '/guard',
-  supervisor: '/dashboard',
-  admin: '/dashboard',
-  client: '/shared-reports',
-};
+import { HOME_PATHS } from './items.ts';
 
 export function HomeRedirect() {
   const profile = useOptionalProfile();

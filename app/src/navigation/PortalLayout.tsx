@@ -1,19 +1,22 @@
 import { router, Stack, useIsFocused, usePathname } from 'expo-router';
 import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProfile } from '../features/auth/use-session.ts';
-import { UrgentSignal } from '../features/dashboard/UrgentSignal.tsx';
+import { UrgentBar } from '../features/dashboard/UrgentBar.tsx';
 import { useControlUnreadCount } from '../features/messages/use-unread-count.ts';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { useLiveQueries } from '../queries/use-live-queries.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { Column, Row } from '../ui/Layout.tsx';
-import { HasTabBarContext } from '../ui/Screen.tsx';
+import { IsBottomInsetCoveredContext } from '../ui/Screen.tsx';
 import { useIsAtLeast } from '../ui/theme.ts';
-import { findPortalItem, isItemAvailable, isSectionRoot, MORE_ITEM, PORTAL_ITEMS } from './items.ts';
+import { findPortalItem, getTabItems, HOME_PATHS, isItemAvailable, isSectionRoot, MORE_ITEM } from './items.ts';
 import { SessionGate } from './SessionGate.tsx';
 import { Sidebar } from './Sidebar.tsx';
 import { TabBar } from './TabBar.tsx';
 import { UnavailableScreen } from './UnavailableScreen.tsx';
+import { useBackToFirstTab } from './use-back-to-first-tab.ts';
 import { useHeaderOptions } from './use-header-options.ts';
 import { useSectionBackButton } from './use-section-back-button.tsx';
 
@@ -35,7 +38,7 @@ function LiveStatus() {
   const isConnected = useLiveQueries();
   return (
     <>
-      <UrgentSignal />
+      <UrgentBar />
       {!isConnected && <Banner tone="warning" icon="lan-disconnect" message={t('navigation.connectionLost')} />}
     </>
   );
@@ -57,16 +60,16 @@ function PortalShell() {
   const hasSidebar = useIsAtLeast('tablet');
   const activeItem = findPortalItem(usePathname());
   const badgeCounts = { '/messages': useControlUnreadCount() };
-  const tabItems = PORTAL_ITEMS.filter(
-    (item) => item.tabRoles?.includes(profile.user.role) && isItemAvailable(item, profile),
-  );
+  const tabItems = getTabItems(profile);
   const activeTab = tabItems.find((item) => item === activeItem) ?? MORE_ITEM;
+  const insets = useSafeAreaInsets();
+  useBackToFirstTab(HOME_PATHS[profile.user.role]);
   return (
     <Row fill gap="none" align="stretch">
       {hasSidebar && <Sidebar activePath={activeItem?.path} badgeCounts={badgeCounts} />}
       <Column fill gap="none">
         <Column fill gap="none" role="main">
-          <HasTabBarContext value={!hasSidebar}>
+          <IsBottomInsetCoveredContext value>
             <Stack
               screenOptions={({ route }) => ({
                 ...headerOptions,
@@ -74,10 +77,13 @@ function PortalShell() {
               })}
               screenLayout={({ route, children }) => <RouteGate routeName={route.name}>{children}</RouteGate>}
             />
-          </HasTabBarContext>
+          </IsBottomInsetCoveredContext>
           {profile.user.role !== 'client' && <LiveStatus />}
         </Column>
-        {!hasSidebar && (
+        {hasSidebar ? (
+          // Keeps the screen and LiveStatus clear of the home indicator.
+          <View style={{ height: insets.bottom }} />
+        ) : (
           <TabBar items={tabItems} activePath={activeTab.path} badgeCounts={badgeCounts} onSelect={openTab} />
         )}
       </Column>

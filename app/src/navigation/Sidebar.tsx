@@ -8,9 +8,12 @@ import { Column, Row } from '../ui/Layout.tsx';
 import { PressableLink } from '../ui/PressableLink.tsx';
 import { Text } from '../ui/Text.tsx';
 import { SPACING, TARGET_SIZE, useAppTheme, useIsAtLeast } from '../ui/theme.ts';
+import { useHasLargeText } from '../ui/use-has-large-text.ts';
 import { getAvailableGroups } from './items.ts';
 import type { MenuProps } from './TabBar.tsx';
 
+const WIDTH = 220;
+const LARGE_TEXT_WIDTH = 300;
 /** A desktop has a mouse, and its denser rows let an admin's whole menu fit the window. */
 const DESKTOP_ITEM_HEIGHT = 30;
 
@@ -21,10 +24,12 @@ export function Sidebar({ activePath, badgeCounts }: Pick<MenuProps, 'activePath
   const profile = useProfile();
   const minHeight = useIsAtLeast('desktop') ? DESKTOP_ITEM_HEIGHT : TARGET_SIZE;
   const frameStyle = {
+    width: (useHasLargeText() ? LARGE_TEXT_WIDTH : WIDTH) + insets.left,
     backgroundColor: colors.chrome,
     borderColor: colors.chromeRaised,
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
   };
   return (
     <View role="navigation" aria-label={t('navigation.main')} style={[styles.sidebar, frameStyle]}>
@@ -71,7 +76,7 @@ export function Sidebar({ activePath, badgeCounts }: Pick<MenuProps, 'activePath
 }
 
 const styles = StyleSheet.create({
-  sidebar: { width: 220, borderRightWidth: 1 },
+  sidebar: { borderRightWidth: 1 },
   brand: { minHeight: 64, paddingHorizontal: SPACING.md },
   group: { paddingBottom: SPACING.xs },
   groupLabel: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, fontSize: 11 },

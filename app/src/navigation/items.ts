@@ -10,7 +10,7 @@ export interface NavigationItem {
   icon: IconName;
   roles: readonly Role[];
   module?: Module;
-  /** On a phone, the item is in the tab bar and not only under More. */
+  /** On a phone, these roles find the item in the tab bar, and the others under More. */
   tabRoles?: readonly Role[];
 }
 
@@ -20,6 +20,13 @@ interface NavigationGroup {
 }
 
 const PORTAL_ROLES: Role[] = ['supervisor', 'admin', 'client'];
+
+export const HOME_PATHS: Record<Role, string> = {
+  guard: '/guard',
+  supervisor: '/dashboard',
+  admin: '/dashboard',
+  client: '/shared-reports',
+};
 
 export const GUARD_ITEMS: NavigationItem[] = [
   { path: '/guard', labelKey: 'navigation.shift', icon: 'shield-outline', roles: ['guard'] },
@@ -137,6 +144,11 @@ const PORTAL_GROUPS: NavigationGroup[] = [
       { path: '/activity-log', labelKey: 'navigation.activityLog', icon: 'history', roles: ['admin'] },
       { path: '/organisation', labelKey: 'navigation.organisation', icon: 'domain', roles: ['admin'] },
       { path: '/privacy', labelKey: 'navigation.privacy', icon: 'shield-lock-outline', roles: ['admin'] },
+    ],
+  },
+  {
+    labelKey: 'navigation.group.account',
+    items: [
       {
         path: '/settings',
         labelKey: 'navigation.settings',
@@ -148,16 +160,20 @@ const PORTAL_GROUPS: NavigationGroup[] = [
   },
 ];
 
-export const PORTAL_ITEMS = [...PORTAL_GROUPS.flatMap(({ items }) => items), MORE_ITEM];
+const PORTAL_ITEMS = [...PORTAL_GROUPS.flatMap(({ items }) => items), MORE_ITEM];
 
 export function isItemAvailable({ roles, module }: NavigationItem, { user, organisation }: Profile): boolean {
   return roles.includes(user.role) && (module === undefined || organisation.modules.includes(module));
 }
 
-export function getAvailableGroups(profile: Profile): NavigationGroup[] {
+export function getTabItems(profile: Profile): NavigationItem[] {
+  return PORTAL_ITEMS.filter((item) => item.tabRoles?.includes(profile.user.role) && isItemAvailable(item, profile));
+}
+
+export function getAvailableGroups(profile: Profile, excludedItems: NavigationItem[] = []): NavigationGroup[] {
   return PORTAL_GROUPS.map((group) => ({
     ...group,
-    items: group.items.filter((item) => isItemAvailable(item, profile)),
+    items: group.items.filter((item) => isItemAvailable(item, profile) && !excludedItems.includes(item)),
   })).filter(({ items }) => items.length > 0);
 }
 

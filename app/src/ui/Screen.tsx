@@ -15,8 +15,8 @@ interface ScreenBodyProps {
   isFullWidth?: boolean;
 }
 
-/** True below a navigator whose tab bar already covers the bottom safe area. */
-export const HasTabBarContext = createContext(false);
+/** True if something below the screen, such as a tab bar, already covers the bottom safe area. */
+export const IsBottomInsetCoveredContext = createContext(false);
 
 export function useScreenTitle(title: string): void {
   const navigation = useNavigation();
@@ -28,7 +28,7 @@ export function ScreenBody({ footer, isScrollable = true, isFullWidth, children 
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const safeArea = {
-    paddingBottom: use(HasTabBarContext) ? 0 : insets.bottom,
+    paddingBottom: use(IsBottomInsetCoveredContext) ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };

@@ -116,7 +116,11 @@ const EventTimelineEntrySchema = v.object({
 });
 export type EventTimelineEntry = v.InferOutput<typeof EventTimelineEntrySchema>;
 
-export const EventDetailSchema = v.object({ ...FieldEventSchema.entries, timeline: v.array(EventTimelineEntrySchema) });
+export const EventDetailSchema = v.object({
+  ...FieldEventSchema.entries,
+  reporterPhone: v.nullable(v.string()),
+  timeline: v.array(EventTimelineEntrySchema),
+});
 export type EventDetail = v.InferOutput<typeof EventDetailSchema>;
 
 export const OpenEventsSchema = createTruncatedListSchema(FieldEventSchema);

@@ -27,13 +27,13 @@ function createMap(container: HTMLElement, t: Translate): MapLibreMap {
     dragRotate: false,
     touchPitch: false,
     locale: {
-      'Map.Title': t('dashboard.map.title'),
-      'NavigationControl.ZoomIn': t('dashboard.map.zoomIn'),
-      'NavigationControl.ZoomOut': t('dashboard.map.zoomOut'),
-      'AttributionControl.ToggleAttribution': t('dashboard.map.attribution'),
-      'CooperativeGesturesHandler.WindowsHelpText': t('dashboard.map.wheelHint'),
-      'CooperativeGesturesHandler.MacHelpText': t('dashboard.map.wheelHintMac'),
-      'CooperativeGesturesHandler.MobileHelpText': t('dashboard.map.touchHint'),
+      'Map.Title': t('map.title'),
+      'NavigationControl.ZoomIn': t('map.zoomIn'),
+      'NavigationControl.ZoomOut': t('map.zoomOut'),
+      'AttributionControl.ToggleAttribution': t('map.attribution'),
+      'CooperativeGesturesHandler.WindowsHelpText': t('map.wheelHint'),
+      'CooperativeGesturesHandler.MacHelpText': t('map.wheelHintMac'),
+      'CooperativeGesturesHandler.MobileHelpText': t('map.touchHint'),
     },
   });
   map.touchZoomRotate.disableRotation();

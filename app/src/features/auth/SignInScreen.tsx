@@ -15,7 +15,7 @@ import { PasswordInput } from './PasswordInput.tsx';
 import { useSessionManager, useSessionState } from './use-session.ts';
 
 /** Keeps `next` from leading to another host. */
-const INTERNAL_PATH = /^(\/[\w-]+)+$/;
+const INTERNAL_PATH = /^(\/[\w-]+)+(\?.*)?$/;
 
 function throwSignInError(error: unknown): never {
   const isUnavailable = ['network_error', 'internal_error'].includes(getErrorCode(error));

@@ -2,6 +2,7 @@ import { type Dashboard, DashboardSchema } from '@patrol/domain/schemas/dashboar
 import { router } from 'expo-router';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { usePolledQuery } from '../../queries/use-polled-query.ts';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -9,25 +10,28 @@ import { Screen } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useIsAtLeast } from '../../ui/theme.ts';
 import { useNow } from '../../ui/use-now.ts';
-import { AlertsPanel } from '../alerts/AlertsPanel.tsx';
-import { OpenEventsPanel } from '../events/OpenEventsPanel.tsx';
 import { SetupChecklist } from '../organisation/SetupChecklist.tsx';
 import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
 import { CountStrip } from './CountStrip.tsx';
 import { DashboardMap } from './DashboardMap.tsx';
 import { DesktopNotificationPrompt } from './DesktopNotificationPrompt.tsx';
+import { HandlingPanels } from './HandlingPanels.tsx';
 import { LiveShiftsPanel } from './LiveShiftsPanel.tsx';
 import { UpcomingShiftsPanel } from './UpcomingShiftsPanel.tsx';
-import { usePolledQuery } from '../../queries/use-polled-query.ts';
 
-function SetupPrompts() {
-  const { desktopNotifications } = useAdapters().alarmSignal;
+function RejectedOperationsPanel({ count }: { count: number }) {
+  const t = useTranslate();
+  if (count === 0) return null;
   return (
-    <>
-      <SetupChecklist />
-      <NotificationPrompt />
-      {desktopNotifications && <DesktopNotificationPrompt permission={desktopNotifications.permission} />}
-    </>
+    <Panel isFlush>
+      <ListRow
+        icon="cloud-alert-outline"
+        tone="warning"
+        title={t('shifts.rejected.title')}
+        subtitle={t('shifts.rejected.recent', { count })}
+        onPress={() => router.push('/shifts/rejected-operations')}
+      />
+    </Panel>
   );
 }
 
@@ -35,42 +39,55 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
   const t = useTranslate();
   const now = useNow();
   const isDesktop = useIsAtLeast('desktop');
+  const { desktopNotifications } = useAdapters().alarmSignal;
   // Nothing may push an SOS or an urgent event off the first screen.
   const hasUrgentRecord = dashboard.urgentAlertCount + dashboard.urgentEventCount > 0;
-  const areCountsDeferred = hasUrgentRecord && !isDesktop;
-  const liveShiftsPanel = <LiveShiftsPanel liveShifts={dashboard.liveShifts} now={now} />;
+  const checklist = !hasUrgentRecord && <SetupChecklist />;
+  const counts = <CountStrip dashboard={dashboard} />;
+  const notificationPrompt = desktopNotifications ? (
+    <DesktopNotificationPrompt permission={desktopNotifications.permission} />
+  ) : (
+    <NotificationPrompt />
+  );
+  const liveShifts = <LiveShiftsPanel liveShifts={dashboard.liveShifts} now={now} />;
+  const pendingWork = (
+    <>
+      <UpcomingShiftsPanel title={t('dashboard.dueShifts')} shifts={dashboard.dueShifts} now={now} />
+      <UpcomingShiftsPanel title={t('dashboard.unassignedShifts')} shifts={dashboard.unassignedShifts} now={now} />
+      <RejectedOperationsPanel count={dashboard.rejectedOperationCount} />
+    </>
+  );
+  const map = <DashboardMap dashboard={dashboard} now={now} />;
+
+  if (isDesktop) {
+    return (
+      <>
+        {checklist}
+        {counts}
+        <Row gap="lg" align="flex-start">
+          <Column fill gap="lg">
+            <HandlingPanels />
+            {notificationPrompt}
+            {pendingWork}
+          </Column>
+          <Column fill gap="lg">
+            {liveShifts}
+            {map}
+          </Column>
+        </Row>
+      </>
+    );
+  }
   return (
     <>
-      {!hasUrgentRecord && <SetupPrompts />}
-      {!areCountsDeferred && <CountStrip dashboard={dashboard} />}
-      <Row gap="lg" align="flex-start">
-        <Column fill gap="lg">
-          <AlertsPanel />
-          <OpenEventsPanel />
-          {areCountsDeferred && <CountStrip dashboard={dashboard} />}
-          {hasUrgentRecord && <SetupPrompts />}
-          {!isDesktop && liveShiftsPanel}
-          <DashboardMap dashboard={dashboard} now={now} />
-          <UpcomingShiftsPanel title={t('dashboard.dueShifts')} shifts={dashboard.dueShifts} now={now} />
-          <UpcomingShiftsPanel title={t('dashboard.unassignedShifts')} shifts={dashboard.unassignedShifts} now={now} />
-          {dashboard.rejectedOperationCount > 0 && (
-            <Panel isFlush>
-              <ListRow
-                icon="cloud-alert-outline"
-                tone="warning"
-                title={t('dashboard.rejected.title')}
-                subtitle={t('dashboard.rejected.recent', { count: dashboard.rejectedOperationCount })}
-                onPress={() => router.push('/shifts/rejected-operations')}
-              />
-            </Panel>
-          )}
-        </Column>
-        {isDesktop && (
-          <Column fill gap="lg">
-            {liveShiftsPanel}
-          </Column>
-        )}
-      </Row>
+      {checklist}
+      {!hasUrgentRecord && counts}
+      <HandlingPanels />
+      {hasUrgentRecord && counts}
+      {notificationPrompt}
+      {liveShifts}
+      {pendingWork}
+      {map}
     </>
   );
 }

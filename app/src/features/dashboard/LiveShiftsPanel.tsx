@@ -4,6 +4,7 @@ import type { Dashboard, LiveShift } from '@patrol/domain/schemas/dashboard';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -13,7 +14,6 @@ import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING, useIsAtLeast } from '../../ui/theme.ts';
 import { ATTENTION_APPEARANCES } from './appearances.ts';
-import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 
 const MIN_INITIAL_ROW_COUNT = 5;
 const MAX_INITIAL_ROW_COUNT = 12;
@@ -24,11 +24,7 @@ function ProgressReadout({ percent }: { percent: number }) {
   return (
     <Row>
       <View style={useIsAtLeast('tablet') ? styles.wideBar : styles.narrowBar}>
-        <ProgressBar
-          percent={percent}
-          label={t('dashboard.shifts.progress')}
-          tone={percent === 100 ? 'success' : 'info'}
-        />
+        <ProgressBar percent={percent} label={t('shifts.progress')} tone={percent === 100 ? 'success' : 'info'} />
       </View>
       <Text variant="readout" style={styles.percent}>
         {formatPercent(percent)}

@@ -3,13 +3,13 @@ import { getMinutesBetween, type Instant } from '@patrol/domain/rules/time';
 import type { Dashboard, UpcomingShift } from '@patrol/domain/schemas/dashboard';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { formatShiftDayAndTimes } from '../shifts/shift-labels.ts';
-import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 
 interface UpcomingShiftsPanelProps {
   title: string;

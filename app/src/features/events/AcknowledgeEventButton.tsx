@@ -1,19 +1,9 @@
-import { useTranslate } from '../../i18n/use-translate.ts';
+import { EventDetailSchema } from '@patrol/domain/schemas/events';
 import { useApi } from '../../queries/use-queries.ts';
-import { Button, type ButtonProps } from '../../ui/Button.tsx';
-import { useToast } from '../../ui/ToastProvider.tsx';
-import { useAction } from '../../ui/use-action.ts';
-import { requestStatusChange } from './status-change.ts';
+import { AcknowledgeButton } from '../handling/AcknowledgeButton.tsx';
 
-export function AcknowledgeEventButton({ eventId, variant }: { eventId: string; variant: ButtonProps['variant'] }) {
-  const t = useTranslate();
+export function AcknowledgeEventButton({ eventId, isPrimary }: { eventId: string; isPrimary: boolean }) {
   const api = useApi();
-  const showToast = useToast();
-  const [acknowledgeEvent, isBusy] = useAction(async () => {
-    const conflictMessage = await requestStatusChange(api, t, eventId, { status: 'acknowledged', note: null });
-    if (conflictMessage !== undefined) showToast(conflictMessage, 'warning');
-  });
-  return (
-    <Button variant={variant} label={t('events.handling.acknowledge')} isBusy={isBusy} onPress={acknowledgeEvent} />
-  );
+  const sendRequest = () => api.patch(`/events/${eventId}`, EventDetailSchema, { status: 'acknowledged' });
+  return <AcknowledgeButton sendRequest={sendRequest} isPrimary={isPrimary} />;
 }

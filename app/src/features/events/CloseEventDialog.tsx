@@ -1,4 +1,4 @@
-import { EventStatusChangeSchema } from '@patrol/domain/schemas/events';
+import { EventDetailSchema, EventStatusChangeSchema } from '@patrol/domain/schemas/events';
 import { useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
@@ -6,7 +6,7 @@ import { Banner } from '../../ui/Banner.tsx';
 import { FormDialog } from '../../ui/forms/FormDialog.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
-import { requestStatusChange } from './status-change.ts';
+import { catchConflict } from '../handling/conflict.ts';
 
 export function CloseEventDialog({ eventId, onClose }: { eventId: string; onClose(): void }) {
   const t = useTranslate();
@@ -16,7 +16,7 @@ export function CloseEventDialog({ eventId, onClose }: { eventId: string; onClos
     schema: EventStatusChangeSchema,
     defaultValues: { status: 'closed', note: '' },
     async onSubmit(change) {
-      const message = await requestStatusChange(api, t, eventId, change);
+      const message = await catchConflict(t, api.patch(`/events/${eventId}`, EventDetailSchema, change));
       if (message === undefined) onClose();
       else setConflictMessage(message);
     },
@@ -32,6 +32,7 @@ export function CloseEventDialog({ eventId, onClose }: { eventId: string; onClos
         label={t('events.handling.outcome')}
         hint={t('events.handling.closeHint')}
         multiline
+        autoFocus
         {...form.bindField('note')}
       />
       {conflictMessage !== undefined && <Banner tone="warning" message={conflictMessage} />}

@@ -17,9 +17,12 @@ export function EventStatusChip({ event: { type, status, isUrgent, checkedOutAt 
   return <StatusChip {...EVENT_STATUS_APPEARANCES[status]} label={label} />;
 }
 
-export function SeverityChip({ event: { type, severity } }: { event: FieldEvent }) {
+/** A closed event needs nobody, so its severity has no signal colour. */
+export function SeverityChip({ event: { type, severity, status } }: { event: FieldEvent }) {
   const t = useTranslate();
-  return type === 'visit' ? null : (
-    <StatusChip {...SEVERITY_APPEARANCES[severity]} label={t(`common.severity.${severity}`)} />
+  if (type === 'visit') return null;
+  const { icon, tone } = SEVERITY_APPEARANCES[severity];
+  return (
+    <StatusChip icon={icon} tone={status === 'closed' ? 'muted' : tone} label={t(`common.severity.${severity}`)} />
   );
 }

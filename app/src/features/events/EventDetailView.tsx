@@ -1,32 +1,29 @@
-import { formatCoordinates } from '@patrol/domain/locales/format';
-import { hasCoordinates } from '@patrol/domain/rules/distance';
 import type { EventDetail } from '@patrol/domain/schemas/events';
 import { useState } from 'react';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { DetailHeading } from '../../ui/DetailHeading.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
-import { useOpenPage } from '../../ui/forms/use-open-page.ts';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { MarkerMap } from '../map/MarkerMap.tsx';
+import { useIsAtLeast } from '../../ui/theme.ts';
+import { CallGuardButton } from '../handling/CallGuardButton.tsx';
+import { OpenShiftButton } from '../handling/OpenShiftButton.tsx';
 import { StoredPhotos } from '../photos/StoredPhotos.tsx';
 import { AcknowledgeEventButton } from './AcknowledgeEventButton.tsx';
-import { EVENT_TYPE_ICONS } from './appearances.ts';
 import { CloseEventDialog } from './CloseEventDialog.tsx';
 import { describeEvent } from './describe-event.ts';
 import { EventStatusChip, SeverityChip } from './EventChips.tsx';
+import { EventLocationPanel } from './EventLocationPanel.tsx';
 import { EventTimeline } from './EventTimeline.tsx';
-
-const MAP_HEIGHT = 220;
 
 function ReportPanel({ event }: { event: EventDetail }) {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
-  const openPage = useOpenPage();
   return (
     <Panel>
       {event.text !== '' && <Text selectable>{event.text}</Text>}
@@ -38,41 +35,12 @@ function ReportPanel({ event }: { event: EventDetail }) {
           {event.reporterName}
         </DetailRow>
       </Column>
-      <ButtonRow>
-        {event.shiftId !== null && (
-          <Button
-            icon="shield-account-outline"
-            label={t('events.detail.openShift')}
-            onPress={() => openPage(`/shifts/${event.shiftId}`)}
-          />
-        )}
-        <DownloadButton
-          label={t('reports.downloadPdf')}
-          path={`/reports/events/${event.id}`}
-          fileName={t('events.detail.fileName', { site: event.siteName, number: event.number })}
-          format="pdf"
-        />
-      </ButtonRow>
-    </Panel>
-  );
-}
-
-function LocationPanel({ event }: { event: EventDetail }) {
-  const t = useTranslate();
-  if (!hasCoordinates(event)) return null;
-  const { id, lat, lng, accuracyM } = event;
-  const marker = { id, lat, lng, label: describeEvent(t, event), icon: EVENT_TYPE_ICONS[event.type] };
-  return (
-    <Panel title={t('events.detail.location')}>
-      <MarkerMap height={MAP_HEIGHT} markers={[{ ...marker, tone: event.isUrgent ? 'danger' : 'info' }]} />
-      <Row wrap justify="space-between">
-        <Text variant="readout" selectable>
-          {formatCoordinates(event)}
-        </Text>
-        {accuracyM !== null && (
-          <Text variant="caption">{t('events.detail.accuracy', { accuracy: Math.ceil(accuracyM) })}</Text>
-        )}
-      </Row>
+      {event.shiftId !== null && (
+        <ButtonRow>
+          <CallGuardButton phone={event.reporterPhone} />
+          <OpenShiftButton shiftId={event.shiftId} />
+        </ButtonRow>
+      )}
     </Panel>
   );
 }
@@ -80,6 +48,16 @@ function LocationPanel({ event }: { event: EventDetail }) {
 export function EventDetailView({ event }: { event: EventDetail }) {
   const t = useTranslate();
   const [isCloseDialogOpen, setIsCloseDialogOpen] = useState(false);
+  const isTablet = useIsAtLeast('tablet');
+  const downloadButton = (
+    <DownloadButton
+      label={t('reports.downloadPdf')}
+      isLabelHidden={!isTablet}
+      path={`/reports/events/${event.id}`}
+      fileName={t('events.detail.fileName', { site: event.siteName, number: event.number })}
+      format="pdf"
+    />
+  );
   const actions = (
     <ButtonRow justify="flex-end">
       <Button
@@ -87,29 +65,24 @@ export function EventDetailView({ event }: { event: EventDetail }) {
         label={t('events.handling.close')}
         onPress={() => setIsCloseDialogOpen(true)}
       />
-      {event.status === 'open' && <AcknowledgeEventButton eventId={event.id} variant="primary" />}
+      {event.status === 'open' && <AcknowledgeEventButton eventId={event.id} isPrimary />}
     </ButtonRow>
   );
   return (
     <ScreenBody footer={event.status !== 'closed' && actions}>
-      <Column gap="sm">
-        <Text variant="title" role="heading" aria-level={2}>
-          {describeEvent(t, event)}
+      <DetailHeading title={describeEvent(t, event)} action={downloadButton}>
+        <Text variant="readout" color="muted">
+          {t('events.number', { number: event.number })}
         </Text>
-        <Row wrap>
-          <Text variant="readout" color="muted">
-            {t('events.number', { number: event.number })}
-          </Text>
-          <SeverityChip event={event} />
-          <EventStatusChip event={event} />
-        </Row>
-      </Column>
+        <EventStatusChip event={event} />
+        <SeverityChip event={event} />
+      </DetailHeading>
       <ReportPanel event={event} />
       {event.flags.map((flag) => (
         <Banner key={flag} tone={flag === 'photo_pending' ? 'info' : 'warning'} message={t(`events.flag.${flag}`)} />
       ))}
-      <LocationPanel event={event} />
       <EventTimeline event={event} />
+      <EventLocationPanel event={event} />
       {isCloseDialogOpen && <CloseEventDialog eventId={event.id} onClose={() => setIsCloseDialogOpen(false)} />}
     </ScreenBody>
   );

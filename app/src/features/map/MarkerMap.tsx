@@ -78,7 +78,7 @@ export function MarkerMap({ markers, height = 280, onPressMap }: MarkerMapProps)
     const labels = cluster.members.slice(0, MAX_LABEL_LINE_COUNT).map((member) => member.label);
     return {
       ...marker,
-      label: t('dashboard.map.cluster', { labels: labels.join(', '), count: cluster.members.length }),
+      label: t('map.cluster', { labels: labels.join(', '), count: cluster.members.length }),
       onPress: () => setListedMarkers(cluster.members),
     };
   }
@@ -102,7 +102,7 @@ export function MarkerMap({ markers, height = 280, onPressMap }: MarkerMapProps)
         markers={clusterPoints(styledMarkers, zoom).map(toMapMarker)}
         fallback={
           <>
-            <Banner tone="muted" message={t('dashboard.map.unavailable')} />
+            <Banner tone="muted" message={t('map.unavailable')} />
             <MarkerList markers={styledMarkers} onSelect={selectMarker} />
           </>
         }
@@ -112,11 +112,11 @@ export function MarkerMap({ markers, height = 280, onPressMap }: MarkerMapProps)
       />
       {!isFitted && (
         <View style={[styles.fitButton, { backgroundColor: colors.surface, borderColor: colors.fieldBorder }]}>
-          <IconButton icon="fit-to-screen-outline" label={t('dashboard.map.fit')} onPress={() => setIsFitted(true)} />
+          <IconButton icon="fit-to-screen-outline" label={t('map.fit')} onPress={() => setIsFitted(true)} />
         </View>
       )}
       {listedMarkers && (
-        <Dialog title={t('dashboard.map.clusterTitle')} isScrollable={false} onClose={() => setListedMarkers(null)}>
+        <Dialog title={t('map.clusterTitle')} isScrollable={false} onClose={() => setListedMarkers(null)}>
           <MarkerList markers={listedMarkers} onSelect={selectMarker} />
         </Dialog>
       )}

@@ -3,6 +3,7 @@ import { type ReportShare, ReportShareSchema } from '@patrol/domain/schemas/repo
 import { type Report, ReportSchema } from '@patrol/domain/schemas/reports';
 import { router, useLocalSearchParams } from 'expo-router';
 import { hasStatus } from '../../app-error.ts';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi, useApiQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -14,7 +15,6 @@ import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useProfile } from '../auth/use-session.ts';
 import { ReportContent } from '../reports/ReportContent.tsx';
 import { ReportHeading } from '../reports/ReportHeading.tsx';
-import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { ReportFacts } from './ReportFacts.tsx';
 
 function openShareList(): void {

@@ -1,6 +1,7 @@
 import { describePeriod, describeSites } from '@patrol/domain/report-views/describe';
 import { type ReportShare, ReportShareSchema } from '@patrol/domain/schemas/report-shares';
 import { router } from 'expo-router';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
 import { SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
@@ -9,7 +10,6 @@ import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { useProfile } from '../auth/use-session.ts';
-import { useLocaliser } from '../../i18n/use-localiser.ts';
 
 export function SharedReportsScreen() {
   const localiser = useLocaliser();

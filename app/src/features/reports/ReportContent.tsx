@@ -1,13 +1,13 @@
 import { createReportView } from '@patrol/domain/report-views/report';
 import type { Report } from '@patrol/domain/schemas/reports';
 import { useMemo } from 'react';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { Row } from '../../ui/Layout.tsx';
 import { MetricTile } from '../../ui/MetricTile.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { ReportChart } from './ReportChart.tsx';
 import { ReportTablePanel } from './ReportTablePanel.tsx';
-import { useLocaliser } from '../../i18n/use-localiser.ts';
 
 /** With `canOpenRecords`, a row leads to its shift or event. */
 export function ReportContent({ report, canOpenRecords = false }: { report: Report; canOpenRecords?: boolean }) {

@@ -3,6 +3,8 @@ import { getReportFileName } from '@patrol/domain/report-views/report';
 import { getPeriodError } from '@patrol/domain/rules/report-periods';
 import { ReportSchema } from '@patrol/domain/schemas/reports';
 import { router } from 'expo-router';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApiQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
@@ -11,7 +13,6 @@ import { QueryView } from '../../ui/States.tsx';
 import { ReportContent } from './ReportContent.tsx';
 import { ReportFilters } from './ReportFilters.tsx';
 import { ReportHeading } from './ReportHeading.tsx';
-import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useReportFilters } from './use-report-filters.ts';
 
 function SelectedReport() {
@@ -21,7 +22,7 @@ function SelectedReport() {
   const path = `/reports/${type}`;
   const query = { ...period, siteId };
   const fileName = getReportFileName(localiser, { type, ...period });
-  const reportQuery = useApiQuery(path, ReportSchema, query);
+  const reportQuery = useApiQuery(path, ReportSchema, { ...query, truncate: true });
   return (
     <>
       <ReportHeading type={type} subtitle={describePeriod(localiser, period)}>
@@ -52,7 +53,7 @@ function SelectedReport() {
 }
 
 export function ReportsScreen() {
-  const { t } = useLocaliser();
+  const t = useTranslate();
   const periodError = getPeriodError(useReportFilters().period);
   return (
     <Screen title={t('navigation.reports')} isFullWidth>

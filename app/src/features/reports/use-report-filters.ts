@@ -1,9 +1,7 @@
 import { getPresetPeriod, PERIOD_PRESETS, type PeriodPreset } from '@patrol/domain/rules/report-periods';
-import { toLocalDateTime } from '@patrol/domain/rules/site-time';
 import { PeriodSchema, REPORT_TYPES } from '@patrol/domain/schemas/reports';
 import * as v from 'valibot';
-import { useAdapters } from '../../adapters/adapters.ts';
-import { getDeviceTimeZone } from '../../i18n/time-zone.ts';
+import { useToday } from '../../ui/use-today.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { useIsModuleEnabled } from '../auth/use-session.ts';
 
@@ -11,12 +9,11 @@ const DEFAULT_PRESET: PeriodPreset = 'last30Days';
 
 /** The report that the URL selects. With `from` and `to` the period is fixed; a preset moves with the date. */
 export function useReportFilters() {
-  const { clock } = useAdapters();
+  const today = useToday();
   const { filters, setFilters } = useUrlFilters('type', 'siteId', 'preset', 'from', 'to');
   const hasVisitors = useIsModuleEnabled('visitors');
   const availableTypes = REPORT_TYPES.filter((type) => type !== 'visitors' || hasVisitors);
   const preset = PERIOD_PRESETS.find((candidate) => candidate === filters.preset) ?? DEFAULT_PRESET;
-  const today = toLocalDateTime(clock.getNow(), getDeviceTimeZone()).date;
   const customPeriod = v.is(PeriodSchema, filters) ? { from: filters.from, to: filters.to } : null;
   return {
     availableTypes,

@@ -16,21 +16,21 @@ function PassFields({ pass, timezone }: { pass: Pass; timezone: string }) {
     <Column gap="sm">
       {roundIndex !== null && state !== null && (
         <Row>
-          <Text variant="strong">{t('dashboard.shifts.round', { number: roundIndex + 1 })}</Text>
+          <Text variant="strong">{t('shifts.round', { number: roundIndex + 1 })}</Text>
           <CheckpointStateChip state={state} />
         </Row>
       )}
-      <DetailRow label={t('dashboard.pass.scannedAt')}>{formatDateTime(pass.scannedAt, timezone)}</DetailRow>
-      <DetailRow label={t('dashboard.rejected.received')}>{formatDateTime(pass.syncedAt, timezone)}</DetailRow>
-      <DetailRow label={t('dashboard.pass.method')}>{t(`patrol.method.${pass.method}`)}</DetailRow>
+      <DetailRow label={t('shifts.pass.scannedAt')}>{formatDateTime(pass.scannedAt, timezone)}</DetailRow>
+      <DetailRow label={t('shifts.rejected.received')}>{formatDateTime(pass.syncedAt, timezone)}</DetailRow>
+      <DetailRow label={t('shifts.pass.method')}>{t(`patrol.method.${pass.method}`)}</DetailRow>
       {distanceM !== null && (
-        <DetailRow label={t('dashboard.pass.distance')}>
-          {t('dashboard.pass.distanceValue', { distance: Math.round(distanceM) })}
+        <DetailRow label={t('shifts.pass.distance')}>
+          {t('shifts.pass.distanceValue', { distance: Math.round(distanceM) })}
         </DetailRow>
       )}
       {accuracyM !== null && (
-        <DetailRow label={t('dashboard.pass.accuracy')}>
-          {t('dashboard.pass.accuracyValue', { accuracy: Math.round(accuracyM) })}
+        <DetailRow label={t('shifts.pass.accuracy')}>
+          {t('shifts.pass.accuracyValue', { accuracy: Math.round(accuracyM) })}
         </DetailRow>
       )}
       {pass.flags.map((flag) => (

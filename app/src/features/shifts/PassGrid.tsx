@@ -55,7 +55,7 @@ function GridCell({ checkpointName, roundNumber, state, passes, timezone, onSele
   const time = passes[0] && formatTime(passes[0].scannedAt, timezone);
   const visibleText = time === undefined ? stateName : `${stateName} ${time}`;
   const labelValues = { checkpoint: checkpointName, number: roundNumber, state: visibleText };
-  const label = t(isFlagged ? 'dashboard.shifts.flaggedCell' : 'dashboard.shifts.cell', labelValues);
+  const label = t(isFlagged ? 'shifts.flaggedCell' : 'shifts.cell', labelValues);
   const stateLine = (
     <Row gap="xs">
       <Icon name={icon} color={tone} size={15} />
@@ -99,7 +99,7 @@ export function PassGrid({ shift, checkpoints, passes, onSelectPasses }: PassGri
   const states = getCheckpointStates(shift, now);
   const passesByCell = groupPassesByCell(passes);
   return (
-    <Panel title={t('dashboard.shifts.grid')} isFlush>
+    <Panel title={t('shifts.grid')} isFlush>
       <Row gap="none" align="flex-start">
         <View style={styles.nameColumn}>
           <View style={[cellStyle, styles.nameCell]}>
@@ -117,8 +117,8 @@ export function PassGrid({ shift, checkpoints, passes, onSelectPasses }: PassGri
           {getShiftRounds(shift).map(({ dueAt }, roundIndex) => (
             <View key={roundIndex} style={styles.roundColumn}>
               <View style={cellStyle}>
-                <Text variant="captionStrong">{t('dashboard.shifts.round', { number: roundIndex + 1 })}</Text>
-                <Text variant="caption">{t('dashboard.shifts.due', { time: formatTime(dueAt, shift.timezone) })}</Text>
+                <Text variant="captionStrong">{t('shifts.round', { number: roundIndex + 1 })}</Text>
+                <Text variant="caption">{t('shifts.due', { time: formatTime(dueAt, shift.timezone) })}</Text>
               </View>
               {rows.map(({ id, name }, checkpointIndex) => (
                 <GridCell

@@ -39,7 +39,7 @@ function parsePayload(content: string) {
 
 function describeOperationType(t: Translate, type: string | null): string {
   const knownType = OPERATION_TYPES.find((candidate) => candidate === type);
-  return t(knownType === undefined ? 'dashboard.rejected.unknownType' : `operations.${knownType}`);
+  return t(knownType === undefined ? 'shifts.rejected.unknownType' : `operations.${knownType}`);
 }
 
 export function RejectedOperationFields({ operation, timezone, siteName, checkpoints }: RejectedOperationFieldsProps) {
@@ -53,13 +53,11 @@ export function RejectedOperationFields({ operation, timezone, siteName, checkpo
       <DetailRow label={t('common.guard')}>{operation.userName}</DetailRow>
       <DetailRow label={t('common.site')}>{siteName}</DetailRow>
       <DetailRow label={t('common.checkpoint')}>{checkpoints?.find(({ id }) => id === checkpointId)?.name}</DetailRow>
-      <DetailRow label={t('dashboard.rejected.category')}>{category && describeEventCategory(t, category)}</DetailRow>
-      <DetailRow label={t('dashboard.rejected.text')}>{text}</DetailRow>
-      <DetailRow label={t('dashboard.rejected.recorded')}>
-        {occurredAt && formatDateTime(occurredAt, timezone)}
-      </DetailRow>
-      <DetailRow label={t('dashboard.rejected.received')}>{formatDateTime(operation.receivedAt, timezone)}</DetailRow>
-      <DetailRow label={t('dashboard.rejected.position')}>{position}</DetailRow>
+      <DetailRow label={t('shifts.rejected.category')}>{category && describeEventCategory(t, category)}</DetailRow>
+      <DetailRow label={t('shifts.rejected.text')}>{text}</DetailRow>
+      <DetailRow label={t('shifts.rejected.recorded')}>{occurredAt && formatDateTime(occurredAt, timezone)}</DetailRow>
+      <DetailRow label={t('shifts.rejected.received')}>{formatDateTime(operation.receivedAt, timezone)}</DetailRow>
+      <DetailRow label={t('map.location')}>{position}</DetailRow>
     </Column>
   );
 }

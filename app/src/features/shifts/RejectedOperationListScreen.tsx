@@ -1,13 +1,13 @@
 import { SiteSchema } from '@patrol/domain/schemas/sites';
 import { type RejectedOperation, RejectedOperationSchema } from '@patrol/domain/schemas/sync';
-import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, usePagedQuery } from '../../queries/use-queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { ButtonRow } from '../../ui/Button.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { OpenShiftButton } from '../handling/OpenShiftButton.tsx';
 import { RejectedOperationFields } from './RejectedOperationFields.tsx';
 
 export function RejectedOperationListScreen() {
@@ -21,24 +21,21 @@ export function RejectedOperationListScreen() {
       <Column gap="sm">
         <RejectedOperationFields operation={operation} timezone={site?.timezone} siteName={site?.name} />
         {operation.shiftId !== null && (
-          <Row>
-            <Button
-              label={t('dashboard.rejected.openShift')}
-              onPress={() => router.push(`/shifts/${operation.shiftId}`)}
-            />
-          </Row>
+          <ButtonRow>
+            <OpenShiftButton shiftId={operation.shiftId} />
+          </ButtonRow>
         )}
       </Column>
     );
   }
 
   return (
-    <Screen title={t('dashboard.rejected.title')} isScrollable={false}>
+    <Screen title={t('shifts.rejected.title')} isScrollable={false}>
       <RecordList
         query={query}
-        columns={[{ label: t('dashboard.rejected.record'), render: renderOperation }]}
-        toolbar={<Text color="muted">{t('dashboard.rejected.explanation')}</Text>}
-        empty={{ icon: 'cloud-check-outline', title: t('dashboard.rejected.empty') }}
+        columns={[{ label: t('shifts.rejected.record'), render: renderOperation }]}
+        toolbar={<Text color="muted">{t('shifts.rejected.explanation')}</Text>}
+        empty={{ icon: 'cloud-check-outline', title: t('shifts.rejected.empty') }}
       />
     </Screen>
   );

@@ -3,94 +3,89 @@ import { toLocalDateTime } from '@patrol/domain/rules/site-time';
 import { getMinutesBetween } from '@patrol/domain/rules/time';
 import type { ShiftDetail, ShiftFlag } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { DetailHeading } from '../../ui/DetailHeading.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { useIsAtLeast } from '../../ui/theme.ts';
 import { useNow } from '../../ui/use-now.ts';
-import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { useIsModuleEnabled } from '../auth/use-session.ts';
+import { CallGuardButton } from '../handling/CallGuardButton.tsx';
 import { ShiftStatusChip } from '../patrol/StateChips.tsx';
 import { ShiftActions } from '../roster/ShiftActions.tsx';
-import { formatShiftDateAndTimes } from './shift-labels.ts';
 
 function ShiftFields({ shift }: { shift: ShiftDetail }) {
   const t = useTranslate();
   const now = useNow();
-  const formatter = useFormatter();
-  const { formatTime, formatTimeRange } = formatter;
-  const { actualStart, actualEnd, lastContactAt, timezone } = shift;
+  const { formatDate, formatTime, formatTimeRange } = useFormatter();
+  const { plannedStart, plannedEnd, actualStart, actualEnd, lastContactAt, timezone } = shift;
   return (
     <Column gap="xs">
-      <DetailRow label={t('common.guard')}>{shift.guardName ?? t('dashboard.shifts.unassigned')}</DetailRow>
+      <DetailRow label={t('common.guard')}>{shift.guardName ?? t('shifts.unassigned')}</DetailRow>
       <DetailRow label={t('common.route')}>{shift.routeName ?? t('dashboard.noRoute')}</DetailRow>
-      <DetailRow label={t('dashboard.shifts.planned')}>{formatShiftDateAndTimes(formatter, shift)}</DetailRow>
+      <DetailRow label={t('shifts.date')}>{formatDate(plannedStart, timezone)}</DetailRow>
+      <DetailRow label={t('shifts.planned')}>{formatTimeRange(plannedStart, plannedEnd, timezone)}</DetailRow>
       {actualStart !== null && (
-        <DetailRow label={t('dashboard.shifts.actual')}>
+        <DetailRow label={t('shifts.actual')}>
           {actualEnd === null
-            ? t('dashboard.shifts.since', { time: formatTime(actualStart, timezone) })
+            ? t('shifts.since', { time: formatTime(actualStart, timezone) })
             : `${formatTimeRange(actualStart, actualEnd, timezone)} · ${describeDuration(t, getMinutesBetween(actualStart, actualEnd))}`}
         </DetailRow>
       )}
       {shift.status === 'active' && lastContactAt !== null && (
-        <DetailRow label={t('dashboard.shifts.lastSeen')}>
-          {describeAge(t, getMinutesBetween(lastContactAt, now))}
-        </DetailRow>
+        <DetailRow label={t('shifts.lastSeen')}>{describeAge(t, getMinutesBetween(lastContactAt, now))}</DetailRow>
       )}
-      {shift.cancelledAt !== null && (
-        <DetailRow label={t('dashboard.shifts.cancelReason')}>{shift.cancelReason}</DetailRow>
-      )}
+      {shift.cancelledAt !== null && <DetailRow label={t('shifts.cancelReason')}>{shift.cancelReason}</DetailRow>}
     </Column>
   );
 }
 
-function ShiftButtons({ shift }: { shift: ShiftDetail }) {
+function ContactButtons({ shift }: { shift: ShiftDetail }) {
   const t = useTranslate();
   const canMessage = useIsModuleEnabled('messages') && shift.guardId !== null && shift.cancelledAt === null;
-  const callPhone = usePhoneCall();
-  const { guardPhone } = shift;
+  if (shift.guardPhone === null && !canMessage) return null;
   return (
     <ButtonRow>
-      {guardPhone !== null && (
-        <Button icon="phone" label={t('dashboard.shifts.call')} onPress={() => callPhone(guardPhone)} />
-      )}
+      <CallGuardButton phone={shift.guardPhone} />
       {canMessage && (
         <Button
           icon="message-outline"
-          label={t('dashboard.shifts.message')}
+          label={t('shifts.message')}
           onPress={() => router.push(`/messages/${shift.id}`)}
         />
       )}
-      <DownloadButton
-        label={t('reports.downloadPdf')}
-        path={`/reports/shifts/${shift.id}`}
-        format="pdf"
-        fileName={`${t('common.shift')} ${shift.siteName} ${toLocalDateTime(shift.plannedStart, shift.timezone).date}`}
-      />
     </ButtonRow>
   );
 }
 
-export function ShiftHeader({ shift }: { shift: ShiftDetail }) {
+/** The children are shown between the title and the shift's fields. */
+export function ShiftHeader({ shift, children }: PropsWithChildren<{ shift: ShiftDetail }>) {
   const t = useTranslate();
   const flagReasons: Partial<Record<ShiftFlag, string | null>> = {
     late_start: shift.lateStartReason,
     corrected: shift.correctionReason,
   };
+  const isTablet = useIsAtLeast('tablet');
+  const downloadButton = (
+    <DownloadButton
+      label={t('reports.downloadPdf')}
+      isLabelHidden={!isTablet}
+      path={`/reports/shifts/${shift.id}`}
+      fileName={`${t('common.shift')} ${shift.siteName} ${toLocalDateTime(shift.plannedStart, shift.timezone).date}`}
+      format="pdf"
+    />
+  );
   return (
     <>
-      <Column gap="sm">
-        <Text variant="title" role="heading" aria-level={2}>
-          {shift.siteName}
-        </Text>
-        <Row>
-          <ShiftStatusChip shift={shift} />
-        </Row>
-      </Column>
+      <DetailHeading title={shift.siteName} action={downloadButton}>
+        <ShiftStatusChip shift={shift} />
+      </DetailHeading>
+      {children}
       <Panel>
         <ShiftFields shift={shift} />
         {shift.flags.map((flag) => (
@@ -101,8 +96,10 @@ export function ShiftHeader({ shift }: { shift: ShiftDetail }) {
             message={[t(`patrol.shiftFlag.${flag}`), flagReasons[flag]].filter(Boolean).join(': ')}
           />
         ))}
-        <ShiftButtons shift={shift} />
-        <ShiftActions shift={shift} />
+        <Column gap="sm">
+          <ContactButtons shift={shift} />
+          <ShiftActions shift={shift} />
+        </Column>
       </Panel>
     </>
   );

@@ -45,7 +45,7 @@ function ShiftToolbar() {
       filterNames={FILTER_NAMES}
       secondaryActions={
         <>
-          <Button icon="cloud-alert-outline" label={t('dashboard.rejected.title')} onPress={openRejectedOperations} />
+          <Button icon="cloud-alert-outline" label={t('shifts.rejected.title')} onPress={openRejectedOperations} />
           <ListExportButton collection="shifts" query={parameters} />
         </>
       }
@@ -53,8 +53,8 @@ function ShiftToolbar() {
       <SiteFilter />
       <GuardFilter />
       <SelectFilter name="status" label={t('common.status')} options={statusOptions} />
-      <DateFilter name="date" label={t('dashboard.shifts.date')} />
-      <CheckboxFilter name="upcoming" label={t('dashboard.shifts.includeUpcoming')} />
+      <DateFilter name="date" label={t('shifts.date')} />
+      <CheckboxFilter name="upcoming" label={t('shifts.includeUpcoming')} />
     </ListToolbar>
   );
 }
@@ -80,7 +80,7 @@ export function ShiftList() {
   const formatter = useFormatter();
   const { selectedId, openRecord } = useRecordNavigation('/shifts');
   const { parameters, isFiltered } = useShiftParameters();
-  const getGuardName = (shift: ShiftDetail) => shift.guardName ?? t('dashboard.shifts.unassigned');
+  const getGuardName = (shift: ShiftDetail) => shift.guardName ?? t('shifts.unassigned');
   const formatPlannedTime = (shift: ShiftDetail) => formatShiftDateAndTimes(formatter, shift);
   return (
     <RecordList
@@ -88,17 +88,17 @@ export function ShiftList() {
       columns={[
         { label: t('common.site'), flex: 3, render: (shift) => shift.siteName },
         { label: t('common.guard'), flex: 3, render: getGuardName },
-        { label: t('dashboard.shifts.planned'), flex: 3, render: formatPlannedTime },
+        { label: t('shifts.planned'), flex: 3, render: formatPlannedTime },
         { label: t('common.status'), flex: 2, render: (shift) => <ShiftStatusChip shift={shift} /> },
-        { label: t('dashboard.shifts.progress'), flex: 2, render: (shift) => <ShiftResult shift={shift} /> },
+        { label: t('shifts.progress'), flex: 2, render: (shift) => <ShiftResult shift={shift} /> },
       ]}
       renderCard={(shift) => (
         <Column gap="none">
-          <Row justify="space-between">
+          <Row wrap gap="xs" justify="space-between">
             <Text variant="strong">{shift.siteName}</Text>
             <ShiftStatusChip shift={shift} />
           </Row>
-          <Row justify="space-between">
+          <Row wrap gap="xs" justify="space-between">
             <Text>{getGuardName(shift)}</Text>
             <ShiftResult shift={shift} />
           </Row>
@@ -108,8 +108,8 @@ export function ShiftList() {
       toolbar={<ShiftToolbar />}
       empty={{
         icon: 'shield-outline',
-        title: t('dashboard.shifts.empty'),
-        hint: t('dashboard.shifts.emptyHint'),
+        title: t('shifts.empty'),
+        hint: t('shifts.emptyHint'),
         action: { label: t('dashboard.openRoster'), onPress: () => router.push('/roster') },
       }}
       isFiltered={isFiltered}

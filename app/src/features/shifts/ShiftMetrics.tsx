@@ -11,22 +11,22 @@ export function ShiftMetrics({ shift: { status, cancelledAt, summary } }: { shif
   return (
     <Row wrap align="stretch">
       <MetricTile
-        label={t('dashboard.shifts.progress')}
+        label={t('shifts.progress')}
         value={formatPercent(summary.progressPercent)}
-        hint={t('dashboard.shifts.progressHint', { count: onTimeCount + lateCount, total: expectedCount })}
+        hint={t('shifts.progressHint', { count: onTimeCount + lateCount, total: expectedCount })}
       />
       <MetricTile
-        label={t('dashboard.shifts.compliance')}
+        label={t('shifts.compliance')}
         value={formatPercent(summary.compliancePercent)}
-        hint={t('dashboard.shifts.complianceHint', { onTime: onTimeCount, late: lateCount })}
+        hint={t('shifts.complianceHint', { onTime: onTimeCount, late: lateCount })}
       />
       <MetricTile
-        label={t('dashboard.shifts.missed')}
+        label={t('shifts.missed')}
         value={formatNumber(missedCount)}
         tone={missedCount > 0 ? 'danger' : undefined}
       />
       <MetricTile
-        label={t('dashboard.shifts.flagged')}
+        label={t('shifts.flagged')}
         value={formatNumber(flaggedCount)}
         tone={flaggedCount > 0 ? 'warning' : undefined}
       />

@@ -5,10 +5,10 @@ import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
 import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import { useState } from 'react';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
-import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import { CHECKPOINT_STATE_APPEARANCES } from '../patrol/StateChips.tsx';
 import { PassDialog } from './PassDialog.tsx';
@@ -45,7 +45,7 @@ export function ShiftPasses({ shift, checkpoints, passes }: ShiftPassesProps) {
     <>
       <PassGrid shift={shift} checkpoints={checkpoints} passes={passes} onSelectPasses={setSelectedPasses} />
       {flaggedPasses.length > 0 && (
-        <Panel title={t('dashboard.shifts.flagged')} isFlush>
+        <Panel title={t('shifts.flagged')} isFlush>
           <ExpandableRows
             items={flaggedPasses}
             initialCount={INITIAL_FLAGGED_ROW_COUNT}
@@ -61,7 +61,7 @@ export function ShiftPasses({ shift, checkpoints, passes }: ShiftPassesProps) {
         </Panel>
       )}
       {markers.length > 0 && (
-        <Panel title={t('dashboard.shifts.map')} isFlush>
+        <Panel title={t('shifts.map')} isFlush>
           <MarkerMap markers={markers} />
         </Panel>
       )}

@@ -4,12 +4,12 @@ import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
 import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
 import { buildTimelineEntries, type TimelineEntry } from './timeline-entries.ts';
 
 const INITIAL_ROW_COUNT = 50;
@@ -41,8 +41,8 @@ export function ShiftTimeline(props: { shift: ShiftDetail; activity: ShiftActivi
   const formatSiteTime = (instant: Instant) => formatTime(instant, props.shift.timezone);
   const entries = buildTimelineEntries(t, props, formatSiteTime);
   return (
-    <Panel title={t('dashboard.timeline.title')} isFlush={entries.length > 0}>
-      {entries.length === 0 && <Text color="muted">{t('dashboard.timeline.empty')}</Text>}
+    <Panel title={t('shifts.timeline.title')} isFlush={entries.length > 0}>
+      {entries.length === 0 && <Text color="muted">{t('shifts.timeline.empty')}</Text>}
       <ExpandableRows
         items={entries}
         initialCount={INITIAL_ROW_COUNT}

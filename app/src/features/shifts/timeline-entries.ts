@@ -1,4 +1,3 @@
-import { describeEventCategory } from '@patrol/domain/locales/describe';
 import type { Translate } from '@patrol/domain/locales/translate';
 import type { Instant } from '@patrol/domain/rules/time';
 import type { Pass } from '@patrol/domain/schemas/passes';
@@ -6,6 +5,8 @@ import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
 import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 import { ALERT_TYPE_APPEARANCES } from '../alerts/appearances.ts';
+import { EVENT_TYPE_ICONS } from '../events/appearances.ts';
+import { describeEvent } from '../events/describe-event.ts';
 
 export interface TimelineEntry extends StatusAppearance {
   id: string;
@@ -24,15 +25,13 @@ function buildRoundEntries(t: Translate, passes: Pass[], formatTime: (instant: I
     const [firstPass] = roundPasses;
     if (firstPass === undefined) return [];
     const roundName =
-      roundIndex === null
-        ? t('patrol.passFlag.outside_shift')
-        : t('dashboard.shifts.round', { number: roundIndex + 1 });
+      roundIndex === null ? t('patrol.passFlag.outside_shift') : t('shifts.round', { number: roundIndex + 1 });
     return {
       id: firstPass.id,
       occurredAt: firstPass.scannedAt,
       icon: 'map-marker-check-outline',
       tone: roundPasses.every(({ state }) => state === 'passed') ? 'success' : 'warning',
-      title: `${roundName} · ${t('dashboard.timeline.passes', { count: roundPasses.length })}`,
+      title: `${roundName} · ${t('shifts.timeline.passes', { count: roundPasses.length })}`,
       detail: roundPasses.map((pass) => `${formatTime(pass.scannedAt)} ${pass.checkpointName}`).join(' · '),
     };
   });
@@ -43,9 +42,9 @@ function buildRecordEntries(t: Translate, shiftId: string, activity: ShiftActivi
     ...activity.events.map<TimelineEntry>((event) => ({
       id: event.id,
       occurredAt: event.occurredAt,
-      icon: event.type === 'visit' ? 'account-arrow-right-outline' : 'alert-outline',
+      icon: EVENT_TYPE_ICONS[event.type],
       tone: event.isUrgent ? 'danger' : 'muted',
-      title: `${t(`common.eventType.${event.type}`)} · ${event.visitorName ?? describeEventCategory(t, event.category)}`,
+      title: describeEvent(t, event),
       detail: event.text,
       path: `/events/${event.id}`,
     })),
@@ -54,7 +53,7 @@ function buildRecordEntries(t: Translate, shiftId: string, activity: ShiftActivi
       occurredAt,
       icon: status === 'done' ? 'clipboard-check-outline' : 'clipboard-remove-outline',
       tone: status === 'done' ? 'success' : 'warning',
-      title: t(status === 'done' ? 'dashboard.timeline.taskDone' : 'dashboard.timeline.taskDeclined', { title }),
+      title: t(status === 'done' ? 'shifts.timeline.taskDone' : 'shifts.timeline.taskDeclined', { title }),
       detail: note,
       path: `/tasks/${id}`,
     })),
@@ -63,7 +62,7 @@ function buildRecordEntries(t: Translate, shiftId: string, activity: ShiftActivi
       occurredAt,
       icon: 'message-outline',
       tone: 'muted',
-      title: t('dashboard.timeline.message', { name: senderName }),
+      title: t('shifts.timeline.message', { name: senderName }),
       detail: body,
       path: `/messages/${shiftId}`,
     })),
@@ -79,7 +78,7 @@ function buildRecordEntries(t: Translate, shiftId: string, activity: ShiftActivi
       ...welfareCheck,
       icon: 'thumb-up-outline',
       tone: 'success',
-      title: t('dashboard.timeline.welfareCheck'),
+      title: t('shifts.timeline.welfareCheck'),
     })),
   ];
 }
@@ -92,7 +91,7 @@ export function buildTimelineEntries(
 ): TimelineEntry[] {
   const entries = [...buildRoundEntries(t, passes, formatTime), ...buildRecordEntries(t, shift.id, activity)];
   if (shift.actualStart !== null) {
-    const title = t('dashboard.timeline.started');
+    const title = t('shifts.timeline.started');
     entries.unshift({ id: 'start', occurredAt: shift.actualStart, icon: 'play-circle-outline', tone: 'info', title });
   }
   if (shift.actualEnd !== null) {
@@ -101,8 +100,8 @@ export function buildTimelineEntries(
       occurredAt: shift.actualEnd,
       icon: 'stop-circle-outline',
       tone: 'info',
-      title: t('dashboard.timeline.ended'),
-      detail: shift.handoverNote && t('dashboard.timeline.handoverNote', { note: shift.handoverNote }),
+      title: t('shifts.timeline.ended'),
+      detail: shift.handoverNote && t('shifts.timeline.handoverNote', { note: shift.handoverNote }),
     });
   }
   return entries.sort((first, second) => Date.parse(first.occurredAt) - Date.parse(second.occurredAt));

@@ -63,21 +63,20 @@ export const events: typeof english = {
   detail: {
     reporter: 'Gemeldet von',
     recorder: 'Anruf erfasst von',
-    location: 'Standort',
-    accuracy: 'Auf {{accuracy, number}} m genau',
-    openShift: 'Schicht öffnen',
     fileName: 'Ereignis {{number}} {{site}}',
   },
   handling: {
-    acknowledge: 'Bestätigen',
     addNote: 'Notiz hinzufügen',
     close: 'Abschließen',
     confirmClose: 'Jetzt abschließen',
     note: 'Notiz',
     outcome: 'Ergebnis',
     closeHint: 'Optional: Was wurde unternommen?',
-    event_already_acknowledged: '{{name}} hat das bereits bestätigt.',
-    event_already_closed: '{{name}} hat das bereits abgeschlossen.',
+  },
+  location: {
+    report: 'Gemeldet um {{time}}',
+    checkIn: 'Eingetragen um {{time}}',
+    checkOut: 'Ausgetragen um {{time}}',
   },
   timeline: {
     title: 'Verlauf',

@@ -8,6 +8,7 @@ export const navigation: typeof english = {
     reports: 'Nachweise',
     records: 'Stammdaten',
     administration: 'Verwaltung',
+    account: 'Konto',
   },
   dashboard: 'Lage',
   events: 'Ereignisse',

@@ -5,7 +5,7 @@ export const shares: typeof english = {
   sharedReport: 'Geteilter Bericht',
   includeGuardNames: 'Namen der Wachpersonen nennen',
   includeGuardNamesHint: 'Namen, die in einem Text stehen, bleiben dort erhalten. Prüfen Sie die Vorschau.',
-  fileLanguage: 'Sprache von PDF und CSV',
+  fileLanguage: 'Sprache der Dateien',
   preview: 'Vorschau',
   previewPdf: 'PDF-Vorschau',
   previewHint: 'So sieht der Kunde den Bericht. Einträge, die nach dem Teilen eintreffen, ändern ihn nicht.',

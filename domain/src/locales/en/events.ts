@@ -61,21 +61,20 @@ export const events = {
   detail: {
     reporter: 'Reported by',
     recorder: 'Call taken by',
-    location: 'Location',
-    accuracy: 'Accurate to {{accuracy, number}} m',
-    openShift: 'Open shift',
     fileName: 'Event {{number}} {{site}}',
   },
   handling: {
-    acknowledge: 'Acknowledge',
     addNote: 'Add note',
     close: 'Close event',
     confirmClose: 'Close now',
     note: 'Note',
     outcome: 'Outcome',
     closeHint: 'Optional: what was done about it?',
-    event_already_acknowledged: '{{name}} has already acknowledged this.',
-    event_already_closed: '{{name}} has already closed this.',
+  },
+  location: {
+    report: 'Reported at {{time}}',
+    checkIn: 'Checked in at {{time}}',
+    checkOut: 'Checked out at {{time}}',
   },
   timeline: {
     title: 'Timeline',

@@ -5,8 +5,10 @@ import { dashboard } from './dashboard.ts';
 import { devices } from './devices.ts';
 import { events } from './events.ts';
 import { guard } from './guard.ts';
+import { handling } from './handling.ts';
 import { imports } from './imports.ts';
 import { inventory } from './inventory.ts';
+import { map } from './map.ts';
 import { media } from './media.ts';
 import { messages } from './messages.ts';
 import { navigation } from './navigation.ts';
@@ -18,6 +20,7 @@ import { roster } from './roster.ts';
 import { safety } from './safety.ts';
 import { settings } from './settings.ts';
 import { shares } from './shares.ts';
+import { shifts } from './shifts.ts';
 import { tasks } from './tasks.ts';
 import { users } from './users.ts';
 
@@ -31,8 +34,10 @@ export const en = {
   devices,
   events,
   guard,
+  handling,
   imports,
   inventory,
+  map,
   media,
   messages,
   navigation,
@@ -44,6 +49,7 @@ export const en = {
   safety,
   settings,
   shares,
+  shifts,
   tasks,
   users,
   operations: {

@@ -6,6 +6,7 @@ export const navigation = {
     reports: 'Proof of service',
     records: 'Records',
     administration: 'Administration',
+    account: 'Account',
   },
   dashboard: 'Dashboard',
   events: 'Events',

@@ -3,7 +3,7 @@ export const shares = {
   sharedReport: 'Shared report',
   includeGuardNames: 'Include guard names',
   includeGuardNamesHint: 'Names that guards typed into a text stay in it. Check the preview.',
-  fileLanguage: 'Language of the PDF and the CSV',
+  fileLanguage: 'Language of the files',
   preview: 'Preview',
   previewPdf: 'Preview PDF',
   previewHint: 'This is what the client will see. Records that arrive after you share it do not change it.',

@@ -36,5 +36,11 @@ export async function getEventDetail(database: Database, caller: Caller, id: str
     .where('entries.eventId', '=', event.id)
     .orderBy('entries.id')
     .execute();
-  return { ...event, timeline: caller.role === 'guard' ? removeNotes(timeline) : timeline };
+  const { phone: reporterPhone } = await database
+    .selectFrom('users')
+    .select('phone')
+    .where('orgId', '=', event.orgId)
+    .where('id', '=', event.reporterId)
+    .executeTakeFirstOrThrow();
+  return { ...event, reporterPhone, timeline: caller.role === 'guard' ? removeNotes(timeline) : timeline };
 }

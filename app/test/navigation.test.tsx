@@ -1,0 +1,28 @@
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { openTab } from './support/actions.ts';
+import { setUpBackend } from './support/backend.ts';
+import { launchPortal } from './support/portal-actions.ts';
+
+const backend = setUpBackend();
+
+test('More lists only the sections that have no tab', async () => {
+  await launchPortal(backend, 'supervisor', '/dashboard');
+
+  await openTab('More');
+
+  expect(await screen.findByRole('button', { name: 'Alerts' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Events' })).not.toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('the back button leads from another tab to the Dashboard', async () => {
+    await launchPortal(backend, 'supervisor', '/dashboard');
+    await openTab('Events');
+    await screen.findByText('No events yet');
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByRole('tab', { name: 'Dashboard', selected: true })).toBeOnTheScreen();
+  });
+}

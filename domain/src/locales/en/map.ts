@@ -1,0 +1,15 @@
+export const map = {
+  title: 'Map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  attribution: 'Map sources',
+  wheelHint: 'Hold Ctrl and scroll to zoom',
+  wheelHintMac: 'Hold ⌘ and scroll to zoom',
+  touchHint: 'Move the map with two fingers',
+  fit: 'Show all markers',
+  cluster: 'Group of {{count}}: {{labels}}',
+  clusterTitle: 'At this spot',
+  unavailable: 'This browser cannot show the map.',
+  location: 'Location',
+  labelWithAccuracy: '{{label}} · accurate to {{accuracy, number}} m',
+};
