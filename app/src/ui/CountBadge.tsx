@@ -7,7 +7,7 @@ export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.alarm }]}>
-      <Text variant="captionStrong" color="onAlarm" isCentered>
+      <Text variant="captionStrong" color="onAlarm" isCentered maxFontSizeMultiplier={1.2}>
         {count}
       </Text>
     </View>

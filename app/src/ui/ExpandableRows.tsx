@@ -28,12 +28,12 @@ export function ExpandableRows<Item extends { id: string }>(props: ExpandableRow
       {nextCount > 0 && (
         <Button
           variant="text"
-          label={t('dashboard.showMore', { count: nextCount })}
+          label={t('common.showMore', { count: nextCount })}
           onPress={() => setAddedCount(addedCount + EXPANSION_ROW_COUNT)}
         />
       )}
       {nextCount <= 0 && totalCount > items.length && onOpenAll && (
-        <Button variant="text" label={t('dashboard.openAll', { count: totalCount })} onPress={onOpenAll} />
+        <Button variant="text" label={t('common.openAll', { count: totalCount })} onPress={onOpenAll} />
       )}
     </>
   );

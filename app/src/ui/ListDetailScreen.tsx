@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { type ComponentRef, Fragment, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { IconButton } from './Button.tsx';
@@ -6,7 +6,7 @@ import { Row } from './Layout.tsx';
 import { useRecordNavigation } from './record-navigation.ts';
 import { useScreenTitle } from './Screen.tsx';
 import { Text } from './Text.tsx';
-import { SPACING, useAppTheme, useIsAtLeast } from './theme.ts';
+import { NO_OUTLINE_STYLE, SPACING, useAppTheme, useIsAtLeast } from './theme.ts';
 
 interface ListDetailScreenProps {
   basePath: string;
@@ -27,11 +27,22 @@ export function ListDetailScreen({ basePath, listTitle, detailTitle, list, rende
   // A desktop's `?id=` link can be opened on a phone, where no back button leads from it to the list.
   const hasDetailHeader = isDesktop || !isRecordRoute;
   useScreenTitle(hasDetailHeader ? listTitle : detailTitle);
+
+  // Without this, a keyboard user would tab through the rest of the list to reach the record that they opened.
+  const detailRef = useRef<ComponentRef<typeof View>>(null);
+  useLayoutEffect(() => {
+    if (isDesktop) detailRef.current?.focus();
+  }, [isDesktop, selectedId]);
+
   return (
     <Row fill gap="none" align="stretch">
       {isListShown && <View style={styles.list}>{list}</View>}
       {selectedId !== undefined && (
-        <View style={[styles.detail, isDesktop && styles.divided, { borderColor: colors.border }]}>
+        <View
+          ref={detailRef}
+          tabIndex={-1}
+          style={[styles.detail, isDesktop && styles.divided, { borderColor: colors.border }]}
+        >
           {hasDetailHeader && (
             <Row justify="space-between" style={[styles.header, { borderColor: colors.border }]}>
               <Text variant="label" role="heading" aria-level={2}>
@@ -49,7 +60,7 @@ export function ListDetailScreen({ basePath, listTitle, detailTitle, list, rende
 
 const styles = StyleSheet.create({
   list: { flex: 2 },
-  detail: { flex: 3 },
+  detail: { flex: 3, ...NO_OUTLINE_STYLE },
   divided: { borderLeftWidth: 1 },
   header: { paddingLeft: SPACING.lg, borderBottomWidth: 1 },
 });

@@ -20,6 +20,7 @@ export function RowFrame({ onPress, isSelected, children }: PropsWithChildren<Ro
   return (
     <Pressable
       role="button"
+      aria-current={isSelected || undefined}
       onPress={onPress}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
@@ -48,13 +49,15 @@ export function ListRow({
   children,
   ...frameProps
 }: PropsWithChildren<ListRowProps>) {
-  const isStacked = useHasLargeText() && trailing !== undefined;
+  const isStacked = useHasLargeText();
   return (
     <RowFrame {...frameProps}>
       {icon && <Icon name={icon} color={tone} />}
-      <Column fill gap="none">
-        <Text variant="strong">{title}</Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      <Column fill gap="xs">
+        <View>
+          <Text variant="strong">{title}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
         {children}
         {isStacked && trailing}
       </Column>

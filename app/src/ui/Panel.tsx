@@ -26,7 +26,7 @@ export function Panel({ title, action, tone, isFlush, children }: PropsWithChild
           <Text variant="label" role="heading" aria-level={2} color={tone} style={styles.title}>
             {title}
           </Text>
-          {action}
+          {action ? <Row style={styles.action}>{action}</Row> : null}
         </Row>
       )}
       {isFlush ? <View style={styles.rows}>{children}</View> : <Column padding="lg">{children}</Column>}
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
   panel: { borderWidth: 1, borderRadius: RADIUS, overflow: 'hidden' },
   header: { paddingHorizontal: SPACING.lg, borderBottomWidth: 1, rowGap: 0 },
   title: { paddingVertical: SPACING.md },
+  action: { flexShrink: 1, minHeight: 32 },
   // Hides the last row's bottom border under the panel's.
   rows: { marginBottom: -1 },
 });

@@ -1,3 +1,4 @@
+import type { AccessChipStatus } from '../schemas/access-chips.ts';
 import { type AuditEntry, ENTITY_BY_ID_FIELD } from '../schemas/audit.ts';
 import type { Module } from '../schemas/organisation.ts';
 import { RETENTION_FIELDS } from '../schemas/privacy.ts';
@@ -44,7 +45,7 @@ function describeText({ t, formatter, entry, field }: ValueContext, value: strin
     case 'role':
       return t(`common.role.${value as Role}`);
     case 'status':
-      return t(`audit.status.${value as keyof typeof audit.status}`);
+      return t(`inventory.chip.status.${value as AccessChipStatus}`);
     default:
       return value;
   }

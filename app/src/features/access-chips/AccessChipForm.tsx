@@ -32,6 +32,7 @@ export function AccessChipForm({ chip }: { chip: AccessChip | undefined }) {
         hint={t('inventory.chip.codeHint')}
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={form.addedCount > 0}
         {...form.bindField('code')}
       />
       <RecordInput

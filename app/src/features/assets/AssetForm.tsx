@@ -25,7 +25,7 @@ export function AssetForm({ asset }: { asset: Asset | undefined }) {
       onSaveAndAdd={() => form.submitAndAddNext({ ...EMPTY_VALUES, siteId: form.values.siteId })}
     >
       <SiteInput {...form.bindField('siteId')} />
-      <TextInput label={t('common.name')} {...form.bindField('name')} />
+      <TextInput label={t('common.name')} autoFocus={form.addedCount > 0} {...form.bindField('name')} />
       <TextInput
         label={t('inventory.asset.serial')}
         autoCapitalize="characters"

@@ -1,11 +1,12 @@
 import { describeAuditChanges, describeAuditEntry } from '@patrol/domain/locales/describe-audit';
 import { NO_VALUE } from '@patrol/domain/locales/format';
-import { addCalendarDays } from '@patrol/domain/rules/site-time';
-import { type Instant, toInstant } from '@patrol/domain/rules/time';
+import { addCalendarDays, fromLocalDateTime } from '@patrol/domain/rules/site-time';
+import type { Instant } from '@patrol/domain/rules/time';
 import { type AuditEntry, AuditEntrySchema } from '@patrol/domain/schemas/audit';
 import { DateSchema } from '@patrol/domain/schemas/primitives';
 import { useState } from 'react';
 import * as v from 'valibot';
+import { getDeviceTimeZone } from '../../i18n/time-zone.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { usePagedQuery } from '../../queries/use-queries.ts';
 import { Column } from '../../ui/Layout.tsx';
@@ -18,7 +19,8 @@ import { useAuditFilters } from './use-audit-filters.ts';
 
 /** The log spans all sites, so its days and times are those of the device's time zone. */
 function getDayStart(date: string | undefined, offsetDays: number): Instant | undefined {
-  return v.is(DateSchema, date) ? toInstant(`${addCalendarDays(date, offsetDays)}T00:00:00`) : undefined;
+  if (!v.is(DateSchema, date)) return undefined;
+  return fromLocalDateTime({ date: addCalendarDays(date, offsetDays), time: '00:00' }, getDeviceTimeZone());
 }
 
 function EntrySummary({ entry }: { entry: AuditEntry }) {
@@ -51,6 +53,7 @@ export function ActivityLogScreen() {
         columns={[
           {
             label: t('audit.when'),
+            minWidth: 190,
             render: ({ at }) => (
               <Text variant="readout" color="muted">
                 {formatDateTime(at)}

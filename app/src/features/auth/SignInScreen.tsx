@@ -1,6 +1,5 @@
 import { LoginSchema } from '@patrol/domain/schemas/auth';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
 import { AppError, getErrorCode } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { HomeRedirect } from '../../navigation/HomeRedirect.tsx';
@@ -8,7 +7,6 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
-import type { TextInputHandle } from '../../ui/inputs/TextInput.tsx';
 import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { EmailInput } from './EmailInput.tsx';
 import { PasswordInput } from './PasswordInput.tsx';
@@ -27,7 +25,6 @@ export function SignInScreen() {
   const sessionManager = useSessionManager();
   const state = useSessionState();
   const { next = '' } = useLocalSearchParams<{ next?: string }>();
-  const passwordRef = useRef<TextInputHandle>(null);
   const form = useSchemaForm({
     schema: LoginSchema,
     defaultValues: { email: '', password: '' },
@@ -47,14 +44,9 @@ export function SignInScreen() {
         autoComplete="username"
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current?.focus()}
+        onSubmitEditing={() => form.focusField('password')}
       />
-      <PasswordInput
-        ref={passwordRef}
-        label={t('auth.password')}
-        autoComplete="current-password"
-        {...form.bindField('password')}
-      />
+      <PasswordInput label={t('auth.password')} autoComplete="current-password" {...form.bindField('password')} />
       <SubmitErrorBanner form={form} />
       <Button variant="primary" isLarge label={t('auth.signIn')} isBusy={form.isSubmitting} onPress={form.submitForm} />
       <Button variant="text" label={t('auth.forgotPassword')} onPress={() => router.push('/reset-password')} />

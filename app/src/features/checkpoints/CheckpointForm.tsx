@@ -95,7 +95,7 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
       onSaveAndAdd={() => form.submitAndAddNext(buildNewValues(siteId))}
     >
       <SiteInput isDisabled={checkpoint !== undefined} {...form.bindField('siteId')} />
-      <TextInput label={t('common.name')} {...form.bindField('name')} />
+      <TextInput label={t('common.name')} autoFocus={form.addedCount > 0} {...form.bindField('name')} />
       <TagFields
         form={form}
         checkpoint={checkpoint}

@@ -2,9 +2,8 @@ import type { Checkpoint, CheckpointInputSchema } from '@patrol/domain/schemas/c
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { NullableTextInput } from '../../ui/inputs/TextInput.tsx';
-import { Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import type { RecordForm } from '../records/use-record-form.ts';
 import { NfcTagReader } from './NfcTagReader.tsx';
@@ -41,14 +40,14 @@ export function TagFields({ form, checkpoint, onReadNfcTag, onOpenCamera }: TagF
           {...form.bindField('qrValue')}
         />
         {isLabelOutdated && <Banner tone="warning" message={t('records.checkpoint.labelOutdated')} />}
-        <Row wrap>
+        <ButtonRow>
           <Button icon="qrcode-scan" label={t('guard.scan.qr')} onPress={onOpenCamera} />
           <Button
             icon="refresh"
             label={t('records.checkpoint.generateQrValue')}
             onPress={() => form.setFieldValue('qrValue', generateId())}
           />
-        </Row>
+        </ButtonRow>
       </Panel>
     </>
   );

@@ -3,12 +3,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-
-export function TruncationNote(counts: { shownCount: number; totalCount: number }) {
-  const t = useTranslate();
-  if (counts.shownCount >= counts.totalCount) return null;
-  return <Text variant="caption">{t('imports.shownOf', counts)}</Text>;
-}
+import { TruncationNote } from './TruncationNote.tsx';
 
 export function ImportErrors({ errors, errorCount }: ImportFailure) {
   const t = useTranslate();

@@ -7,7 +7,7 @@ import { MetricTile } from '../../ui/MetricTile.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { type StatusAppearance, StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { TruncationNote } from './ImportErrors.tsx';
+import { TruncationNote } from './TruncationNote.tsx';
 
 const ACTION_APPEARANCES: Record<PreviewRow['action'], StatusAppearance> = {
   create: { icon: 'plus', tone: 'success' },

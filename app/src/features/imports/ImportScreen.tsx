@@ -1,69 +1,17 @@
 import { describeErrorCode } from '@patrol/domain/locales/describe';
-import {
-  IMPORT_COLLECTIONS,
-  IMPORT_FIELDS,
-  type ImportCollection,
-  type ImportResult,
-} from '@patrol/domain/schemas/imports';
+import type { ImportCollection, ImportResult } from '@patrol/domain/schemas/imports';
 import { router } from 'expo-router';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow, IconButton } from '../../ui/Button.tsx';
-import { DownloadButton } from '../../ui/DownloadButton.tsx';
-import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
-import { Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { ImportErrors } from './ImportErrors.tsx';
+import { ImportOptions } from './ImportOptions.tsx';
 import { countRowsByAction, ImportPreview } from './ImportPreview.tsx';
+import { useImportTarget } from './use-import-target.ts';
 import { useImport } from './use-import.ts';
-
-function useImportTarget() {
-  const { filters, setFilters } = useUrlFilters('collection', 'siteId');
-  const collection = IMPORT_COLLECTIONS.find((candidate) => candidate === filters.collection) ?? 'sites';
-  const hasSiteColumn = IMPORT_FIELDS[collection].some((field) => field === 'siteId');
-  return { collection, hasSiteColumn, siteId: hasSiteColumn ? filters.siteId : undefined, setFilters };
-}
-
-function ImportOptions() {
-  const t = useTranslate();
-  const { collection, hasSiteColumn, siteId, setFilters } = useImportTarget();
-  return (
-    <>
-      <ChipInput
-        label={t('imports.what')}
-        options={IMPORT_COLLECTIONS.map((value) => ({ value, label: t(`imports.collection.${value}`) }))}
-        value={collection}
-        onChange={(value) => setFilters({ collection: value })}
-      />
-      <Panel title={t('imports.prepare')}>
-        <Row>
-          <DownloadButton
-            label={t('imports.downloadTemplate')}
-            path={`/imports/${collection}/template`}
-            fileName={t('imports.templateFileName', { collection: t(`imports.collection.${collection}`) })}
-            format="csv"
-          />
-        </Row>
-        <Text>{t(`imports.guide.${collection}`)}</Text>
-        <Text variant="caption">{t('imports.rules')}</Text>
-      </Panel>
-      {hasSiteColumn && (
-        <RecordInput
-          path="/sites"
-          label={t('imports.defaultSite')}
-          nullLabel={t('imports.noDefaultSite')}
-          value={siteId}
-          onChange={(value) => setFilters({ siteId: value })}
-        />
-      )}
-    </>
-  );
-}
 
 function ImportedBanner({ collection, result }: { collection: ImportCollection; result: ImportResult }) {
   const t = useTranslate();

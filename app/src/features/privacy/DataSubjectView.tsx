@@ -5,9 +5,9 @@ import { readNoContent } from '../../api/http-client.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -75,11 +75,11 @@ export function DataSubjectView({ subject, path, onErased }: DataSubjectViewProp
           action={{ label: t('privacy.subject.openUser'), onPress: () => router.push(`/users/${subject.id}`) }}
         />
       )}
-      <Row wrap>
+      <ButtonRow>
         <DownloadButton
           label={t('privacy.subject.export')}
           path={`${path}/export`}
-          fileName="personal-data"
+          fileName={t('privacy.subject.exportFileName')}
           format="json"
         />
         <Button
@@ -89,7 +89,7 @@ export function DataSubjectView({ subject, path, onErased }: DataSubjectViewProp
           isBusy={isErasing}
           onPress={eraseSubject}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

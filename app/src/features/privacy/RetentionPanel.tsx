@@ -14,11 +14,10 @@ import { useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
 import { useUnsavedChangesGuard } from '../../ui/forms/UnsavedChangesProvider.tsx';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
-import { Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
@@ -83,9 +82,9 @@ export function RetentionPanel({ policy }: { policy: RetentionPolicy }) {
         />
       ))}
       <Text color="muted">{t('privacy.retention.schedule')}</Text>
-      <Row justify="flex-end">
+      <ButtonRow justify="flex-end">
         <Button variant="primary" label={t('privacy.retention.save')} isBusy={isSaving} onPress={savePeriods} />
-      </Row>
+      </ButtonRow>
     </Panel>
   );
 }

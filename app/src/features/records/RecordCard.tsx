@@ -9,17 +9,19 @@ interface RecordCardProps {
   trailing?: ReactNode;
 }
 
+const MAX_DETAIL_LINE_COUNT = 4;
+
 /** The content of a row in a list that is too narrow for a table. */
 export function RecordCard({ title, details, trailing }: RecordCardProps) {
   return (
-    <Row>
-      <Column fill gap="none">
+    <Column gap="none">
+      <Row wrap gap="xs" justify="space-between">
         <Text variant="strong">{title}</Text>
-        <Text variant="caption" numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
-      {trailing}
-    </Row>
+        {trailing}
+      </Row>
+      <Text variant="caption" numberOfLines={MAX_DETAIL_LINE_COUNT}>
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </Column>
   );
 }

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { OptionDialog } from '../../ui/inputs/OptionDialog.tsx';
 import { toggleValue } from '../../ui/inputs/toggle-value.ts';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { MarkerMap } from '../map/MarkerMap.tsx';
@@ -75,7 +75,7 @@ function CheckpointOrderEditor({
         )}
         <Column padding="lg">
           {error ? <Banner tone="danger" message={error} /> : null}
-          <Row wrap>
+          <ButtonRow>
             <Button
               icon="format-list-checks"
               label={t('records.route.chooseCheckpoints')}
@@ -88,7 +88,7 @@ function CheckpointOrderEditor({
                 onPress={() => onChange([...value, ...unusedIds])}
               />
             )}
-          </Row>
+          </ButtonRow>
         </Column>
       </Panel>
       {markers.length > 0 && <MarkerMap markers={markers} />}

@@ -2,9 +2,10 @@ import { CheckpointSchema } from '@patrol/domain/schemas/checkpoints';
 import { RouteSchema } from '@patrol/domain/schemas/routes';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems } from '../../queries/use-queries.ts';
-import { RowFrame } from '../../ui/ListRow.tsx';
-import { Panel } from '../../ui/Panel.tsx';
+import { ButtonRow } from '../../ui/Button.tsx';
 import { LinkRow } from '../../ui/forms/LinkRow.tsx';
+import { Column } from '../../ui/Layout.tsx';
+import { Panel } from '../../ui/Panel.tsx';
 import { PrintLabelsButton } from './PrintLabelsButton.tsx';
 
 export function SiteLinks({ siteId }: { siteId: string }) {
@@ -24,9 +25,11 @@ export function SiteLinks({ siteId }: { siteId: string }) {
         url={`/routes?siteId=${siteId}`}
       />
       {checkpoints?.some(({ qrValue }) => qrValue !== null) && (
-        <RowFrame>
-          <PrintLabelsButton siteId={siteId} />
-        </RowFrame>
+        <Column padding="lg">
+          <ButtonRow>
+            <PrintLabelsButton siteId={siteId} />
+          </ButtonRow>
+        </Column>
       )}
     </Panel>
   );

@@ -9,6 +9,7 @@ import { useRecordNavigation } from '../../ui/record-navigation.ts';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useProfile, useUserSession } from '../auth/use-session.ts';
 import { getApiPath, USERS } from '../records/collections.ts';
+import { FirstRecordPrompt } from '../records/FirstRecordPrompt.tsx';
 import { useRecordEditor } from '../records/use-record-editor.ts';
 import { UserActions } from './UserActions.tsx';
 import { UserStatusBanner } from './UserStatusBanner.tsx';
@@ -63,6 +64,7 @@ export function UserForm({ user }: { user?: User }) {
         />
       )}
       {role === 'client' && <RecordInput label={t('common.client')} path="/clients" {...form.bindField('clientId')} />}
+      {role === 'client' && <FirstRecordPrompt type="client" />}
       {organisation.languages.length > 1 && (
         <ChipInput
           label={t('common.language')}

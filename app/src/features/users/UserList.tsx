@@ -4,7 +4,7 @@ import { ROLES, type User, UserSchema } from '@patrol/domain/schemas/users';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, usePagedQuery } from '../../queries/use-queries.ts';
 import { SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
-import { Column, Row } from '../../ui/Layout.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/record-navigation.ts';
@@ -12,6 +12,8 @@ import { RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { ImportButton } from '../imports/ImportButton.tsx';
+import { USERS } from '../records/collections.ts';
+import { RecordCard } from '../records/RecordCard.tsx';
 import { UserStatusChip } from './UserStatusChip.tsx';
 
 const FILTER_NAMES = ['siteId', 'role', 'active'] as const;
@@ -70,7 +72,7 @@ function UserToolbar({ onInvite }: { onInvite(): void }) {
 export function UserList() {
   const t = useTranslate();
   const describeAccess = useAccessDescriber();
-  const { selectedId, openRecord } = useRecordNavigation('/users');
+  const { selectedId, openRecord } = useRecordNavigation(USERS.basePath);
   const { filters, isFiltered } = useUrlFilters('search', ...FILTER_NAMES);
   const addUser = () => openRecord(NEW_RECORD_ID);
   return (
@@ -83,13 +85,11 @@ export function UserList() {
         { label: t('common.status'), render: (user) => <UserStatusChip user={user} /> },
       ]}
       renderCard={(user) => (
-        <>
-          <Row wrap justify="space-between">
-            <Text variant="strong">{user.name}</Text>
-            <UserStatusChip user={user} />
-          </Row>
-          <Text variant="caption">{`${t(`common.role.${user.role}`)} · ${describeAccess(user)}`}</Text>
-        </>
+        <RecordCard
+          title={user.name}
+          details={[t(`common.role.${user.role}`), describeAccess(user)]}
+          trailing={<UserStatusChip user={user} />}
+        />
       )}
       toolbar={<UserToolbar onInvite={addUser} />}
       empty={{

@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { describeErrorCode } from '@patrol/domain/locales/describe';
 import { isErrorCode } from '@patrol/domain/schemas/errors';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -15,6 +15,7 @@ import type * as v from 'valibot';
 import { getErrorCode, ResponseError } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import type { ButtonProps } from '../Button.tsx';
+import type { TextInputHandle } from '../inputs/TextInput.tsx';
 
 interface SchemaFormOptions<Input, Output> {
   /** The schema that the server validates the same values with. */
@@ -35,6 +36,9 @@ export interface FormStatus {
   submitErrorAction?: ButtonProps;
 }
 
+/** For an empty field these messages would describe a format, when the field only has to be filled in. */
+const EMPTY_VALUE_CODES = ['invalid_id', 'name_length'];
+
 export function useSchemaForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
@@ -45,6 +49,8 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   const values = useWatch({ control: form.control }) as Input;
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const isSubmittingRef = useRef(false);
+  const [textInputsByName] = useState(() => new Map<Path<Input>, TextInputHandle>());
+  const focusField = (name: Path<Input>) => textInputsByName.get(name)?.focus();
 
   async function saveValues(output: Output): Promise<void> {
     try {
@@ -66,6 +72,9 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     await form
       .handleSubmit(saveValues)()
       .finally(() => (isSubmittingRef.current = false));
+    // Focus scrolls the field and its error into view.
+    const invalidName = [...textInputsByName.keys()].find((name) => form.getFieldState(name).invalid);
+    if (invalidName !== undefined) focusField(invalidName);
   }
 
   function describeFieldError(name: Path<Input>): string | undefined {
@@ -73,7 +82,8 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     const code = error?.message ?? error?.root?.message;
     if (code === undefined) return undefined;
     const isEmpty = (get(values, name) ?? '') === '';
-    return t(`errors.${isErrorCode(code) && code !== 'invalid_id' ? code : isEmpty ? 'required' : 'invalid_value'}`);
+    if (isEmpty && (!isErrorCode(code) || EMPTY_VALUE_CODES.includes(code))) return t('errors.required');
+    return t(isErrorCode(code) ? `errors.${code}` : 'errors.invalid_value');
   }
 
   /** The value is unknown because an input may hold what the schema rejects, such as null for a required number. */
@@ -85,6 +95,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   return {
     values,
     setFieldValue,
+    focusField,
     resetForm: (nextValues = defaultValues) => form.reset(nextValues),
     submitForm,
     isSubmitting,
@@ -96,6 +107,10 @@ export function useSchemaForm<Input extends FieldValues, Output>({
       onChange: (value: unknown) => setFieldValue(name, value),
       onSubmitEditing: () => void submitForm(),
       error: describeFieldError(name),
+      ref(textInput: TextInputHandle | null): void {
+        if (textInput) textInputsByName.set(name, textInput);
+        else textInputsByName.delete(name);
+      },
     }),
   };
 }

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
 import { CheckboxInput } from './CheckboxInput.tsx';
 import { FieldFrame, type FieldProps } from './FieldFrame.tsx';
 import { toggleValue } from './toggle-value.ts';
-import { Column } from '../Layout.tsx';
 
 interface CheckboxGroupProps<Value> extends FieldProps {
   options: { value: Value; label: string; hint?: string }[];
@@ -18,7 +18,7 @@ export function CheckboxGroup<Value extends string>({
 }: CheckboxGroupProps<Value>) {
   return (
     <FieldFrame isLabelHidden {...fieldProps}>
-      <Column gap="sm" role="group" aria-label={fieldProps.label}>
+      <View role="group" aria-label={fieldProps.label}>
         {options.map((option) => (
           <CheckboxInput
             key={option.value}
@@ -28,7 +28,7 @@ export function CheckboxGroup<Value extends string>({
             onChange={() => onChange(toggleValue(value, option.value))}
           />
         ))}
-      </Column>
+      </View>
     </FieldFrame>
   );
 }

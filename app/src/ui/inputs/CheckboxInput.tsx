@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon.tsx';
-import { Column } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
 import { PRESSED_STYLE, SPACING, TARGET_SIZE } from '../theme.ts';
 import { ChoicePressable } from './ChoicePressable.tsx';
@@ -12,17 +11,9 @@ interface CheckboxInputProps extends FieldProps {
 }
 
 /** A checkbox whose whole row is the target. */
-export function CheckboxInput({
-  value = false,
-  onChange,
-  label,
-  hint,
-  error,
-  isDisabled,
-  isInline,
-}: CheckboxInputProps) {
+export function CheckboxInput({ value = false, onChange, label, hint, error, isDisabled }: CheckboxInputProps) {
   return (
-    <FieldFrame label={label} error={error} isInline={isInline} isLabelHidden>
+    <FieldFrame label={label} error={error} isLabelHidden>
       <ChoicePressable
         role="checkbox"
         aria-label={label}
@@ -32,10 +23,10 @@ export function CheckboxInput({
         style={({ pressed }) => [styles.row, (pressed || isDisabled) && PRESSED_STYLE]}
       >
         <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} color={value ? 'info' : 'muted'} size={26} />
-        <Column fill gap="none">
+        <View style={styles.text}>
           <Text>{label}</Text>
           {hint ? <Text variant="caption">{hint}</Text> : null}
-        </Column>
+        </View>
       </ChoicePressable>
     </FieldFrame>
   );
@@ -43,4 +34,5 @@ export function CheckboxInput({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: TARGET_SIZE },
+  text: { flexShrink: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
 });

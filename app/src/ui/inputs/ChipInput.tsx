@@ -12,6 +12,8 @@ interface ChipInputProps<Value> extends FieldProps {
   onChange(value: NoInfer<Value>): void;
 }
 
+const CHECK_SIZE = 16;
+
 /** One choice among a few, all visible. */
 export function ChipInput<Value extends string | number | null>({
   options,
@@ -36,12 +38,15 @@ export function ChipInput<Value extends string | number | null>({
               aria-checked={isSelected}
               disabled={fieldProps.isDisabled}
               onPress={() => onChange(optionValue)}
-              style={({ pressed }) => [styles.chip, colorStyle, pressed && PRESSED_STYLE]}
+              style={({ pressed }) => [
+                styles.chip,
+                !isSelected && styles.unselected,
+                colorStyle,
+                pressed && PRESSED_STYLE,
+              ]}
             >
-              {isSelected && <Icon name="check" color={tone} size={18} />}
-              <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? tone : 'text'}>
-                {label}
-              </Text>
+              {isSelected && <Icon name="check" color={tone} size={CHECK_SIZE} />}
+              <Text color={isSelected ? tone : 'text'}>{label}</Text>
             </ChoicePressable>
           );
         })}
@@ -57,8 +62,10 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     minHeight: TARGET_SIZE,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADIUS,
   },
+  // As wide as with the check mark, so that a selection does not move the chips.
+  unselected: { paddingHorizontal: SPACING.sm + (CHECK_SIZE + SPACING.xs) / 2 },
 });

@@ -2,7 +2,8 @@ import { CATALOGUES, LANGUAGES } from '@patrol/domain/locales/catalogues';
 import { useState } from 'react';
 import { DatePickerModal, enGB, registerTranslation } from 'react-native-paper-dates';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
-import { type FieldProps, PickerField } from './FieldFrame.tsx';
+import type { FieldProps } from './FieldFrame.tsx';
+import { PickerField } from './PickerField.tsx';
 import { PickerTheme } from './PickerTheme.tsx';
 
 for (const language of LANGUAGES) {
@@ -15,6 +16,7 @@ interface DateInputProps extends FieldProps {
   /** YYYY-MM-DD */
   value: string | null | undefined;
   onChange(date: string): void;
+  onClear?(): void;
 }
 
 /** The picker's Date is in the device's time zone. */
@@ -37,8 +39,7 @@ export function DateInput({ value, onChange, ...fieldProps }: DateInputProps) {
       <PickerField
         {...fieldProps}
         icon="calendar"
-        valueText={value ? formatCalendarDate(value) : t('common.choose')}
-        isPlaceholder={!value}
+        valueText={value ? formatCalendarDate(value) : undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -55,14 +55,14 @@ export function GuardFilter() {
 }
 
 export function DateFilter({ name, label }: FilterProps) {
-  return <DateInput label={label} {...useFilterField(name)} />;
+  const field = useFilterField(name);
+  return <DateInput label={label} {...field} onClear={field.value ? () => field.onChange(null) : undefined} />;
 }
 
 export function CheckboxFilter({ name, label }: FilterProps) {
   const { value, onChange } = useFilterField(name);
   return (
     <CheckboxInput
-      isInline
       label={label}
       value={value === 'true'}
       onChange={(isChecked) => onChange(isChecked ? 'true' : null)}

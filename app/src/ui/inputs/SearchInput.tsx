@@ -9,11 +9,12 @@ interface SearchInputProps {
   /** Called after a pause in typing. */
   onChange(search: string): void;
   isInline?: boolean;
+  autoFocus?: boolean;
 }
 
 const DEBOUNCE_MS = 200;
 
-export function SearchInput({ value = '', onChange, isInline = true }: SearchInputProps) {
+export function SearchInput({ value = '', onChange, isInline = true, autoFocus }: SearchInputProps) {
   const t = useTranslate();
   const [text, setText] = useState(value);
   const reportText = useEffectEvent(() => {
@@ -30,6 +31,7 @@ export function SearchInput({ value = '', onChange, isInline = true }: SearchInp
       placeholder={t('common.search')}
       isLabelHidden
       isInline={isInline}
+      autoFocus={autoFocus}
       inputMode="search"
       autoCapitalize="none"
       autoCorrect={false}

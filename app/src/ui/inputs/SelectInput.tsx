@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { type FieldProps, PickerField } from './FieldFrame.tsx';
+import type { FieldProps } from './FieldFrame.tsx';
 import { type Option, OptionDialog } from './OptionDialog.tsx';
+import { PickerField } from './PickerField.tsx';
 import { toggleValue } from './toggle-value.ts';
 
 interface OptionsProps<Value> extends FieldProps {
@@ -24,7 +25,6 @@ export function SelectInput<Value extends string | number>({
   emptyContent,
   ...fieldProps
 }: SelectInputProps<Value>) {
-  const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const allOptions: Option<Value | null>[] = nullLabel ? [{ value: null, label: nullLabel }, ...options] : options;
   const selectedOption = allOptions.find((option) => option.value === value);
@@ -39,8 +39,7 @@ export function SelectInput<Value extends string | number>({
       <PickerField
         {...fieldProps}
         icon="chevron-down"
-        valueText={selectedOption?.label ?? t('common.choose')}
-        isPlaceholder={!selectedOption}
+        valueText={selectedOption?.label}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -80,13 +79,7 @@ export function MultiSelectInput<Value extends string | number>({
 
   return (
     <>
-      <PickerField
-        {...fieldProps}
-        icon="chevron-down"
-        valueText={valueText || t('common.choose')}
-        isPlaceholder={valueText === ''}
-        onPress={() => setIsOpen(true)}
-      />
+      <PickerField {...fieldProps} icon="chevron-down" valueText={valueText} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionDialog
           role="checkbox"

@@ -27,6 +27,10 @@ export const common: typeof english = {
   yes: 'Ja',
   filtersAndActions: 'Filter und Aktionen',
   clearFilters: 'Filter zurücksetzen',
+  clearField: '„{{label}}“ leeren',
+  showMore: '{{count, number}} weitere anzeigen',
+  openAll: 'Alle {{count, number}} öffnen',
+  noOptions: 'Noch nichts zur Auswahl',
   noMatches: 'Keine Treffer',
   noMatchesHint: 'Ändern Sie die Suche oder die Filter.',
   loadFailed: 'Das konnte nicht geladen werden',
@@ -128,7 +132,6 @@ export const common: typeof english = {
     reason_required: 'Geben Sie einen Grund an.',
     internal_error: 'Etwas ist schiefgelaufen. Versuchen Sie es erneut.',
     network_error: 'Der Server ist nicht erreichbar. Prüfen Sie die Verbindung und versuchen Sie es erneut.',
-    storage_failed:
-      'Nicht gespeichert: Das Gerät konnte es nicht ablegen. Geben Sie Speicher frei und versuchen Sie es erneut.',
+    storage_failed: 'Nicht gespeichert. Geben Sie auf diesem Gerät Speicher frei und versuchen Sie es erneut.',
   },
 };

@@ -41,6 +41,7 @@ export const privacy: typeof english = {
     visitorHint: 'Das umfasst jeden Besuch unter diesem Namen, auch den einer anderen Person gleichen Namens.',
     chooseAnother: 'Andere Person wählen',
     export: 'Daten exportieren',
+    exportFileName: 'Personenbezogene Daten',
     erase: 'Daten löschen',
     deactivateFirst: 'Diese Person kann sich noch anmelden. Deaktivieren Sie sie, bevor Sie ihre Daten löschen.',
     openUser: 'In Personen & Rollen öffnen',

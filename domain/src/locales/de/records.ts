@@ -6,8 +6,7 @@ export const records: typeof english = {
   longitude: 'Längengrad',
   saveAndAdd: 'Speichern und weiter',
   reload: 'Neu laden',
-  staleNotice:
-    'Nicht gespeichert: Jemand hat diesen Eintrag geändert. Neu laden übernimmt diese Änderungen. Ihre Eingaben in anderen Feldern bleiben erhalten.',
+  staleNotice: 'Nicht gespeichert: Jemand hat dies geändert. Bitte neu laden.',
   archived: 'Archiviert',
   archivedNotice: 'Dieser Eintrag ist archiviert und kann für nichts Neues gewählt werden.',
   moveToArchive: 'Ins Archiv',
@@ -48,7 +47,7 @@ export const records: typeof english = {
     noClient: 'Kein Kunde',
     timezoneHint: 'Schichten und Berichte dieses Objekts verwenden diese Zeitzone.',
     printLabels: 'Etiketten drucken',
-    labelsFileName: 'etiketten',
+    labelsFileName: 'Etiketten {{name}}',
     rules: 'Vertrag und Regeln',
     contractTarget: 'Vertragsziel (%)',
     contractTargetHint: 'Anteil der Kontrollpunkte, die pünktlich zu scannen sind. Ohne Ziel leer lassen.',

@@ -38,6 +38,7 @@ export const privacy = {
     visitorHint: 'This covers every visit under this name, also those of anyone else with the same name.',
     chooseAnother: 'Choose another person',
     export: 'Export data',
+    exportFileName: 'Personal data',
     erase: 'Erase person',
     deactivateFirst: 'This person can still sign in. Deactivate them before you erase their data.',
     openUser: 'Open in Users & roles',

@@ -4,8 +4,7 @@ export const records = {
   longitude: 'Longitude',
   saveAndAdd: 'Save and add next',
   reload: 'Reload',
-  staleNotice:
-    'Not saved: someone else changed this record. Reload to take over their changes. Your entries in other fields are kept.',
+  staleNotice: 'Not saved: someone else changed this. Reload, then save again.',
   archived: 'Archived',
   archivedNotice: 'This record is archived and cannot be chosen for anything new.',
   moveToArchive: 'Move to archive',
@@ -45,7 +44,7 @@ export const records = {
     noClient: 'No client',
     timezoneHint: 'Shifts and reports of this site use this time zone.',
     printLabels: 'Print labels',
-    labelsFileName: 'labels',
+    labelsFileName: 'Labels {{name}}',
     rules: 'Contract and rules',
     contractTarget: 'Contract target (%)',
     contractTargetHint: 'The share of checkpoints to be scanned on time. Leave it empty for no target.',
