@@ -11,7 +11,8 @@ export function setUpBackend() {
     const { startTestServer } = await importServerSupport('test-server.ts');
     Object.assign(backend, await importServerSupport('agency.ts'), { server: await startTestServer() });
   });
-  afterEach(() => backend.server.clock.resetTime());
-  afterAll(() => backend.server.close());
+  // Jest runs these also if the server could not start.
+  afterEach(() => backend.server?.clock.resetTime());
+  afterAll(() => backend.server?.close());
   return backend;
 }
