@@ -108,7 +108,7 @@ describe('site briefing', () => {
     const scenario = await launchGuardApp(backend, BRIEFED_SITE);
     await pressText('New: read and confirm');
     await pressButton('I have read this');
-    await screen.findByText('Confirmed');
+    await screen.findByText('Instructions confirmed');
     await screen.findByText('Everything sent');
     return scenario;
   }

@@ -114,13 +114,13 @@ test('the guard sees when control acknowledges a report', async () => {
   expect(await screen.findByText('Acknowledged')).toBeOnTheScreen();
 });
 
-test('a report without a category is not sent', async () => {
+test('a missing category is reported at its field and above the submit button', async () => {
   await launchOnDuty(backend);
   await pressButton('Report incident');
 
   await pressButton('Send report');
 
-  expect(await screen.findByText('Choose a category.')).toBeOnTheScreen();
+  expect(await screen.findAllByText('Choose a category.')).toHaveLength(2);
 });
 
 test('End is rejected while a draft is open', async () => {

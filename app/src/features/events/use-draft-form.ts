@@ -42,6 +42,8 @@ export function useDraftForm(draft: EventDraft, successMessage: string) {
   return {
     ...form,
     hasSaveFailed,
+    // On a small screen the category's own error is scrolled out of view.
+    submitError: form.bindField('category').error ?? form.submitError,
     hasUnsavedChanges: hasSaveFailed && !form.isSubmitting,
     bindField: <Name extends keyof DraftValues>(name: Name) => ({
       ...form.bindField(name),

@@ -11,7 +11,7 @@ import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import type { CurrentRound } from './local-shifts.ts';
+import { type CurrentRound, getNextCheckpoint } from './local-shifts.ts';
 
 interface ManualPassFormProps {
   round: CurrentRound;
@@ -27,10 +27,9 @@ const COMMON_REASONS = ['tagDamaged', 'tagMissing', 'scannerFailed'] as const;
 /** In place of its screen's body, like QrScanView. Going back closes only the form. */
 export function ManualPassForm({ round, initialReason, onSubmit, onClose }: ManualPassFormProps) {
   const t = useTranslate();
-  const nextCheckpoint = round.checkpoints.find(({ state }) => state === 'pending');
   const form = useSchemaForm({
     schema: ManualPassSchema,
-    defaultValues: { checkpointId: nextCheckpoint?.id, reason: initialReason },
+    defaultValues: { checkpointId: getNextCheckpoint(round)?.id, reason: initialReason },
     onSubmit: (values) => onSubmit({ method: 'manual', ...values }).then(() => onClose('')),
   });
   const reasonLabels = COMMON_REASONS.map((reason) => t(`guard.manual.reason.${reason}`));

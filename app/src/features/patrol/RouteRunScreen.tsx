@@ -16,6 +16,7 @@ import { useNfcScanner } from '../scanning/use-nfc-scanner.ts';
 import { useTorch } from '../scanning/use-torch.ts';
 import { ActiveShiftGate } from './ActiveShiftGate.tsx';
 import { CheckpointList } from './CheckpointList.tsx';
+import { getNextCheckpoint } from './local-shifts.ts';
 import { ManualPassForm } from './ManualPassForm.tsx';
 import { RoundStatus } from './RoundStatus.tsx';
 import { ScanOutcomeCard } from './ScanOutcomeCard.tsx';
@@ -69,6 +70,7 @@ function RouteRun({ shift }: { shift: Shift }) {
   const hasNfcTags = round.checkpoints.some(({ nfcUid }) => nfcUid !== null);
   const isNfcReady = hasNfcTags && nfc.availability === 'ready';
   const needsNfcButton = isNfcReady && !nfc.isContinuous;
+  const isAwaitingNfcTag = isNfcReady && nfc.isContinuous && Boolean(getNextCheckpoint(round)?.nfcUid);
   const qrAction: ButtonProps = {
     icon: 'qrcode-scan',
     label: t('guard.scan.qr'),
@@ -90,7 +92,7 @@ function RouteRun({ shift }: { shift: Shift }) {
       <SyncBadge />
       <Panel>
         <RoundStatus shift={shift} round={round} />
-        {isNfcReady && nfc.isContinuous && <Banner tone="info" icon="nfc-tap" message={t('guard.scan.holdToTag')} />}
+        {isAwaitingNfcTag && <Banner tone="info" icon="nfc-tap" message={t('guard.scan.holdToTag')} />}
       </Panel>
       <LocationPrompt permission={locationPermission} />
       {hasNfcTags && nfc.availability === 'disabled' && <NfcDisabledBanner />}

@@ -57,6 +57,10 @@ export function getRouteCheckpoints(shift: Shift, checkpoints: Checkpoint[]): Ch
   );
 }
 
+export function getNextCheckpoint(round: CurrentRound): Checkpoint | undefined {
+  return round.checkpoints.find(({ state }) => state === 'pending');
+}
+
 /** Null for a shift without a route. */
 export function getCurrentRound(shift: LocalShift, checkpoints: Checkpoint[], now: Instant): CurrentRound | null {
   if (shift.routePlan === null) return null;

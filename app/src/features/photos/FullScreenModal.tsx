@@ -1,4 +1,5 @@
 import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../../ui/Button.tsx';
@@ -34,8 +35,14 @@ export function FullScreenModal({ title, footer, onClose, children }: PropsWithC
         <Column fill justify="center">
           {children}
         </Column>
-        {footer ? <Column padding="lg">{footer}</Column> : null}
+        {footer ? (
+          <Column padding="lg" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
       </Column>
     </ScreenModal>
   );
 }
+
+const styles = StyleSheet.create({ footer: { width: '100%', maxWidth: 520, alignSelf: 'center' } });

@@ -12,10 +12,11 @@ import { ShortcutRow } from '../../ui/ShortcutRow.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { type CameraProblem, useCamera } from '../scanning/use-camera.ts';
-import { useTorch } from '../scanning/use-torch.ts';
+import type { Torch } from '../scanning/use-torch.ts';
 import { FullScreenModal } from './FullScreenModal.tsx';
 
 interface PhotoCameraProps {
+  torch: Torch;
   /** Called once the photo is in PhotoStorage. */
   onCapture(photoId: string): void;
   onClose(): void;
@@ -33,11 +34,10 @@ function ProblemPanel({ problem: { title, hint } }: { problem: CameraProblem }) 
   );
 }
 
-export function PhotoCamera({ onCapture, onClose }: PhotoCameraProps) {
+export function PhotoCamera({ torch, onCapture, onClose }: PhotoCameraProps) {
   const t = useTranslate();
   const { photoCapture, photoStorage, generateId } = useAdapters();
   const { isUsable, problem, reportFailure } = useCamera('photo');
-  const torch = useTorch();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isReady, setIsReady] = useState(false);
   // A toast would appear behind the modal.

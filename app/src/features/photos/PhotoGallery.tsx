@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/Layout.tsx';
@@ -17,19 +17,19 @@ interface PhotoGalleryProps {
 
 interface StepButtonProps {
   direction: 'previous' | 'next';
-  /** Undefined at the end of the gallery. */
+  /** Undefined at the end of the gallery, where an empty view keeps the other button on its side. */
   targetId: string | undefined;
-  onOpen(id: string | undefined): void;
+  onOpen(id: string): void;
 }
 
 function StepButton({ direction, targetId, onOpen }: StepButtonProps) {
   const t = useTranslate();
+  if (targetId === undefined) return <View />;
   return (
     <Button
       icon={direction === 'next' ? 'chevron-right' : 'chevron-left'}
       label={t(`media.${direction}`)}
       isLabelHidden
-      isDisabled={targetId === undefined}
       onPress={() => onOpen(targetId)}
     />
   );

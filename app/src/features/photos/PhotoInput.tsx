@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
+import { useTorch } from '../scanning/use-torch.ts';
 import { LocalPhotos } from './LocalPhotos.tsx';
 import { PhotoCamera } from './PhotoCamera.tsx';
 
@@ -22,6 +23,7 @@ export function PhotoInput({ photoIds, onChange, maxCount }: PhotoInputProps) {
   const t = useTranslate();
   const { photoStorage } = useAdapters();
   const { store } = useGuardClient();
+  const torch = useTorch();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   const [removePhoto] = useAction((photoId: string) => {
@@ -50,7 +52,7 @@ export function PhotoInput({ photoIds, onChange, maxCount }: PhotoInputProps) {
           <Text variant="caption">{t('media.photoCount', { count: photoIds.length, max: maxCount })}</Text>
         )}
       </Row>
-      {isCameraOpen && <PhotoCamera onCapture={addPhoto} onClose={() => setIsCameraOpen(false)} />}
+      {isCameraOpen && <PhotoCamera torch={torch} onCapture={addPhoto} onClose={() => setIsCameraOpen(false)} />}
     </Column>
   );
 }

@@ -20,6 +20,9 @@ function CheckInForm({ draft }: { draft: EventDraft }) {
         autoComplete="off"
         autoCorrect={false}
         {...form.bindField('visitorName')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.focusField('text')}
       />
       <TextInput label={t('events.visit.details')} multiline {...form.bindField('text')} />
       <PhotoInput

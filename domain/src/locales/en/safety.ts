@@ -120,7 +120,7 @@ export const safety = {
     emergencyNumber: 'Emergency number',
     handover: 'Handover from {{name}}',
     unconfirmed: 'New: read and confirm',
-    confirmed: 'Confirmed',
+    confirmed: 'Instructions confirmed',
     confirm: 'I have read this',
     none: 'Nothing to read for this site',
     noneHint: 'Instructions, contacts and handover notes appear here.',
