@@ -21,6 +21,14 @@ test('the server derives distance, state and flags, and ignores them in a reques
   });
 });
 
+test('each value of a pass is stored in its own column', async () => {
+  const values = { method: 'manual', reason: 'Tag, "torn" off', lat: 52.5218, lng: 13.4051, accuracyM: 7.5 };
+
+  const { body } = await postPass(values, { site: { allowManualPass: true } });
+
+  expect(body).toMatchObject({ ...values, toleranceM: 50, roundIndex: 0, flags: ['off_location', 'manual'] });
+});
+
 test('an instant with an offset is stored in UTC', async () => {
   const { body } = await postPass({ scannedAt: '2020-06-01T12:00:00+02:00' });
 

@@ -38,6 +38,18 @@ test('concurrent passes of one shift all reach its summary', async () => {
   expect((await guard.get(`/shifts/${shift.id}`)).summary.progressPercent).toBe(100);
 });
 
+test('a locked shift delays only its own passes', async () => {
+  const [locked, other] = [await createAgency(server), await createAgency(server)];
+  const transaction = await server.context.database.startTransaction().execute();
+  await transaction.selectFrom('shifts').select('id').where('id', '=', locked.shift.id).forUpdate().execute();
+
+  const delayedResults = locked.guard.syncOperations(buildPass(locked.shift, locked.checkpoints[0]));
+  const otherResults = await other.guard.syncOperations(buildPass(other.shift, other.checkpoints[0]));
+  await transaction.commit().execute();
+
+  expect(getStatuses([...otherResults, ...(await delayedResults)])).toEqual([201, 201]);
+});
+
 test('an operation that occurs twice in one batch is stored once', async () => {
   const { guard, shift, checkpoints } = await createAgency(server);
   const pass = buildPass(shift, checkpoints[0]);

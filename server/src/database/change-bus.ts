@@ -46,8 +46,13 @@ export async function openChangeBus(databaseUrl: string, logger: Logger) {
       const changes: Change[] = JSON.parse(payload);
       for (const subscriber of subscribers) subscriber.onChanges(changes);
     });
-    await candidate.connect();
-    await candidate.query(`listen ${CHANNEL}`);
+    try {
+      await candidate.connect();
+      await candidate.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      await candidate.end();
+      throw error;
+    }
     if (isClosed) return candidate.end();
     candidate.once('end', () => void reconnectClient());
     client = candidate;

@@ -71,19 +71,29 @@ const INSERT_PASSES: BatchedStatement = {
       from unchanged_shifts where shifts.ctid = row_location
       returning unchanged_shifts.*
     ), inserted_passes as (
-      insert into passes (org_id, shift_id, synced_at, id, checkpoint_id, scanned_at, method, reason, lat, lng,
-        accuracy_m, distance_m, tolerance_m, round_index, state, flags, payload_hash)
-      select "orgId", "shiftId", "syncedAt", pass.*
-      from updated_shifts, jsonb_to_recordset(passes) as pass (id text, "checkpointId" text, "scannedAt" timestamptz,
-        method text, reason text, lat float8, lng float8, "accuracyM" float8, "distanceM" float8,
-        "toleranceM" integer, "roundIndex" integer, state text, flags text[], "payloadHash" text)
+      insert into passes (org_id, shift_id, synced_at,
+        id, payload_hash, checkpoint_id, scanned_at, method, reason,
+        lat, lng, accuracy_m, distance_m, tolerance_m,
+        round_index, state, flags)
+      select "orgId", "shiftId", "syncedAt",
+        pass->>0, pass->>1, pass->>2, (pass->>3)::timestamptz, pass->>4, pass->>5,
+        (pass->>6)::float8, (pass->>7)::float8, (pass->>8)::float8, (pass->>9)::float8, (pass->>10)::integer,
+        (pass->>11)::integer, pass->>12, string_to_array(pass->>13, ',')
+      from updated_shifts, jsonb_array_elements(passes) as pass
     ), inserted_audit_entries as (
       insert into audit_entries (org_id, user_id, action, entity, entity_id, at)
-      select "orgId", "guardId", 'create', 'pass', pass.id, "syncedAt"
-      from updated_shifts, jsonb_to_recordset(passes) as pass (id text)
+      select "orgId", "guardId", 'create', 'pass', pass->>0, "syncedAt"
+      from updated_shifts, jsonb_array_elements(passes) as pass
     )
     select index from updated_shifts`,
 };
+
+/** The values in the column order of INSERT_PASSES. PostgreSQL reads a JSON array twice as fast as an object. */
+function getColumnValues(pass: NewPass): (string | number | null)[] {
+  const scan = [pass.id, pass.payloadHash, pass.checkpointId, pass.scannedAt, pass.method, pass.reason];
+  const location = [pass.lat, pass.lng, pass.accuracyM, pass.distanceM, pass.toleranceM];
+  return [...scan, ...location, pass.roundIndex, pass.state, pass.flags.join(',')];
+}
 
 /** Returns undefined unless the shift is the caller's own. */
 export function selectIngestState(
@@ -102,8 +112,9 @@ export async function insertPasses(
   runBatched: RunBatched,
   { caller, serverTime: syncedAt }: OperationSource,
   { id: shiftId, rowVersion }: IngestState,
-  values: ShiftProgress & LastActivity & { passes: NewPass[] },
+  shiftValues: ShiftProgress & LastActivity,
+  passes: NewPass[],
 ): Promise<boolean> {
-  const input = { orgId: caller.orgId, guardId: caller.userId, shiftId, rowVersion, syncedAt, ...values };
-  return (await runBatched(INSERT_PASSES, input)) !== undefined;
+  const input = { orgId: caller.orgId, guardId: caller.userId, shiftId, rowVersion, syncedAt, ...shiftValues };
+  return (await runBatched(INSERT_PASSES, { ...input, passes: passes.map(getColumnValues) })) !== undefined;
 }

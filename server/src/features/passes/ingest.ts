@@ -12,7 +12,8 @@ import { type IngestState, insertPasses, type NewPass, selectIngestState } from 
 type PassOperation = ReceivedOperation<'createPass'>;
 type InspectedPass = Omit<NewPass, 'roundIndex' | 'state'>;
 
-const RETRY_DELAY_MS = 5;
+const MIN_RETRY_DELAY_MS = 2;
+const MAX_RETRY_DELAY_MS = 50;
 
 function inspectOperation(
   shift: IngestState,
@@ -61,6 +62,7 @@ export async function ingestPasses(
   source: OperationSource,
   shiftId: string,
   operations: PassOperation[],
+  retryDelayMs = MIN_RETRY_DELAY_MS,
 ): Promise<(ApiError | null)[]> {
   const { caller, serverTime } = source;
   const shift = await selectIngestState(context.runBatched, caller, shiftId, operations);
@@ -74,11 +76,11 @@ export async function ingestPasses(
     activity = addActivity(activity, { occurredAt: scannedAt, lat, lng }, serverTime);
   }
   const progress = addPassesToProgress(shift, shift, passes);
-  const isStored = await insertPasses(context.runBatched, source, shift, { ...activity, ...progress, passes });
+  const isStored = await insertPasses(context.runBatched, source, shift, { ...activity, ...progress }, passes);
   if (!isStored) {
     // Another write to the shift came first, possibly a duplicate of this request.
-    await sleep(RETRY_DELAY_MS);
-    return ingestPasses(context, source, shiftId, operations);
+    await sleep(retryDelayMs);
+    return ingestPasses(context, source, shiftId, operations, Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS));
   }
 
   context.changeBus.publishChange({
@@ -88,6 +90,11 @@ export async function ingestPasses(
     siteId: shift.siteId,
     guardId: null,
   });
-  if (shift.hasUnresolvedAlert) await runWrite(context, caller, (write) => resolveShiftAlerts(write, shiftId));
+  if (shift.hasUnresolvedAlert) {
+    // The passes are committed, so a failure here must not reject them. The monitoring job resolves the alert then.
+    await runWrite(context, caller, (write) => resolveShiftAlerts(write, shiftId)).catch((error: unknown) =>
+      context.logger.error(error, `resolving the alerts of shift ${shiftId} failed`),
+    );
+  }
   return rejections;
 }
