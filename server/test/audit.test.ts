@@ -1,5 +1,5 @@
 import { describeAuditChanges, describeAuditEntry } from '@patrol/domain/locales/describe-audit';
-import { createFormatter } from '@patrol/domain/locales/format';
+import { getFormatter } from '@patrol/domain/locales/format';
 import { expect, test } from 'vitest';
 import { getTranslator } from '../src/translator.ts';
 import { createAgency } from './support/agency.ts';
@@ -14,12 +14,12 @@ async function listEntries(admin, query = '') {
 
 async function listSentences(admin, query, language = 'en') {
   const entries = await listEntries(admin, query);
-  return entries.map((entry) => describeAuditEntry(getTranslator(language), createFormatter(language), entry));
+  return entries.map((entry) => describeAuditEntry(getTranslator(language), getFormatter(language), entry));
 }
 
 async function describeLatestChanges(admin) {
   const [entry] = await listEntries(admin);
-  return describeAuditChanges(getTranslator('en'), createFormatter('en'), entry);
+  return describeAuditChanges(getTranslator('en'), getFormatter('en'), entry);
 }
 
 async function createPatrol() {

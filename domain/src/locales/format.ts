@@ -19,8 +19,7 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-/** Formats values for one language. Without `timezone`, an instant is shown in the device's time zone. */
-export function createFormatter(language: Language) {
+function createFormatter(language: Language) {
   const { locale } = CATALOGUES[language];
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
@@ -48,4 +47,11 @@ export function createFormatter(language: Language) {
     formatNumber: (value: number | null) => (value === null ? NO_VALUE : numberFormat.format(value)),
     formatPercent: (percent: number | null) => (percent === null ? NO_VALUE : percentFormat.format(percent / 100)),
   };
+}
+
+const formatters: Partial<Record<Language, Formatter>> = {};
+
+/** Formats values for one language. Without `timezone`, an instant is shown in the device's time zone. */
+export function getFormatter(language: Language): Formatter {
+  return (formatters[language] ??= createFormatter(language));
 }

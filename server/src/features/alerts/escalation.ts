@@ -1,5 +1,5 @@
 import { describeEventCategory } from '@patrol/domain/locales/describe';
-import { createFormatter, type Formatter } from '@patrol/domain/locales/format';
+import { type Formatter, getFormatter } from '@patrol/domain/locales/format';
 import type { Translate } from '@patrol/domain/locales/translate';
 import { ESCALATE_AFTER_MINUTES } from '@patrol/domain/rules/alerts';
 import { addMinutes } from '@patrol/domain/rules/time';
@@ -11,15 +11,13 @@ import { sendMailJob } from '../../jobs/send-mail.ts';
 import { getTranslator } from '../../translator.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { updateEvent } from '../events/queries.ts';
-import { enqueuePush } from '../push/service.ts';
+import { enqueuePush, type PushRequest } from '../push/service.ts';
 import { selectUsers } from '../users/queries.ts';
 import { getAlert } from './queries.ts';
 import { buildAlertText, selectAlertsForUpdate, updateAlert } from './transitions.ts';
 
-interface Escalation {
-  data: { alertId: string } | { eventId: string };
+interface Escalation extends Pick<PushRequest, 'data' | 'buildText'> {
   url: URL;
-  buildText(t: Translate, formatter: Formatter): { title: string; body: string };
 }
 
 async function notifyAdmins(write: Write, { data, url, buildText }: Escalation): Promise<void> {
@@ -38,7 +36,7 @@ async function notifyAdmins(write: Write, { data, url, buildText }: Escalation):
   await enqueuePush(write, { userIds, data, isUrgent: true, buildText: buildEscalationText });
   for (const { email, language } of admins) {
     const t = getTranslator(language);
-    const { title, body } = buildEscalationText(t, createFormatter(language));
+    const { title, body } = buildEscalationText(t, getFormatter(language));
     const text = t('safety.escalation.mail', { body, minutes: ESCALATE_AFTER_MINUTES, url: url.href });
     await write.enqueueJob(sendMailJob, { to: email, subject: title, text });
   }

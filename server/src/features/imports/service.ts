@@ -1,4 +1,4 @@
-import { createFormatter } from '@patrol/domain/locales/format';
+import { getFormatter } from '@patrol/domain/locales/format';
 import type { ImportQuery, ImportResult } from '@patrol/domain/schemas/imports';
 import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
@@ -29,7 +29,7 @@ export async function importFile(
   { siteId, dryRun }: ImportQuery,
 ): Promise<ImportResult> {
   if (siteId !== undefined) await getAccessibleRecord(context.database, caller, 'sites', siteId);
-  const locale = { t: getTranslator(caller.language), formatter: createFormatter(caller.language) };
+  const locale = { t: getTranslator(caller.language), formatter: getFormatter(caller.language) };
   const table = await readTable(file);
   assertNoErrors(locale, table.structureErrors);
   const rows = table.rows.map(({ number, cells }) => ({ number, cells: { siteId, ...cells }, errors: {} }));

@@ -43,4 +43,7 @@ async function sendPush(
 
 export const sendPushJob: QueueJob<PushDelivery> = { name: 'send-push', run: sendPush };
 
-export const PUSH_QUEUE_JOBS: QueueJob[] = [sendPushJob, checkPushReceiptsJob];
+/** A queue of its own, so that an SOS never waits behind the pushes of a newly planned roster. */
+export const sendUrgentPushJob: QueueJob<PushDelivery> = { name: 'send-urgent-push', run: sendPush };
+
+export const PUSH_QUEUE_JOBS: QueueJob[] = [sendPushJob, sendUrgentPushJob, checkPushReceiptsJob];

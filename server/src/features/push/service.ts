@@ -1,12 +1,12 @@
-import { createFormatter, type Formatter } from '@patrol/domain/locales/format';
+import { type Formatter, getFormatter } from '@patrol/domain/locales/format';
 import type { Translate } from '@patrol/domain/locales/translate';
 import type { PushMessage } from '../../adapters/push-sender.ts';
 import type { Write } from '../../database/write.ts';
 import { getTranslator } from '../../translator.ts';
-import { sendPushJob } from './jobs.ts';
+import { sendPushJob, sendUrgentPushJob } from './jobs.ts';
 import { selectRecipientDevices } from './recipients.ts';
 
-interface PushRequest extends Pick<PushMessage, 'data' | 'isUrgent'> {
+export interface PushRequest extends Pick<PushMessage, 'data' | 'isUrgent'> {
   userIds: string[];
   buildText(t: Translate, formatter: Formatter): Pick<PushMessage, 'title' | 'body'>;
 }
@@ -32,8 +32,9 @@ export async function enqueuePush(write: Write, { userIds, buildText, ...content
     .select(['users.id', 'language'])
     .distinct()
     .execute();
+  const job = content.isUrgent ? sendUrgentPushJob : sendPushJob;
   for (const [language, users] of Map.groupBy(recipients, (user) => user.language)) {
-    const message = { ...content, ...buildText(getTranslator(language), createFormatter(language)) };
-    await write.enqueueJob(sendPushJob, { orgId: write.orgId, userIds: users.map(({ id }) => id), message });
+    const message = { ...content, ...buildText(getTranslator(language), getFormatter(language)) };
+    await write.enqueueJob(job, { orgId: write.orgId, userIds: users.map(({ id }) => id), message });
   }
 }
