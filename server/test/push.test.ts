@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { sendPushJob } from '../src/features/push/jobs.ts';
-import { createAdmin, createUser } from './support/agency.ts';
+import { createAdmin, createAgency, createUser } from './support/agency.ts';
+import { buildSos } from './support/operations.ts';
 import { buildDeviceRegistration, registerPushDevice } from './support/push.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -51,6 +52,21 @@ test('a deactivated user gets no push that was queued earlier', async () => {
   await sendPush(guard);
 
   expect(getPushes()).toEqual([]);
+});
+
+test('an urgent push does not wait for an earlier ordinary one', async () => {
+  const { supervisor, guard, site, shift } = await createAgency(server);
+  await registerPushDevice(server, guard);
+  const getSupervisorPushes = await registerPushDevice(server, supervisor);
+  const { promise: pendingResult, resolve } = Promise.withResolvers();
+  onTestFinished(() => resolve({ tickets: [], unregisteredPushIds: [] }));
+  const sendPushMessages = vi.spyOn(server.context.pushSender, 'sendPushMessages').mockReturnValueOnce(pendingResult);
+  await supervisor.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock up' });
+  await expect.poll(() => sendPushMessages).toHaveBeenCalled();
+
+  await guard.syncOperations(buildSos(shift));
+
+  await expect.poll(getSupervisorPushes).toMatchObject([{ isUrgent: true }]);
 });
 
 test('a deleted device gets no push', async () => {

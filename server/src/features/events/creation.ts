@@ -17,9 +17,6 @@ type NewEvent = Omit<EventContent, 'visitorName'> &
   Pick<EventRow, 'id' | 'siteId' | 'reporterId' | 'photoKeys' | 'flags' | 'createdAt'> &
   Partial<Pick<EventRow, 'shiftId' | 'visitorName' | 'lat' | 'lng' | 'accuracyM'>>;
 
-// A push payload is limited to 4,096 bytes.
-const MAX_PUSH_TEXT_LENGTH = 160;
-
 /** Unlike a sequence, the counter rolls back with its transaction, so the numbers have no gaps. */
 async function allocateEventNumber({ transaction, orgId }: Write, siteId: string): Promise<number> {
   const { lastNumber } = await transaction
@@ -36,14 +33,13 @@ async function allocateEventNumber({ transaction, orgId }: Write, siteId: string
 }
 
 async function pushUrgentEvent(write: Write, event: NewEvent, siteName: string): Promise<void> {
-  const excerpt = [...event.text].slice(0, MAX_PUSH_TEXT_LENGTH).join('');
   await enqueuePush(write, {
     userIds: (await getControlUserIds(write, event.siteId)).filter((userId) => userId !== event.reporterId),
     isUrgent: true,
     data: { eventId: event.id },
     buildText: (t) => ({
       title: t('events.pushTitle', { type: t(`common.eventType.${event.type}`), severity: event.severity }),
-      body: `${siteName} – ${excerpt || describeEventCategory(t, event.category)}`,
+      body: `${siteName} – ${event.text || describeEventCategory(t, event.category)}`,
     }),
   });
 }
