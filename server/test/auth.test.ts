@@ -13,11 +13,11 @@ const refreshTokens = ({ refreshToken }) => postAuth('refresh', { refreshToken }
 const getProfile = (accessToken) =>
   sendRequest(server.url, 'GET', '/profile', undefined, { authorization: `Bearer ${accessToken}` });
 
-describe('login', () => {
-  async function failLogins(email, count) {
-    await Promise.all(Array.from({ length: count }, () => logIn(email, 'wrong password')));
-  }
+async function failLogins(email, count, ipAddress?: string) {
+  await Promise.all(Array.from({ length: count }, () => logIn(email, 'wrong password', ipAddress)));
+}
 
+describe('login', () => {
   test('ignores the case of the email and spaces around it', async () => {
     const { user } = await createAdmin(server);
 
@@ -65,6 +65,13 @@ describe('login', () => {
 
     expect((await logIn(user.email, PASSWORD, '192.0.2.2')).status).toBe(200);
   });
+
+  test('is throttled after 50 failures from several IP addresses', async () => {
+    const { user } = await createAdmin(server);
+    for (const host of [2, 3, 4, 5, 6]) await failLogins(user.email, 10, `192.0.2.${host}`);
+
+    expect((await logIn(user.email)).status).toBe(429);
+  });
 });
 
 describe('tokens', () => {
@@ -107,6 +114,19 @@ describe('tokens', () => {
     expect((await getProfile(third.body.accessToken)).status).toBe(401);
   });
 
+  test.each([
+    [29, 1],
+    [30, 0],
+  ])('after %i days the clean-up job leaves %i session', async (dayCount, sessionCount) => {
+    const { user } = await createAdmin(server);
+    server.clock.advanceMinutes(dayCount * 24 * 60);
+
+    await server.runScheduledJobs();
+
+    const { rowCount } = await server.context.pool.query('select from sessions where account_id = $1', [user.authId]);
+    expect(rowCount).toBe(sessionCount);
+  });
+
   test('logout revokes the access token at once', async () => {
     const { tokens } = await createAdmin(server);
 
@@ -131,6 +151,15 @@ describe('a password reset', () => {
     await postAuth('set-password', { code, password });
 
     expect((await logIn(user.email, password)).status).toBe(200);
+  });
+
+  test('ends the throttling of logins', async () => {
+    const { user, code } = await requestReset();
+    await failLogins(user.email, 10, '192.0.2.7');
+
+    await postAuth('set-password', { code, password }, { 'x-forwarded-for': '192.0.2.7' });
+
+    expect((await logIn(user.email, password, '192.0.2.7')).status).toBe(200);
   });
 
   test('ends the existing sessions', async () => {

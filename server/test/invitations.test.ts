@@ -4,7 +4,7 @@ import { runWrite } from '../src/database/write.ts';
 import { inviteUsers } from '../src/features/users/invitations.ts';
 import { createAdmin, generateEmail } from './support/agency.ts';
 import { PASSWORD, sendRequest } from './support/api-client.ts';
-import { waitForPasswordCode } from './support/mail.ts';
+import { waitForMail, waitForPasswordCode } from './support/mail.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 // One test makes the mail job fail, which is logged.
@@ -33,6 +33,21 @@ test('an invitation that the mail server rejects has the status failed', async (
   const { getStatus } = await inviteGuard();
 
   await expect.poll(getStatus).toBe('failed');
+});
+
+test('a password reset is sent before the invitations that are still queued', async () => {
+  const { promise: pendingDelivery, resolve: finishDelivery } = Promise.withResolvers();
+  const sendMail = vi.spyOn(server.context.mailSender, 'sendMail').mockReturnValueOnce(pendingDelivery);
+  await inviteGuard();
+  await expect.poll(() => sendMail).toHaveBeenCalled();
+  const { admin, user } = await inviteGuard();
+
+  await sendRequest(server.url, 'POST', '/auth/reset-password', { email: admin.user.email });
+  finishDelivery();
+
+  const resetMail = await waitForMail(server, admin.user.email);
+  const invitationMail = await waitForMail(server, user.email);
+  expect(server.mails.indexOf(resetMail)).toBeLessThan(server.mails.indexOf(invitationMail));
 });
 
 test('resending an invitation replaces its link', async () => {

@@ -12,7 +12,8 @@ const server = await setUpServer();
 const agency = await createPopulatedAgency(server);
 const { admin, guard, site, shift, checkpoints } = agency;
 
-const buildText = (length) => 'x'.repeat(length);
+// One character, but two UTF-16 code units.
+const buildText = (length) => '🚨'.repeat(length);
 const buildPasses = (count) => Array.from({ length: count }, () => buildPass(shift, checkpoints[0]));
 const buildPhotoKeys = (count, { id }) =>
   Array.from({ length: count }, (_, index) => `org/${site.orgId}/events/${id}/${index + 1}.jpg`);

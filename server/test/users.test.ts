@@ -42,6 +42,12 @@ test('a change to the client role drops the sites', async () => {
   expect(body).toMatchObject({ siteIds: [], clientId: client.id });
 });
 
+test('a phone number without a digit is rejected', async () => {
+  const admin = await createAdmin(server);
+
+  expect((await patchUser(admin, admin, { phone: '---' })).body.fields).toEqual({ phone: 'invalid_phone' });
+});
+
 test('the client role needs a client', async () => {
   const { admin, supervisor } = await createAgency(server);
 
@@ -137,6 +143,26 @@ test('the account of a deleted profile can be invited again', async () => {
     name: 'Sam Again',
     role: 'guard',
   });
+});
+
+test('signing in with the password of an earlier profile accepts the invitation', async () => {
+  const { admin, supervisor } = await createAgency(server);
+  await admin.delete(`/users/${supervisor.user.id}`);
+  const { id, email } = await admin.post('/users', { email: supervisor.user.email, name: 'Sam Again', role: 'guard' });
+
+  await requestLogin(server.url, email);
+
+  expect((await admin.get(`/users/${id}`)).invitationStatus).toBe('accepted');
+});
+
+test('concurrent choices of a language all succeed', async () => {
+  const admin = await createAdmin(server);
+
+  const responses = await Promise.all(
+    Array.from({ length: 6 }, () => admin.request('PATCH', '/profile', { language: 'de' })),
+  );
+
+  expect(responses.map(({ status }) => status)).toEqual(Array(6).fill(200));
 });
 
 test('the email cannot be changed after the invitation was accepted', async () => {

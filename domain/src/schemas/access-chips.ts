@@ -7,7 +7,11 @@ export const ACCESS_CHIP_STATUSES = ['active', 'lost', 'revoked'] as const;
 export type AccessChipStatus = (typeof ACCESS_CHIP_STATUSES)[number];
 
 export const AccessChipInputSchema = v.object({
-  code: v.pipe(TrimmedStringSchema, v.nonEmpty('chip_code_length'), v.maxLength(MAX_NAME_LENGTH, 'chip_code_length')),
+  code: v.pipe(
+    TrimmedStringSchema,
+    v.nonEmpty('chip_code_length'),
+    v.maxCodePoints(MAX_NAME_LENGTH, 'chip_code_length'),
+  ),
   holderId: defaultToNull(IdSchema),
   siteIds: v.optional(
     v.pipe(

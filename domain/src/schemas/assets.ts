@@ -12,7 +12,7 @@ import {
 export const AssetInputSchema = v.object({
   siteId: IdSchema,
   name: NameSchema,
-  serial: v.optional(v.pipe(TrimmedStringSchema, v.maxLength(MAX_NAME_LENGTH, 'serial_length')), ''),
+  serial: v.optional(v.pipe(TrimmedStringSchema, v.maxCodePoints(MAX_NAME_LENGTH, 'serial_length')), ''),
   condition: v.optional(TextSchema, ''),
   archived: v.optional(v.boolean(), false),
 });

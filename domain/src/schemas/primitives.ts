@@ -24,10 +24,10 @@ export const TrimmedStringSchema = v.pipe(
 export const NameSchema = v.pipe(
   TrimmedStringSchema,
   v.nonEmpty('name_length'),
-  v.check((name) => [...name].length <= MAX_NAME_LENGTH, 'name_length'),
+  v.maxCodePoints(MAX_NAME_LENGTH, 'name_length'),
 );
 
-export const TextSchema = v.pipe(TrimmedStringSchema, v.maxLength(MAX_TEXT_LENGTH, 'text_too_long'));
+export const TextSchema = v.pipe(TrimmedStringSchema, v.maxCodePoints(MAX_TEXT_LENGTH, 'text_too_long'));
 
 export const RequiredTextSchema = v.pipe(TextSchema, v.nonEmpty('required'));
 
@@ -38,7 +38,7 @@ export const EmailSchema = v.pipe(
   v.rfcEmail('invalid_email'),
 );
 
-export const PhoneSchema = v.pipe(TrimmedStringSchema, v.regex(/^\+?[\d ()./-]{3,30}$/, 'invalid_phone'));
+export const PhoneSchema = v.pipe(TrimmedStringSchema, v.regex(/^\+?(?=.*\d)[\d ()./-]{3,30}$/, 'invalid_phone'));
 
 export const InstantSchema = v.pipe(
   v.string('required'),

@@ -38,7 +38,7 @@ export const UserSchema = v.object({
   authId: v.string(),
   language: LanguageSchema,
   active: v.boolean(),
-  /** `sent` means that the mail server accepted the invitation; `accepted` that the account has a password. */
+  /** `sent` means that the mail server accepted the invitation; `accepted` that the user set a password or signed in. */
   invitationStatus: v.picklist(['queued', 'sent', 'failed', 'accepted']),
 });
 export type User = v.InferOutput<typeof UserSchema>;

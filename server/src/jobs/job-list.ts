@@ -1,5 +1,5 @@
 import { ALERT_SCHEDULED_JOBS } from '../features/alerts/jobs.ts';
-import { deleteExpiredCredentialsJob } from '../features/auth/cleanup.ts';
+import { AUTH_SCHEDULED_JOBS } from '../features/auth/jobs.ts';
 import { sendPasswordLinkJob } from '../features/auth/password-links.ts';
 import { PRIVACY_SCHEDULED_JOBS } from '../features/privacy/jobs.ts';
 import { PUSH_QUEUE_JOBS } from '../features/push/jobs.ts';
@@ -13,5 +13,5 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   ...SHIFT_SCHEDULED_JOBS,
   ...ALERT_SCHEDULED_JOBS,
   ...PRIVACY_SCHEDULED_JOBS,
-  deleteExpiredCredentialsJob,
+  ...AUTH_SCHEDULED_JOBS,
 ];

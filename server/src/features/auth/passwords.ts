@@ -17,14 +17,17 @@ const MAX_LOGINS_PER_EMAIL_AND_IP = 10;
 const MAX_LOGINS_PER_EMAIL = 50;
 const MAX_RESETS_PER_EMAIL = 5;
 
+function getLoginThrottleKeys(email: string, ipAddress: string): [emailKey: string, emailAndIpKey: string] {
+  return [`login ${email}`, `login ${email} ${ipAddress}`];
+}
+
 /** Returns the id of the account that has this email and password. */
 export async function verifyCredentials(
   context: ServerContext,
   { email, password }: Login,
   ipAddress: string,
 ): Promise<string> {
-  const emailKey = `login ${email}`;
-  const emailAndIpKey = `${emailKey} ${ipAddress}`;
+  const [emailKey, emailAndIpKey] = getLoginThrottleKeys(email, ipAddress);
   await countAttempt(context, emailAndIpKey, MAX_LOGINS_PER_EMAIL_AND_IP);
   await countAttempt(context, emailKey, MAX_LOGINS_PER_EMAIL);
 
@@ -38,7 +41,9 @@ export async function verifyCredentials(
   if (!account?.passwordHash || !(await verify(account.passwordHash, password))) {
     throw new ApiError('invalid_credentials', 'no account has this email and password');
   }
-  await clearAttempts(context, [emailAndIpKey, emailKey]);
+  await clearAttempts(context, [emailKey, emailAndIpKey]);
+  // Someone who is invited again still has a password, and may never open the link.
+  await setInvitationStatus(context.database, account.id, 'accepted');
   return account.id;
 }
 
@@ -50,7 +55,9 @@ export async function requestPasswordReset(context: ServerContext, email: string
     .where('email', '=', email)
     .executeTakeFirst();
   // An unknown email enqueues a job too, so the response time does not reveal which emails exist.
-  await context.jobQueue.send(sendPasswordLinkJob.name, { accountId: account?.id ?? '', purpose: 'reset' });
+  const request = { accountId: account?.id ?? '', purpose: 'reset' };
+  // The user is waiting, and an import may have queued thousands of invitations.
+  await context.jobQueue.send(sendPasswordLinkJob.name, request, { priority: 1 });
 }
 
 /** An account with a password has accepted its invitation. */
@@ -59,14 +66,19 @@ export async function storePasswordHash(database: Database, accountId: string, p
   await setInvitationStatus(database, accountId, 'accepted');
 }
 
-/** Sets the password, and ends the account's sessions and its other codes. */
-export async function setPassword(context: ServerContext, { code, password }: SetPassword): Promise<void> {
+/** Sets the password, and deletes the account's sessions, its other codes and its failed logins. */
+export async function setPassword(
+  context: ServerContext,
+  { code, password }: SetPassword,
+  ipAddress: string,
+): Promise<void> {
   const invalidCodeError = new ApiError('invalid_code', 'code is unknown, expired or already used');
   const codeHash = hashText(code);
   const user = await context.database
     .selectFrom('passwordCodes')
     .innerJoin('users', 'users.authId', 'passwordCodes.accountId')
-    .select(['orgId', 'users.id as userId', 'accountId'])
+    .innerJoin('accounts', 'accounts.id', 'passwordCodes.accountId')
+    .select(['orgId', 'users.id as userId', 'accountId', 'email'])
     .where('codeHash', '=', codeHash)
     .where('expiresAt', '>', context.getNow())
     .where('deletedAt', 'is', null)
@@ -88,4 +100,5 @@ export async function setPassword(context: ServerContext, { code, password }: Se
     publishAccessChange(write, user.userId);
     write.publishChange({ topic: 'users', id: user.userId, siteId: null, guardId: null });
   });
+  await clearAttempts(context, getLoginThrottleKeys(user.email, ipAddress));
 }

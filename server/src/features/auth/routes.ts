@@ -87,8 +87,8 @@ export function registerAuthRoutes(api: Api, context: ServerContext): void {
       config,
       schema: { summary: 'Set a password with the code of an invitation or a reset', body: SetPasswordSchema },
     },
-    async ({ body }, reply) => {
-      await setPassword(context, body);
+    async ({ body, ip }, reply) => {
+      await setPassword(context, body, ip);
       return reply.code(204).send();
     },
   );

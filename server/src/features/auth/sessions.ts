@@ -7,7 +7,7 @@ import { generateToken, hashText } from '../../hash.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { getProfile, selectUsers } from '../users/queries.ts';
 
-const ACCESS_TOKEN_MINUTES = 15;
+export const ACCESS_TOKEN_MINUTES = 15;
 export const REFRESH_TOKEN_DAYS = 30;
 
 async function issueTokens(
@@ -79,6 +79,19 @@ export async function closeSession(context: ServerContext, refreshToken: string)
   });
 }
 
+/** Returns null if the session is closed or past `generation`. The row lock makes a concurrent logout wait. */
+function advanceSession({ database, getNow }: ServerContext, sessionId: string, generation: number) {
+  return database.transaction().execute(async (transaction) => {
+    const { numUpdatedRows } = await transaction
+      .updateTable('sessions')
+      .set({ generation })
+      .where('id', '=', sessionId)
+      .where('generation', '<=', generation)
+      .executeTakeFirstOrThrow();
+    return numUpdatedRows === 0n ? null : issueTokens(transaction, sessionId, generation, getNow());
+  });
+}
+
 /**
  * A token of generation n yields tokens of generation n + 1. It stays valid until one of those is used,
  * because the response may be lost. A use after that indicates a stolen token and closes the session.
@@ -90,17 +103,10 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
     throw new ApiError('unauthorized', 'refreshToken is unknown or expired, or its account has no profile');
   }
 
-  const generation = token.generation + 1;
-  const { numUpdatedRows } = await context.database
-    .updateTable('sessions')
-    .set({ generation })
-    .where('id', '=', token.sessionId)
-    .where('generation', '<=', generation)
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) {
+  const tokens = await advanceSession(context, token.sessionId, token.generation + 1);
+  if (tokens === null) {
     await closeSession(context, refreshToken);
     throw new ApiError('unauthorized', 'refreshToken was used after its successor, so the session is revoked');
   }
-  const tokens = await issueTokens(context.database, token.sessionId, generation, context.getNow());
   return { ...tokens, userId: token.userId };
 }

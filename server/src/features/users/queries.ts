@@ -33,11 +33,13 @@ export async function getProfile(
   return { user: v.parse(UserSchema, user), organisation };
 }
 
-export function getAccessibleUser(database: Database, caller: Caller, id: string): Promise<User> {
-  return selectUsers(database)
+export async function getAccessibleUser(database: Database, caller: Caller, id: string): Promise<User> {
+  const user = await selectUsers(database)
     .where(matchScope(caller, 'users'))
     .where('users.id', '=', id)
-    .executeTakeFirstOrThrow(() => createNotFoundError('user', id));
+    .executeTakeFirst();
+  if (user === undefined) throw createNotFoundError('user', id);
+  return user;
 }
 
 /** Matches the users of a site, and the guards without sites, who can be planned anywhere. */
@@ -46,12 +48,18 @@ function matchSite(siteId: string | undefined): Expression<SqlBool> {
   return sql`(${siteId} = any(users.site_ids) or (users.role = 'guard' and users.site_ids = '{}'))`;
 }
 
+/** The emails are searched in a subquery, because a condition that spans both joined tables can use no index. */
+export function matchNameOrEmail(search: string | undefined): Expression<SqlBool> {
+  const accountIds = sql`array(select id from accounts where ${matchSearch(search, ['email'])})`;
+  return sql`(${matchSearch(search, ['users.name'])} or users.auth_id = any(${accountIds}))`;
+}
+
 export function listUsers(database: Database, caller: Caller, query: UserListQuery): Promise<Page<User>> {
   const users = selectUsers(database)
     .where(matchScope(caller, 'users'))
     .where(matchFilters({ role: query.role, active: query.active }))
     .where(matchSite(query.siteId))
-    .where(matchSearch(query.search, ['name', 'email']));
+    .where(matchNameOrEmail(query.search));
   return fetchPage(users, query, { table: 'users', field: 'name' });
 }
 

@@ -64,6 +64,7 @@ export async function deleteUser(write: Write, caller: Caller, id: string): Prom
 }
 
 export async function setOwnLanguage(write: Write, caller: Caller, language: Language): Promise<Profile> {
+  await lockOrganisation(write);
   const { user, organisation } = await getProfile(write.transaction, caller);
   // A phone may send a choice that it made offline, before the language was removed. It would retry an error forever.
   if (!organisation.languages.includes(language)) return { user, organisation };

@@ -13,8 +13,6 @@ async function deleteExpiredCredentials({ database, getNow }: ServerContext): Pr
     .execute();
 }
 
-export const deleteExpiredCredentialsJob: ScheduledJob = {
-  name: 'delete-expired-credentials',
-  cron: EVERY_HOUR,
-  run: deleteExpiredCredentials,
-};
+export const AUTH_SCHEDULED_JOBS: ScheduledJob[] = [
+  { name: 'delete-expired-credentials', cron: EVERY_HOUR, run: deleteExpiredCredentials },
+];
