@@ -6,8 +6,9 @@ import { QUEUE_JOBS, SCHEDULED_JOBS } from './job-list.ts';
 /** Retries for about two hours, with delays that grow from 2 s to 5 min. */
 const RETRY_OPTIONS = { retryLimit: 30, retryDelay: 2, retryBackoff: true, retryDelayMax: 300 };
 
-/** Job data can hold names and message texts, so it is not kept for long. */
-const COMPLETED_JOB_SECONDS = 3600;
+/** Job data can hold names and message texts. Together these two delete a finished job within an hour. */
+const FINISHED_JOB_SECONDS = 30 * 60;
+const MAINTENANCE_INTERVAL_SECONDS = 15 * 60;
 
 /** A job whose instance was killed is retried once its heartbeat is missed. By default that takes 15 min. */
 const HEARTBEAT_SECONDS = 10;
@@ -19,6 +20,7 @@ export async function openJobQueue(databaseUrl: string, logger: Logger): Promise
     useListenNotify: true,
     superviseIntervalSeconds: HEARTBEAT_SECONDS,
     monitorIntervalSeconds: HEARTBEAT_SECONDS,
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
   jobQueue.on('error', (error) => logger.warn(`job queue error: ${error.message}`));
   await jobQueue.start();
@@ -26,7 +28,7 @@ export async function openJobQueue(databaseUrl: string, logger: Logger): Promise
     await jobQueue.createQueue(job.name, {
       notify: true,
       heartbeatSeconds: HEARTBEAT_SECONDS,
-      deleteAfterSeconds: COMPLETED_JOB_SECONDS,
+      deleteAfterSeconds: FINISHED_JOB_SECONDS,
       ...RETRY_OPTIONS,
     });
   }
