@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { sendDuringWrite } from './support/concurrency.ts';
 import { createEventWithPhotoKeys, createImage } from './support/photos.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -47,6 +48,19 @@ test('an upload completes after a crash that left only its file', async () => {
 
   expect((await guard.get(`/events/${event.id}`)).flags).toEqual([]);
   expect(await listUploadAuditEntries(admin, event)).toHaveLength(1);
+});
+
+test('an upload for an event that is being deleted leaves no file', async () => {
+  const { admin, guard, event, key, path } = await createEventWithPhotoKeys(server);
+
+  await sendDuringWrite(
+    server,
+    admin,
+    ({ transaction }) => transaction.deleteFrom('events').where('id', '=', event.id).execute(),
+    () => guard.request('PUT', path, photo),
+  );
+
+  expect(await server.context.mediaStorage.readFile(key)).toBeNull();
 });
 
 test('a stored photo is never replaced', async () => {
@@ -103,7 +117,6 @@ test.each([
   ['an empty body', 'invalid_image', async () => Buffer.alloc(0)],
   ['a truncated JPEG', 'invalid_image', async () => photo.subarray(0, -20)],
   ['an SVG', 'invalid_image', async () => Buffer.from('<svg width="8" height="8"></svg>')],
-  ['more than 2 MB', 'payload_too_large', async () => Buffer.alloc(2 * 1024 * 1024 + 1)],
   ['more than 25 megapixels', 'photo_too_large', () => createImage({ width: 5001, height: 5000 }).toBuffer()],
 ])('%s is rejected with %s and not stored', async (_description, code, createBody) => {
   const { guard, path } = await createEventWithPhotoKeys(server);

@@ -1,10 +1,9 @@
 import { expect, test } from 'vitest';
-import { authenticateCaller } from '../src/access/caller.ts';
-import { runWrite } from '../src/database/write.ts';
 import { createAsset } from '../src/features/assets/service.ts';
 import { deleteCheckpoint, updateCheckpoint } from '../src/features/checkpoints/service.ts';
 import { createRoute } from '../src/features/patrol-routes/service.ts';
 import { deleteSite } from '../src/features/sites/service.ts';
+import { deleteUser } from '../src/features/users/service.ts';
 import {
   createAdmin,
   createAgency,
@@ -13,6 +12,7 @@ import {
   generateEmail,
   SITE_COORDINATES,
 } from './support/agency.ts';
+import { sendDuringWrite } from './support/concurrency.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -40,26 +40,6 @@ async function createUnusedCheckpoint() {
   return { admin, checkpoint, routeInput };
 }
 
-async function countBlockedQueries() {
-  const { rowCount } = await server.context.pool.query(
-    `select from pg_stat_activity
-     where datname = current_database() and wait_event_type = 'Lock' and wait_event = 'transactionid'`,
-  );
-  return rowCount;
-}
-
-/** Commits `applyWrite` once the request waits for one of its row locks, and returns the request's response. */
-async function sendDuringWrite(admin, applyWrite, sendRequest) {
-  const caller = await authenticateCaller(server.context, admin.tokens.accessToken);
-  let response;
-  await runWrite(server.context, caller, async (write) => {
-    await applyWrite(write, caller);
-    response = sendRequest();
-    await expect.poll(countBlockedQueries).toBeGreaterThan(0);
-  });
-  return response;
-}
-
 const SITE_REFERENCES = [
   ['/checkpoints', (siteId) => ({ siteId, name: 'Gate', qrValue: 'gate' })],
   ['/assets', (siteId) => ({ siteId, name: 'Radio' })],
@@ -79,9 +59,28 @@ test.each(SITE_REFERENCES)('POST %s answers 404 for a site that is being deleted
   const { admin, site } = await createUnusedSite();
 
   const response = await sendDuringWrite(
+    server,
     admin,
     (write, caller) => deleteSite(write, caller, site.id),
     () => admin.request('POST', path, buildInput(site.id)),
+  );
+
+  expect(response.status).toBe(404);
+});
+
+test.each([
+  ['/tasks', (siteId, assigneeId) => ({ siteId, assigneeId, title: 'Lock up' })],
+  ['/access-chips', (_siteId, holderId) => ({ holderId, code: 'A1' })],
+  ['/devices', (_siteId, assignedTo) => ({ assignedTo, label: 'Spare phone', platform: 'ios' })],
+])('POST %s answers 404 for a user who is being deleted', async (path, buildInput) => {
+  const { admin, site } = await createUnusedSite();
+  const { user } = await createUser(server, admin);
+
+  const response = await sendDuringWrite(
+    server,
+    admin,
+    (write, caller) => deleteUser(write, caller, user.id),
+    () => admin.request('POST', path, buildInput(site.id, user.id)),
   );
 
   expect(response.status).toBe(404);
@@ -92,6 +91,7 @@ test('a site cannot be deleted while an asset is being added to it', async () =>
   const assetInput = { siteId: site.id, name: 'Radio', serial: '', condition: '', archived: false };
 
   const response = await sendDuringWrite(
+    server,
     admin,
     (write, caller) => createAsset(write, caller, assetInput),
     () => admin.request('DELETE', `/sites/${site.id}`),
@@ -104,6 +104,7 @@ test('a checkpoint cannot be deleted while a route through it is being created',
   const { admin, checkpoint, routeInput } = await createUnusedCheckpoint();
 
   const response = await sendDuringWrite(
+    server,
     admin,
     (write, caller) => createRoute(write, caller, routeInput),
     () => admin.request('DELETE', `/checkpoints/${checkpoint.id}`),
@@ -116,6 +117,7 @@ test('a route cannot name a checkpoint that is being deleted', async () => {
   const { admin, checkpoint, routeInput } = await createUnusedCheckpoint();
 
   const response = await sendDuringWrite(
+    server,
     admin,
     (write, caller) => deleteCheckpoint(write, caller, checkpoint.id),
     () => admin.request('POST', '/routes', routeInput),
@@ -128,6 +130,7 @@ test('a route cannot name a checkpoint that is being archived', async () => {
   const { admin, checkpoint, routeInput } = await createUnusedCheckpoint();
 
   const response = await sendDuringWrite(
+    server,
     admin,
     (write, caller) => updateCheckpoint(write, caller, checkpoint.id, { version: 1, archived: true }),
     () => admin.request('POST', '/routes', routeInput),

@@ -5,9 +5,10 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
 import { runWrite, type Write } from '../../database/write.ts';
-import { ApiError } from '../../http/api-error.ts';
+import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { publishEventChange, updateEvent } from '../events/queries.ts';
+import type { EventRow } from '../events/tables.ts';
 import { authoriseMediaAccess } from './access.ts';
 import { normalisePhoto } from './images.ts';
 
@@ -39,18 +40,23 @@ async function claimPhotoKey({ transaction, orgId }: Write, key: string, uploadH
   return false;
 }
 
-async function updatePhotoPendingFlag(write: Write, eventId: string): Promise<void> {
-  // Under the lock, the later of two concurrent uploads sees the earlier one.
-  const event = await write.transaction
+/** The lock orders an upload with the event's other uploads, and with an erasure that would not find its file. */
+async function lockOwningEvent({ transaction, orgId }: Write, eventId: string, key: string): Promise<EventRow> {
+  const event = await transaction
     .selectFrom('events')
-    .select(['id', 'siteId', 'reporterId', 'photoKeys', 'flags'])
-    .where('orgId', '=', write.orgId)
+    .selectAll()
+    .where('orgId', '=', orgId)
     .where('id', '=', eventId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!event?.photoKeys.includes(key)) throw createNotFoundError('file', key);
+  return event;
+}
+
+async function updatePhotoPendingFlag(write: Write, event: EventRow): Promise<void> {
   const storedPhotos = await listStoredPhotos(write.transaction, write.orgId, event.photoKeys);
   if (storedPhotos.length < event.photoKeys.length) return;
-  await updateEvent(write, eventId, { flags: event.flags.filter((flag) => flag !== 'photo_pending') });
+  await updateEvent(write, event.id, { flags: event.flags.filter((flag) => flag !== 'photo_pending') });
   publishEventChange(write, event);
 }
 
@@ -60,11 +66,12 @@ export async function storePhoto(context: ServerContext, caller: Caller, key: st
   if (!Buffer.isBuffer(body) || body.length === 0) throw new ApiError('invalid_image', 'the request body is empty');
   const jpeg = await normalisePhoto(body);
   return runWrite(context, caller, async (write) => {
+    const event = owner.type === 'event' ? await lockOwningEvent(write, owner.id, key) : null;
     if (!(await claimPhotoKey(write, key, hash('sha256', body)))) return false;
     // After a crash before the commit, the retry keeps this file and completes the database write.
     await context.mediaStorage.storeFile(key, jpeg);
     await insertAuditEntry(write, { action: 'upload', entity: owner.type, entityId: owner.id });
-    if (owner.type === 'event') await updatePhotoPendingFlag(write, owner.id);
+    if (event !== null) await updatePhotoPendingFlag(write, event);
     return true;
   });
 }

@@ -41,7 +41,7 @@ type Row<Table extends RecordTable> = Selectable<Tables[Table]>;
 type RecordValues<Table extends RecordTable> = Omit<Insertable<Tables[Table]>, keyof RecordMetadata>;
 
 /** A record of these tables can be deleted only while no other record refers to it. */
-const DELETE_RESTRICTED_TABLES: RecordTable[] = ['checkpoints', 'clients', 'routes', 'sites'];
+const DELETE_RESTRICTED_TABLES: RecordTable[] = ['checkpoints', 'clients', 'routes', 'sites', 'users'];
 
 // PostgreSQL accepts 65,535 parameters in one statement.
 const ROWS_PER_INSERT = 500;
