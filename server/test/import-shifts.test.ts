@@ -60,6 +60,7 @@ test.each([
   ['04/07/2027,08:00,16:00', 'date', 'ambiguous_date'],
   ['2027-02-30,08:00,16:00', 'date', 'unreadable_date'],
   ['2027-07-14,25:00,16:00', 'start', 'unreadable_time'],
+  ['2027-07-14,18:00 AM,20:00', 'start', 'unreadable_time'],
   [',2027-07-14,16:00', 'start', 'unreadable_time'],
   [',08:00,16:00', 'date', 'required'],
   ['2027-07-14,08:00,', 'end', 'required'],

@@ -55,6 +55,7 @@ function readTime(row: ImportRow, field: DateField): CellTime | undefined {
   const text = row.cells[field];
   if (text === undefined) return undefined;
   const [, hourText, minutes = '00', seconds = '0', period, offset] = TIME.exec(text.replace(DATE, '')) ?? [];
+  if (period !== undefined && Number(hourText) > 12) return rejectCell(row, field, 'unreadable_time');
   const periodHours = period?.toUpperCase() === 'PM' ? 12 : 0;
   const hours = period === undefined ? Number(hourText) : (Number(hourText) % 12) + periodHours;
   const time = `${String(hours).padStart(2, '0')}:${minutes}`;

@@ -1,7 +1,6 @@
-import { isUtf8 } from 'node:buffer';
-import { MAX_IMPORT_ROW_COUNT } from '@patrol/domain/limits';
-import chardet from 'chardet';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@patrol/domain/limits';
 import { unzipSync, zipSync } from 'fflate';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
 import { type FindField, findHeaderIndex, MAX_HEADER_ROW_COUNT } from './headers.ts';
@@ -21,7 +20,9 @@ export interface Sheet {
 
 /** The last row of a spreadsheet. Empty rows count toward it, unlike toward MAX_IMPORT_ROW_COUNT. */
 const MAX_ROW_NUMBER = 1_048_576;
-const SAMPLE_BYTES = 64 * 1024;
+const HEADER_SAMPLE_LENGTH = 64 * 1024;
+/** What spreadsheets write in English and German. With more candidates, a file with one umlaut is often misread. */
+const CSV_ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 // XLSX is a ZIP archive. An XLS or a password-protected XLSX is a compound file, which must not be read as text.
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -34,10 +35,10 @@ function hasContent({ cells }: FileRow): boolean {
   return cells.some((cell) => cell.trim() !== '');
 }
 
-/** chardet alone takes UTF-8 prose with few accents for Latin-1, and needs seconds for a whole 10 MB file. */
 function decodeText(bytes: Uint8Array): string {
-  const encoding = isUtf8(bytes) ? 'utf-8' : chardet.detect(bytes.subarray(0, SAMPLE_BYTES));
-  return new TextDecoder(encoding ?? undefined).decode(bytes);
+  const { encoding } = chardet.detect(bytes, { includeEncodings: CSV_ENCODINGS, maxBytes: MAX_IMPORT_BYTES });
+  // TextDecoder spells utf-16-le as utf-16le.
+  return new TextDecoder(encoding?.replace('utf-16-', 'utf-16'), { fatal: true }).decode(bytes);
 }
 
 /** Stops soon after MAX_IMPORT_ROW_COUNT rows. */
@@ -45,7 +46,7 @@ export function readCsv(bytes: Uint8Array, findField: FindField): Sheet {
   const text = decodeText(bytes).replace(/\r(?!\n)/g, '\n');
   // The header's separator is the file's. Titles, empty rows and decimal commas would mislead the detection.
   const firstLines = text
-    .slice(0, SAMPLE_BYTES)
+    .slice(0, HEADER_SAMPLE_LENGTH)
     .split('\n', MAX_HEADER_ROW_COUNT)
     .map((line) => Papa.parse<string[]>(line.trimEnd()));
   const firstRows = firstLines.map(({ data }) => data[0] ?? []);
