@@ -1,18 +1,30 @@
 import { existsSync } from 'node:fs';
+import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { getSystemTime } from '@patrol/domain/rules/time';
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 import { createExpoPushSender } from './adapters/expo-push-sender.ts';
 import type { ServerContext } from './context.ts';
 import { openContext } from './server.ts';
-import { parseSettings } from './settings.ts';
+import { parseSettings, SettingsError } from './settings.ts';
 
 const PORTAL_DIRECTORY = path.join(import.meta.dirname, '../../app/dist');
 
+async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
+  try {
+    await mkdir(mediaDirectory, { recursive: true });
+    await access(mediaDirectory, constants.W_OK);
+  } catch (error) {
+    throw new SettingsError(`Cannot write to MEDIA_DIRECTORY (${(error as Error).message}).`);
+  }
+}
+
 /** Reads the settings and builds the real adapters. */
-export function openProductionContext(): Promise<ServerContext> {
+export async function openProductionContext(): Promise<ServerContext> {
   const settings = parseSettings(process.env);
-  const logger = pino();
+  await prepareMediaDirectory(settings.MEDIA_DIRECTORY);
+  // A direct write costs less than one through the thread pool, and no line is lost when the process is killed.
+  const logger = pino(destination({ sync: true }));
   return openContext({
     settings,
     logger,

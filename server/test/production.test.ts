@@ -33,6 +33,8 @@ describe('start-up', () => {
   test.each([
     ['SECRET_KEY', undefined],
     ['PUBLIC_URL', 'http://patrol.example.com'],
+    ['PORT', new URL(server.url).port],
+    ['MEDIA_DIRECTORY', import.meta.filename],
     ['DATABASE_URL', `${server.environment.DATABASE_URL}_missing`],
   ])('an unusable %s ends it with one line that names the setting', async (name, value) => {
     await expect(runEntryPoint('main.ts', { [name]: value })).rejects.toMatchObject({
