@@ -19,6 +19,10 @@ export function buildEventPhotoKey(orgId: string, eventId: string, photoNumber: 
   return `org/${orgId}/events/${eventId}/${photoNumber}.jpg`;
 }
 
+export function buildTaskPhotoKey(orgId: string, taskId: string): string {
+  return `org/${orgId}/tasks/${taskId}/1.jpg`;
+}
+
 /** Returns null if `key` has none of the valid forms. */
 export function parseMediaKey(key: string): MediaOwner | null {
   for (const [type, pattern] of KEY_PATTERNS) {

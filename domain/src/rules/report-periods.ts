@@ -24,7 +24,7 @@ export function countDays({ from, to }: Period): number {
   return countDaysBetween(from, to) + 1;
 }
 
-export function getPeriodError(period: Period): ErrorCode | null {
+export function findPeriodError(period: Period): ErrorCode | null {
   if (period.to < period.from) return 'report_period_reversed';
   return countDays(period) > MAX_REPORT_DAYS ? 'report_period_too_long' : null;
 }

@@ -6,10 +6,6 @@ export type TaskResultOperation = Operation<'completeTask' | 'declineTask'>;
 
 type TaskResult = Pick<Task, 'status' | 'note' | 'photoKey' | 'completedAt' | 'lat' | 'lng'>;
 
-export function getTaskPhotoKey({ orgId, id }: Pick<Task, 'orgId' | 'id'>): string {
-  return `org/${orgId}/tasks/${id}/1.jpg`;
-}
-
 export function getTaskResult({ type, payload }: TaskResultOperation): TaskResult {
   const action = { completedAt: payload.occurredAt, lat: payload.lat, lng: payload.lng };
   return type === 'completeTask'

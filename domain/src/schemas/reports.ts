@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { getPeriodError } from '../rules/report-periods.ts';
+import { findPeriodError } from '../rules/report-periods.ts';
 import { FieldEventSchema } from './events.ts';
 import { BooleanParameterSchema } from './lists.ts';
 import { LanguageSchema } from './organisation.ts';
@@ -21,7 +21,7 @@ export function createPeriodSchema<Entries extends v.ObjectEntries>(entries: Ent
       const period: unknown = dataset.value;
       if (!v.is(PeriodSchema, period)) return;
       const path: [v.IssuePathItem] = [{ type: 'object', origin: 'value', input: period, key: 'to', value: period.to }];
-      const errorCode = getPeriodError(period);
+      const errorCode = findPeriodError(period);
       if (errorCode !== null) addIssue({ message: errorCode, path });
     }),
   );

@@ -1,6 +1,6 @@
 import { describePeriod } from '@patrol/domain/report-views/describe';
 import { getReportFileName } from '@patrol/domain/report-views/report';
-import { getPeriodError } from '@patrol/domain/rules/report-periods';
+import { findPeriodError } from '@patrol/domain/rules/report-periods';
 import { ReportSchema } from '@patrol/domain/schemas/reports';
 import { router } from 'expo-router';
 import { useLocaliser } from '../../i18n/use-localiser.ts';
@@ -54,7 +54,7 @@ function SelectedReport() {
 
 export function ReportsScreen() {
   const t = useTranslate();
-  const periodError = getPeriodError(useReportFilters().period);
+  const periodError = findPeriodError(useReportFilters().period);
   return (
     <Screen title={t('navigation.reports')} isFullWidth>
       <ReportFilters periodError={periodError ? t(`errors.${periodError}`) : undefined} />

@@ -1,5 +1,5 @@
 import { describeErrorCode } from '@patrol/domain/locales/describe';
-import { getTaskPhotoKey } from '@patrol/domain/rules/tasks';
+import { buildTaskPhotoKey } from '@patrol/domain/rules/media-keys';
 import type { Task } from '@patrol/domain/schemas/tasks';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { getErrorCode } from '../../app-error.ts';
@@ -51,7 +51,7 @@ export function useTaskActions(task: Task) {
 
   async function completeTask({ note, photoIds }: DraftValues): Promise<void> {
     const operationId = generateId();
-    const mediaKey = getTaskPhotoKey(task);
+    const mediaKey = buildTaskPhotoKey(task.orgId, task.id);
     const uploads = photoIds.map((photoId) => buildUploadChange({ photoId, mediaKey, operationId }));
     await enqueueFieldAction(
       'completeTask',

@@ -1,4 +1,5 @@
-import { getTaskPhotoKey, getTaskResult, type TaskResultOperation } from '@patrol/domain/rules/tasks';
+import { buildTaskPhotoKey } from '@patrol/domain/rules/media-keys';
+import { getTaskResult, type TaskResultOperation } from '@patrol/domain/rules/tasks';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Write } from '../../database/write.ts';
@@ -43,7 +44,7 @@ async function storeTaskResult(
   const task = await lockAccessibleTask(write, caller, payload.taskId);
   assertTaskOpen(task);
   const result = getTaskResult(operation);
-  if (result.photoKey !== null && result.photoKey !== getTaskPhotoKey(task)) {
+  if (result.photoKey !== null && result.photoKey !== buildTaskPhotoKey(task.orgId, task.id)) {
     throw createFieldError('photoKey', 'invalid_media_key');
   }
 
