@@ -18,7 +18,7 @@ const SHIFT_SCOPE = { ...SITE_SCOPE, guard: matchOwnUser('guardId') };
 
 /**
  * The rows that each role may reach within its organisation. An admin reaches all of them, and a role
- * without a rule none. Passes and messages are reached through a join with their shift.
+ * without a rule none. Passes are reached through a join with their shift.
  */
 const SCOPE_RULES = {
   accessChips: {},
@@ -32,6 +32,7 @@ const SCOPE_RULES = {
   },
   devices: {},
   events: { ...SITE_SCOPE, guard: matchOwnUser('reporterId') },
+  messages: SHIFT_SCOPE,
   rejectedOperations: SITE_SCOPE,
   reportShares: {
     supervisor: (_table, { siteIds }) => sql`report_shares.site_ids <@ ${siteIds}`,

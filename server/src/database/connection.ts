@@ -8,7 +8,12 @@ import type { Tables } from './tables.ts';
 /** A transaction is a Database too, so a query function works inside and outside one. */
 export type Database = Kysely<Tables>;
 
-const DEFAULT_POOL_OPTIONS = { size: 12, sessionSettings: [] as string[] };
+// Starting a parallel worker takes longer than reading a page of a list. The default random_page_cost assumes a
+// spinning disk, and makes PostgreSQL read a whole table to join 50 rows.
+const DEFAULT_POOL_OPTIONS = {
+  size: 12,
+  sessionSettings: ['max_parallel_workers_per_gather=0', 'random_page_cost=1.1'],
+};
 // Date can parse PostgreSQL's timestamps in UTC. Compiling a query takes longer than any of ours runs.
 const SHARED_SESSION_SETTINGS = ['timezone=UTC', 'jit=off'];
 const CONNECTION_TIMEOUT_MS = 10_000;

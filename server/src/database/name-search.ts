@@ -2,6 +2,8 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from './connection.ts';
 import { matchAny, matchSearch } from './lists.ts';
 
+type TablesByColumn = Record<string, 'sites' | 'users'>;
+
 /**
  * Matches rows that refer to a site or a user whose name contains `search`. Without `search` it matches all.
  * The ids are read first, because they can use an index, whereas a search in joined names reads every row.
@@ -10,7 +12,7 @@ export async function matchReferredName(
   database: Database,
   orgId: string,
   search: string | undefined,
-  tablesByColumn: Record<string, 'sites' | 'users'>,
+  tablesByColumn: TablesByColumn,
 ): Promise<Expression<SqlBool>> {
   if (!search) return sql.lit(true);
   const conditions = [];
@@ -25,4 +27,15 @@ export async function matchReferredName(
     conditions.push(matchAny(column, ids));
   }
   return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+/** Also matches rows in which one of their own `columns` contains `search`. */
+export async function matchTextOrReferredName(
+  database: Database,
+  orgId: string,
+  search: string | undefined,
+  columns: string[],
+  tablesByColumn: TablesByColumn,
+): Promise<Expression<SqlBool>> {
+  return sql`(${matchSearch(search, columns)} or ${await matchReferredName(database, orgId, search, tablesByColumn)})`;
 }

@@ -11,7 +11,8 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
+import { fetchPage, matchFilters } from '../../database/lists.ts';
+import { matchTextOrReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import {
@@ -27,7 +28,7 @@ import {
 const SITE_NAMES = sql<string[]>`
   array(select name from sites where org_id = access_chips.org_id and id = any(access_chips.site_ids) order by name)`;
 
-export function listAccessChips(
+export async function listAccessChips(
   database: Database,
   caller: Caller,
   query: AccessChipListQuery,
@@ -40,7 +41,7 @@ export function listAccessChips(
     .where(matchScope(caller, 'accessChips'))
     .where('accessChips.deletedAt', 'is', null)
     .where(matchFilters({ status: query.status }))
-    .where(matchSearch(query.search, ['code', 'users.name']))
+    .where(await matchTextOrReferredName(database, caller.orgId, query.search, ['code'], { holderId: 'users' }))
     .$if(query.siteId !== undefined, (builder) =>
       builder.where(sql<boolean>`${query.siteId} = any(access_chips.site_ids)`),
     );

@@ -3,7 +3,8 @@ import type { ArchivableListQuery, Page } from '@patrol/domain/schemas/lists';
 import type { Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchSearch } from '../../database/lists.ts';
+import { fetchPage } from '../../database/lists.ts';
+import { matchTextOrReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import {
   getAccessibleRecord,
@@ -15,7 +16,7 @@ import {
 import { assertUsableSite } from '../records/validation.ts';
 import { matchSiteRecords } from '../sites/queries.ts';
 
-export function listAssets(
+export async function listAssets(
   database: Database,
   caller: Caller,
   query: ArchivableListQuery,
@@ -26,7 +27,11 @@ export function listAssets(
     .selectAll('assets')
     .select('sites.name as siteName')
     .where(matchSiteRecords(caller, 'assets', query))
-    .where(matchSearch(query.search, ['assets.name', 'serial', 'condition', 'sites.name']));
+    .where(
+      await matchTextOrReferredName(database, caller.orgId, query.search, ['assets.name', 'serial', 'condition'], {
+        siteId: 'sites',
+      }),
+    );
   return fetchPage(assets, query, { table: 'assets', field: 'name' });
 }
 

@@ -31,18 +31,17 @@ function fetchAuditRows(database: Database, caller: Caller, query: AuditListQuer
     .where(matchEntityId(caller, entityId))
     .where('at', '>=', query.since ?? '-infinity')
     .where('at', '<', query.before ?? 'infinity');
-  if (!entity && !action && !excludePasses) return fetchPage(entries, query, NEWEST_FIRST);
-  if (userId || entityId) {
-    return fetchPage(
-      entries.where(matchAny('entity', entities)).where(matchAny('action', actions)),
-      query,
-      NEWEST_FIRST,
-    );
+  // Nearly every entry is the creation of a pass, so a scan in time order soon fills a page that includes them.
+  const includesPasses = entities.includes('pass') && actions.includes('create');
+  if (includesPasses || userId !== undefined || entityId !== undefined) {
+    const matchingEntries = entries.where(matchAny('entity', entities)).where(matchFilters({ action }));
+    return fetchPage(matchingEntries, query, NEWEST_FIRST);
   }
 
-  // The index on (entity, action, at) is in time order only within a pair, so this merges one page of each pair.
+  // The index on (entity, action, at), which leaves out passes, is in time order only within one entity and action.
+  // So this merges one page of each pair.
   const pairs = sql`(select * from unnest(${entities}::text[]) as pair_entity, unnest(${actions}::text[]) as pair_action)`;
-  const pairEntries = entries.where(sql<boolean>`entity = pair_entity and action = pair_action`);
+  const pairEntries = entries.where(sql<boolean>`entity <> 'pass' and entity = pair_entity and action = pair_action`);
   const mergedEntries = database
     .selectFrom(pairs.as('pairs'))
     .crossJoinLateral(limitToPage(pairEntries, query, NEWEST_FIRST).as('auditEntries'))

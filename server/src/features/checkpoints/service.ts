@@ -10,7 +10,8 @@ import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchSearch } from '../../database/lists.ts';
+import { fetchPage } from '../../database/lists.ts';
+import { matchTextOrReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
 import {
@@ -28,7 +29,7 @@ import {
 } from '../records/validation.ts';
 import { matchSiteRecords, publishSiteChange } from '../sites/queries.ts';
 
-export function listCheckpoints(
+export async function listCheckpoints(
   database: Database,
   caller: Caller,
   query: ArchivableListQuery,
@@ -39,7 +40,9 @@ export function listCheckpoints(
     .selectAll('checkpoints')
     .select('sites.name as siteName')
     .where(matchSiteRecords(caller, 'checkpoints', query))
-    .where(matchSearch(query.search, ['checkpoints.name', 'sites.name']));
+    .where(
+      await matchTextOrReferredName(database, caller.orgId, query.search, ['checkpoints.name'], { siteId: 'sites' }),
+    );
   return fetchPage(checkpoints, query, { table: 'checkpoints', field: 'name' });
 }
 

@@ -4,7 +4,8 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchSearch } from '../../database/lists.ts';
+import { fetchPage } from '../../database/lists.ts';
+import { matchTextOrReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import { getAccessibleRecord, insertRecord, softDeleteRecord, updateRecord } from '../records/queries.ts';
@@ -25,8 +26,10 @@ function selectAccessibleDevices(database: Database, caller: Caller) {
     .where('devices.deletedAt', 'is', null);
 }
 
-export function listDevices(database: Database, caller: Caller, query: ListQuery): Promise<Page<Device>> {
-  const devices = selectAccessibleDevices(database, caller).where(matchSearch(query.search, ['label', 'users.name']));
+export async function listDevices(database: Database, caller: Caller, query: ListQuery): Promise<Page<Device>> {
+  const devices = selectAccessibleDevices(database, caller).where(
+    await matchTextOrReferredName(database, caller.orgId, query.search, ['label'], { assignedTo: 'users' }),
+  );
   return fetchPage(devices, query, { table: 'devices', field: 'label' });
 }
 

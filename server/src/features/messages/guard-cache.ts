@@ -2,12 +2,12 @@ import { addDays } from '@patrol/domain/rules/time';
 import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
 import type { CacheScope } from '../guard-cache/cache-scope.ts';
-import { selectAccessibleMessages, selectMessagesWithSender } from './queries.ts';
-import { THREAD_SHIFT_COLUMNS } from './threads.ts';
+import { selectMessagesWithSender } from './queries.ts';
+import { selectMessagesWithShift, THREAD_SHIFT_COLUMNS } from './threads.ts';
 
 /** Control can write in any shift. Such a thread stays on the phone until a day after the guard has read it. */
 export async function loadMessageSections(database: Database, { caller, now, shiftIds }: CacheScope) {
-  const otherThreadShifts = await selectAccessibleMessages(database, caller)
+  const otherThreadShifts = await selectMessagesWithShift(database, caller)
     .select(THREAD_SHIFT_COLUMNS)
     .distinct()
     .where((eb) => eb.not(matchAny('shiftId', shiftIds)))

@@ -2,7 +2,6 @@ import { getEarlier } from '@patrol/domain/rules/time';
 import type { Operation, Payload } from '@patrol/domain/schemas/sync';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
-import { joinById } from '../../database/joins.ts';
 import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -25,7 +24,19 @@ async function createMessage(
   const isFromGuard = caller.role === 'guard';
   await write.transaction
     .insertInto('messages')
-    .values({ orgId: write.orgId, id, shiftId, senderId: caller.userId, isFromGuard, body, sentAt, lat, lng })
+    .values({
+      orgId: write.orgId,
+      id,
+      shiftId,
+      siteId,
+      guardId,
+      senderId: caller.userId,
+      isFromGuard,
+      body,
+      sentAt,
+      lat,
+      lng,
+    })
     .execute();
   if (isFromGuard && shift.status === 'active') {
     await recordShiftActivity(write, shift, { occurredAt: sentAt, lat, lng });
@@ -50,14 +61,12 @@ export async function markMessagesRead(
 ): Promise<void> {
   const messages = await write.transaction
     .updateTable('messages')
-    .from('shifts')
     .set({ readAt: getEarlier(readAt, write.now) })
-    .where(joinById('shifts', 'messages.shiftId'))
-    .where(matchScope(caller, 'shifts'))
-    .where(matchAny('messages.id', messageIds))
+    .where(matchScope(caller, 'messages'))
+    .where(matchAny('id', messageIds))
     .where('isFromGuard', '=', caller.role !== 'guard')
     .where('readAt', 'is', null)
-    .returning(['messages.id', 'siteId', 'guardId'])
+    .returning(['id', 'siteId', 'guardId'])
     .execute();
   await insertAuditEntries(
     write,

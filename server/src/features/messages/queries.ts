@@ -9,10 +9,7 @@ import { createNotFoundError } from '../../http/api-error.ts';
 
 /** Includes the messages of deleted shifts, because a phone may have queued one before the deletion. */
 export function selectAccessibleMessages(database: Database, caller: Caller) {
-  return database
-    .selectFrom('messages')
-    .innerJoin('shiftDetails', (join) => join.on(joinById('shiftDetails', 'messages.shiftId')))
-    .where(matchScope(caller, 'shiftDetails'));
+  return database.selectFrom('messages').where(matchScope(caller, 'messages'));
 }
 
 export function selectMessagesWithSender(database: Database, caller: Caller) {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
+import { joinById } from '../../database/joins.ts';
 import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { matchReferredName } from '../../database/name-search.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
@@ -12,11 +13,14 @@ import { selectAccessibleMessages } from './queries.ts';
 export const THREAD_SHIFT_COLUMNS = ['shiftDetails.id', 'siteName', 'timezone', 'plannedStart', 'plannedEnd'] as const;
 
 const THREAD_COLUMNS = [...THREAD_SHIFT_COLUMNS, 'guardName', 'guardPhone'] as const;
+const SEARCHED_REFERENCES = { 'messages.siteId': 'sites', 'messages.guardId': 'users' } as const;
 const PREVIEW_LENGTH = 200;
 
-const SAME_THREAD = sql`messages as other where (other.org_id, other.shift_id) = (messages.org_id, messages.shift_id)`;
-const IS_LATEST = sql<boolean>`not exists (select from ${SAME_THREAD} and other.sequence_number > messages.sequence_number)`;
-const UNREAD_IN_THREAD = sql`${SAME_THREAD} and other.is_from_guard and other.read_at is null`;
+export function selectMessagesWithShift(database: Database, caller: Caller) {
+  return selectAccessibleMessages(database, caller).innerJoin('shiftDetails', (join) =>
+    join.on(joinById('shiftDetails', 'messages.shiftId')),
+  );
+}
 
 /** The threads that have messages, with the most recent arrival first. */
 export async function listInboxEntries(
@@ -24,14 +28,21 @@ export async function listInboxEntries(
   caller: Caller,
   query: InboxQuery,
 ): Promise<Page<InboxEntry>> {
-  let entries = selectAccessibleMessages(database, caller)
+  const threadMessages = database
+    .selectFrom('messages as other')
+    .where(sql<boolean>`(other.org_id, other.shift_id) = (messages.org_id, messages.shift_id)`);
+  const laterMessages = threadMessages.where('other.sequenceNumber', '>', sql.ref<number>('messages.sequenceNumber'));
+  const unreadMessages = threadMessages.where('other.isFromGuard', '=', true).where('other.readAt', 'is', null);
+  const unreadCount = unreadMessages.select(({ fn }) => fn.countAll<number>().as('count'));
+
+  let entries = selectMessagesWithShift(database, caller)
     .select([...THREAD_COLUMNS, 'sequenceNumber', 'sentAt as lastSentAt', 'isFromGuard as isLastFromGuard'])
     .select(sql<string>`left(body, ${PREVIEW_LENGTH})`.as('preview'))
-    .select(sql<number>`(select count(*) from ${UNREAD_IN_THREAD})`.as('unreadCount'))
-    .where(IS_LATEST)
-    .where(matchFilters({ siteId: query.siteId }))
-    .where(await matchReferredName(database, caller.orgId, query.search, { siteId: 'sites', guardId: 'users' }));
-  if (query.unread) entries = entries.where(sql<boolean>`exists (select from ${UNREAD_IN_THREAD})`);
+    .select(unreadCount.$asScalar().$notNull().as('unreadCount'))
+    .where(({ not, exists }) => not(exists(laterMessages)))
+    .where(matchFilters({ 'messages.siteId': query.siteId }))
+    .where(await matchReferredName(database, caller.orgId, query.search, SEARCHED_REFERENCES));
+  if (query.unread) entries = entries.where(({ exists }) => exists(unreadMessages));
   const page = database.selectFrom(entries.as('entries')).selectAll();
   return fetchPage(page, query, { table: 'entries', field: 'sequenceNumber', direction: 'desc' });
 }

@@ -4,7 +4,8 @@ import type { Route, RouteInput, RouteListItem, RoutePatch } from '@patrol/domai
 import type { Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchSearch } from '../../database/lists.ts';
+import { fetchPage } from '../../database/lists.ts';
+import { matchTextOrReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import {
@@ -23,7 +24,7 @@ import {
 } from '../records/validation.ts';
 import { matchSiteRecords, publishSiteChange } from '../sites/queries.ts';
 
-export function listRoutes(
+export async function listRoutes(
   database: Database,
   caller: Caller,
   query: ArchivableListQuery,
@@ -34,7 +35,7 @@ export function listRoutes(
     .selectAll('routes')
     .select('sites.name as siteName')
     .where(matchSiteRecords(caller, 'routes', query))
-    .where(matchSearch(query.search, ['routes.name', 'sites.name']));
+    .where(await matchTextOrReferredName(database, caller.orgId, query.search, ['routes.name'], { siteId: 'sites' }));
   return fetchPage(routes, query, { table: 'routes', field: 'name' });
 }
 

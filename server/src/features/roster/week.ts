@@ -5,11 +5,11 @@ import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
+import { joinById } from '../../database/joins.ts';
 import { fetchPage, matchAny, matchFilters } from '../../database/lists.ts';
-import { selectAccessibleShifts } from '../shifts/queries.ts';
 import { listSiteTimezones, matchPeriodInTimezones } from '../sites/periods.ts';
 
-type ShiftQuery = ReturnType<typeof selectAccessibleShifts>;
+type ShiftQuery = ReturnType<typeof selectRosterShifts>;
 
 const MAX_UNASSIGNED_SHIFTS_PER_DAY = 3;
 
@@ -19,12 +19,26 @@ const ROW_SOURCES = {
   guard: { table: 'users', shiftColumn: 'guardId', plannableFilters: { role: 'guard', active: true } },
 } as const;
 
+/** Reads the table, because the view `shift_details` would join a route to each shift that the summary counts. */
+function selectRosterShifts(database: Database, caller: Caller, { siteId, guardId, unassigned }: RosterQuery) {
+  const shifts = database
+    .selectFrom('shifts')
+    .innerJoin('sites', (join) => join.on(joinById('sites', 'shifts.siteId')))
+    .where(matchScope(caller, 'shifts'))
+    .where('shifts.deletedAt', 'is', null)
+    .where('cancelledAt', 'is', null)
+    .where(matchFilters({ siteId, guardId }));
+  return unassigned ? shifts.where('guardId', 'is', null) : shifts;
+}
+
 /** Converts each midnight of the week once, because a time zone conversion for each shift costs more than the query. */
 async function listDatedShifts(shifts: ShiftQuery, week: string): Promise<RosterShift[]> {
   const rows = await shifts
-    .select(['id', 'siteId', 'siteName', 'timezone', 'guardId', 'guardName', 'plannedStart', 'plannedEnd', 'status'])
+    .leftJoin('users', (join) => join.on(joinById('users', 'shifts.guardId')))
+    .select(['shifts.id', 'siteId', 'timezone', 'guardId', 'plannedStart', 'plannedEnd', 'status'])
+    .select(['sites.name as siteName', 'users.name as guardName'])
     .orderBy('plannedStart')
-    .orderBy('id')
+    .orderBy('shifts.id')
     .execute();
   const dates = getWeekDates(week);
   const daysByTimezone = new Map(
@@ -47,14 +61,22 @@ function includesEmptyRows({ view, siteId, guardId, unassigned, date }: RosterQu
 /** An archived site or a deactivated guard has a row if one of `shifts` refers to it. */
 function fetchRowPage(database: Database, caller: Caller, query: RosterQuery, shifts: ShiftQuery) {
   const { table, shiftColumn, plannableFilters } = ROW_SOURCES[query.view];
-  const rowShifts = shifts.select('shiftDetails.id').where(shiftColumn, '=', sql.ref<string>(`${table}.id`));
+  const hasShift = sql<boolean>`id in ${shifts.select(shiftColumn)}`;
   const isPlannable = sql<boolean>`(${matchScope(caller, table)} and ${matchFilters(plannableFilters)} and deleted_at is null)`;
   const rows = database
     .selectFrom(table)
     .select(['id', 'name'])
     .where(matchFilters({ orgId: caller.orgId, id: query[shiftColumn] }))
-    .where(({ or, exists }) => (includesEmptyRows(query) ? or([isPlannable, exists(rowShifts)]) : exists(rowShifts)));
+    .where(({ or }) => (includesEmptyRows(query) ? or([isPlannable, hasShift]) : hasShift));
   return fetchPage(rows, query, { table, field: 'name' });
+}
+
+async function addShifts(rows: { id: string; name: string }[], { view, week }: RosterQuery, weekShifts: ShiftQuery) {
+  const { shiftColumn } = ROW_SOURCES[view];
+  const rowIds = rows.map(({ id }) => id);
+  const shifts = await listDatedShifts(weekShifts.where(matchAny(shiftColumn, rowIds)), week);
+  const shiftsByRowId = Map.groupBy(shifts, (shift) => shift[shiftColumn]);
+  return rows.map((row) => ({ ...row, shifts: shiftsByRowId.get(row.id) ?? [] }));
 }
 
 async function summariseWeek(shifts: ShiftQuery, week: string): Promise<RosterSummary> {
@@ -74,23 +96,26 @@ async function summariseWeek(shifts: ShiftQuery, week: string): Promise<RosterSu
 }
 
 export async function getRosterPage(database: Database, caller: Caller, query: RosterQuery): Promise<RosterPage> {
-  const { week, date, siteId, guardId } = query;
-  const { shiftColumn } = ROW_SOURCES[query.view];
+  const { week, date, cursor } = query;
   const timezones = await listSiteTimezones(database, caller.orgId);
-  const matchPeriod = (from: string, to: string) => matchPeriodInTimezones('shiftDetails', { from, to }, timezones);
+  const selectShifts = (from: string, to: string) =>
+    selectRosterShifts(database, caller, query).where(matchPeriodInTimezones('shifts', { from, to }, timezones));
   const monday = getWeekStart(week);
-  let weekShifts = selectAccessibleShifts(database, caller)
-    .where('cancelledAt', 'is', null)
-    .where(matchFilters({ siteId, guardId }))
-    .where(matchPeriod(monday, addCalendarDays(monday, 6)));
-  if (query.unassigned) weekShifts = weekShifts.where('guardId', 'is', null);
+  const weekShifts = selectShifts(monday, addCalendarDays(monday, 6));
 
-  const [{ items: rows, nextCursor }, summary] = await Promise.all([
-    fetchRowPage(database, caller, query, date === undefined ? weekShifts : weekShifts.where(matchPeriod(date, date))),
-    query.cursor === undefined ? summariseWeek(weekShifts, week) : null,
+  async function loadRows() {
+    const page = await fetchRowPage(
+      database,
+      caller,
+      query,
+      date === undefined ? weekShifts : selectShifts(date, date),
+    );
+    return { ...page, items: await addShifts(page.items, query, weekShifts) };
+  }
+
+  const [page, summary] = await Promise.all([
+    loadRows(),
+    cursor === undefined ? summariseWeek(weekShifts, week) : null,
   ]);
-  const rowIds = rows.map(({ id }) => id);
-  const shifts = await listDatedShifts(weekShifts.where(matchAny(shiftColumn, rowIds)), week);
-  const shiftsByRowId = Map.groupBy(shifts, (shift) => shift[shiftColumn]);
-  return { items: rows.map((row) => ({ ...row, shifts: shiftsByRowId.get(row.id) ?? [] })), nextCursor, summary };
+  return { ...page, summary };
 }

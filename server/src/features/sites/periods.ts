@@ -1,15 +1,24 @@
 import type { Period } from '@patrol/domain/rules/report-periods';
 import { getDateRangeBounds } from '@patrol/domain/rules/site-time';
-import { addDays } from '@patrol/domain/rules/time';
+import { getEarlier, getLater, type Instant } from '@patrol/domain/rules/time';
 import type { Site } from '@patrol/domain/schemas/sites';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { matchAny } from '../../database/lists.ts';
 
 /** The column whose instant decides the date that a row belongs to. */
-const TIME_COLUMNS = { events: 'events.createdAt', shiftDetails: 'shiftDetails.plannedStart' };
+const TIME_COLUMNS = {
+  events: 'events.createdAt',
+  shiftDetails: 'shiftDetails.plannedStart',
+  shifts: 'shifts.plannedStart',
+};
 
 type DatedTable = keyof typeof TIME_COLUMNS;
+
+function matchRange(table: DatedTable, { start, end }: { start: Instant; end: Instant }): Expression<SqlBool> {
+  const time = sql.ref(TIME_COLUMNS[table]);
+  return sql`(${time} >= ${start} and ${time} < ${end})`;
+}
 
 /** Matches the rows of `sites` within `period`. A date begins at a different instant in each time zone. */
 export function matchPeriodAtSites(
@@ -17,11 +26,10 @@ export function matchPeriodAtSites(
   { from, to }: Period,
   sites: Pick<Site, 'id' | 'timezone'>[],
 ): Expression<SqlBool> {
-  const time = sql.ref(TIME_COLUMNS[table]);
   const conditions = [...Map.groupBy(sites, (site) => site.timezone)].map(([timezone, zoneSites]) => {
-    const { start, end } = getDateRangeBounds(from, to, timezone);
+    const range = getDateRangeBounds(from, to, timezone);
     const siteIds = zoneSites.map((site) => site.id);
-    return sql`(${matchAny(`${table}.siteId`, siteIds)} and ${time} >= ${start} and ${time} < ${end})`;
+    return sql`(${matchAny(`${table}.siteId`, siteIds)} and ${matchRange(table, range)})`;
   });
   return sql`(${sql.join([sql.lit(false), ...conditions], sql` or `)})`;
 }
@@ -37,14 +45,15 @@ export function matchPeriodInTimezones(
   { from, to }: Period,
   timezones: string[],
 ): Expression<SqlBool> {
-  const time = sql.ref(TIME_COLUMNS[table]);
-  const conditions = timezones.map((timezone) => {
-    const { start, end } = getDateRangeBounds(from, to, timezone);
-    return sql`(timezone = ${timezone} and ${time} >= ${start} and ${time} < ${end})`;
-  });
-  // These bounds hold in every time zone, which lets PostgreSQL scan one index range.
-  const outerRange = sql`${time} between ${addDays(from, -1)} and ${addDays(to, 2)}`;
-  return sql`(${outerRange} and (${sql.join([sql.lit(false), ...conditions], sql` or `)}))`;
+  if (timezones.length === 0) return sql.lit(false);
+  const ranges = timezones.map((timezone) => ({ timezone, ...getDateRangeBounds(from, to, timezone) }));
+  const cases = ranges.map((range) => sql`when ${range.timezone} then ${matchRange(table, range)}`);
+  // The cases imply this range, but only it can use an index.
+  const outerRange = {
+    start: ranges.map(({ start }) => start).reduce(getEarlier),
+    end: ranges.map(({ end }) => end).reduce(getLater),
+  };
+  return sql`(${matchRange(table, outerRange)} and case timezone ${sql.join(cases, sql` `)} end)`;
 }
 
 export async function matchPeriodAtAllSites(
@@ -53,9 +62,5 @@ export async function matchPeriodAtAllSites(
   table: DatedTable,
   period: Period,
 ): Promise<Expression<SqlBool>> {
-  const sites = await database.selectFrom('sites').select(['id', 'timezone']).where('orgId', '=', orgId).execute();
-  const time = sql.ref(TIME_COLUMNS[table]);
-  // These bounds hold in every time zone, which lets PostgreSQL scan one index range.
-  const outerRange = sql`${time} between ${addDays(period.from, -1)} and ${addDays(period.to, 2)}`;
-  return sql`(${outerRange} and ${matchPeriodAtSites(table, period, sites)})`;
+  return matchPeriodInTimezones(table, period, await listSiteTimezones(database, orgId));
 }

@@ -4,8 +4,8 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
-import { matchReferredName } from '../../database/name-search.ts';
+import { fetchPage, matchFilters } from '../../database/lists.ts';
+import { matchTextOrReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 
@@ -22,10 +22,9 @@ export function selectAccessibleTasks(database: Database, caller: Caller) {
 
 export async function listTasks(database: Database, caller: Caller, query: TaskListQuery): Promise<Page<Task>> {
   const { siteId, shiftId, assigneeId, status } = query;
-  const matchesAssignee = await matchReferredName(database, caller.orgId, query.search, { assigneeId: 'users' });
   const tasks = selectAccessibleTasks(database, caller)
     .where(matchFilters({ siteId, shiftId, assigneeId, status }))
-    .where(({ or }) => or([matchSearch(query.search, ['title']), matchesAssignee]));
+    .where(await matchTextOrReferredName(database, caller.orgId, query.search, ['title'], { assigneeId: 'users' }));
   return fetchPage(tasks, query, { table: 'tasks', field: 'createdAt', direction: 'desc' });
 }
 
