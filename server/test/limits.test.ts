@@ -61,6 +61,7 @@ test.each([
   ['a JSON body', 1, guard, 'POST', '/sync', 'application/json'],
   ['a photo', 2, guard, 'PUT', `/media/${agency.incident.photoKeys[0]}`, 'image/jpeg'],
   ['an import file', 10, admin, 'POST', '/imports/sites', 'text/csv'],
+  ['a PDF to verify', 50, admin, 'POST', '/report-shares/verify', 'application/pdf'],
 ])('%s past %i MB is rejected before it is sent', async (_description, limitMb, caller, method, path, contentType) => {
   const headers = {
     authorization: `Bearer ${caller.tokens.accessToken}`,

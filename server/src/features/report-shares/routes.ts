@@ -11,6 +11,7 @@ import { CONTROL_ROLES } from '@patrol/domain/schemas/users';
 import * as v from 'valibot';
 import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
+import { runWrite } from '../../database/write.ts';
 import type { Api } from '../../http/api.ts';
 import { getAccessibleRecord } from '../records/queries.ts';
 import { addFileKeys, listReportShares } from './queries.ts';
@@ -89,7 +90,7 @@ export function registerReportShareRoutes(api: Api, context: ServerContext): voi
     '/report-shares/:id',
     { config: { roles: CONTROL_ROLES }, schema: { summary: 'Revoke a share', params: IdParamsSchema } },
     async ({ caller, params }, reply) => {
-      await revokeReportShare(context, caller, await getShare(caller, params.id));
+      await runWrite(context, caller, (write) => revokeReportShare(write, caller, params.id));
       return reply.code(204).send();
     },
   );

@@ -6,7 +6,7 @@ import { nanoid } from 'nanoid';
 import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import { type Actor, runWrite, type Write } from '../../database/write.ts';
+import { runWrite, type Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import { sendMailJob } from '../../jobs/send-mail.ts';
 import { createLocaliser } from '../../localiser.ts';
@@ -14,6 +14,7 @@ import { getAccessibleRecord, getAccessibleRecords, insertRecord, softDeleteReco
 import { assertNotArchived } from '../records/validation.ts';
 import { renderReportPdf, writeReportCsv } from '../reports/report-files.ts';
 import { selectUsers } from '../users/queries.ts';
+import { deleteShareFilesJob } from './jobs.ts';
 import { addFileKeys, getShareFileKey, SHARE_FILE_FORMATS } from './queries.ts';
 import type { ReportShareRow } from './tables.ts';
 
@@ -100,7 +101,8 @@ export async function createReportShare(
 }
 
 /** The row stays, so that a copy of the PDF verifies as revoked. The files hold personal data, so they do not. */
-export async function revokeReportShare(context: ServerContext, actor: Actor, share: ReportShareRow): Promise<void> {
-  await runWrite(context, actor, (write) => softDeleteRecord(write, 'reportShares', share));
-  for (const format of SHARE_FILE_FORMATS) await context.mediaStorage.deleteFile(getShareFileKey(share, format));
+export async function revokeReportShare(write: Write, caller: Caller, id: string): Promise<void> {
+  const share = await getAccessibleRecord(write.transaction, caller, 'reportShares', id);
+  await softDeleteRecord(write, 'reportShares', share);
+  await write.enqueueJob(deleteShareFilesJob, { orgId: share.orgId, id });
 }
