@@ -49,6 +49,14 @@ test('an export holds no credential', async () => {
   );
 });
 
+test("a guard's export leaves out the details of visits, also of a rejected one", async () => {
+  const { admin, guard } = await createWorkedShift(server);
+
+  const personalData = await admin.get(`/data-subjects/users/${guard.user.id}/export`);
+
+  expect(JSON.stringify(personalData)).not.toMatch(/visitorName|HH-VV 77/);
+});
+
 test("a visitor's export holds the visits under that name, whatever its case", async () => {
   const { admin, guard, shift, visit } = await createWorkedShift(server);
   await guard.syncOperations(

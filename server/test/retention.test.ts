@@ -151,7 +151,7 @@ test('only a run that removes something is audited', async () => {
   ]);
 });
 
-test('the preview counts what the periods would remove, and saves nothing', async () => {
+test('the preview counts what the periods would remove', async () => {
   server.clock.setTime('2027-02-01T08:00:00Z');
   const { admin } = await createWorkedShift(server);
   server.clock.setTime('2027-03-02T08:00:00Z');
@@ -159,6 +159,13 @@ test('the preview counts what the periods would remove, and saves nothing', asyn
   const preview = await admin.get('/retention/preview?coordinateMonths=1&visitorNameMonths=1&eventMonths=1');
 
   expect(preview).toEqual({ shiftCount: 1, visitCount: 1, eventCount: 2, photoCount: 2, messageCount: 1 });
+});
+
+test('the preview saves nothing', async () => {
+  const admin = await createAdmin(server);
+
+  await admin.get('/retention/preview?coordinateMonths=1&visitorNameMonths=1&eventMonths=1');
+
   expect(await admin.get('/retention')).toMatchObject({ ...UNLIMITED_PERIODS, isChosen: false });
 });
 

@@ -38,6 +38,10 @@ function matchParents(column: string, parents: { id: string }[]): Expression<Sql
   return matchAny(column, ids);
 }
 
+function omitVisitorDetails(event: Row): Row {
+  return { ...event, visitorName: undefined, text: event.type === 'visit' ? undefined : event.text };
+}
+
 async function collectUserRecords(write: Write, caller: Caller, userId: string): Promise<Record<string, Row[]>> {
   const matchUser = (column: string) => matchAny(column, [userId]);
   const shifts = await listRows(write, 'shifts', matchUser('guardId'));
@@ -52,10 +56,12 @@ async function collectUserRecords(write: Write, caller: Caller, userId: string):
     shifts,
     passes: await listRows(write, 'passes', isInOwnShift),
     // The file is handed to this person, so it leaves out what is about others: visitors, and edits of other records.
-    events: events.map(({ visitorName, ...event }) => (event.type === 'visit' ? { ...event, text: undefined } : event)),
+    events: events.map(omitVisitorDetails),
     rejectedOperations: rejections.map((rejection) => ({
       ...rejection,
-      content: JSON.parse(String(rejection.content), (key, value) => (key === 'visitorName' ? undefined : value)),
+      content: JSON.parse(String(rejection.content), (_key, value) =>
+        value?.visitorName ? omitVisitorDetails(value) : value,
+      ),
     })),
     auditEntries: auditEntries.map((entry) => (entry.entityId === userId ? entry : { ...entry, changes: undefined })),
     eventTimelineEntries: await listRows(write, 'eventTimelineEntries', matchUser('userId')),

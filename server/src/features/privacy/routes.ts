@@ -14,11 +14,12 @@ import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import { sendDownload } from '../../download.ts';
 import type { Api } from '../../http/api.ts';
-import { getDataSubject, listSharesNamingSubject, searchDataSubjects } from './data-subjects.ts';
+import { getDataSubject, searchDataSubjects } from './data-subjects.ts';
 import { eraseDataSubject } from './erasure.ts';
 import { previewRetention } from './expired-data.ts';
 import { exportPersonalData } from './export.ts';
 import { getRetentionPolicy, setRetentionPolicy } from './retention-policy.ts';
+import { listSharesNamingSubject } from './subject-shares.ts';
 
 const config = { roles: ['admin'] } as const;
 
