@@ -53,6 +53,12 @@ test('the photos and shared reports of format 1 are served unchanged', async () 
   }
 });
 
+test('a shared report of format 1 opens with its chart', async () => {
+  const report = await admin.get(`/report-shares/${itemsByCollection['report-shares'][0].id}/report`);
+
+  expect(report).toMatchObject({ rowCount: report.rows.length, dailyCounts: { '2027-01-07': { onTime: 1 } } });
+});
+
 test("a phone's store of format 1 opens offline with its shift and its outbox", async () => {
   const { app, device } = await restorePhone();
   device.network.goOffline();

@@ -11,6 +11,7 @@ export const MAX_REPORT_DAYS = 366;
 /** The rows of a report that a screen or a PDF lists. */
 export const MAX_LISTED_ROW_COUNT = 2500;
 export const MAX_EXPLAINED_SHIFT_COUNT = 300;
+export const MAX_LABEL_COUNT = 600;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_ROUTE_CHECKPOINT_COUNT = 100;
 export const MAX_SHIFT_MINUTES = 16 * 60;

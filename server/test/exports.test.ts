@@ -97,7 +97,7 @@ test.each([
   ['devices', { Name: 'Pixel 9', 'Used by': 'Gina Guard' }],
   ['assets', { Site: 'Harbour depot', Name: 'Radio' }],
   ['access-chips', { Holder: 'Gina Guard', Sites: 'Harbour depot', Status: 'Active' }],
-  ['events', { Time: '2027-03-01 18:02', Type: 'Incident', 'Reported by': 'Gina Guard' }],
+  ['events', { Reported: '2027-03-01 18:02', Type: 'Incident', 'Reported by': 'Gina Guard' }],
   ['tasks', { Task: 'Lock up', Guard: 'Gina Guard', Assigned: '2027-03-01 12:00' }],
   ['audit-entries?entity=asset', { Person: 'Ada Admin', 'What happened': expect.stringContaining('Radio') }],
 ])('the export of %s has names and words instead of ids', async (path, expectedRow) => {

@@ -166,6 +166,15 @@ test('the PDF explains a late and flagged pass in sentences', async () => {
   expect(text).toContain('Late: Server room 19:30 · Scanned 200 m from Server room (allowed: 50 m)');
 });
 
+test('a report that counts a flagged pass says what a flag is', async () => {
+  const { admin, guard, shift, checkpoints } = await createReportAgency(server);
+  await guard.syncOperations(buildPass(shift, checkpoints[2], { lat: null, lng: null }));
+
+  const text = await readPdfText(await admin.get(getReportPath('compliance', { format: 'pdf' })));
+
+  expect(text).toContain('A scan is flagged if');
+});
+
 test('a pass outside the shift is neither counted nor explained', async () => {
   const { admin, guard, shift, checkpoints } = await createReportAgency(server);
   const passWithoutLocation = buildPass(shift, checkpoints[0], { lat: null, lng: null });

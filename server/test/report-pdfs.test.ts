@@ -80,7 +80,7 @@ test('a table past the size limit is cut off with a note', async () => {
   expect(await readPdfText(pdf)).toContain('This PDF has room for the first 30 of 35 rows');
 });
 
-test('a report with 400,000 random characters fits in the memory of the worker', { timeout: 180_000 }, async () => {
+test('a report with 400,000 random characters fits in the memory of the worker', async () => {
   const { admin, guard, shift } = await createReportAgency(server);
   const events = Array.from({ length: 40 }, () => buildEvent(shift, { text: randomBytes(5000).toString('hex') }));
   await guard.syncOperations(...events);

@@ -1,6 +1,8 @@
+import { createReportView } from '@patrol/domain/report-views/report';
 import { addCalendarDays } from '@patrol/domain/rules/site-time';
 import { addMinutes, addSeconds } from '@patrol/domain/rules/time';
 import { expect, test } from 'vitest';
+import { createLocaliser } from '../src/localiser.ts';
 import { createAgency, createSiteWithRoute } from './support/agency.ts';
 import { buildEnd, buildEvent, buildOperation, buildPass, buildStart } from './support/operations.ts';
 import { parseCsv, readPdfText } from './support/report-files.ts';
@@ -32,6 +34,38 @@ test('4 punctual starts in 7 shifts are an attendance of 57 in JSON, CSV and PDF
     'Missed',
   ]);
   expect(await readPdfText(await getReport('pdf'))).toContain('Attendance 57%');
+});
+
+test('a late start is an exception of the attendance report, and a punctual one is not', async () => {
+  const agency = await createReportAgency(server);
+  const shift = await createNightShift(agency, { date: '2026-06-11' });
+  await agency.guard.syncOperations(buildStart(shift, { occurredAt: addMinutes(shift.plannedStart, 16) }));
+
+  const { exceptions } = await agency.admin.get(getReportPath('attendance', { to: '2026-06-11' }));
+
+  expect(exceptions).toMatchObject([{ id: shift.id, delayMinutes: 16 }]);
+});
+
+test.each([
+  ['compliance', [200 / 3, 0, 100 / 3]],
+  ['attendance', [1, 0, 0]],
+  ['incidents', [0, 0, 2]],
+  ['visitors', [1]],
+])("the %s chart stacks %j on the date of the report's rows", async (type, expectedValues) => {
+  const { admin, guard, shift } = await createReportAgency(server);
+  await guard.syncOperations(
+    buildEvent(shift, { severity: 3 }),
+    buildEvent(shift, { severity: 3 }),
+    buildEvent(shift, { type: 'visit', visitorName: 'Vera Visitor' }),
+  );
+  const report = await admin.get(getReportPath(type, { from: '2026-06-09' }));
+
+  const { chart } = createReportView(createLocaliser('en'), report);
+
+  expect(chart.bars).toEqual([
+    { label: '9 Jun', values: expectedValues.map(() => 0) },
+    { label: '10 Jun', values: expectedValues },
+  ]);
 });
 
 test('a planned shift is listed but does not count toward attendance', async () => {

@@ -4,12 +4,20 @@ import type { Shift } from '../schemas/shifts.ts';
 import { createCountChart, createPunctualitySeries } from './chart.ts';
 import {
   createExplanationColumn,
+  createHoursColumn,
   createNumberColumn,
   createPercentColumn,
   createShiftColumns,
   createTable,
 } from './columns.ts';
-import { describeMinutes, describeShiftCounts, getExceptionTruncation, getRowTruncation } from './describe.ts';
+import {
+  describeMinutes,
+  describeShiftCounts,
+  getExceptionTruncation,
+  getFlagNotes,
+  getRowTruncation,
+} from './describe.ts';
+import { createCountMetric } from './metrics.ts';
 import type { Localiser, Metric, ReportTable, ReportView } from './view.ts';
 
 type AttendanceRow = ReportRow<'attendance'>;
@@ -41,8 +49,9 @@ export function describeActualTimes(
   return formatTimeRange(actualStart, actualEnd, timezone);
 }
 
-function createMetrics({ t, formatNumber, formatPercent }: Localiser, { totals }: AttendanceReport): Metric[] {
-  const { lateCount, missedCount, unconfirmedHours } = totals;
+function createMetrics(localiser: Localiser, { totals }: AttendanceReport): Metric[] {
+  const { t, formatNumber, formatPercent } = localiser;
+  const { unconfirmedHours } = totals;
   return [
     { label: t('reports.attendance'), value: formatPercent(totals.attendancePercent) },
     {
@@ -51,13 +60,12 @@ function createMetrics({ t, formatNumber, formatPercent }: Localiser, { totals }
       hint: unconfirmedHours > 0 ? t('reports.unconfirmedPart', { hours: formatNumber(unconfirmedHours) }) : undefined,
     },
     {
-      label: t('reports.onTime'),
-      value: formatNumber(totals.onTimeCount),
+      ...createCountMetric(localiser, 'reports.onTime', totals.onTimeCount),
       hint: t('reports.ofShifts', { count: totals.countedShiftCount }),
     },
-    { label: t('reports.late'), value: formatNumber(lateCount), tone: lateCount > 0 ? 'warning' : undefined },
-    { label: t('reports.missed'), value: formatNumber(missedCount), tone: missedCount > 0 ? 'danger' : undefined },
-    { label: t('reports.flaggedScans'), value: formatNumber(totals.flaggedCount), hint: t('reports.flaggedHint') },
+    createCountMetric(localiser, 'reports.late', totals.lateCount, 'warning'),
+    createCountMetric(localiser, 'reports.missed', totals.missedCount, 'danger'),
+    { ...createCountMetric(localiser, 'reports.flaggedScans', totals.flaggedCount), hint: t('reports.flaggedHint') },
   ];
 }
 
@@ -71,14 +79,14 @@ function createGuardTable(localiser: Localiser, { guardTotals }: AttendanceRepor
       createNumberColumn(localiser, 'reports.late', 'lateCount', 'warning'),
       createNumberColumn(localiser, 'reports.missed', 'missedCount', 'danger'),
       createPercentColumn(localiser, 'reports.attendance', 'attendancePercent'),
-      createNumberColumn(localiser, 'reports.hours', 'workedHours'),
-      createNumberColumn(localiser, 'reports.unconfirmed', 'unconfirmedHours', 'warning'),
+      createHoursColumn(localiser, 'reports.hours', 'workedHours'),
+      createHoursColumn(localiser, 'reports.unconfirmed', 'unconfirmedHours', 'warning'),
     ],
   });
 }
 
 function createShiftTable(localiser: Localiser, report: AttendanceReport): ReportTable {
-  const { t, formatNumber } = localiser;
+  const { t } = localiser;
   return createTable(report.rows, {
     title: t('reports.shifts'),
     ...getRowTruncation(localiser, report),
@@ -88,10 +96,7 @@ function createShiftTable(localiser: Localiser, report: AttendanceReport): Repor
       { label: t('reports.worked'), kind: 'text', flex: 1.6, getText: (row) => describeActualTimes(localiser, row) },
       { ...createNumberColumn(localiser, 'reports.delayMinutes', 'delayMinutes'), flex: 1.8 },
       {
-        label: t('reports.hours'),
-        kind: 'number',
-        flex: 1.4,
-        getText: (row) => formatNumber(row.workedHours),
+        ...createHoursColumn(localiser, 'reports.hours', 'workedHours'),
         getDetail: (row) => (row.flags.includes('auto_ended') ? t('reports.unconfirmed') : undefined),
       },
       {
@@ -119,7 +124,12 @@ export function createAttendanceView(localiser: Localiser, report: AttendanceRep
   });
   return {
     metrics: createMetrics(localiser, report),
-    notes: [t('reports.definition.attendance'), describeShiftCounts(localiser, report)],
+    notes: [
+      t('reports.definition.attendance'),
+      describeShiftCounts(localiser, report),
+      ...(report.totals.unconfirmedHours > 0 ? [t('reports.definition.unconfirmed')] : []),
+      ...getFlagNotes(localiser, report.totals),
+    ],
     chart: createCountChart(localiser, report, t('reports.chart.attendance'), createPunctualitySeries(localiser)),
     tables: [createGuardTable(localiser, report), exceptionTable, createShiftTable(localiser, report)],
   };

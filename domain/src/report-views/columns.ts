@@ -1,4 +1,6 @@
+import { NO_VALUE } from '../locales/format.ts';
 import type { TranslationKey } from '../locales/translate.ts';
+import type { FieldEvent } from '../schemas/events.ts';
 import type { ReportHeader } from '../schemas/reports.ts';
 import type { Shift } from '../schemas/shifts.ts';
 import type { Localiser, ReportColumn, ReportTable, ReportTone } from './view.ts';
@@ -37,6 +39,22 @@ export function createPercentColumn<Field extends string>(
   return { label: t(labelKey), kind: 'number', flex: 1.45, getText: (row) => formatPercent(row[field]) };
 }
 
+/** Always with two decimals, so that the digits of a column line up. */
+export function createHoursColumn<Field extends string>(
+  localiser: Localiser,
+  labelKey: TranslationKey,
+  field: Field,
+  tone?: ReportTone,
+): ReportColumn<Record<NoInfer<Field>, number | null>> {
+  const hoursFormat = new Intl.NumberFormat(localiser.t('locale'), { minimumFractionDigits: 2 });
+  const formatHours = (hours: number | null) => (hours === null ? NO_VALUE : hoursFormat.format(hours));
+  return {
+    ...createNumberColumn(localiser, labelKey, field, tone),
+    flex: 1.4,
+    getText: (row) => formatHours(row[field]),
+  };
+}
+
 /** No column for a report on one site. */
 export function createSiteColumns({ t }: Localiser, report: ReportHeader): ReportColumn<{ siteName: string }>[] {
   if (report.sites.length === 1) return [];
@@ -47,10 +65,11 @@ export function createSiteColumns({ t }: Localiser, report: ReportHeader): Repor
 export function createGuardColumns(
   { t }: Localiser,
   report: ReportHeader,
+  labelKey: TranslationKey,
 ): ReportColumn<Pick<ShiftRow, 'guardName'>>[] {
   if (!report.includeGuardNames) return [];
   const unassigned = t('reports.unassigned');
-  return [{ label: t('common.guard'), kind: 'text', flex: 1.9, getText: (row) => row.guardName ?? unassigned }];
+  return [{ label: t(labelKey), kind: 'text', flex: 1.9, getText: (row) => row.guardName ?? unassigned }];
 }
 
 /** The columns that identify a shift: when, where and who. */
@@ -65,8 +84,21 @@ export function createShiftColumns(localiser: Localiser, report: ReportHeader): 
       getDetail: (row) => formatTimeRange(row.plannedStart, row.plannedEnd, row.timezone),
     },
     ...createSiteColumns(localiser, report),
-    ...createGuardColumns(localiser, report),
+    ...createGuardColumns(localiser, report, 'common.guard'),
   ];
+}
+
+export function createTimeColumn(
+  { formatDay, formatTime }: Localiser,
+  label: string,
+): ReportColumn<Pick<FieldEvent, 'createdAt' | 'timezone'>> {
+  return {
+    label,
+    kind: 'text',
+    flex: 1.7,
+    getText: (row) => formatDay(row.createdAt, row.timezone),
+    getDetail: (row) => formatTime(row.createdAt, row.timezone),
+  };
 }
 
 export function createExplanationColumn<Row>(

@@ -10,7 +10,14 @@ import {
   createSiteColumns,
   createTable,
 } from './columns.ts';
-import { describeFlaggedPass, describeShiftCounts, getExceptionTruncation, getRowTruncation } from './describe.ts';
+import {
+  describeFlaggedPass,
+  describeShiftCounts,
+  getExceptionTruncation,
+  getFlagNotes,
+  getRowTruncation,
+} from './describe.ts';
+import { createCountMetric } from './metrics.ts';
 import type { BarChartData, Localiser, Metric, ReportColumn, ReportTable, ReportTone, ReportView } from './view.ts';
 
 const STATUS_TONES: Record<ShiftStatus, ReportTone> = {
@@ -22,26 +29,26 @@ const STATUS_TONES: Record<ShiftStatus, ReportTone> = {
 
 /** `verdict` is shown with the compliance. */
 export function createSummaryMetrics(
-  { t, formatNumber, formatPercent }: Localiser,
+  localiser: Localiser,
   summary: ShiftSummary,
   verdict: Pick<Metric, 'hint' | 'tone'> = {},
 ): Metric[] {
-  const createCount = (count: number, tone: ReportTone) => ({
-    value: formatNumber(count),
-    tone: count > 0 ? tone : undefined,
-  });
+  const { t, formatPercent } = localiser;
   return [
     { label: t('reports.compliance'), value: formatPercent(summary.compliancePercent), ...verdict },
     { label: t('reports.progress'), value: formatPercent(summary.progressPercent), hint: t('reports.progressHint') },
     {
-      label: t('reports.onTime'),
-      value: formatNumber(summary.onTimeCount),
+      ...createCountMetric(localiser, 'reports.onTime', summary.onTimeCount),
       hint: t('reports.ofExpected', { count: summary.expectedCount }),
     },
-    { label: t('reports.late'), ...createCount(summary.lateCount, 'warning') },
-    { label: t('reports.missed'), ...createCount(summary.missedCount, 'danger') },
-    { label: t('reports.flaggedScans'), ...createCount(summary.flaggedCount, 'warning') },
+    createCountMetric(localiser, 'reports.late', summary.lateCount, 'warning'),
+    createCountMetric(localiser, 'reports.missed', summary.missedCount, 'danger'),
+    createCountMetric(localiser, 'reports.flaggedScans', summary.flaggedCount, 'warning'),
   ];
+}
+
+function getTargetTone(isMet: boolean): ReportTone {
+  return isMet ? 'success' : 'danger';
 }
 
 function getTargetVerdict(
@@ -59,13 +66,13 @@ function getTargetVerdict(
           target: formatPercent(firstSite.contractTargetPercent),
         })
       : t('reports.targetsMet', { metCount, count: evaluatedSites.length });
-  return { hint, tone: isMet ? 'success' : 'danger' };
+  return { hint, tone: getTargetTone(isMet) };
 }
 
 function createChart(localiser: Localiser, report: ComplianceReport): BarChartData {
   const { t, formatPercent } = localiser;
-  const targets = new Set(report.siteTotals.map((site) => site.contractTargetPercent));
-  const [target = null] = targets.size === 1 ? targets : [];
+  const [firstTarget = null, ...otherTargets] = new Set(report.siteTotals.map((site) => site.contractTargetPercent));
+  const target = otherTargets.length === 0 ? firstTarget : null;
   const series = createPunctualitySeries(localiser);
   return {
     title: t('reports.chart.compliance'),
@@ -91,10 +98,10 @@ function createSummaryColumns(localiser: Localiser): ReportColumn<ShiftSummary>[
   ];
 }
 
-function createSiteTable(localiser: Localiser, { siteTotals }: ComplianceReport): ReportTable {
+function createSiteTable(localiser: Localiser, { siteTotals, rowCount }: ComplianceReport): ReportTable {
   const { t } = localiser;
   // The metrics already are the totals of a single site.
-  return createTable(siteTotals.length > 1 ? siteTotals : [], {
+  return createTable(siteTotals.length > 1 && rowCount > 0 ? siteTotals : [], {
     title: t('reports.sites'),
     columns: [
       { label: t('common.site'), kind: 'text', flex: 3.2, getText: (site) => site.name },
@@ -106,7 +113,7 @@ function createSiteTable(localiser: Localiser, { siteTotals }: ComplianceReport)
         flex: 2,
         getText: ({ isTargetMet }) =>
           isTargetMet === null ? NO_VALUE : t(isTargetMet ? 'reports.met' : 'reports.notMet'),
-        getTone: ({ isTargetMet }) => (isTargetMet === null ? undefined : isTargetMet ? 'success' : 'danger'),
+        getTone: ({ isTargetMet }) => (isTargetMet === null ? undefined : getTargetTone(isTargetMet)),
       },
     ],
   });
@@ -186,7 +193,11 @@ function createShiftTable(localiser: Localiser, report: ComplianceReport): Repor
 export function createComplianceView(localiser: Localiser, report: ComplianceReport): ReportView {
   return {
     metrics: createSummaryMetrics(localiser, report.totals, getTargetVerdict(localiser, report)),
-    notes: [localiser.t('reports.definition.compliance'), describeShiftCounts(localiser, report)],
+    notes: [
+      localiser.t('reports.definition.compliance'),
+      describeShiftCounts(localiser, report),
+      ...getFlagNotes(localiser, report.totals),
+    ],
     chart: createChart(localiser, report),
     tables: [
       createSiteTable(localiser, report),

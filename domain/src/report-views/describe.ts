@@ -38,9 +38,14 @@ export function getRowTruncation({ t }: Localiser, { rows, rowCount: totalCount 
 }
 
 export function getExceptionTruncation({ t }: Localiser, report: ComplianceReport | AttendanceReport): Truncation {
-  const [shownCount, totalCount] = [report.exceptions.length, report.totals.exceptionCount];
+  const shownCount = report.exceptions.length;
+  const totalCount = report.totals.exceptionCount;
   if (shownCount === totalCount) return {};
   return { totalCount, note: t('reports.exceptionsTruncated', { shownCount, totalCount }) };
+}
+
+export function getFlagNotes({ t }: Localiser, { flaggedCount }: { flaggedCount: number }): string[] {
+  return flaggedCount > 0 ? [t('reports.definition.flagged')] : [];
 }
 
 /** One sentence for each flag of the pass. */

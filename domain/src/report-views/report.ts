@@ -2,8 +2,9 @@ import type { Period } from '../rules/report-periods.ts';
 import type { Report, ReportType } from '../schemas/reports.ts';
 import { createAttendanceView } from './attendance.ts';
 import { createComplianceView } from './compliance.ts';
-import { createIncidentView, createVisitorView } from './events.ts';
+import { createIncidentView } from './incidents.ts';
 import type { Localiser, ReportView } from './view.ts';
+import { createVisitorView } from './visitors.ts';
 
 export function createReportView(localiser: Localiser, report: Report): ReportView {
   switch (report.type) {

@@ -120,9 +120,9 @@ export function getCheckpointStates(shift: PatrolShift & ShiftProgress, now: Ins
   );
 }
 
-export function getShiftSummary(shift: PatrolShift & ShiftProgress, now: Instant): ShiftSummary {
+export function summariseStates(statesByRound: CheckpointState[][], flaggedCount: number): ShiftSummary {
   const counts = { passed: 0, late: 0, missed: 0, pending: 0 };
-  for (const roundStates of getCheckpointStates(shift, now)) {
+  for (const roundStates of statesByRound) {
     for (const state of roundStates) counts[state] += 1;
   }
   const expectedCount = counts.passed + counts.late + counts.missed + counts.pending;
@@ -131,8 +131,12 @@ export function getShiftSummary(shift: PatrolShift & ShiftProgress, now: Instant
     onTimeCount: counts.passed,
     lateCount: counts.late,
     missedCount: counts.missed,
-    flaggedCount: shift.flaggedCount,
+    flaggedCount,
     progressPercent: getPercentRoundedDown(counts.passed + counts.late, expectedCount),
     compliancePercent: getPercentRoundedHalfUp(counts.passed, expectedCount),
   };
+}
+
+export function getShiftSummary(shift: PatrolShift & ShiftProgress, now: Instant): ShiftSummary {
+  return summariseStates(getCheckpointStates(shift, now), shift.flaggedCount);
 }

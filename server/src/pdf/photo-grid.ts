@@ -1,4 +1,4 @@
-import { describeEventTitle } from '@patrol/domain/report-views/events';
+import { describeEventTitle } from '@patrol/domain/report-views/incidents';
 import type { Localiser } from '@patrol/domain/report-views/view';
 import type { FieldEvent } from '@patrol/domain/schemas/events';
 import type { Content } from 'pdfmake/interfaces.js';

@@ -1,3 +1,4 @@
+import { LIGHT_COLORS } from '@patrol/domain/palette';
 import type { ReportTone } from '@patrol/domain/report-views/view';
 
 // Lengths are in points, on A4.
@@ -5,19 +6,8 @@ export const PAGE_WIDTH = 595.28;
 export const PAGE_MARGIN = 40;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
 
-export const COLORS = {
-  chrome: '#0B1422',
-  onChrome: '#E8EEF6',
-  accent: '#FFB224',
-  panel: '#F1F4F8',
-  border: '#CBD5E1',
-  text: '#0D1726',
-  muted: '#475870',
-  info: '#005F76',
-  success: '#09623D',
-  warning: '#7A4800',
-  danger: '#A81F18',
-};
+/** `panel` is lighter than the screen's surfaces, to save ink. */
+export const COLORS = { ...LIGHT_COLORS, panel: '#F1F4F8' };
 
 /** Fills that differ in lightness, so that they can be told apart on a monochrome print. */
 export const FILL_COLORS: Record<ReportTone, string> = {
@@ -25,5 +15,5 @@ export const FILL_COLORS: Record<ReportTone, string> = {
   info: '#3D9DB5',
   success: '#3FA37A',
   warning: '#FFC257',
-  danger: '#A81F18',
+  danger: COLORS.danger,
 };

@@ -8,8 +8,12 @@ export const reports: typeof english = {
       'Die Erfüllung ist der Anteil der erwarteten Scans, die pünktlich erfolgten, in beendeten und versäumten Schichten.',
     attendance:
       'Die Anwesenheit ist der Anteil der Schichten, die höchstens 15 Minuten nach dem geplanten Beginn anfingen.',
-    incidents: 'Umfasst Vorfälle, Alarme und Interventionen. Die Zeiten zählen ab der Meldung durch die Wachperson.',
+    incidents: 'Umfasst Vorfälle, Alarme und Interventionen. Die Zeiten zählen ab der Meldung.',
     visitors: 'Ein Besuch zählt zu dem Tag, an dem er beginnt.',
+    flagged:
+      'Ein Scan ist auffällig, wenn sein Standort fehlte, simuliert oder zu weit vom Kontrollpunkt entfernt war, wenn die Uhr des Telefons falsch ging oder wenn er manuell bestätigt wurde. Er zählt trotzdem.',
+    unconfirmed:
+      'Stunden sind unbestätigt, wenn die Wachperson die Schicht nicht beendet hat. Sie reichen bis zum letzten Eintrag.',
   },
   chart: {
     compliance: 'Anteil der erwarteten Scans',
@@ -94,6 +98,7 @@ export const reports: typeof english = {
   events: 'Ereignisse',
   eventTitle: '{{type}} Nr. {{number}}',
   reported: 'Gemeldet',
+  reportedBy: 'Gemeldet von',
   severity: 'Schweregrad',
   category: 'Kategorie',
   description: 'Beschreibung',
@@ -101,8 +106,8 @@ export const reports: typeof english = {
   urgent: 'Dringend',
   urgentHint: 'Schweregrad 3 und Alarme',
   unclosed: 'Nicht abgeschlossen',
-  toAcknowledge: 'Bis Bestätigung',
-  toClose: 'Bis Abschluss',
+  toAcknowledge: 'Bestätigt nach',
+  toClose: 'Abschluss nach',
   average: 'im Durchschnitt',
 
   visitor: 'Besucher',
@@ -124,9 +129,15 @@ export const reports: typeof english = {
     compliancePercent: 'Erfüllung (%)',
     number: 'Nummer',
     type: 'Art',
-    minutesToAcknowledge: 'Bis Bestätigung (Min.)',
-    minutesToClose: 'Bis Abschluss (Min.)',
+    minutesToAcknowledge: 'Bestätigt nach (Min.)',
+    minutesToClose: 'Abschluss nach (Min.)',
     durationMinutes: 'Aufenthalt (Min.)',
+    flaggedScans: 'Auffällige Scans (Ort oder Zeit fraglich / manuell bestätigt)',
+    plannedHours: 'Geplante Stunden',
+    handledBy: 'Bearbeitet von',
+    completedAt: 'Erledigt oder abgelehnt',
+    utcTime: 'Zeit (UTC)',
+    changes: 'Änderungen',
   },
   pdf: {
     pageNumber: 'Seite {{page}} von {{pageCount}}',

@@ -28,26 +28,26 @@ export const SHIFT_COLUMNS: CsvColumns<ExportedShift> = {
   'imports.column.email': (shift) => shift.guardEmail,
   'imports.column.routeId': (shift) => shift.routeName,
   'common.status': (shift, t) => t(`patrol.shiftStatus.${shift.cancelledAt === null ? shift.status : 'cancelled'}`),
-  'imports.column.plannedHours': (shift) => getElapsedHours(shift.plannedStart, shift.plannedEnd),
-  'roster.actualStart': (shift) => formatTimeCell(shift.actualStart, shift.timezone),
-  'roster.actualEnd': (shift) => formatTimeCell(shift.actualEnd, shift.timezone),
-  'imports.column.workedHours': (shift) => getElapsedHours(shift.actualStart, shift.actualEnd),
-  'imports.column.remarks': (shift, t) => shift.flags.map((flag) => t(`patrol.shiftFlag.${flag}`)).join('. '),
+  'reports.csv.plannedHours': (shift) => getElapsedHours(shift.plannedStart, shift.plannedEnd),
+  'reports.csv.actualStart': (shift) => formatTimeCell(shift.actualStart, shift.timezone),
+  'reports.csv.actualEnd': (shift) => formatTimeCell(shift.actualEnd, shift.timezone),
+  'reports.hoursWorked': (shift) => getElapsedHours(shift.actualStart, shift.actualEnd),
+  'reports.explanation': (shift, t) => shift.flags.map((flag) => t(`patrol.shiftFlag.${flag}`)).join('. '),
 };
 
 export const EVENT_COLUMNS: CsvColumns<FieldEvent> = {
   'imports.column.siteId': (event) => event.siteName,
-  'imports.column.number': (event) => event.number,
-  'imports.column.time': (event) => formatTimeCell(event.createdAt, event.timezone),
-  'imports.column.type': (event, t) => t(`common.eventType.${event.type}`),
-  'imports.column.category': (event, t) => describeEventCategory(t, event.category),
-  'imports.column.severity': (event, t) => t(`common.severity.${event.severity}`),
-  'imports.column.text': (event) => event.text,
-  'imports.column.reporter': (event) => event.reporterName,
+  'reports.csv.number': (event) => event.number,
+  'reports.reported': (event) => formatTimeCell(event.createdAt, event.timezone),
+  'reports.csv.type': (event, t) => t(`common.eventType.${event.type}`),
+  'reports.category': (event, t) => describeEventCategory(t, event.category),
+  'reports.severity': (event, t) => t(`common.severity.${event.severity}`),
+  'reports.description': (event) => event.text,
+  'reports.reportedBy': (event) => event.reporterName,
   'common.status': (event, t) => t(`common.eventStatus.${event.status}`),
-  'imports.column.handledBy': (event) => event.handledByName,
-  'imports.column.visitor': (event) => event.visitorName,
-  'imports.column.checkedOutAt': (event) => formatTimeCell(event.checkedOutAt, event.timezone),
+  'reports.csv.handledBy': (event) => event.handledByName,
+  'reports.visitor': (event) => event.visitorName,
+  'reports.checkedOut': (event) => formatTimeCell(event.checkedOutAt, event.timezone),
 };
 
 export const TASK_COLUMNS: CsvColumns<Task> = {
@@ -58,16 +58,16 @@ export const TASK_COLUMNS: CsvColumns<Task> = {
   'tasks.createdAt': (task) => formatTimeCell(task.createdAt, task.timezone),
   'tasks.due': (task) => formatTimeCell(task.dueAt, task.timezone),
   'common.status': (task, t) => t(`tasks.status.${task.status}`),
-  'imports.column.completedAt': (task) => formatTimeCell(task.completedAt, task.timezone),
+  'reports.csv.completedAt': (task) => formatTimeCell(task.completedAt, task.timezone),
   'tasks.note': (task) => task.note,
 };
 
 export const AUDIT_COLUMNS: CsvColumns<AuditEntry> = {
-  'imports.column.utcTime': (entry) => entry.at.slice(0, 19).replace('T', ' '),
+  'reports.csv.utcTime': (entry) => entry.at.slice(0, 19).replace('T', ' '),
   'audit.person': (entry, t) => entry.userName ?? t('audit.system'),
-  'audit.what': (entry, t, formatter) => describeAuditEntry(t, formatter, entry),
-  'imports.column.changes': (entry, t, formatter) =>
-    describeAuditChanges(t, formatter, entry)
+  'audit.what': (entry, t, localiser) => describeAuditEntry(t, localiser, entry),
+  'reports.csv.changes': (entry, t, localiser) =>
+    describeAuditChanges(t, localiser, entry)
       .map(({ label, from, to }) => `${label}: ${from} → ${to}`)
       .join('\n'),
 };

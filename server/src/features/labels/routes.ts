@@ -1,3 +1,4 @@
+import { MAX_LABEL_COUNT } from '@patrol/domain/limits';
 import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
 import type { NotNull } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
@@ -10,8 +11,6 @@ import type { Api } from '../../http/api.ts';
 import { renderPdf } from '../../pdf/render.ts';
 import { getTranslator } from '../../translator.ts';
 import { getAccessibleRecord } from '../records/queries.ts';
-
-const MAX_LABEL_COUNT = 600;
 
 async function listLabels(database: Database, caller: Caller, siteId: string) {
   const labels = await database

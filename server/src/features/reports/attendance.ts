@@ -7,13 +7,8 @@ import {
 } from '@patrol/domain/rules/report-totals';
 import type { AttendanceReport, ReportRow } from '@patrol/domain/schemas/reports';
 import type { InferResult } from 'kysely';
-import {
-  countCancelledShifts,
-  fetchInBatches,
-  getRowFields,
-  type ReportSource,
-  selectReportShifts,
-} from './queries.ts';
+import { forEachBatch } from './cursor.ts';
+import { countCancelledShifts, getRowFields, type ReportSource, selectReportShifts } from './queries.ts';
 import type { RowCollector } from './row-collector.ts';
 
 type AttendanceShift = InferResult<ReturnType<typeof selectShifts>>[number];
@@ -65,9 +60,7 @@ export async function computeAttendanceReport(
     return row;
   }
 
-  for await (const shifts of fetchInBatches(source.transaction, selectShifts(source))) {
-    await collector.addRows(shifts.map(addShift));
-  }
+  await forEachBatch(source.transaction, selectShifts(source), (shifts) => collector.addRows(shifts.map(addShift)));
   return {
     type: 'attendance',
     ...source.header,

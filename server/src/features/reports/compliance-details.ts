@@ -1,4 +1,3 @@
-import { getCheckpointStates } from '@patrol/domain/rules/progress';
 import type { ComplianceReport, ReportRow } from '@patrol/domain/schemas/reports';
 import { sql } from 'kysely';
 import { takeWithinBudget } from '../../budget.ts';
@@ -21,13 +20,10 @@ const MAX_EXPLAINED_PASS_COUNT = 3000;
 
 /** New entries of `totalsById` are in route order. */
 export function addToCheckpointTotals(
-  { header }: ReportSource,
   totalsById: Map<string, CheckpointTotals>,
-  shift: ComplianceShift,
+  { siteName, routePlan, statesByRound }: ComplianceShift,
 ): void {
-  const { siteName } = shift;
-  const statesByRound = getCheckpointStates(shift, header.generatedAt);
-  shift.routePlan?.checkpointIds.forEach((id, checkpointIndex) => {
+  routePlan?.checkpointIds.forEach((id, checkpointIndex) => {
     const totals = totalsById.get(id) ?? { id, siteName, expectedCount: 0, lateCount: 0, missedCount: 0 };
     totalsById.set(id, totals);
     for (const states of statesByRound) {
@@ -58,9 +54,9 @@ export async function listMostMissed(
   return addNames(mostMissed, await getCheckpointNames(source, mostMissed));
 }
 
-function listLateOrMissed(source: ReportSource, shift: ComplianceShift): CheckpointTotals[] {
+function listLateOrMissed(shift: ComplianceShift): CheckpointTotals[] {
   const totalsById = new Map<string, CheckpointTotals>();
-  addToCheckpointTotals(source, totalsById, shift);
+  addToCheckpointTotals(totalsById, shift);
   return [...totalsById.values()].filter(({ missedCount, lateCount }) => missedCount + lateCount > 0);
 }
 
@@ -84,7 +80,7 @@ export async function explainExceptions(
   const flaggedPasses = await getFlaggedPasses(source, firstExceptions);
   const rows = firstExceptions.map(({ shift, row }) => ({
     ...row,
-    checkpoints: listLateOrMissed(source, shift),
+    checkpoints: listLateOrMissed(shift),
     flaggedPasses: flaggedPasses.get(row.id) ?? [],
   }));
   const checkpoints = rows.flatMap((row) => row.checkpoints);

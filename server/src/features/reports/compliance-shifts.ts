@@ -1,8 +1,14 @@
+import { getCheckpointStates } from '@patrol/domain/rules/progress';
 import type { RoutePlan } from '@patrol/domain/schemas/routes';
+import type { CheckpointState } from '@patrol/domain/schemas/shifts';
 import { type InferResult, sql } from 'kysely';
-import { fetchInBatches, type ReportSource, selectReportShifts } from './queries.ts';
+import { forEachBatch } from './cursor.ts';
+import { type ReportSource, selectReportShifts } from './queries.ts';
 
-export type ComplianceShift = InferResult<ReturnType<typeof selectShifts>>[number] & { routePlan: RoutePlan | null };
+export type ComplianceShift = InferResult<ReturnType<typeof selectShifts>>[number] & {
+  routePlan: RoutePlan | null;
+  statesByRound: CheckpointState[][];
+};
 
 function selectShifts(source: ReportSource) {
   const planKey = sql<string | null>`route_id || ' ' || (route_plan ->> 'version')`;
@@ -20,13 +26,20 @@ function listRoutePlans({ transaction, caller }: ReportSource, planKeys: (string
 }
 
 /** Each route plan is read once and shared by its shifts, because it is larger than the rest of a shift's row. */
-export async function* fetchComplianceShifts(source: ReportSource): AsyncGenerator<ComplianceShift[]> {
+export function forEachShiftBatch(
+  source: ReportSource,
+  processShifts: (shifts: ComplianceShift[]) => Promise<void>,
+): Promise<void> {
   const plansByKey = new Map<string | null, RoutePlan | null>([[null, null]]);
-  for await (const shifts of fetchInBatches(source.transaction, selectShifts(source))) {
-    const newKeys = new Set(shifts.map((shift) => shift.planKey).filter((key) => !plansByKey.has(key)));
+  return forEachBatch(source.transaction, selectShifts(source), async (records) => {
+    const newKeys = new Set(records.map((record) => record.planKey).filter((key) => !plansByKey.has(key)));
     if (newKeys.size > 0) {
       for (const { planKey, plan } of await listRoutePlans(source, [...newKeys])) plansByKey.set(planKey, plan);
     }
-    yield shifts.map((shift) => Object.assign(shift, { routePlan: plansByKey.get(shift.planKey) ?? null }));
-  }
+    const shifts = records.map((record) => {
+      const shift = Object.assign(record, { routePlan: plansByKey.get(record.planKey) ?? null });
+      return Object.assign(shift, { statesByRound: getCheckpointStates(shift, source.header.generatedAt) });
+    });
+    await processShifts(shifts);
+  });
 }

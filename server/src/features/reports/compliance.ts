@@ -1,5 +1,5 @@
 import { MAX_EXPLAINED_SHIFT_COUNT } from '@patrol/domain/limits';
-import { getShiftSummary } from '@patrol/domain/rules/progress';
+import { summariseStates } from '@patrol/domain/rules/progress';
 import { addSummaries, EMPTY_SUMMARY, isCountedForCompliance, isTargetMet } from '@patrol/domain/rules/report-totals';
 import type { ComplianceReport, ReportRow } from '@patrol/domain/schemas/reports';
 import type { ShiftSummary } from '@patrol/domain/schemas/shifts';
@@ -10,7 +10,7 @@ import {
   explainExceptions,
   listMostMissed,
 } from './compliance-details.ts';
-import { type ComplianceShift, fetchComplianceShifts } from './compliance-shifts.ts';
+import { type ComplianceShift, forEachShiftBatch } from './compliance-shifts.ts';
 import { countCancelledShifts, getRowFields, type ReportSource } from './queries.ts';
 import type { RowCollector } from './row-collector.ts';
 
@@ -24,7 +24,7 @@ function createRow(source: ReportSource, shift: ComplianceShift): ComplianceRow 
     status: shift.status,
     isCounted: isCountedForCompliance(shift),
     routeName: shift.routeName,
-    ...getShiftSummary(shift, source.header.generatedAt),
+    ...summariseStates(shift.statesByRound, shift.flaggedCount),
   };
 }
 
@@ -61,7 +61,7 @@ export async function computeComplianceReport(
     if (row.isCounted) {
       countedShiftCount += 1;
       summariesBySiteId.set(row.siteId, addSummaries(summariesBySiteId.get(row.siteId) ?? EMPTY_SUMMARY, row));
-      addToCheckpointTotals(source, totalsByCheckpointId, shift);
+      addToCheckpointTotals(totalsByCheckpointId, shift);
     }
     if (row.missedCount + row.lateCount + row.flaggedCount > 0) {
       exceptionCount += 1;
@@ -70,7 +70,7 @@ export async function computeComplianceReport(
     return row;
   }
 
-  for await (const shifts of fetchComplianceShifts(source)) await collector.addRows(shifts.map(addShift));
+  await forEachShiftBatch(source, (shifts) => collector.addRows(shifts.map(addShift)));
   return {
     type: 'compliance',
     ...source.header,

@@ -2,7 +2,7 @@ import { describeEventCategory } from '@patrol/domain/locales/describe';
 import { formatCoordinates, NO_VALUE } from '@patrol/domain/locales/format';
 import { createTable } from '@patrol/domain/report-views/columns';
 import { describeMinutes } from '@patrol/domain/report-views/describe';
-import { describeEventTitle } from '@patrol/domain/report-views/events';
+import { describeEventTitle } from '@patrol/domain/report-views/incidents';
 import type { Fact, Localiser, ReportTable } from '@patrol/domain/report-views/view';
 import { hasCoordinates } from '@patrol/domain/rules/distance';
 import { getElapsedMinutes } from '@patrol/domain/rules/report-totals';

@@ -1,7 +1,8 @@
 import { getAverage, getElapsedMinutes } from '@patrol/domain/rules/report-totals';
 import { REPORTED_EVENT_TYPES } from '@patrol/domain/schemas/events';
 import type { IncidentReport, ReportRow } from '@patrol/domain/schemas/reports';
-import { fetchInBatches, formatInstant, getRowFields, type ReportSource, selectReportEvents } from './queries.ts';
+import { forEachBatch } from './cursor.ts';
+import { formatInstant, getRowFields, type ReportSource, selectReportEvents } from './queries.ts';
 import type { RowCollector } from './row-collector.ts';
 
 export async function computeIncidentReport(
@@ -18,7 +19,7 @@ export async function computeIncidentReport(
   let unclosedCount = 0;
   const minutesToAcknowledge: (number | null)[] = [];
   const minutesToClose: (number | null)[] = [];
-  for await (const events of fetchInBatches(source.transaction, query)) {
+  await forEachBatch(source.transaction, query, async (events) => {
     const rows = events.map((event) => ({
       ...getRowFields(source, event, event.createdAt),
       number: event.number,
@@ -37,7 +38,7 @@ export async function computeIncidentReport(
     minutesToAcknowledge.push(...rows.map((row) => row.minutesToAcknowledge));
     minutesToClose.push(...rows.map((row) => row.minutesToClose));
     await collector.addRows(rows);
-  }
+  });
   const totals = {
     eventCount: collector.fields.rowCount,
     urgentCount,

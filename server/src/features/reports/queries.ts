@@ -27,21 +27,6 @@ interface SiteRecord {
   guardName: string | null;
 }
 
-/** Other requests wait for at most one batch, which takes about 20 ms. */
-export const ROWS_PER_BATCH = 1000;
-
-/** Reads `query` through a cursor, so that one batch is in memory at a time. No batch is empty. */
-export async function* fetchInBatches<Row>(transaction: Database, query: Expression<Row>): AsyncGenerator<Row[]> {
-  // By default PostgreSQL plans a cursor on the assumption that a tenth of it will be read.
-  await sql`set local cursor_tuple_fraction = 1`.execute(transaction);
-  await sql`declare report_rows no scroll cursor for ${query}`.execute(transaction);
-  while (true) {
-    const { rows } = await sql<Row>`fetch ${sql.lit(ROWS_PER_BATCH)} from report_rows`.execute(transaction);
-    if (rows.length === 0) return;
-    yield rows;
-  }
-}
-
 /** PostgreSQL formats the timestamps of a year several times faster than the driver's parser does. */
 export function formatInstant<Value extends Instant | null>(column: Expression<Value>) {
   return sql<Value>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -1,4 +1,4 @@
-import { describeEventTitle } from '@patrol/domain/report-views/events';
+import { describeEventTitle } from '@patrol/domain/report-views/incidents';
 import { toLocalDateTime } from '@patrol/domain/rules/site-time';
 import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';

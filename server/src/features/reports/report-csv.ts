@@ -9,6 +9,7 @@ const SITE_COLUMNS: CsvColumns<ReportRow> = {
 };
 
 const GUARD_COLUMNS: CsvColumns<ReportRow> = { 'common.guard': (row, t) => row.guardName ?? t('reports.unassigned') };
+const REPORTER_COLUMNS: CsvColumns<ReportRow> = { 'reports.reportedBy': (row) => row.guardName ?? null };
 
 const PLANNED_COLUMNS: CsvColumns<ReportRow<'compliance' | 'attendance'>> = {
   'reports.csv.plannedStart': (row) => formatTimeCell(row.plannedStart, row.timezone),
@@ -25,7 +26,7 @@ const COLUMNS_BY_TYPE: { [Type in ReportType]: CsvColumns<ReportRow<Type>> } = {
     'reports.onTime': (row) => row.onTimeCount,
     'reports.late': (row) => row.lateCount,
     'reports.missed': (row) => row.missedCount,
-    'reports.flaggedScans': (row) => row.flaggedCount,
+    'reports.csv.flaggedScans': (row) => row.flaggedCount,
     'reports.csv.progressPercent': (row) => row.progressPercent,
     'reports.csv.compliancePercent': (row) => row.compliancePercent,
   },
@@ -38,7 +39,7 @@ const COLUMNS_BY_TYPE: { [Type in ReportType]: CsvColumns<ReportRow<Type>> } = {
     'reports.delayMinutes': (row) => row.delayMinutes,
     'reports.hoursWorked': (row) => row.workedHours,
     'reports.csv.hoursUnconfirmed': (row, t) => formatBooleanCell(t, row.flags.includes('auto_ended')),
-    'reports.flaggedScans': (row) => row.flaggedCount,
+    'reports.csv.flaggedScans': (row) => row.flaggedCount,
     'reports.explanation': (row, t) => row.flags.map((flag) => t(`patrol.shiftFlag.${flag}`)).join('. '),
     'common.reason': (row) => row.lateStartReason,
   },
@@ -47,7 +48,7 @@ const COLUMNS_BY_TYPE: { [Type in ReportType]: CsvColumns<ReportRow<Type>> } = {
     'reports.reported': (row) => formatTimeCell(row.createdAt, row.timezone),
     'reports.csv.type': (row, t) => t(`common.eventType.${row.type}`),
     'reports.category': (row, t) => describeEventCategory(t, row.category),
-    'reports.severity': (row) => row.severity,
+    'reports.severity': (row, t) => t(`common.severity.${row.severity}`),
     'common.status': (row, t) => t(`common.eventStatus.${row.status}`),
     'reports.csv.minutesToAcknowledge': (row) => row.minutesToAcknowledge,
     'reports.csv.minutesToClose': (row) => row.minutesToClose,
@@ -68,5 +69,6 @@ export function getCsvColumns<Type extends ReportType>(
   type: Type,
   includeGuardNames: boolean,
 ): CsvColumns<ReportRow<Type>> {
-  return { ...SITE_COLUMNS, ...(includeGuardNames ? GUARD_COLUMNS : {}), ...COLUMNS_BY_TYPE[type] };
+  const nameColumns = type === 'incidents' || type === 'visitors' ? REPORTER_COLUMNS : GUARD_COLUMNS;
+  return { ...SITE_COLUMNS, ...(includeGuardNames ? nameColumns : {}), ...COLUMNS_BY_TYPE[type] };
 }

@@ -1,17 +1,15 @@
 import { NO_VALUE } from '@patrol/domain/locales/format';
 import { describeActualTimes, describeAttendance } from '@patrol/domain/report-views/attendance';
-import { createExplanationColumn, createTable } from '@patrol/domain/report-views/columns';
+import { createExplanationColumn, createTable, createTimeColumn } from '@patrol/domain/report-views/columns';
 import { createSummaryMetrics } from '@patrol/domain/report-views/compliance';
 import { describeFlaggedPass } from '@patrol/domain/report-views/describe';
 import {
-  createCheckOutColumn,
   createEventColumn,
   createEventStatusColumn,
   createSeverityColumn,
-  createTimeColumn,
-  createVisitorColumn,
-} from '@patrol/domain/report-views/events';
+} from '@patrol/domain/report-views/incidents';
 import type { Fact, Localiser, ReportTable } from '@patrol/domain/report-views/view';
+import { createCheckOutColumn, createVisitorColumn } from '@patrol/domain/report-views/visitors';
 import { getCheckpointStates, getShiftRounds } from '@patrol/domain/rules/progress';
 import { getShiftAttendance } from '@patrol/domain/rules/report-totals';
 import type { FieldEvent } from '@patrol/domain/schemas/events';
@@ -95,11 +93,10 @@ function createRoundTable({ t, formatTime }: Localiser, input: ShiftDocumentInpu
   });
 }
 
-export function createShiftDocument(localiser: Localiser, input: ShiftDocumentInput): TDocumentDefinitions {
-  const { t, formatDate, formatTime } = localiser;
-  const { shift, passes, events, photos } = input;
+function createFlagTable(localiser: Localiser, { shift, passes }: ShiftDocumentInput): ReportTable {
+  const { t, formatTime } = localiser;
   const flaggedPasses = passes.filter((pass) => pass.flags.length > 0);
-  const flagTable = createTable(flaggedPasses, {
+  return createTable(flaggedPasses, {
     title: t('reports.flaggedScans'),
     columns: [
       {
@@ -111,8 +108,12 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
       createExplanationColumn(localiser, (pass) => describeFlaggedPass(localiser, pass)),
     ],
   });
+}
+
+function createIncidentTable(localiser: Localiser, events: FieldEvent[]): ReportTable {
+  const { t } = localiser;
   const incidents = events.filter((event) => event.type !== 'visit');
-  const eventTable = createTable(incidents, {
+  return createTable(incidents, {
     title: t('reports.events'),
     columns: [
       createEventColumn(localiser),
@@ -122,8 +123,12 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
     ],
     getDescription: (event) => event.text,
   });
+}
+
+function createVisitTable(localiser: Localiser, events: FieldEvent[]): ReportTable {
+  const { t } = localiser;
   const visits = events.filter((event) => event.type === 'visit');
-  const visitTable = createTable(visits, {
+  return createTable(visits, {
     title: t('reports.visits'),
     columns: [
       createVisitorColumn(localiser),
@@ -131,6 +136,11 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
       createCheckOutColumn(localiser),
     ],
   });
+}
+
+export function createShiftDocument(localiser: Localiser, input: ShiftDocumentInput): TDocumentDefinitions {
+  const { t, formatDate } = localiser;
+  const { shift, events, photos } = input;
   return createDocument(localiser, {
     organisationName: input.organisationName,
     generatedAt: input.generatedAt,
@@ -145,9 +155,9 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
         describeAttendance(localiser, { ...shift, ...getShiftAttendance(shift) }).join('\n'),
       ),
       drawParagraph(t('reports.pdf.handoverNote'), shift.handoverNote),
-      drawTable(localiser, eventTable),
-      drawTable(localiser, visitTable),
-      drawTable(localiser, flagTable),
+      drawTable(localiser, createIncidentTable(localiser, events)),
+      drawTable(localiser, createVisitTable(localiser, events)),
+      drawTable(localiser, createFlagTable(localiser, input)),
       drawTable(localiser, createRoundTable(localiser, input)),
       drawPhotos(localiser, events, photos),
     ],

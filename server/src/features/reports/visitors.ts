@@ -1,6 +1,7 @@
 import { getAverage, getElapsedMinutes } from '@patrol/domain/rules/report-totals';
 import type { ReportRow, VisitorReport } from '@patrol/domain/schemas/reports';
-import { fetchInBatches, formatInstant, getRowFields, type ReportSource, selectReportEvents } from './queries.ts';
+import { forEachBatch } from './cursor.ts';
+import { formatInstant, getRowFields, type ReportSource, selectReportEvents } from './queries.ts';
 import type { RowCollector } from './row-collector.ts';
 
 export async function computeVisitorReport(
@@ -12,7 +13,7 @@ export async function computeVisitorReport(
     .select(({ ref }) => formatInstant(ref('checkedOutAt')).as('checkedOutAt'));
   let activeCount = 0;
   const durationsInMinutes: (number | null)[] = [];
-  for await (const visits of fetchInBatches(source.transaction, query)) {
+  await forEachBatch(source.transaction, query, async (visits) => {
     const rows = visits.map((visit) => ({
       ...getRowFields(source, visit, visit.createdAt),
       number: visit.number,
@@ -25,7 +26,7 @@ export async function computeVisitorReport(
     activeCount += visits.filter((visit) => visit.checkedOutAt === null).length;
     durationsInMinutes.push(...rows.map((row) => row.durationMinutes));
     await collector.addRows(rows);
-  }
+  });
   const totals = {
     visitCount: collector.fields.rowCount,
     activeCount,
