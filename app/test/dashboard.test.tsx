@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildEvent, buildPass, buildSos, buildStart } from '../../server/test/support/operations.ts';
 import { pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
+import { createPhone, launchApp } from './support/phone.tsx';
 import { launchAppAs, launchPortal } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
@@ -112,10 +113,26 @@ test('an urgent event precedes an alert that is not urgent', async () => {
   await backend.server.runScheduledJobs();
 
   await launchAppAs(backend, supervisor, '/dashboard');
-  await screen.findByText('Alerts · 1');
+  await screen.findByText('Shift not started · Harbour depot');
   await screen.findByText('Gate left open');
 
-  expect(screen.getAllByText(/^(Alerts · 1|Gate left open)$/)[0]).toHaveTextContent('Gate left open');
+  expect(screen.getAllByText(/^(Shift not started · Harbour depot|Gate left open)$/)[0]).toHaveTextContent(
+    'Gate left open',
+  );
+});
+
+test('an SOS is shown although the open events cannot be loaded', async () => {
+  const { guard, supervisor, shift } = await backend.createAgency(backend.server);
+  await guard.syncOperations(buildSos(shift));
+  const phone = createPhone(backend);
+  phone.network.interceptRequests(({ url, forwardRequest }) =>
+    url.endsWith('/events/open') ? Promise.reject(new Error('connection reset')) : forwardRequest(),
+  );
+
+  await launchApp(phone, { signedInAs: supervisor, url: '/dashboard' });
+
+  expect(await screen.findByText('This could not be loaded')).toBeOnTheScreen();
+  expect(await screen.findByText('SOS · Harbour depot')).toBeOnTheScreen();
 });
 
 test('a count opens its list with the matching filter', async () => {

@@ -117,6 +117,16 @@ test('sharing stores the previewed report for the client', async () => {
   ]);
 });
 
+test('sharing says what is missing if no site has a client', async () => {
+  const { phone, admin, site } = await createScenario();
+  await admin.patch(`/sites/${site.id}`, { clientId: null, version: site.version });
+  await launchApp(phone, { signedInAs: admin, url: REPORT_URL });
+
+  await pressButton('Share with client');
+
+  expect(await screen.findByText('No site has a client yet')).toBeOnTheScreen();
+});
+
 test('a viewer opens a share from the list and cannot revoke it', async () => {
   const { phone, viewer, createShare } = await createScenario();
   await createShare();

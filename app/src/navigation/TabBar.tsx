@@ -4,7 +4,7 @@ import { useTranslate } from '../i18n/use-translate.ts';
 import { CountBadge } from '../ui/CountBadge.tsx';
 import { Icon } from '../ui/Icon.tsx';
 import { Text } from '../ui/Text.tsx';
-import { SPACING, useAppTheme } from '../ui/theme.ts';
+import { SPACING, TARGET_SIZE, useAppTheme } from '../ui/theme.ts';
 import type { NavigationItem } from './items.ts';
 
 export interface MenuProps {
@@ -63,7 +63,16 @@ export function TabBar({ items, activePath, badgeCounts, onSelect }: MenuProps &
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 58, borderTopWidth: 2 },
+  // A tab with a long label takes room from those with short ones.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 58,
+    borderTopWidth: 2,
+  },
   label: { fontSize: 11 },
   badge: { position: 'absolute', top: SPACING.xs, left: '55%' },
 });

@@ -2,17 +2,17 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Column, Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
 
-/** The title of a record above its status chips, `children`, with `action` beside them. */
+/** The title of a record with `action` beside it, above its status chips, `children`. */
 export function DetailHeading({ title, action, children }: PropsWithChildren<{ title: string; action: ReactNode }>) {
   return (
-    <Row align="flex-start">
-      <Column fill gap="sm">
+    <Column gap="xs">
+      <Row justify="space-between">
         <Text variant="title" role="heading" aria-level={2}>
           {title}
         </Text>
-        <Row wrap>{children}</Row>
-      </Column>
-      {action}
-    </Row>
+        {action}
+      </Row>
+      <Row wrap>{children}</Row>
+    </Column>
   );
 }

@@ -12,17 +12,17 @@ export function AlertLocationPanel({ alert }: { alert: AlertDetail }) {
   const locations: RecordedLocation[] = alert.sosSignals.filter(hasCoordinates).map((signal) => ({
     ...signal,
     ...ALERT_TYPE_APPEARANCES.sos,
-    label: t('safety.alerts.sosPosition', { time: formatTime(signal.occurredAt, alert.timezone) }),
+    label: t('safety.alerts.sosLocation', { time: formatTime(signal.occurredAt, alert.timezone) }),
   }));
   const lastLocation = { lat: alert.lastLat, lng: alert.lastLng };
   const isListed = locations.some(({ lat, lng }) => lat === lastLocation.lat && lng === lastLocation.lng);
   if (!isListed && alert.lastPositionAt !== null && hasCoordinates(lastLocation)) {
-    const label = t('safety.alerts.lastPosition', { time: formatTime(alert.lastPositionAt, alert.timezone) });
+    const label = t('safety.alerts.lastLocation', { time: formatTime(alert.lastPositionAt, alert.timezone) });
     locations.push({ ...lastLocation, id: 'last', accuracyM: null, label, icon: 'walk' });
   }
 
   if (locations.length === 0) {
-    return <Banner tone="muted" icon="map-marker-off-outline" message={t('safety.alerts.noPosition')} />;
+    return <Banner tone="muted" icon="map-marker-off-outline" message={t('safety.alerts.noLocation')} />;
   }
   return <LocationPanel locations={locations} />;
 }

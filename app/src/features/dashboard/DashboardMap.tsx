@@ -11,7 +11,7 @@ import { MarkerMap } from '../map/MarkerMap.tsx';
 import type { Marker } from '../map/MarkerPin.tsx';
 import { ATTENTION_APPEARANCES, SITE_APPEARANCES } from './appearances.ts';
 
-const MAP_HEIGHT = 340;
+const MAP_HEIGHT = 380;
 const GUARD_APPEARANCE: StatusAppearance = { icon: 'walk', tone: 'info' };
 
 export function DashboardMap({ dashboard: { sites, liveShifts }, now }: { dashboard: Dashboard; now: Instant }) {

@@ -15,8 +15,8 @@ import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
 import { CountStrip } from './CountStrip.tsx';
 import { DashboardMap } from './DashboardMap.tsx';
 import { DesktopNotificationPrompt } from './DesktopNotificationPrompt.tsx';
-import { HandlingPanels } from './HandlingPanels.tsx';
 import { LiveShiftsPanel } from './LiveShiftsPanel.tsx';
+import { OpenRecords } from './OpenRecords.tsx';
 import { UpcomingShiftsPanel } from './UpcomingShiftsPanel.tsx';
 
 function RejectedOperationsPanel({ count }: { count: number }) {
@@ -66,7 +66,7 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
         {counts}
         <Row gap="lg" align="flex-start">
           <Column fill gap="lg">
-            <HandlingPanels />
+            <OpenRecords />
             {notificationPrompt}
             {pendingWork}
           </Column>
@@ -82,7 +82,7 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
     <>
       {checklist}
       {!hasUrgentRecord && counts}
-      <HandlingPanels />
+      <OpenRecords />
       {hasUrgentRecord && counts}
       {notificationPrompt}
       {liveShifts}

@@ -13,10 +13,13 @@ import { EmptyState } from '../../ui/States.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING, useIsAtLeast } from '../../ui/theme.ts';
+import { useFontScale } from '../../ui/use-has-large-text.ts';
 import { ATTENTION_APPEARANCES } from './appearances.ts';
 
 const MIN_INITIAL_ROW_COUNT = 5;
 const MAX_INITIAL_ROW_COUNT = 12;
+/** With less room for the site's name, the progress wraps onto a line of its own. */
+const MIN_TITLE_WIDTH = 120;
 
 function ProgressReadout({ percent }: { percent: number }) {
   const t = useTranslate();
@@ -37,6 +40,7 @@ function LiveShiftRow({ shift, now }: { shift: LiveShift; now: Instant }) {
   const t = useTranslate();
   const { formatTime } = useFormatter();
   const { round, attentionReason, progressPercent, flaggedCount, lastContactAt } = shift;
+  const minTitleWidth = MIN_TITLE_WIDTH * useFontScale();
   const roundText =
     round === null
       ? t('dashboard.noRoute')
@@ -47,8 +51,8 @@ function LiveShiftRow({ shift, now }: { shift: LiveShift; now: Instant }) {
   return (
     <RowFrame onPress={() => router.push(`/shifts/${shift.id}`)}>
       <Column fill gap="none">
-        <Row align="flex-start">
-          <Row fill wrap style={styles.line}>
+        <Row wrap align="flex-start">
+          <Row wrap style={[styles.line, styles.title, { flexBasis: minTitleWidth }]}>
             <Text variant="strong">{shift.siteName}</Text>
             {attentionReason !== null && (
               <StatusChip
@@ -105,6 +109,7 @@ export function LiveShiftsPanel({ liveShifts, now }: { liveShifts: Dashboard['li
 
 const styles = StyleSheet.create({
   line: { maxWidth: '100%', rowGap: 0, columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   wideBar: { width: 100 },
   narrowBar: { width: 40 },
   percent: { minWidth: 38, textAlign: 'right' },

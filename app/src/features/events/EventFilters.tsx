@@ -21,9 +21,9 @@ export function EventFilters() {
       <SelectFilter name="status" label={t('common.status')} options={statusOptions} />
       <SelectFilter name="type" label={type.label} options={[...type.options, ...visitOptions]} />
       <SelectFilter name="category" {...category} />
-      <SelectFilter name="severity" label={severity.label} options={severityOptions} />
       <DateFilter name="from" label={t('events.list.from')} />
       <DateFilter name="to" label={t('events.list.to')} />
+      <SelectFilter name="severity" label={severity.label} options={severityOptions} />
     </>
   );
 }

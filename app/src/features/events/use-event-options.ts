@@ -22,7 +22,8 @@ export function useEventOptions() {
       options: SEVERITIES.map((value) => ({
         value,
         label: t(`common.severity.${value}`),
-        tone: SEVERITY_APPEARANCES[value].tone,
+        // A selected chip in the muted tone would look disabled.
+        tone: value === 1 ? undefined : SEVERITY_APPEARANCES[value].tone,
       })),
     },
   };

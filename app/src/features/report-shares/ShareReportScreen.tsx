@@ -1,11 +1,10 @@
 import { describePeriod } from '@patrol/domain/report-views/describe';
 import { getReportFileName } from '@patrol/domain/report-views/report';
-import { ReportSchema } from '@patrol/domain/schemas/reports';
 import { type Site, SiteSchema } from '@patrol/domain/schemas/sites';
 import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
+import { useAllItems } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
@@ -13,13 +12,15 @@ import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { MultiSelectInput, SelectInput } from '../../ui/inputs/SelectInput.tsx';
-import { Row } from '../../ui/Layout.tsx';
+import { Column, Row } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody, useScreenTitle } from '../../ui/Screen.tsx';
 import { EmptyState, QueryView } from '../../ui/States.tsx';
+import { useIsAtLeast } from '../../ui/theme.ts';
 import { useProfile } from '../auth/use-session.ts';
 import { ReportContent } from '../reports/ReportContent.tsx';
 import { ReportHeading } from '../reports/ReportHeading.tsx';
+import { useReportQuery } from '../reports/use-report-query.ts';
 import { ReportFacts } from './ReportFacts.tsx';
 import { useShareForm } from './use-share-form.ts';
 
@@ -27,11 +28,12 @@ function ShareForm({ sites }: { sites: Site[] }) {
   const localiser = useLocaliser();
   const { t } = localiser;
   const { languages } = useProfile().organisation;
+  const isDesktop = useIsAtLeast('desktop');
   const form = useShareForm(sites);
   const { type, clientId, siteIds, from, to, includeGuardNames, language } = form.values;
   const path = `/reports/${type}`;
   const query = { from, to, includeGuardNames, siteId: siteIds.join(',') };
-  const previewQuery = useApiQuery(siteIds.length > 0 ? path : null, ReportSchema, { ...query, truncate: true });
+  const previewQuery = useReportQuery(path, query, { isEnabled: siteIds.length > 0 });
   const getClientSites = (id: string | null) => sites.filter((site) => site.clientId === id);
 
   function selectClient(id: string | null) {
@@ -42,6 +44,7 @@ function ShareForm({ sites }: { sites: Site[] }) {
     );
   }
 
+  const PickerLayout = isDesktop ? Row : Column;
   const footer = (
     <>
       <SubmitErrorBanner form={form} />
@@ -61,28 +64,28 @@ function ShareForm({ sites }: { sites: Site[] }) {
   return (
     <ScreenBody isFullWidth footer={footer}>
       <Panel>
-        <Row wrap align="flex-start">
+        <PickerLayout gap="md" align="stretch">
           <RecordInput
-            isInline
+            isInline={isDesktop}
             label={t('common.client')}
             path="/clients"
             {...form.bindField('clientId')}
             onChange={selectClient}
           />
           <MultiSelectInput
-            isInline
+            isInline={isDesktop}
             label={t('reports.sites')}
             options={getClientSites(clientId).map((site) => ({ value: site.id, label: site.name }))}
             isDisabled={!clientId}
             {...form.bindField('siteIds')}
           />
           <SelectInput
-            isInline
+            isInline={isDesktop}
             label={t('shares.fileLanguage')}
             options={languages.map(toLanguageOption)}
             {...form.bindField('language')}
           />
-        </Row>
+        </PickerLayout>
         <CheckboxInput
           label={t('shares.includeGuardNames')}
           hint={t('shares.includeGuardNamesHint')}
@@ -122,5 +125,15 @@ function ShareForm({ sites }: { sites: Site[] }) {
 export function ShareReportScreen() {
   const t = useTranslate();
   useScreenTitle(t('shares.shareWithClient'));
-  return <QueryView query={useAllItems('/sites', SiteSchema)}>{(sites) => <ShareForm sites={sites} />}</QueryView>;
+  return (
+    <QueryView query={useAllItems('/sites', SiteSchema)}>
+      {(sites) =>
+        sites.some(({ clientId }) => clientId !== null) ? (
+          <ShareForm sites={sites} />
+        ) : (
+          <EmptyState icon="briefcase-outline" title={t('shares.noClient')} hint={t('shares.noClientHint')} />
+        )
+      }
+    </QueryView>
+  );
 }

@@ -16,6 +16,19 @@ export function ReportContent({ report, canOpenRecords = false }: { report: Repo
   const { metrics, notes, chart, tables } = useMemo(() => createReportView(localiser, report), [localiser, report]);
   // Another report starts on the first page of each table, but a refetch of the same one does not.
   const reportKey = [report.type, report.from, report.to, ...report.sites.map((site) => site.id)].join();
+  const notesText = <Text variant="caption">{notes.join(' ')}</Text>;
+  if (report.rows.length === 0) {
+    return (
+      <>
+        <EmptyState
+          icon="chart-bar"
+          title={t('reports.noRows')}
+          hint={canOpenRecords ? t('reports.noRowsHint') : undefined}
+        />
+        {notesText}
+      </>
+    );
+  }
   return (
     <>
       <Row wrap align="stretch">
@@ -23,16 +36,8 @@ export function ReportContent({ report, canOpenRecords = false }: { report: Repo
           <MetricTile key={metric.label} {...metric} />
         ))}
       </Row>
-      <Text variant="caption">{notes.join(' ')}</Text>
-      {report.rows.length === 0 ? (
-        <EmptyState
-          icon="chart-bar"
-          title={t('reports.noRows')}
-          hint={canOpenRecords ? t('reports.noRowsHint') : undefined}
-        />
-      ) : (
-        <ReportChart chart={chart} />
-      )}
+      {notesText}
+      <ReportChart chart={chart} />
       {tables
         .filter((table) => table.rows.length > 0)
         .map((table) => (

@@ -83,11 +83,11 @@ export function CardCells({ columns: [titleColumn, ...columns], row }: RowProps)
     getColumns(kind).map((column) => <Cell key={column.label} column={column} row={row} />);
   return (
     <Column gap="sm">
-      <Row align="flex-start">
-        <Column fill gap="none">
+      <Row wrap align="flex-start" justify="space-between">
+        <Column gap="none" style={styles.headingCell}>
           {titleColumn && <Cell column={titleColumn} row={row} isTitle />}
         </Column>
-        <Column gap="none" align="flex-end" style={styles.status}>
+        <Column gap="none" style={styles.headingCell}>
           {renderCells('status')}
         </Column>
       </Row>
@@ -99,7 +99,7 @@ export function CardCells({ columns: [titleColumn, ...columns], row }: RowProps)
 }
 
 const styles = StyleSheet.create({
-  status: { maxWidth: '55%' },
+  headingCell: { maxWidth: '100%' },
   fields: { columnGap: 0 },
   numberField: { minWidth: '25%', paddingRight: SPACING.md },
   textField: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.md },

@@ -2,13 +2,13 @@ import type { ReportTable } from '@patrol/domain/report-views/view';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTranslate } from '../../i18n/use-translate.ts';
-import { IconButton } from '../../ui/Button.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useFontScale } from '../../ui/use-has-large-text.ts';
 import { useMeasuredWidth } from '../../ui/use-measured-width.ts';
+import { Pager } from './Pager.tsx';
 import { CardCells, getColumnStyle, TableCells } from './ReportRow.tsx';
 
 /** The width that one unit of a column's `flex` needs. */
@@ -16,47 +16,11 @@ const MIN_WIDTH_PER_FLEX = 62;
 const TABLE_PAGE_SIZE = 15;
 const CARD_PAGE_SIZE = 5;
 
-interface PagerProps {
-  offset: number;
-  pageSize: number;
-  rowCount: number;
-  onChange(offset: number): void;
-}
-
-function Pager({ offset, pageSize, rowCount, onChange }: PagerProps) {
-  const t = useTranslate();
-  const endOffset = Math.min(offset + pageSize, rowCount);
-  return (
-    <Row gap="none">
-      <Text variant="caption" aria-live="polite">
-        {t('reports.rowRange', { first: offset + 1, last: endOffset, total: rowCount })}
-      </Text>
-      <IconButton
-        icon="chevron-left"
-        label={t('reports.previousPage')}
-        isDisabled={offset === 0}
-        onPress={() => onChange(offset - pageSize)}
-      />
-      <IconButton
-        icon="chevron-right"
-        label={t('reports.nextPage')}
-        isDisabled={endOffset === rowCount}
-        onPress={() => onChange(endOffset)}
-      />
-      <IconButton
-        icon="page-last"
-        label={t('reports.lastPage')}
-        isDisabled={endOffset === rowCount}
-        onPress={() => onChange(rowCount - 1)}
-      />
-    </Row>
-  );
-}
-
 /** One page of rows at a time: a table where its columns fit, and cards otherwise. */
 export function ReportTablePanel({ table, canOpenRecords }: { table: ReportTable; canOpenRecords: boolean }) {
   const { title, columns, rows, collection, note } = table;
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { measuredWidth, onLayout } = useMeasuredWidth();
   const width = measuredWidth ?? windowWidth;
   const [rowIndex, setRowIndex] = useState(0);

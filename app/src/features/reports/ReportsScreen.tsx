@@ -1,11 +1,9 @@
 import { describePeriod } from '@patrol/domain/report-views/describe';
 import { getReportFileName } from '@patrol/domain/report-views/report';
 import { findPeriodError } from '@patrol/domain/rules/report-periods';
-import { ReportSchema } from '@patrol/domain/schemas/reports';
 import { router } from 'expo-router';
 import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { useApiQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -14,6 +12,7 @@ import { ReportContent } from './ReportContent.tsx';
 import { ReportFilters } from './ReportFilters.tsx';
 import { ReportHeading } from './ReportHeading.tsx';
 import { useReportFilters } from './use-report-filters.ts';
+import { useReportQuery } from './use-report-query.ts';
 
 function SelectedReport() {
   const localiser = useLocaliser();
@@ -22,7 +21,7 @@ function SelectedReport() {
   const path = `/reports/${type}`;
   const query = { ...period, siteId };
   const fileName = getReportFileName(localiser, { type, ...period });
-  const reportQuery = useApiQuery(path, ReportSchema, { ...query, truncate: true });
+  const reportQuery = useReportQuery(path, query);
   return (
     <>
       <ReportHeading type={type} subtitle={describePeriod(localiser, period)}>

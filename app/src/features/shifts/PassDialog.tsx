@@ -15,7 +15,7 @@ function PassFields({ pass, timezone }: { pass: Pass; timezone: string }) {
   return (
     <Column gap="sm">
       {roundIndex !== null && state !== null && (
-        <Row>
+        <Row wrap>
           <Text variant="strong">{t('shifts.round', { number: roundIndex + 1 })}</Text>
           <CheckpointStateChip state={state} />
         </Row>

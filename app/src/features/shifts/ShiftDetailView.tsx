@@ -12,8 +12,7 @@ import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
-import { AlertsPanel } from '../alerts/AlertsPanel.tsx';
-import { OpenEventsPanel } from '../events/OpenEventsPanel.tsx';
+import { HandlingPanels } from '../dashboard/HandlingPanels.tsx';
 import { RejectedOperationFields } from './RejectedOperationFields.tsx';
 import { ShiftHeader } from './ShiftHeader.tsx';
 import { ShiftMetrics } from './ShiftMetrics.tsx';
@@ -81,8 +80,7 @@ export function ShiftDetailView({ id }: { id: string }) {
         {({ shift, activity, passes, rejectedOperations, alerts, urgentEvents }) => (
           <>
             <ShiftHeader shift={shift}>
-              <AlertsPanel alerts={alerts} />
-              {urgentEvents.length > 0 && <OpenEventsPanel items={urgentEvents} totalCount={urgentEvents.length} />}
+              <HandlingPanels alerts={alerts} events={urgentEvents} />
             </ShiftHeader>
             <ShiftMetrics shift={shift} />
             <ShiftPasses shift={shift} checkpoints={activity.checkpoints} passes={passes} />

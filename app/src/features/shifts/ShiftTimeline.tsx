@@ -10,18 +10,22 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { buildTimelineEntries, type TimelineEntry } from './timeline-entries.ts';
 
 const INITIAL_ROW_COUNT = 50;
 const PREVIEW_LINE_COUNT = 3;
 
 function TimelineRow({ entry: { icon, tone, title, detail, path }, time }: { entry: TimelineEntry; time: string }) {
+  const isStacked = useHasLargeText();
+  const timeText = <Text variant="readout">{time}</Text>;
   return (
     <RowFrame onPress={path ? () => router.push(path) : undefined}>
       <Row fill align="flex-start">
-        <Text variant="readout">{time}</Text>
+        {!isStacked && timeText}
         <Icon name={icon} color={tone} />
         <Column fill gap="none">
+          {isStacked && timeText}
           <Text variant="strong">{title}</Text>
           {detail ? (
             <Text variant="caption" numberOfLines={path ? PREVIEW_LINE_COUNT : undefined}>

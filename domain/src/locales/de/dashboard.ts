@@ -21,6 +21,9 @@ export const dashboard: typeof english = {
     staffed: 'Bewacht',
     idle: 'Zurzeit keine Schicht',
   },
+  overdueAlerts: 'Überfällig',
+  openEvents: 'Offene Vorfälle',
+  nothingOpen: 'Keine offenen Warnungen, Alarme oder Vorfälle',
   liveShifts: 'Laufende Schichten',
   noLiveShifts: 'Niemand ist im Dienst',
   noLiveShiftsHint: 'Eine Schicht erscheint hier, sobald die Wachperson sie beginnt.',
@@ -34,8 +37,6 @@ export const dashboard: typeof english = {
   unassignedShifts: 'Unbesetzt, nächste 48 Std.',
   startsIn: 'In {{duration}}',
   overdueBy: '{{duration}} überfällig',
-  showMore: '{{count, number}} weitere anzeigen',
-  openAll: 'Alle {{count, number}} öffnen',
   mapTitle: 'Objekte und letzte Standorte',
   mapCapped: 'Die Karte zeigt zuerst Objekte und Wachpersonen mit Handlungsbedarf und lässt einige andere aus.',
   urgent: {

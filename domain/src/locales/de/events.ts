@@ -8,7 +8,6 @@ export const events: typeof english = {
   text: 'Was ist passiert?',
   time: 'Zeit',
   number: 'Nr. {{number}}',
-  showAll: 'Alle {{count}} anzeigen',
   pushTitle: '{{type}} S{{severity}}',
   report: {
     action: 'Vorfall melden',
@@ -51,10 +50,6 @@ export const events: typeof english = {
     unclosed: 'Nicht abgeschlossen',
     empty: 'Noch keine Ereignisse',
     emptyHint: 'Vorfälle, Alarme und Besuche erscheinen hier, sobald Wachpersonen sie melden.',
-  },
-  open: {
-    title: 'Offene Vorfälle und Alarme',
-    empty: 'Keine offenen Vorfälle oder Alarme',
   },
   phonedIn: {
     action: 'Ereignis erfassen',

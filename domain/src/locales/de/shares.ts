@@ -10,6 +10,9 @@ export const shares: typeof english = {
   previewPdf: 'PDF-Vorschau',
   previewHint: 'So sieht der Kunde den Bericht. Einträge, die nach dem Teilen eintreffen, ändern ihn nicht.',
   chooseClient: 'Wählen Sie einen Kunden und mindestens eines seiner Objekte, um die Vorschau zu sehen.',
+  noClient: 'Noch kein Objekt hat einen Kunden',
+  noClientHint:
+    'Ein Bericht wird mit dem Kunden eines Objekts geteilt. Die Administration kann ihn unter „Objekte“ festlegen.',
   shareNow: 'Jetzt teilen',
   shared_one: 'Geteilt. {{count}} Person erhält eine E-Mail.',
   shared_other: 'Geteilt. {{count}} Personen erhalten eine E-Mail.',

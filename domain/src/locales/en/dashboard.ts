@@ -19,6 +19,9 @@ export const dashboard = {
     staffed: 'Guarded',
     idle: 'No shift now',
   },
+  overdueAlerts: 'Overdue',
+  openEvents: 'Open incidents',
+  nothingOpen: 'No open alerts, alarms or incidents',
   liveShifts: 'Live shifts',
   noLiveShifts: 'Nobody is on duty',
   noLiveShiftsHint: 'A shift appears here as soon as its guard starts it.',
@@ -32,8 +35,6 @@ export const dashboard = {
   unassignedShifts: 'Unassigned, next 48 h',
   startsIn: 'In {{duration}}',
   overdueBy: '{{duration}} late',
-  showMore: 'Show {{count, number}} more',
-  openAll: 'Open all {{count, number}}',
   mapTitle: 'Sites and last locations',
   mapCapped: 'The map shows the sites and guards that need attention first, and leaves some others out.',
   urgent: {

@@ -6,7 +6,6 @@ export const events = {
   text: 'What happened?',
   time: 'Time',
   number: 'No. {{number}}',
-  showAll: 'Show all {{count}}',
   pushTitle: '{{type}} S{{severity}}',
   report: {
     action: 'Report incident',
@@ -49,10 +48,6 @@ export const events = {
     unclosed: 'Not closed',
     empty: 'No events yet',
     emptyHint: 'Incidents, alarms and visits appear here as guards report them.',
-  },
-  open: {
-    title: 'Open incidents and alarms',
-    empty: 'No open incidents or alarms',
   },
   phonedIn: {
     action: 'Record event',

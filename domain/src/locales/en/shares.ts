@@ -8,6 +8,8 @@ export const shares = {
   previewPdf: 'Preview PDF',
   previewHint: 'This is what the client will see. Records that arrive after you share it do not change it.',
   chooseClient: 'Choose a client and at least one of its sites to see the preview.',
+  noClient: 'No site has a client yet',
+  noClientHint: 'A report is shared with a site’s client. An administrator can set one under Sites.',
   shareNow: 'Share now',
   shared_one: 'Shared. {{count}} viewer gets an email.',
   shared_other: 'Shared. {{count}} viewers get an email.',
