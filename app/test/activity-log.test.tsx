@@ -47,6 +47,16 @@ test('a date range before the first entry matches nothing', async () => {
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
 });
 
+test('one date is cleared without the other', async () => {
+  await openActivityLog('?from=2020-01-01&to=2020-01-31');
+  await pressButton('Filters and actions');
+
+  await pressButton('Clear “To”');
+
+  await screen.findByText('Ada Admin changed the site Harbour depot');
+  expect(screen.getByRole('button', { name: /^From: .*2020/ })).toBeOnTheScreen();
+});
+
 test('the exported file is named after the list', async () => {
   const phone = await openActivityLog();
   await pressButton('Filters and actions');

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressText, scanQrCode, tapNfcTag } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
+import { saveForm } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -20,8 +21,7 @@ async function openNorthGate(location) {
   await pressText('North gate');
   await screen.findByRole('button', { name: 'Site: Harbour depot' });
   async function saveCheckpoint() {
-    await pressButton('Save');
-    await screen.findByText('Saved');
+    await saveForm();
     return admin.get(`/checkpoints/${checkpoints[0].id}`);
   }
   return { checkpoints, phone, saveCheckpoint };

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildEvent, buildStart } from '../../server/test/support/operations.ts';
 import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { createPhone, launchApp } from './support/phone.tsx';
+import { launchApp } from './support/phone.tsx';
+import { launchAppAs } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 const NOTICE_TITLE = 'What this app records';
@@ -16,8 +17,7 @@ async function openDataProtection() {
   const listStoredRows = (table) =>
     backend.server.context.database.selectFrom(table).selectAll().where('orgId', '=', admin.user.orgId).execute();
   backend.server.clock.resetTime();
-  const phone = createPhone(backend);
-  await launchApp(phone, { url: '/privacy', signedInAs: admin });
+  const phone = await launchAppAs(backend, admin, '/privacy');
   return { phone, listStoredRows };
 }
 

@@ -44,13 +44,13 @@ test('a contact is added to a site', async () => {
   expect((await admin.get(`/sites/${site.id}`)).contacts).toEqual([{ name: 'Caretaker', phone: '030 123456' }]);
 });
 
-test('a site’s labels are saved as a PDF', async () => {
+test('a site’s labels are saved as a PDF that is named after it', async () => {
   const { phone } = await launchPortal(backend, 'admin', '/sites');
 
   await pressText('Harbour depot');
   await pressButton('Print labels');
 
-  await waitFor(() => expect(phone.files.savedFiles).toMatchObject([{ mimeType: 'application/pdf' }]));
+  await waitFor(() => expect(phone.files.savedFiles).toMatchObject([{ name: 'Labels Harbour depot.pdf' }]));
 });
 
 test('a supervisor reads a site without a way to edit it', async () => {

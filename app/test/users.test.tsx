@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { PASSWORD } from '../../server/test/support/api-client.ts';
 import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
-import { launchPortal } from './support/portal-actions.ts';
+import { launchAppAs, launchPortal, saveForm } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -53,6 +54,50 @@ test('a link out of an edited user form asks before it discards the edit', async
   await fillField('Name', 'Samuel Supervisor');
 
   await pressText('Show activity');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a stale edit of a user can be repeated after reloading', async () => {
+  const { admin, supervisor } = await launchPortal(backend, 'admin', '/users');
+  const path = `/users/${supervisor.user.id}`;
+  await pressText('Sam Supervisor');
+  await fillField('Name', 'Samuel Supervisor');
+  await admin.patch(path, { version: 1, phone: '030 123456' });
+
+  await pressButton('Save');
+  await pressButton('Reload');
+  await screen.findByDisplayValue('030 123456');
+  await saveForm();
+
+  expect(await admin.get(path)).toMatchObject({ name: 'Samuel Supervisor', phone: '030 123456' });
+});
+
+/** Starts to invite a client viewer in a new organisation, and adds the missing client on the way. */
+async function addClientFromInvitation() {
+  await launchAppAs(backend, await backend.createAdmin(backend.server), '/users');
+  await pressButton('Invite');
+  await pressButton('Client viewer', 'radio');
+  await pressText('Add first client');
+  await pressButton('Discard');
+  await screen.findByLabelText('Contact details');
+  await fillField('Name', 'Hanse Logistics');
+  await saveForm();
+  await screen.findByRole('button', { name: 'Send invitation' });
+}
+
+test('the first client can be added while inviting a client viewer', async () => {
+  await addClientFromInvitation();
+
+  await pressButton('Client: Choose…');
+
+  expect(await screen.findByRole('radio', { name: 'Hanse Logistics' })).toBeOnTheScreen();
+});
+
+test('a form that was covered by another one still asks before it discards an edit', async () => {
+  await addClientFromInvitation();
+
+  router.back();
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

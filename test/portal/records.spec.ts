@@ -79,15 +79,15 @@ test('acceptance 1: a new admin sets up a site, 3 checkpoints, a route and a gua
   expect(items.map(({ entity }) => entity).sort()).toEqual(expectedEntities);
 });
 
-test('a click on the map sets a checkpoint’s coordinates', async ({ page, server }) => {
+test('a click on the map sets a checkpoint’s coordinates, to at most 6 decimals', async ({ page, server }) => {
   const { admin, site } = await createAgency(server);
   await signIn(page, admin, `/checkpoints/new?siteId=${site.id}`);
   await page.locator('.maplibregl-marker').first().waitFor();
 
   await page.locator('.maplibregl-canvas').click({ position: { x: 120, y: 60 } });
 
-  await expect(getField(page, 'Latitude')).toHaveValue(/^52\.52\d+$/);
-  await expect(getField(page, 'Longitude')).toHaveValue(/^13\.40\d+$/);
+  await expect(getField(page, 'Latitude')).toHaveValue(/^52\.52\d{1,4}$/);
+  await expect(getField(page, 'Longitude')).toHaveValue(/^13\.40\d{1,4}$/);
 });
 
 test('deleting a record with unsaved edits asks only once', async ({ page, server }) => {
@@ -101,13 +101,4 @@ test('deleting a record with unsaved edits asks only once', async ({ page, serve
 
   await expect(page).toHaveURL(/\/clients$/);
   await expect(getButton(page, 'Add first client')).toBeVisible();
-});
-
-test('coordinates that are picked on the map have at most 6 decimals', async ({ page, server }) => {
-  const { admin } = await createAgency(server);
-  await signIn(page, admin, '/sites/new');
-
-  await page.getByRole('region', { name: 'Map' }).click({ position: { x: 120, y: 60 } });
-
-  await expect(page.getByLabel('Latitude')).toHaveValue(/^\d+\.\d{1,6}$/);
 });

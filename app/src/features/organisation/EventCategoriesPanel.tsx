@@ -4,9 +4,9 @@ import { DEFAULT_EVENT_CATEGORIES } from '@patrol/domain/schemas/organisation';
 import { useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../../ui/Button.tsx';
+import { CheckboxGroup } from '../../ui/inputs/CheckboxGroup.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { CheckboxGroup } from '../../ui/inputs/CheckboxGroup.tsx';
 
 interface EventCategoriesPanelProps {
   value: string[];
@@ -18,14 +18,19 @@ export function EventCategoriesPanel({ value, error, onChange }: EventCategories
   const t = useTranslate();
   const [text, setText] = useState('');
   // An unchecked category stays listed, so that it can be checked again.
-  const [categories, setCategories] = useState(() => [...new Set([...DEFAULT_EVENT_CATEGORIES, ...value])]);
+  const [listedCategories, setListedCategories] = useState<readonly string[]>(DEFAULT_EVENT_CATEGORIES);
+  const categories = [...new Set([...listedCategories, ...value])];
   const options = categories.map((category) => ({ value: category, label: describeEventCategory(t, category) }));
+
+  function changeSelection(selectedCategories: string[]) {
+    setListedCategories(categories);
+    onChange(selectedCategories);
+  }
 
   function addCategory() {
     const name = text.trim();
     if (name === '') return;
     const category = options.find(({ label }) => label.toLowerCase() === name.toLowerCase())?.value ?? name;
-    if (!categories.includes(category)) setCategories([...categories, category]);
     if (!value.includes(category)) onChange([...value, category]);
     setText('');
   }
@@ -38,7 +43,7 @@ export function EventCategoriesPanel({ value, error, onChange }: EventCategories
         options={options}
         value={value}
         error={error}
-        onChange={onChange}
+        onChange={changeSelection}
       />
       <TextInput
         label={t('settings.newCategory')}

@@ -24,7 +24,10 @@ export function RecordFormBody({
 }: PropsWithChildren<RecordFormBodyProps>) {
   const t = useTranslate();
   const { record } = form;
-  const { toggleArchived, isArchiving, deleteRecord, isDeleting } = useRecordRemoval(form, recordName);
+  const { archiveRecord, isArchiving, restoreRecord, isRestoring, deleteRecord, isDeleting } = useRecordRemoval(
+    form,
+    recordName,
+  );
   const saveAndAddButton = !record && onSaveAndAdd && (
     <Button label={t('records.saveAndAdd')} isDisabled={form.isSubmitting} onPress={onSaveAndAdd} />
   );
@@ -40,7 +43,7 @@ export function RecordFormBody({
           tone="warning"
           icon="archive-outline"
           message={t('records.archivedNotice')}
-          action={{ label: t('records.restore'), isBusy: isArchiving, onPress: toggleArchived }}
+          action={{ label: t('records.restore'), isBusy: isRestoring, onPress: restoreRecord }}
         />
       )}
       {children}
@@ -51,7 +54,7 @@ export function RecordFormBody({
               icon="archive-outline"
               label={t('records.moveToArchive')}
               isBusy={isArchiving}
-              onPress={toggleArchived}
+              onPress={archiveRecord}
             />
           )}
           <DeleteButton isBusy={isDeleting} onPress={deleteRecord} />

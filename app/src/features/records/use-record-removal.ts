@@ -21,31 +21,36 @@ export function useRecordRemoval(form: RemovableRecordForm, name: string) {
   const requestConfirmation = useConfirm();
   const [isDeleted, setIsDeleted] = useState(false);
 
-  async function confirmAndArchive(message: string): Promise<void> {
-    const title = t('records.archiveTitle', { name });
-    if (!(await requestConfirmation({ title, message, confirmLabel: t('records.archive') }))) return;
-    await form.patchRecord({ archived: true });
-    showToast(t('records.archiveDone'));
+  async function setArchived(archived: boolean): Promise<void> {
+    await form.patchRecord({ archived });
+    showToast(t(archived ? 'records.archiveDone' : 'records.restoreDone'));
   }
 
-  const [toggleArchived, isArchiving] = useAction(async () => {
-    if (!form.record?.archived) return confirmAndArchive(t('records.archiveMessage'));
-    await form.patchRecord({ archived: false });
-    showToast(t('records.restoreDone'));
-  });
+  const archiveConfirmation = {
+    title: t('records.archiveTitle', { name }),
+    message: t('records.archiveMessage'),
+    confirmLabel: t('records.archive'),
+  };
+  const [archiveRecord, isArchiving] = useConfirmedAction(archiveConfirmation, () => setArchived(true));
+  const [restoreRecord, isRestoring] = useAction(() => setArchived(false));
 
-  const confirmation = {
+  async function offerArchiving(): Promise<void> {
+    const message = `${t('errors.record_in_use')} ${archiveConfirmation.message}`;
+    if (await requestConfirmation({ ...archiveConfirmation, message })) await setArchived(true);
+  }
+
+  const deleteConfirmation = {
     title: t('records.deleteTitle', { name }),
     message: t('records.deleteMessage'),
     confirmLabel: t('records.confirmDelete'),
     isDestructive: true,
   };
-  const [deleteRecord, isDeleting] = useConfirmedAction(confirmation, async () => {
+  const [deleteRecord, isDeleting] = useConfirmedAction(deleteConfirmation, async () => {
     try {
       await form.deleteRecord();
     } catch (error) {
       if (getErrorCode(error) !== 'record_in_use' || form.record?.archived) throw error;
-      return confirmAndArchive(`${t('errors.record_in_use')} ${t('records.archiveMessage')}`);
+      return offerArchiving();
     }
     setIsDeleted(true);
     showToast(t('records.deleteDone'));
@@ -53,5 +58,5 @@ export function useRecordRemoval(form: RemovableRecordForm, name: string) {
   });
 
   // The router closes the form only after the action has ended.
-  return { toggleArchived, isArchiving, deleteRecord, isDeleting: isDeleting || isDeleted };
+  return { archiveRecord, isArchiving, restoreRecord, isRestoring, deleteRecord, isDeleting: isDeleting || isDeleted };
 }

@@ -1,8 +1,16 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { PropsWithChildren } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import type { IconName } from '../Icon.tsx';
 import { FONTS, useAppTheme } from '../theme.ts';
 
 const fonts = configureFonts({ config: { fontFamily: FONTS.regular } });
+
+/** In a browser, react-native-paper's own icon is an image without a name. */
+function renderIcon({ name, color, size }: { name: string; color?: string; size: number }) {
+  return <MaterialCommunityIcons name={name as IconName} color={color} size={size} aria-hidden />;
+}
 
 /** Gives our tokens to the date and time pickers, which read react-native-paper's theme. */
 export function PickerTheme({ children }: PropsWithChildren) {
@@ -22,5 +30,14 @@ export function PickerTheme({ children }: PropsWithChildren) {
     backdrop: colors.backdrop,
     elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
   };
-  return <ThemeProvider theme={{ ...baseTheme, fonts, roundness: 1, colors: paperColors }}>{children}</ThemeProvider>;
+  return (
+    <View style={styles.outOfFlow}>
+      <PaperProvider theme={{ ...baseTheme, fonts, roundness: 1, colors: paperColors }} settings={{ icon: renderIcon }}>
+        {children}
+      </PaperProvider>
+    </View>
+  );
 }
+
+// The provider renders a view, which would take space beside the field.
+const styles = StyleSheet.create({ outOfFlow: { position: 'absolute' } });

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { type Ref, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../Button.tsx';
-import { TextInput } from './TextInput.tsx';
+import { TextInput, type TextInputHandle } from './TextInput.tsx';
 
 interface SearchInputProps {
   /** The initial text. */
@@ -9,12 +9,12 @@ interface SearchInputProps {
   /** Called after a pause in typing. */
   onChange(search: string): void;
   isInline?: boolean;
-  autoFocus?: boolean;
+  ref?: Ref<TextInputHandle>;
 }
 
 const DEBOUNCE_MS = 200;
 
-export function SearchInput({ value = '', onChange, isInline = true, autoFocus }: SearchInputProps) {
+export function SearchInput({ value = '', onChange, isInline = true, ref }: SearchInputProps) {
   const t = useTranslate();
   const [text, setText] = useState(value);
   const reportText = useEffectEvent(() => {
@@ -31,7 +31,7 @@ export function SearchInput({ value = '', onChange, isInline = true, autoFocus }
       placeholder={t('common.search')}
       isLabelHidden
       isInline={isInline}
-      autoFocus={autoFocus}
+      ref={ref}
       inputMode="search"
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,0 +1,53 @@
+import { expect } from '@playwright/test';
+import { createAdmin, createAgency } from '../../server/test/support/agency.ts';
+import { signIn } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
+
+test('a rejected form focuses its first invalid field', async ({ page, server }) => {
+  await signIn(page, await createAdmin(server), '/sites/new');
+  await page.getByLabel('Name').fill('Harbour depot');
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByLabel('Latitude')).toBeFocused();
+});
+
+test('Tab continues in a record that was opened beside its list', async ({ page, server }) => {
+  const { admin } = await createAgency(server);
+  await signIn(page, admin, '/users');
+  await page.getByRole('button', { name: /^Ada Admin/ }).press('Enter');
+  await page.getByLabel('Email').waitFor();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
+});
+
+test('Escape returns the focus to the button that opened a confirmation', async ({ page, server }) => {
+  const { admin, client } = await createAgency(server);
+  await signIn(page, admin, `/clients/${client.id}`);
+  const deleteButton = page.getByRole('button', { name: 'Delete', exact: true });
+  await deleteButton.press('Enter');
+  await page.getByRole('dialog').waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(deleteButton).toBeFocused();
+});
+
+test('a long list of options opens with its search field focused', async ({ page, server }) => {
+  await signIn(page, await createAdmin(server), '/activity-log');
+
+  await page.getByRole('button', { name: 'Action: All' }).press('Enter');
+
+  await expect(page.getByRole('dialog').getByLabel('Search')).toBeFocused();
+});
+
+test('choosing from a long list returns the focus to its field', async ({ page, server }) => {
+  await signIn(page, await createAdmin(server), '/activity-log');
+  await page.getByRole('button', { name: 'Action: All' }).press('Enter');
+
+  await page.getByRole('dialog').getByRole('radio', { name: 'Created' }).press('Space');
+
+  await expect(page.getByRole('button', { name: 'Action: Created' })).toBeFocused();
+});
