@@ -19,8 +19,13 @@ const SitePageSchema = createPageSchema(SiteSchema);
 
 function EmptyRoster({ empty }: Pick<RosterListProps, 'empty'>) {
   const t = useTranslate();
-  const { isFiltered } = useRosterFilters();
+  const { isFiltered, unassigned, guardId } = useRosterFilters();
   const siteQuery = useApiQuery('/sites', SitePageSchema, { limit: 1 });
+  if (unassigned && guardId === undefined) {
+    return (
+      <EmptyState icon="account-check-outline" title={t('roster.noUnassigned')} hint={t('roster.noMatchesHint')} />
+    );
+  }
   if (isFiltered) return <EmptyState icon="magnify" title={t('roster.noMatches')} hint={t('roster.noMatchesHint')} />;
   return (
     <QueryView query={siteQuery}>

@@ -34,6 +34,7 @@ function PlanButton() {
 function WeekTotals({ summary }: { summary: RosterSummary }) {
   const t = useTranslate();
   const count = countUnassignedShifts(summary);
+  if (summary.shiftCount === 0) return null;
   return (
     <>
       <Text variant="readout" color="muted">

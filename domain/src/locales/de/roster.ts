@@ -24,6 +24,7 @@ export const roster: typeof english = {
   weekTotal: '{{duration}} diese Woche',
   noShiftsOnDay: 'Keine Schichten an diesem Tag',
   noShiftsOnDayHint: 'Planen Sie eine Schicht oder wählen Sie einen anderen Tag.',
+  noUnassigned: 'Keine unbesetzten Schichten',
   noMatches: 'Keine Schichten passen zu den Filtern',
   noMatchesHint: 'Setzen Sie die Filter zurück oder wählen Sie ein anderes Datum.',
   noGuards: 'Es gibt noch keine Wachpersonen',

@@ -22,6 +22,7 @@ export const roster = {
   weekTotal: '{{duration}} this week',
   noShiftsOnDay: 'No shifts on this day',
   noShiftsOnDayHint: 'Plan a shift, or choose another day.',
+  noUnassigned: 'No unassigned shifts',
   noMatches: 'No shifts match the filters',
   noMatchesHint: 'Clear the filters, or choose another date.',
   noGuards: 'There are no guards yet',
