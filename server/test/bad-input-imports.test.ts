@@ -7,13 +7,13 @@ import writeXlsxFile from 'write-excel-file/node';
 import { generateEmail } from './support/agency.ts';
 import {
   assertProperty,
-  hostileDate,
-  hostileInstant,
-  hostileNumber,
-  hostileText,
-  hostileTime,
+  edgeCaseDate,
+  edgeCaseInstant,
+  edgeCaseNumber,
+  edgeCaseText,
+  edgeCaseTime,
   PROPERTY_TEST_OPTIONS,
-} from './support/hostile-values.ts';
+} from './support/edge-case-values.ts';
 import { sendImport } from './support/imports.ts';
 import { createPopulatedAgency } from './support/populated-agency.ts';
 import { findFailingReads } from './support/route-client.ts';
@@ -35,12 +35,12 @@ const VALID_ROWS = {
   }),
 };
 
-const hostileCell = fc.oneof(
-  hostileText,
-  hostileNumber,
-  hostileDate,
-  hostileTime,
-  hostileInstant,
+const edgeCaseCell = fc.oneof(
+  edgeCaseText,
+  edgeCaseNumber,
+  edgeCaseDate,
+  edgeCaseTime,
+  edgeCaseInstant,
   fc.constantFrom('1e999', '-%', '1,5', '13 PM', '99/99/99', '31.12.8999 24:00', '18:00+1959', 'a;b|c,d'),
 );
 
@@ -56,10 +56,10 @@ test.each(Object.keys(VALID_ROWS))('the valid row of %s is imported', async (col
 });
 
 test.each(Object.entries(IMPORT_FIELDS))(
-  'hostile cells in a file of %s never answer 500',
+  'edge-case cells in a file of %s never answer 500',
   PROPERTY_TEST_OPTIONS,
   async (collection, fields) => {
-    const overrides = fc.dictionary(fc.constantFrom(...fields), hostileCell, { minKeys: 1, maxKeys: 2 });
+    const overrides = fc.dictionary(fc.constantFrom(...fields), edgeCaseCell, { minKeys: 1, maxKeys: 2 });
 
     await assertProperty(40, fc.array(overrides, { minLength: 1, maxLength: 2 }), async (rowOverrides) => {
       const rows = rowOverrides.map((cells) => ({ ...VALID_ROWS[collection](), ...cells }));

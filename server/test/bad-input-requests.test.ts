@@ -4,10 +4,10 @@ import { expect, test } from 'vitest';
 import {
   assertProperty,
   generateFieldOverrides,
-  hostileJson,
-  hostileText,
+  edgeCaseJson,
+  edgeCaseText,
   PROPERTY_TEST_OPTIONS,
-} from './support/hostile-values.ts';
+} from './support/edge-case-values.ts';
 import { createPopulatedAgency } from './support/populated-agency.ts';
 import { callRoute, findFailingReads, loadApiDescription } from './support/route-client.ts';
 import { setUpServer } from './support/set-up-server.ts';
@@ -29,7 +29,7 @@ function toQueryValues(values) {
 /** One generator for each part of a request that the route has. */
 function generateChanges({ parameters = [], requestBody }) {
   const listParameters = (location) => parameters.filter((parameter) => parameter.in === location);
-  const changes = listParameters('path').map(({ name }) => fc.record({ params: fc.record({ [name]: hostileText }) }));
+  const changes = listParameters('path').map(({ name }) => fc.record({ params: fc.record({ [name]: edgeCaseText }) }));
   const querySchemas = listParameters('query').map(({ name, schema }) => [name, schema]);
   if (querySchemas.length > 0) {
     const query = generateFieldOverrides(Object.fromEntries(querySchemas)).map(toQueryValues);
@@ -38,7 +38,7 @@ function generateChanges({ parameters = [], requestBody }) {
   if (requestBody !== undefined) {
     const { schema } = requestBody.content['application/json'];
     const fields = fc.oneof(...(schema.anyOf ?? [schema]).map(({ properties }) => generateFieldOverrides(properties)));
-    changes.push({ weight: 8, arbitrary: fc.record({ fields }) }, fc.record({ body: hostileJson }));
+    changes.push({ weight: 8, arbitrary: fc.record({ fields }) }, fc.record({ body: edgeCaseJson }));
   }
   return changes;
 }

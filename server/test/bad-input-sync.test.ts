@@ -4,9 +4,9 @@ import { createAgency } from './support/agency.ts';
 import {
   assertProperty,
   generateFieldOverrides,
-  hostileJson,
+  edgeCaseJson,
   PROPERTY_TEST_OPTIONS,
-} from './support/hostile-values.ts';
+} from './support/edge-case-values.ts';
 import { buildEvent, buildOperation, buildPass, buildStart } from './support/operations.ts';
 import { createPopulatedAgency } from './support/populated-agency.ts';
 import { findFailingReads, loadApiDescription } from './support/route-client.ts';
@@ -31,7 +31,7 @@ function buildEventJsonWith(propertiesJson: string) {
   return JSON.stringify(buildEvent(agency.shift)).replace(/}}$/, `,${propertiesJson}}}`);
 }
 
-test.each(Object.keys(payloads))('hostile values in %s never fail its batch', PROPERTY_TEST_OPTIONS, async (type) => {
+test.each(Object.keys(payloads))('edge-case values in %s never fail its batch', PROPERTY_TEST_OPTIONS, async (type) => {
   await assertProperty(20, generateFieldOverrides(payloads[type].properties), async (overrides) => {
     const operation = buildOperation(type, { ...(await VALID_PAYLOADS[type](agency)), ...overrides });
 
@@ -43,12 +43,12 @@ test.each(Object.keys(payloads))('hostile values in %s never fail its batch', PR
 
 test('arbitrary JSON is rejected as an operation and never fails its batch', PROPERTY_TEST_OPTIONS, async () => {
   const envelopes = fc.record({
-    id: fc.oneof(fc.uuid(), hostileJson),
-    type: fc.oneof(fc.constantFrom(...Object.keys(payloads)), hostileJson),
-    payload: hostileJson,
+    id: fc.oneof(fc.uuid(), edgeCaseJson),
+    type: fc.oneof(fc.constantFrom(...Object.keys(payloads)), edgeCaseJson),
+    payload: edgeCaseJson,
   });
 
-  await assertProperty(60, fc.oneof(envelopes, hostileJson), async (operation) => {
+  await assertProperty(60, fc.oneof(envelopes, edgeCaseJson), async (operation) => {
     expect(await syncBetweenPasses(JSON.stringify(operation))).toEqual([201, 422, 201]);
   });
 });
