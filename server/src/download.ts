@@ -1,16 +1,19 @@
 import type { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 
-const CONTENT_TYPES = {
+export const CONTENT_TYPES = {
   csv: 'text/csv; charset=utf-8',
+  jpg: 'image/jpeg',
   json: 'application/json; charset=utf-8',
   pdf: 'application/pdf',
 };
 
+export type FileFormat = keyof typeof CONTENT_TYPES;
+
 export interface Download {
   /** The file name without its extension. It may be users' text. */
   name: string;
-  format: keyof typeof CONTENT_TYPES;
+  format: FileFormat;
   content: Uint8Array | Readable;
 }
 

@@ -41,5 +41,6 @@ test('the OpenAPI document is generated from the request and response schemas', 
 
   const { requestBody, responses } = body.paths['/api/sites'].post;
   expect(requestBody.content['application/json'].schema.required).toEqual(['name', 'lat', 'lng', 'timezone']);
+  expect(requestBody.content['application/json'].schema.properties.name.maxLength).toBe(80);
   expect(responses[201].content['application/json'].schema.properties).toHaveProperty('version');
 });

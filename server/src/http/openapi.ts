@@ -1,13 +1,22 @@
 import { fastifySwagger, type SwaggerTransform } from '@fastify/swagger';
 import { ErrorBodySchema } from '@patrol/domain/schemas/errors';
 import { PAYLOAD_SCHEMAS } from '@patrol/domain/schemas/sync';
-import { toJsonSchema } from '@valibot/to-json-schema';
+import { type ConversionConfig, toJsonSchema } from '@valibot/to-json-schema';
 import type { FastifyInstance } from 'fastify';
 import type { GenericSchema } from 'valibot';
 
-/** JSON Schema cannot express custom checks, so the document leaves them out. */
+const CONVERSION_CONFIG: ConversionConfig = {
+  typeMode: 'input',
+  // JSON Schema cannot express custom checks, so the document leaves them out.
+  errorMode: 'ignore',
+  overrideAction: ({ valibotAction, jsonSchema }) =>
+    valibotAction.type === 'max_code_points' && 'requirement' in valibotAction
+      ? { ...jsonSchema, maxLength: Number(valibotAction.requirement) }
+      : undefined,
+};
+
 function convertSchema(schema: unknown): object {
-  const { $schema, ...jsonSchema } = toJsonSchema(schema as GenericSchema, { errorMode: 'ignore', typeMode: 'input' });
+  const { $schema, ...jsonSchema } = toJsonSchema(schema as GenericSchema, CONVERSION_CONFIG);
   return jsonSchema;
 }
 

@@ -6,6 +6,7 @@ import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { authenticateCaller, type Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
+import { CONTENT_TYPES, type FileFormat } from '../../download.ts';
 import { createNotFoundError, parseInput } from '../../http/api-error.ts';
 import { acceptBinaryBodies, type Api } from '../../http/api.ts';
 import { authoriseMediaAccess } from './access.ts';
@@ -14,12 +15,6 @@ import { isFileStored, storePhoto } from './uploads.ts';
 
 const KeyParamsSchema = v.object({ '*': v.string() });
 const SignatureQuerySchema = v.object({ signature: v.optional(v.string()) });
-
-const CONTENT_TYPES: Record<string, string> = {
-  '.jpg': 'image/jpeg',
-  '.pdf': 'application/pdf',
-  '.csv': 'text/csv; charset=utf-8',
-};
 
 function authenticateFileRequest(context: ServerContext, request: FastifyRequest): Promise<Caller> {
   const { signature } = parseInput(SignatureQuerySchema, request.query);
@@ -49,7 +44,8 @@ function registerFileRoutes(api: Api, context: ServerContext): void {
       await authoriseMediaAccess(context.database, caller, { key, method: 'GET' });
       const content = await context.mediaStorage.readFile(key);
       if (content === null) throw createNotFoundError('file', key);
-      return reply.header('content-type', CONTENT_TYPES[path.extname(key)]).send(content);
+      const format = path.extname(key).slice(1) as FileFormat;
+      return reply.type(CONTENT_TYPES[format]).send(content);
     },
   );
 

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import type { Api } from '../../http/api.ts';
 import { getOrganisation, getSetupStatus } from './queries.ts';
-import { updateOrganisation } from './settings.ts';
+import { updateOrganisation } from './service.ts';
 
 export function registerOrganisationRoutes(api: Api, context: ServerContext): void {
   const config = { roles: ['admin'] } as const;
