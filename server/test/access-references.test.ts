@@ -1,6 +1,7 @@
+import { buildEventPhotoKey, buildTaskPhotoKey } from '@patrol/domain/rules/media-keys';
 import { expect, test } from 'vitest';
 import { createSiteWithRoute, createUser } from './support/agency.ts';
-import { buildEvent, buildOperation } from './support/operations.ts';
+import { buildEvent, buildOperation, buildSos } from './support/operations.ts';
 import { createPopulatedAgency } from './support/populated-agency.ts';
 import { callRoute, loadApiDescription } from './support/route-client.ts';
 import { setUpServer } from './support/set-up-server.ts';
@@ -20,7 +21,7 @@ async function createReferences({ admin, createShift }) {
   const shift = await createShift({ siteId: site.id, routeId: route.id, guardId });
   const task = await admin.post('/tasks', { siteId: site.id, assigneeId: guardId, title: 'Other task' });
   const visit = buildEvent(shift, { type: 'visit', visitorName: 'Other Visitor' });
-  const sos = buildOperation('triggerSos', { shiftId: shift.id, occurredAt: shift.plannedStart });
+  const sos = buildSos(shift);
   await guard.syncOperations(visit, sos);
   return {
     assignedTo: guardId,
@@ -31,8 +32,8 @@ async function createReferences({ admin, createShift }) {
     eventId: visit.id,
     guardId,
     holderId: guardId,
-    photoKey: `org/${site.orgId}/tasks/${task.id}/1.jpg`,
-    photoKeys: [`org/${site.orgId}/events/${visit.id}/1.jpg`],
+    photoKey: buildTaskPhotoKey(site.orgId, task.id),
+    photoKeys: [buildEventPhotoKey(site.orgId, visit.id, 1)],
     routeId: route.id,
     shiftId: shift.id,
     siteId: site.id,

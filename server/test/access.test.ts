@@ -1,3 +1,4 @@
+import { buildTaskPhotoKey } from '@patrol/domain/rules/media-keys';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createCallers, mapCallers, parseAccessTable } from './support/access-callers.ts';
 import { FILE_ACCESS, OPERATION_ACCESS, ROUTE_ACCESS } from './support/access-tables.ts';
@@ -96,7 +97,7 @@ describe.each(operationRows)('the operation %s', (type, expectedStatuses) => {
 
 async function storeTaskPhoto() {
   const { id, orgId } = await createTask(agency);
-  const photoKey = `org/${orgId}/tasks/${id}/1.jpg`;
+  const photoKey = buildTaskPhotoKey(orgId, id);
   await agency.storeOperation(buildOperation('completeTask', { taskId: id, occurredAt: agency.now, photoKey }));
   await agency.guard.put(`/media/${photoKey}`, agency.photo);
   return photoKey;

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createAlertScenario, getTimeAt, runJobsOnNewInstances } from './support/alerts.ts';
+import { waitForMail } from './support/mail.ts';
 import { buildEvent } from './support/operations.ts';
 import { registerPushDevice } from './support/push.ts';
 import { setUpServer } from './support/set-up-server.ts';
@@ -66,9 +67,8 @@ describe.each([
   test('is emailed to the admins with its link after 5 min', async () => {
     const { admin, path, runJobsAt } = await createCause();
     await runJobsAt(40);
-    await expect
-      .poll(() => server.mails.filter(({ to }) => to === admin.user.email))
-      .toMatchObject([{ subject: expectedTitle, text: expect.stringContaining(`${server.url}${path}`) }]);
+    const mail = await waitForMail(server, admin.user.email);
+    expect(mail).toMatchObject({ subject: expectedTitle, text: expect.stringContaining(`${server.url}${path}`) });
   });
 
   test('does not escalate once acknowledged', async () => {

@@ -136,6 +136,29 @@ describe('tokens', () => {
   });
 });
 
+describe('with useCookie', () => {
+  async function logInWithCookie() {
+    const { user } = await createAdmin(server);
+    const { headers, body } = await postAuth('login', { email: user.email, password: PASSWORD, useCookie: true });
+    return { user, body, setCookieHeader: headers.get('set-cookie') };
+  }
+
+  test('a script cannot read the refresh token', async () => {
+    const { body, setCookieHeader } = await logInWithCookie();
+
+    expect(body).not.toHaveProperty('refreshToken');
+    expect(setCookieHeader).toContain('HttpOnly');
+  });
+
+  test('the cookie refreshes the session', async () => {
+    const { user, setCookieHeader } = await logInWithCookie();
+
+    const { body } = await postAuth('refresh', {}, { cookie: setCookieHeader.split(';')[0] });
+
+    expect(body).toEqual({ accessToken: expect.any(String), userId: user.id });
+  });
+});
+
 describe('a password reset', () => {
   const password = 'a brand new password';
 

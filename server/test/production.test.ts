@@ -75,6 +75,20 @@ test('create-organisation prints a link with which the admin sets a password', a
   expect(body).toMatchObject({ user: { role: 'admin' }, organisation: { name: 'Wacht' } });
 });
 
+test.each([
+  ['apple-app-site-association', 'TEAM123456.com.example.patrol'],
+  ['assetlinks.json', 'AB:CD'],
+])('/.well-known/%s identifies the phone app as %s', async (fileName, expectedText) => {
+  const { url } = await startInstance({
+    ...server.environment,
+    APP_IDENTIFIER: 'com.example.patrol',
+    APPLE_TEAM_ID: 'TEAM123456',
+    ANDROID_CERTIFICATE_SHA256: 'AB:CD',
+  });
+
+  expect(await (await fetch(`${url}/.well-known/${fileName}`)).text()).toContain(expectedText);
+});
+
 describe('two instances', () => {
   test('share streams', async () => {
     const { supervisor, guard, shift } = await createAgency(server);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { addDays } from '@patrol/domain/rules/time';
 import { createAgency, createUser } from './agency.ts';
-import { buildEvent, buildOperation, buildPass, buildStart } from './operations.ts';
+import { buildEvent, buildOperation, buildPass, buildSos, buildStart } from './operations.ts';
 import { createImage } from './photos.ts';
 import type { TestServer } from './test-server.ts';
 
@@ -30,7 +30,7 @@ export async function createPopulatedAgency(server: TestServer) {
   const shiftAction = { shiftId: shift.id, occurredAt: now };
 
   async function raiseSosAlert() {
-    await storeOperation(buildOperation('triggerSos', shiftAction));
+    await storeOperation(buildSos(shift));
     return (await admin.get('/alerts?type=sos&status=unresolved')).items[0];
   }
 

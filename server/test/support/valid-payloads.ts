@@ -1,4 +1,4 @@
-import { buildEnd, buildEvent, buildOperation, buildPass, buildStart } from './operations.ts';
+import { buildEnd, buildEvent, buildOperation, buildPass, buildSos, buildStart } from './operations.ts';
 import type { PopulatedAgency } from './populated-agency.ts';
 
 export function createTask({ admin, site, guard }: PopulatedAgency) {
@@ -36,8 +36,8 @@ export const VALID_PAYLOADS: Record<string, (agency: PopulatedAgency) => unknown
     return { messageIds: [id], readAt: now };
   },
   triggerSos: ({ shiftAction }) => shiftAction,
-  async addSosLocation({ shiftAction, storeOperation }) {
-    const sos = await storeOperation(buildOperation('triggerSos', shiftAction));
+  async addSosLocation({ shift, shiftAction, storeOperation }) {
+    const sos = await storeOperation(buildSos(shift));
     return { ...shiftAction, sosId: sos.id, lat: 52.52, lng: 13.405 };
   },
   createWelfareCheck: ({ shiftAction }) => shiftAction,
