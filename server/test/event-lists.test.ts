@@ -21,6 +21,9 @@ async function createEvents(valueList) {
 test.each([
   ['search=FENCE', ['Fence cut']],
   ['search=meier', ['Delivery']],
+  ['search=harbour', ['Delivery', 'Pump at 50%', 'Fence cut']],
+  ['search=gina', ['Delivery', 'Pump at 50%', 'Fence cut']],
+  ['search=supervisor', []],
   ['search=%232', ['Pump at 50%']],
   ['search=%25', ['Pump at 50%']],
   ['type=intervention', ['Pump at 50%']],

@@ -3,7 +3,8 @@ import type { Page } from '@patrol/domain/schemas/lists';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { assertModuleEnabled, type Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
+import { fetchPage, matchFilters } from '../../database/lists.ts';
+import { matchTextOrReferredName } from '../../database/name-search.ts';
 import { matchPeriodAtAllSites } from '../sites/periods.ts';
 import { matchEnabledEventTypes, selectAccessibleEvents } from './queries.ts';
 
@@ -16,8 +17,11 @@ function selectListedEvents(database: Database, caller: Caller) {
   return selectAccessibleEvents(database, caller).where(matchEnabledEventTypes(caller));
 }
 
-function matchTextOrNumber(search = ''): Expression<SqlBool> {
-  const textCondition = matchSearch(search, ['events.text', 'events.visitorName']);
+async function matchEventSearch(database: Database, orgId: string, search = ''): Promise<Expression<SqlBool>> {
+  const textCondition = await matchTextOrReferredName(database, orgId, search, ['events.text', 'events.visitorName'], {
+    'events.siteId': 'sites',
+    'events.reporterId': 'users',
+  });
   const [, number] = EVENT_NUMBER_PATTERN.exec(search) ?? [];
   return number === undefined ? textCondition : sql`(${textCondition} or events.number = ${number})`;
 }
@@ -27,7 +31,7 @@ export async function listEvents(database: Database, caller: Caller, query: Even
   if (type === 'visit') assertModuleEnabled(caller, 'visitors');
   let events = selectListedEvents(database, caller)
     .where(matchFilters({ siteId, shiftId, type, category, severity, isUrgent }))
-    .where(matchTextOrNumber(query.search));
+    .where(await matchEventSearch(database, caller.orgId, query.search));
   if (status === 'unclosed') events = events.where('events.status', '!=', 'closed');
   else if (status !== undefined) events = events.where('events.status', '=', status);
   if (query.from !== undefined || query.to !== undefined) {
