@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { openTab } from './support/actions.ts';
+import { openTab, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchPortal } from './support/portal-actions.ts';
 
@@ -13,6 +13,15 @@ test('More lists only the sections that have no tab', async () => {
 
   expect(await screen.findByRole('button', { name: /Alerts/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Events/ })).not.toBeOnTheScreen();
+});
+
+test('a shift that is opened from the Dashboard leaves that tab selected', async () => {
+  await launchPortal(backend, 'supervisor', '/dashboard');
+
+  await pressText(/^Gina Guard · /);
+
+  await screen.findByText('Nothing has happened in this shift yet.');
+  expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
 });
 
 if (Platform.OS === 'android') {

@@ -86,7 +86,7 @@ test('the PDF is passed to the share sheet', async () => {
   const { phone, supervisor } = await createScenario();
   await launchApp(phone, { signedInAs: supervisor, url: REPORT_URL });
 
-  await pressButton('Download PDF');
+  await pressButton('PDF');
 
   await waitFor(() => expect(phone.files.savedFiles).toHaveLength(1));
   expect(Buffer.from(phone.files.savedFiles[0].bytes).toString('latin1', 0, 5)).toBe('%PDF-');

@@ -1,5 +1,5 @@
 import { router, Stack, useIsFocused, usePathname } from 'expo-router';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProfile } from '../features/auth/use-session.ts';
@@ -14,7 +14,7 @@ import { useIsAtLeast } from '../ui/theme.ts';
 import { findPortalItem, getTabItems, HOME_PATHS, isItemAvailable, isSectionRoot, MORE_ITEM } from './items.ts';
 import { SessionGate } from './SessionGate.tsx';
 import { Sidebar } from './Sidebar.tsx';
-import { TabBar } from './TabBar.tsx';
+import { type MenuProps, TabBar } from './TabBar.tsx';
 import { UnavailableScreen } from './UnavailableScreen.tsx';
 import { useBackToFirstTab } from './use-back-to-first-tab.ts';
 import { useHeaderOptions } from './use-header-options.ts';
@@ -54,19 +54,26 @@ function RouteGate({ routeName, children }: PropsWithChildren<{ routeName: strin
   return item !== undefined && isItemAvailable(item, profile) ? children : <UnavailableScreen reason="noAccess" />;
 }
 
+/** A section without a tab, such as an alert opened from the Dashboard, leaves the previous tab selected. */
+function PortalTabBar({ activePath, badgeCounts }: MenuProps) {
+  const items = getTabItems(useProfile());
+  const [selectedPath, setSelectedPath] = useState(MORE_ITEM.path);
+  const activeTab = items.find(({ path }) => path === activePath);
+  if (activeTab !== undefined && activeTab.path !== selectedPath) setSelectedPath(activeTab.path);
+  return <TabBar items={items} activePath={selectedPath} badgeCounts={badgeCounts} onSelect={openTab} />;
+}
+
 function PortalShell() {
   const profile = useProfile();
   const headerOptions = useHeaderOptions();
   const hasSidebar = useIsAtLeast('tablet');
-  const activeItem = findPortalItem(usePathname());
+  const activePath = findPortalItem(usePathname())?.path;
   const badgeCounts = { '/messages': useControlUnreadCount() };
-  const tabItems = getTabItems(profile);
-  const activeTab = tabItems.find((item) => item === activeItem) ?? MORE_ITEM;
   const insets = useSafeAreaInsets();
   useBackToFirstTab(HOME_PATHS[profile.user.role]);
   return (
     <Row fill gap="none" align="stretch">
-      {hasSidebar && <Sidebar activePath={activeItem?.path} badgeCounts={badgeCounts} />}
+      {hasSidebar && <Sidebar activePath={activePath} badgeCounts={badgeCounts} />}
       <Column fill gap="none">
         <Column fill gap="none" role="main">
           <IsBottomInsetCoveredContext value>
@@ -84,7 +91,7 @@ function PortalShell() {
           // Keeps the screen and LiveStatus clear of the home indicator.
           <View style={{ height: insets.bottom }} />
         ) : (
-          <TabBar items={tabItems} activePath={activeTab.path} badgeCounts={badgeCounts} onSelect={openTab} />
+          <PortalTabBar activePath={activePath} badgeCounts={badgeCounts} />
         )}
       </Column>
     </Row>

@@ -7,3 +7,10 @@
 :focus-visible {
   outline-offset: -2px;
 }
+
+/* MapLibre's controls have only a light style. */
+@media (prefers-color-scheme: dark) {
+  .maplibregl-ctrl {
+    filter: invert(0.9);
+  }
+}

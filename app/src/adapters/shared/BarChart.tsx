@@ -6,7 +6,7 @@ import type { BarChartProps } from '../charts.ts';
 
 const FONT_SIZE = 11;
 const AXIS_WIDTH = 44;
-const BAR_LABEL_WIDTH = 72;
+const BAR_LABEL_WIDTH = 88;
 const MAX_BAR_WIDTH = 56;
 
 export function BarChart({ chart: { series, bars, ticks, target }, width, colors }: BarChartProps) {

@@ -7,13 +7,13 @@ import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi, useApiQuery } from '../../queries/use-queries.ts';
 import { Button } from '../../ui/Button.tsx';
-import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState, QueryView } from '../../ui/States.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 import { useProfile } from '../auth/use-session.ts';
 import { ReportContent } from '../reports/ReportContent.tsx';
+import { ReportDownloadButton } from '../reports/ReportDownloadButton.tsx';
 import { ReportHeading } from '../reports/ReportHeading.tsx';
 import { ReportFacts } from './ReportFacts.tsx';
 
@@ -52,19 +52,8 @@ function SharedReport({ share, report }: { share: ReportShare; report: Report })
     <>
       <ReportHeading type={share.type} subtitle={subtitle}>
         {!isClient && <RevokeButton share={share} />}
-        <DownloadButton
-          label={t('common.exportCsv')}
-          format="csv"
-          path={`/media/${share.csvFileKey}`}
-          fileName={fileName}
-        />
-        <DownloadButton
-          variant="primary"
-          label={t('reports.downloadPdf')}
-          format="pdf"
-          path={`/media/${share.fileKey}`}
-          fileName={fileName}
-        />
+        <ReportDownloadButton format="csv" path={`/media/${share.csvFileKey}`} fileName={fileName} />
+        <ReportDownloadButton variant="primary" format="pdf" path={`/media/${share.fileKey}`} fileName={fileName} />
       </ReportHeading>
       <ReportFacts report={report} />
       <ReportContent report={report} />

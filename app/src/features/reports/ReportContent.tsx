@@ -36,8 +36,8 @@ export function ReportContent({ report, canOpenRecords = false }: { report: Repo
           <MetricTile key={metric.label} {...metric} />
         ))}
       </Row>
-      {notesText}
       <ReportChart chart={chart} />
+      {notesText}
       {tables
         .filter((table) => table.rows.length > 0)
         .map((table) => (

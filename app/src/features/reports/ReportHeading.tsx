@@ -13,17 +13,21 @@ export function ReportHeading({ type, subtitle, children }: PropsWithChildren<{ 
   const isTablet = useIsAtLeast('tablet');
   return (
     <Row wrap gap="md" justify="space-between">
-      <Column gap="none" style={styles.shrink}>
+      <Column gap="none" style={styles.titles}>
         <Text variant="title" role="heading" aria-level={2}>
           {t(`reports.type.${type}`)}
         </Text>
         <Text color="muted">{subtitle}</Text>
       </Column>
-      <View style={[styles.shrink, !isTablet && styles.grow]}>
+      <View style={[styles.buttons, !isTablet && styles.stretched]}>
         <ButtonRow>{children}</ButtonRow>
       </View>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, grow: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  buttons: { flexShrink: 1 },
+  stretched: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -5,6 +5,7 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING, type Tone } from '../../ui/theme.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 
 type TableRow = ReportTable['rows'][number];
 type ColumnKind = ReportColumn<TableRow>['kind'];
@@ -61,13 +62,13 @@ export function TableCells({ columns, row }: RowProps) {
   );
 }
 
-/** Numbers line up in a grid, and text takes the width that it needs. */
 function LabelledCells({ columns, row }: RowProps) {
+  const textStyle = useHasLargeText() ? styles.wideTextField : styles.textField;
   if (columns.length === 0) return null;
   return (
     <Row wrap align="flex-start" style={styles.fields}>
       {columns.map((column) => (
-        <View key={column.label} style={column.kind === 'number' ? styles.numberField : styles.textField}>
+        <View key={column.label} style={column.kind === 'number' ? styles.numberField : textStyle}>
           <Text variant="caption">{column.label}</Text>
           <Cell column={column} row={row} />
         </View>
@@ -102,5 +103,6 @@ const styles = StyleSheet.create({
   headingCell: { maxWidth: '100%' },
   fields: { columnGap: 0 },
   numberField: { minWidth: '25%', paddingRight: SPACING.md },
-  textField: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.md },
+  textField: { width: '50%', paddingRight: SPACING.md },
+  wideTextField: { width: '100%' },
 });

@@ -5,10 +5,10 @@ import { router } from 'expo-router';
 import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { DownloadButton } from '../../ui/DownloadButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { ReportContent } from './ReportContent.tsx';
+import { ReportDownloadButton } from './ReportDownloadButton.tsx';
 import { ReportFilters } from './ReportFilters.tsx';
 import { ReportHeading } from './ReportHeading.tsx';
 import { useReportFilters } from './use-report-filters.ts';
@@ -25,20 +25,8 @@ function SelectedReport() {
   return (
     <>
       <ReportHeading type={type} subtitle={describePeriod(localiser, period)}>
-        <DownloadButton
-          label={t('common.exportCsv')}
-          format="csv"
-          path={path}
-          query={{ ...query, format: 'csv' }}
-          fileName={fileName}
-        />
-        <DownloadButton
-          label={t('reports.downloadPdf')}
-          format="pdf"
-          path={path}
-          query={{ ...query, format: 'pdf' }}
-          fileName={fileName}
-        />
+        <ReportDownloadButton format="csv" path={path} query={{ ...query, format: 'csv' }} fileName={fileName} />
+        <ReportDownloadButton format="pdf" path={path} query={{ ...query, format: 'pdf' }} fileName={fileName} />
         <Button
           variant="primary"
           icon="share-variant-outline"

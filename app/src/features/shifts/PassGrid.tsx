@@ -100,8 +100,10 @@ export function PassGrid({ shift, checkpoints, passes, onSelectPasses }: PassGri
   const rows = shift.routePlan.checkpointIds.map((id) => ({ id, name: names.get(id) ?? NO_VALUE }));
   const states = getCheckpointStates(shift, now);
   const passesByCell = groupPassesByCell(passes);
+  const rounds = getShiftRounds(shift);
+  const roundCount = <Text variant="caption">{t('shifts.roundCount', { count: rounds.length })}</Text>;
   return (
-    <Panel title={t('shifts.grid')} isFlush>
+    <Panel title={t('shifts.grid')} action={roundCount} isFlush>
       <Row gap="none" align="flex-start">
         <View style={hasLargeText ? styles.wideNameColumn : styles.nameColumn}>
           <View style={[cellStyle, styles.nameCell]}>
@@ -124,7 +126,7 @@ export function PassGrid({ shift, checkpoints, passes, onSelectPasses }: PassGri
           style={styles.scrollView}
           contentContainerStyle={styles.rounds}
         >
-          {getShiftRounds(shift).map(({ dueAt }, roundIndex) => (
+          {rounds.map(({ dueAt }, roundIndex) => (
             <View key={roundIndex} style={styles.roundColumn}>
               <View style={cellStyle}>
                 <Text variant="captionStrong">{t('shifts.round', { number: roundIndex + 1 })}</Text>

@@ -1,4 +1,4 @@
-import { addMinutes } from '@patrol/domain/rules/time';
+import { addMinutes, type Instant } from '@patrol/domain/rules/time';
 import { SHIFT_STATUSES, type ShiftDetail, ShiftDetailSchema } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
@@ -21,11 +21,17 @@ const STATUS_FILTERS = [...SHIFT_STATUSES, 'cancelled'] as const;
 /** The list is newest first, so months of planned shifts would otherwise precede the current ones. */
 const LOOKAHEAD_MINUTES = 180;
 
+function truncateToHour(instant: Instant): Instant {
+  const date = new Date(instant);
+  date.setUTCMinutes(0, 0, 0);
+  return date.toISOString();
+}
+
 function useShiftParameters() {
   const { filters, isFiltered } = useUrlFilters('search', ...FILTER_NAMES);
   const { upcoming, status, ...otherFilters } = filters;
   // Whole hours, because a changed parameter reloads the list from its first page.
-  const lookaheadEnd = `${addMinutes(useNow(), LOOKAHEAD_MINUTES).slice(0, 13)}:00:00.000Z`;
+  const lookaheadEnd = truncateToHour(addMinutes(useNow(), LOOKAHEAD_MINUTES));
   const includesUpcoming = Boolean(upcoming ?? filters.date) || status === 'planned' || status === 'cancelled';
   const parameters = {
     ...otherFilters,

@@ -32,7 +32,7 @@ function buildRoundEntries(t: Translate, passes: Pass[], formatTime: (instant: I
       icon: 'map-marker-check-outline',
       tone: roundPasses.every(({ state }) => state === 'passed') ? 'success' : 'warning',
       title: `${roundName} · ${t('shifts.timeline.passes', { count: roundPasses.length })}`,
-      detail: roundPasses.map((pass) => `${formatTime(pass.scannedAt)} ${pass.checkpointName}`).join(' · '),
+      detail: roundPasses.map((pass) => `${pass.checkpointName} ${formatTime(pass.scannedAt)}`).join(', '),
     };
   });
 }

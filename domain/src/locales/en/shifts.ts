@@ -18,6 +18,8 @@ export const shifts = {
   flagged: 'Flagged scans',
   grid: 'Checkpoints by round',
   round: 'Round {{number}}',
+  roundCount_one: '{{count}} round',
+  roundCount_other: '{{count}} rounds',
   due: 'due {{time}}',
   cell: '{{checkpoint}}, round {{number}}: {{state}}',
   flaggedCell: '{{checkpoint}}, round {{number}}: {{state}}, flagged',
