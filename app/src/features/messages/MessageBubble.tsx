@@ -15,7 +15,7 @@ function DeliveryState({ message }: { message: DisplayedMessage }) {
   const state = message.outboxState ?? (message.readAt === null ? 'sent' : 'read');
   const { icon, tone } = DELIVERY_APPEARANCES[state];
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.deliveryState}>
       <Icon name={icon} color={tone} size={16} />
       <Text variant="caption" color={tone}>
         {t(`guard.delivery.${state}`)}
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   outgoing: { alignSelf: 'flex-end' },
+  deliveryState: { flexShrink: 1 },
   time: { fontFamily: FONTS.mono },
 });

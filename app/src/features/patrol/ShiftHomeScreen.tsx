@@ -19,6 +19,7 @@ import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
 import { BriefingRows } from '../safety/BriefingRows.tsx';
 import { ExactAlarmPrompt } from '../safety/ExactAlarmPrompt.tsx';
 import { useBriefing } from '../safety/use-briefing.ts';
+import { useWelfareStatus } from '../safety/use-welfare-status.ts';
 import { WelfareCheckPanel } from '../safety/WelfareCheckPanel.tsx';
 import { formatShiftDayAndTimes } from '../shifts/shift-labels.ts';
 import { VisitorsRow } from '../visits/VisitorsRow.tsx';
@@ -84,13 +85,17 @@ export function ShiftHomeScreen() {
   const shift = activeShift ?? upcomingShifts[0];
   const needsLocation = shift !== undefined && (shift === activeShift || canStartShift(shift, now));
   const locationPermission = useLocationWatch({ isEnabled: needsLocation });
+  const welfareStatus = useWelfareStatus(activeShift);
+  const isWelfareCheckDue = welfareStatus !== null && now >= welfareStatus.dueAt;
+  const welfarePanel = activeShift && <WelfareCheckPanel shift={activeShift} />;
 
   return (
     // The key resets the scroll position when a shift starts or ends.
     <Screen key={activeShift?.id} title={t('navigation.shift')} footer={shift && <PrimaryShiftAction shift={shift} />}>
       <SyncBadge />
+      {isWelfareCheckDue && welfarePanel}
       {shift ? <PostPanel shift={shift} /> : <NoShiftState />}
-      {activeShift && <WelfareCheckPanel shift={activeShift} />}
+      {!isWelfareCheckDue && welfarePanel}
       <RejectedOperationsLink />
       <OpenDrafts />
       {needsLocation && <LocationPrompt permission={locationPermission} />}

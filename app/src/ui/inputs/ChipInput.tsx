@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon.tsx';
 import { Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
@@ -11,8 +11,6 @@ interface ChipInputProps<Value> extends FieldProps {
   value: NoInfer<Value> | null | undefined;
   onChange(value: NoInfer<Value>): void;
 }
-
-const CHECK_SIZE = 16;
 
 /** One choice among a few, all visible. */
 export function ChipInput<Value extends string | number | null>({
@@ -38,15 +36,14 @@ export function ChipInput<Value extends string | number | null>({
               aria-checked={isSelected}
               disabled={fieldProps.isDisabled}
               onPress={() => onChange(optionValue)}
-              style={({ pressed }) => [
-                styles.chip,
-                !isSelected && styles.unselected,
-                colorStyle,
-                pressed && PRESSED_STYLE,
-              ]}
+              style={({ pressed }) => [styles.chip, colorStyle, pressed && PRESSED_STYLE]}
             >
-              {isSelected && <Icon name="check" color={tone} size={CHECK_SIZE} />}
-              <Text color={isSelected ? tone : 'text'}>{label}</Text>
+              <Text>{label}</Text>
+              {isSelected && (
+                <View style={[styles.checkMark, { backgroundColor: colors[tone] }]}>
+                  <Icon name="check-bold" color="surface" size={12} />
+                </View>
+              )}
             </ChoicePressable>
           );
         })}
@@ -59,13 +56,12 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
     minHeight: TARGET_SIZE,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderRadius: RADIUS,
   },
-  // As wide as with the check mark, so that a selection does not move the chips.
-  unselected: { paddingHorizontal: SPACING.sm + (CHECK_SIZE + SPACING.xs) / 2 },
+  // It takes no width, so that a selection does not move the chips.
+  checkMark: { position: 'absolute', top: 0, left: 0, padding: 1, borderBottomRightRadius: RADIUS },
 });
