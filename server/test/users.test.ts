@@ -113,6 +113,13 @@ test('a guard with a shift cannot be deleted', async () => {
   expect((await admin.request('DELETE', `/users/${guard.user.id}`)).body.code).toBe('user_in_use');
 });
 
+test('a guard who may have started a deleted shift offline cannot be deleted', async () => {
+  const { admin, guard, shift } = await createAgency(server);
+  await admin.delete(`/shifts/${shift.id}`);
+
+  expect((await admin.request('DELETE', `/users/${guard.user.id}`)).body.code).toBe('user_in_use');
+});
+
 test('a supervisor who handled an event cannot be deleted', async () => {
   const { admin, supervisor, guard, shift } = await createAgency(server);
   const event = buildEvent(shift);

@@ -2,25 +2,28 @@ import type { AuditEntity } from '@patrol/domain/schemas/audit';
 import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 
-/** The records that can be assigned to a user who has done nothing yet. */
+/**
+ * The records that can be assigned to a user who has done nothing yet. The phone may hold operations for a deleted
+ * shift or task, and only this profile can send them.
+ */
 const ASSIGNMENTS = [
-  ['shifts', 'guardId'],
-  ['tasks', 'assigneeId'],
-  ['accessChips', 'holderId'],
-  ['devices', 'assignedTo'],
+  { table: 'shifts', column: 'guardId', includesDeleted: true },
+  { table: 'tasks', column: 'assigneeId', includesDeleted: true },
+  { table: 'accessChips', column: 'holderId', includesDeleted: false },
+  { table: 'devices', column: 'assignedTo', includesDeleted: false },
 ] as const;
 
 /** The records that name whoever worked on them. Their audit entries are indexed by user, and they are not. */
 const ATTRIBUTED_ENTITIES: AuditEntity[] = ['event', 'message', 'alert', 'reportShare'];
 
 export async function assertUserUnreferenced({ transaction, orgId }: Write, userId: string): Promise<void> {
-  for (const [table, column] of ASSIGNMENTS) {
+  for (const { table, column, includesDeleted } of ASSIGNMENTS) {
     const record = await transaction
       .selectFrom(table)
       .select('id')
       .where('orgId', '=', orgId)
       .where(column, '=', userId)
-      .where('deletedAt', 'is', null)
+      .$if(!includesDeleted, (query) => query.where('deletedAt', 'is', null))
       .limit(1)
       .executeTakeFirst();
     if (record) throw new ApiError('user_in_use', `${table}.${column} of ${record.id} refers to user ${userId}`);

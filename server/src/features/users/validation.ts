@@ -4,7 +4,7 @@ import type { User } from '@patrol/domain/schemas/users';
 import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
-import { getAccessibleRecord, getAccessibleRecords } from '../records/queries.ts';
+import { getAccessibleRecord, getAccessibleRecords, matchUndeleted } from '../records/queries.ts';
 
 type Rights = Pick<User, 'role' | 'siteIds' | 'clientId'>;
 
@@ -39,11 +39,10 @@ export async function assertNotLastAdmin(write: Write, user: User): Promise<void
   const otherAdmin = await write.transaction
     .selectFrom('users')
     .select('id')
-    .where('orgId', '=', write.orgId)
+    .where(matchUndeleted(write))
     .where('id', '!=', user.id)
     .where('role', '=', 'admin')
     .where('active', '=', true)
-    .where('deletedAt', 'is', null)
     .executeTakeFirst();
   if (otherAdmin === undefined) throw new ApiError('last_admin', `user ${user.id} is the last active admin`);
 }
