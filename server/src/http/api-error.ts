@@ -20,7 +20,9 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
 
-const translateToEnglish = getTranslator('en');
+export function getEnglishMessage(code: ErrorCode): string {
+  return getTranslator('en')(`errors.${code}`);
+}
 
 export class ApiError extends Error {
   readonly status: number;
@@ -39,7 +41,7 @@ export function createFieldError(field: string, code: ErrorCode): ApiError {
 }
 
 function createValidationError(fields: Record<string, ErrorCode>): ApiError {
-  const messages = Object.entries(fields).map(([field, code]) => `${field}: ${translateToEnglish(`errors.${code}`)}`);
+  const messages = Object.entries(fields).map(([field, code]) => `${field}: ${getEnglishMessage(code)}`);
   return new ApiError('validation_failed', messages.join(' '), { fields });
 }
 

@@ -3,7 +3,7 @@ import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Database } from '../../database/connection.ts';
 import { matchAny, matchFilters } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
-import { insertRecord, updateRecord } from '../records/queries.ts';
+import { insertRecord, matchUndeleted, updateRecord } from '../records/queries.ts';
 
 interface Registration {
   label: string;
@@ -22,12 +22,11 @@ export async function deletePushIds(database: Database, pushIds: string[]): Prom
 }
 
 /** The row with this token, or else the user's row of the same name that has lost its token or never had one. */
-function findKnownDevice({ transaction, orgId }: Write, userId: string, { label, platform, pushId }: Registration) {
-  return transaction
+function findKnownDevice(write: Write, userId: string, { label, platform, pushId }: Registration) {
+  return write.transaction
     .selectFrom('devices')
     .selectAll()
-    .where('orgId', '=', orgId)
-    .where('deletedAt', 'is', null)
+    .where(matchUndeleted(write))
     .where((eb) =>
       eb('pushId', '=', pushId).or(eb('pushId', 'is', null).and(matchFilters({ assignedTo: userId, label, platform }))),
     )

@@ -4,7 +4,7 @@ import { getEarlier, getLater } from '@patrol/domain/rules/time';
 import type { Operation } from '@patrol/domain/schemas/sync';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
-import { lockAccessibleShift, recordShiftActivity } from '../shifts/queries.ts';
+import { assertShiftStarted, lockAccessibleShift, recordShiftActivity } from '../shifts/queries.ts';
 import type { OperationSource } from '../sync/operation.ts';
 import { insertEvent } from './creation.ts';
 import { updateEvent } from './queries.ts';
@@ -51,9 +51,7 @@ async function checkOutVisit(
 ): Promise<void> {
   const { shiftId, eventId, occurredAt, lat, lng } = operation.payload;
   const shift = await lockAccessibleShift(write, source.caller, shiftId);
-  if (shift.actualStart === null) {
-    throw new ApiError('shift_not_started', `shift ${shift.id} has status ${shift.status}`);
-  }
+  assertShiftStarted(shift);
   // The shift's site is the scope, because another guard may have checked the visitor in.
   const visit = await write.transaction
     .selectFrom('events')

@@ -1,6 +1,5 @@
 import type { ErrorCode } from '@patrol/domain/schemas/errors';
-import { ApiError } from '../../http/api-error.ts';
-import { getTranslator } from '../../translator.ts';
+import { ApiError, getEnglishMessage } from '../../http/api-error.ts';
 import { createWorkerPool } from '../../worker-pool.ts';
 import type { ImportFile, Table } from './worker.ts';
 
@@ -19,6 +18,6 @@ export async function readTable(file: ImportFile): Promise<Table> {
     if (signal.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY') return 'import_too_large';
     throw new ApiError('import_unreadable', `the body is neither CSV nor XLSX: ${error.message}`);
   });
-  if (typeof result === 'string') throw new ApiError(result, getTranslator('en')(`errors.${result}`));
+  if (typeof result === 'string') throw new ApiError(result, getEnglishMessage(result));
   return result;
 }

@@ -7,10 +7,11 @@ import { getTranslator } from '../../translator.ts';
 import { lockOrganisation } from '../organisation/queries.ts';
 import { getAccessibleRecord } from '../records/queries.ts';
 import { planCheckpointImport } from './checkpoints.ts';
+import { assertNoErrors, collectErrors } from './errors.ts';
 import { readTable } from './read-table.ts';
-import { assertNoErrors, collectErrors, summarisePlans } from './report.ts';
 import { planShiftImport } from './shifts.ts';
 import { planSiteImport } from './sites.ts';
+import { summarisePlans } from './summary.ts';
 import { planUserImport } from './users.ts';
 import type { ImportFile } from './worker.ts';
 
@@ -38,8 +39,8 @@ export async function importFile(
     // Names are not unique in the database, so two concurrent copies of a file would both create its records.
     await lockOrganisation(write);
     const { rowPlans, storeRecords } = await PLANNERS[file.collection]({ ...locale, write, caller }, rows);
-    assertNoErrors(locale, collectErrors(locale, table, rows));
+    assertNoErrors(locale, collectErrors(locale.t, table, rows));
     if (!dryRun) await storeRecords();
-    return summarisePlans(locale, table, rowPlans);
+    return summarisePlans(locale.t, table, rowPlans);
   });
 }

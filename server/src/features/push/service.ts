@@ -3,6 +3,7 @@ import type { Translate } from '@patrol/domain/locales/translate';
 import type { PushMessage } from '../../adapters/push-sender.ts';
 import type { Write } from '../../database/write.ts';
 import { getTranslator } from '../../translator.ts';
+import { matchUndeleted } from '../records/queries.ts';
 import { sendPushJob, sendUrgentPushJob } from './jobs.ts';
 import { selectRecipientDevices } from './recipients.ts';
 
@@ -16,9 +17,8 @@ export async function getControlUserIds(write: Write, siteId: string): Promise<s
   const users = await write.transaction
     .selectFrom('users')
     .select(['id', 'role', 'siteIds'])
-    .where('orgId', '=', write.orgId)
+    .where(matchUndeleted(write))
     .where('active', '=', true)
-    .where('deletedAt', 'is', null)
     .where('role', 'in', ['supervisor', 'admin'])
     .execute();
   const supervisors = users.filter(({ role, siteIds }) => role === 'supervisor' && siteIds.includes(siteId));

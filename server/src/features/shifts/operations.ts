@@ -16,7 +16,7 @@ import { ApiError, createFieldError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import type { OperationSource } from '../sync/operation.ts';
 import { recomputeProgress } from './progress.ts';
-import { lockAccessibleShift, recordShiftActivity, updateShiftState } from './queries.ts';
+import { assertShiftStarted, lockAccessibleShift, recordShiftActivity, updateShiftState } from './queries.ts';
 import type { ShiftRow } from './tables.ts';
 
 function assertStartAllowed(shift: ShiftRow, start: StartShiftPayload): void {
@@ -80,9 +80,7 @@ async function startShift(write: Write, source: OperationSource, { payload }: Op
 
 async function endShift(write: Write, source: OperationSource, { payload }: Operation<'endShift'>): Promise<void> {
   const shift = await lockAccessibleShift(write, source.caller, payload.shiftId);
-  if (shift.actualStart === null) {
-    throw new ApiError('shift_not_started', `shift ${shift.id} has status ${shift.status}`);
-  }
+  assertShiftStarted(shift);
   const change = getEndChange(shift, payload.occurredAt);
   if (change !== null) {
     const flags = addClockSkewFlag(change.flags, payload.occurredAt, source);

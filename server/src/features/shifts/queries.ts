@@ -10,7 +10,7 @@ import type { Database } from '../../database/connection.ts';
 import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { matchReferredName } from '../../database/name-search.ts';
 import type { Write } from '../../database/write.ts';
-import { createNotFoundError } from '../../http/api-error.ts';
+import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { matchPeriodAtAllSites } from '../sites/periods.ts';
 import type { ShiftRow, ShiftTables } from './tables.ts';
 
@@ -76,6 +76,10 @@ export async function listShifts(database: Database, caller: Caller, query: Shif
   if (query.startsFrom !== undefined) shifts = shifts.where('plannedStart', '>=', query.startsFrom);
   if (query.startsBefore !== undefined) shifts = shifts.where('plannedStart', '<', query.startsBefore);
   return fetchPage(shifts, query, { table: 'shiftDetails', field: 'plannedStart', direction: 'desc' });
+}
+
+export function assertShiftStarted({ id, status, actualStart }: ShiftRow): void {
+  if (actualStart === null) throw new ApiError('shift_not_started', `shift ${id} has status ${status}`);
 }
 
 export function publishShiftChange(

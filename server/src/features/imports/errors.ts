@@ -1,15 +1,16 @@
 import { describeErrorCode } from '@patrol/domain/locales/describe';
 import { describeOverlap } from '@patrol/domain/locales/describe-shift';
-import type { ImportError, ImportField, ImportResult, PreviewRow } from '@patrol/domain/schemas/imports';
+import type { Translate } from '@patrol/domain/locales/translate';
+import type { ImportError, ImportField } from '@patrol/domain/schemas/imports';
 import { ApiError } from '../../http/api-error.ts';
 import type { CellError, ImportRow } from './cells.ts';
-import type { ImportContext, RowPlan } from './import-plan.ts';
+import type { ImportContext } from './import-plan.ts';
 import type { Table } from './worker.ts';
 
 type Locale = Pick<ImportContext, 't' | 'formatter'>;
 type LocatedError = Omit<ImportError, 'message'> & Omit<CellError, 'code'>;
 
-const MAX_REPORTED_ROW_COUNT = 100;
+const MAX_REPORTED_ERROR_COUNT = 100;
 const MAX_QUOTED_VALUE_LENGTH = 100;
 
 function describeError({ t, formatter }: Locale, { code, otherShift, otherRowNumber }: LocatedError): string {
@@ -19,7 +20,7 @@ function describeError({ t, formatter }: Locale, { code, otherShift, otherRowNum
 }
 
 export function assertNoErrors(locale: Locale, locatedErrors: LocatedError[]): void {
-  const errors = locatedErrors.slice(0, MAX_REPORTED_ROW_COUNT).map((error): ImportError => {
+  const errors = locatedErrors.slice(0, MAX_REPORTED_ERROR_COUNT).map((error): ImportError => {
     const { row, column, code, value } = error;
     return { row, column, code, value: value.slice(0, MAX_QUOTED_VALUE_LENGTH), message: describeError(locale, error) };
   });
@@ -30,7 +31,7 @@ export function assertNoErrors(locale: Locale, locatedErrors: LocatedError[]): v
 }
 
 /** A required column that the file lacks is one error in the header, not one in every row. */
-export function collectErrors({ t }: Locale, { header }: Table, rows: ImportRow[]): LocatedError[] {
+export function collectErrors(t: Translate, { header }: Table, rows: ImportRow[]): LocatedError[] {
   const missingColumns = new Map<ImportField, LocatedError>();
   const cellErrors: LocatedError[] = [];
   for (const row of rows) {
@@ -43,30 +44,4 @@ export function collectErrors({ t }: Locale, { header }: Table, rows: ImportRow[
     }
   }
   return [...missingColumns.values(), ...cellErrors];
-}
-
-function getAction({ current, changedFields }: RowPlan<unknown, unknown>): PreviewRow['action'] {
-  if (current === undefined) return 'create';
-  return changedFields.length > 0 ? 'change' : 'keep';
-}
-
-function toPreviewRow({ t }: Locale, plan: RowPlan<unknown, unknown>): PreviewRow {
-  const [title, ...details] = plan.describeRecord().filter((text) => text);
-  const action = getAction(plan);
-  const changedFields = action === 'change' ? (plan.changedFields as ImportField[]) : [];
-  const changedColumns = changedFields.map((field) => t(`imports.column.${field}`));
-  return { row: plan.row.number, action, title: title ?? '', detail: details.join(' · '), changedColumns };
-}
-
-export function summarisePlans(locale: Locale, table: Table, plans: RowPlan<unknown, unknown>[]): ImportResult {
-  const { create = [], change = [], keep = [] } = Object.groupBy(plans, getAction);
-  const previewPlans = [...change, ...create, ...keep].slice(0, MAX_REPORTED_ROW_COUNT);
-  return {
-    createdCount: create.length,
-    updatedCount: change.length + keep.length,
-    unchangedCount: keep.length,
-    sheetName: table.sheetName,
-    ignoredColumns: table.ignoredColumns.slice(0, MAX_REPORTED_ROW_COUNT),
-    preview: previewPlans.map((plan) => toPreviewRow(locale, plan)),
-  };
 }
