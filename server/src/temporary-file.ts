@@ -6,6 +6,8 @@ import type { Readable } from 'node:stream';
 
 export type WriteChunk = (chunk: Buffer) => Promise<void>;
 
+const READ_CHUNK_BYTES = 512 * 1024;
+
 /**
  * Runs `writeContent` to its end, and then returns a stream of what it wrote. The writer therefore never waits
  * for a slow reader, and it fails before the first byte is read.
@@ -19,7 +21,7 @@ export async function spoolToTemporaryFile(
     // An unlinked file is freed when its handle closes, also after a crash.
     await unlink(filePath);
     await writeContent((chunk) => file.appendFile(chunk));
-    return file.createReadStream({ start: 0 });
+    return file.createReadStream({ start: 0, highWaterMark: READ_CHUNK_BYTES });
   } catch (error) {
     await file.close();
     throw error;
