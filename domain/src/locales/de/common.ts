@@ -17,7 +17,6 @@ export const common: typeof english = {
   loading: 'Wird geladen…',
   loadMore: 'Mehr anzeigen',
   no: 'Nein',
-  none: 'Keine Auswahl',
   openSettings: 'Einstellungen öffnen',
   remove: 'Entfernen',
   retry: 'Erneut versuchen',

@@ -15,7 +15,6 @@ export const common = {
   loading: 'Loading…',
   loadMore: 'Show more',
   no: 'No',
-  none: 'None',
   openSettings: 'Open settings',
   remove: 'Remove',
   retry: 'Try again',
