@@ -7,7 +7,7 @@ import type { Change } from './change-bus.ts';
 import type { Tables } from './tables.ts';
 
 /** Who a write is attributed to. `userId` is null for a scheduled job or the command line. */
-export interface Actor {
+interface Actor {
   orgId: string;
   userId: string | null;
 }
