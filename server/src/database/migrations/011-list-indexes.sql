@@ -28,6 +28,7 @@ create index on users using gin (name gin_trgm_ops);
 
 -- References that a list counts, or that a search by name follows.
 create index on access_chips (holder_id);
+create index on events (reporter_id);
 create index on routes (site_id);
 create index on sites (client_id);
 drop index alerts_guard_id_idx;
