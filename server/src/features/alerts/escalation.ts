@@ -6,7 +6,8 @@ import { addMinutes } from '@patrol/domain/rules/time';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { runWrite, type Write } from '../../database/write.ts';
+import type { Write } from '../../database/write.ts';
+import { runRecordWrites } from '../../jobs/record-writes.ts';
 import { sendMailJob } from '../../jobs/send-mail.ts';
 import { getTranslator } from '../../translator.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
@@ -64,9 +65,7 @@ export async function escalateAlerts(context: ServerContext): Promise<void> {
     .select(['orgId', 'id'])
     .where('escalatesAt', '<=', context.getNow())
     .execute();
-  for (const { orgId, id } of alerts) {
-    await runWrite(context, { orgId, userId: null }, (write) => escalateAlert(write, id, context.settings.PUBLIC_URL));
-  }
+  await runRecordWrites(context, alerts, (write, id) => escalateAlert(write, id, context.settings.PUBLIC_URL));
 }
 
 function selectUnescalatedEvents(database: Database) {
@@ -106,7 +105,5 @@ export async function escalateEvents(context: ServerContext): Promise<void> {
     .select(['orgId', 'id'])
     .where('syncedAt', '<=', addMinutes(context.getNow(), -ESCALATE_AFTER_MINUTES))
     .execute();
-  for (const { orgId, id } of events) {
-    await runWrite(context, { orgId, userId: null }, (write) => escalateEvent(write, id, context.settings.PUBLIC_URL));
-  }
+  await runRecordWrites(context, events, (write, id) => escalateEvent(write, id, context.settings.PUBLIC_URL));
 }

@@ -4,7 +4,8 @@ import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
 import { matchAny } from '../../database/lists.ts';
-import { runWrite, type Write } from '../../database/write.ts';
+import type { Write } from '../../database/write.ts';
+import { runRecordWrites } from '../../jobs/record-writes.ts';
 import { lockShift } from '../shifts/queries.ts';
 import { getMonitoredShift, selectMonitoredShifts } from './queries.ts';
 import { resolveShiftAlerts } from './resolution.ts';
@@ -47,11 +48,10 @@ export async function monitorShifts(context: ServerContext): Promise<void> {
   const allAlerts = await selectCauses(context.database).where(matchAny('shiftId', shiftIds)).execute();
   const alertsByShiftId = Map.groupBy(allAlerts, ({ shiftId }) => shiftId);
 
-  for (const shift of shifts) {
+  const changedShifts = shifts.filter((shift) => {
     const alerts = alertsByShiftId.get(shift.id) ?? [];
     const hasEndedCause = alerts.some((alert) => alert.status !== 'resolved' && hasCauseEnded(shift, alert, now));
-    if (hasEndedCause || getNewAlertCauses(shift, alerts, now).length > 0) {
-      await runWrite(context, { orgId: shift.orgId, userId: null }, (write) => reconcileAlerts(write, shift.id));
-    }
-  }
+    return hasEndedCause || getNewAlertCauses(shift, alerts, now).length > 0;
+  });
+  await runRecordWrites(context, changedShifts, reconcileAlerts);
 }

@@ -4,8 +4,9 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import type { Tables } from '../../database/tables.ts';
-import { runWrite, type Write } from '../../database/write.ts';
+import type { Write } from '../../database/write.ts';
 import { EVERY_MINUTE, type ScheduledJob } from '../../jobs/definitions.ts';
+import { runRecordWrites } from '../../jobs/record-writes.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { lockShift, updateShiftState } from './queries.ts';
 import type { ShiftRow } from './tables.ts';
@@ -18,17 +19,16 @@ async function updateDueShifts(
   selectDueShifts: SelectDueShifts,
   updateShift: (write: Write, shift: ShiftRow) => Promise<void>,
 ): Promise<void> {
-  for (const { orgId, id } of await selectDueShifts(context.database).select(['orgId', 'id']).execute()) {
-    await runWrite(context, { orgId, userId: null }, async (write) => {
-      await lockShift(write, id);
-      const shift = await selectDueShifts(write.transaction)
-        .selectAll()
-        .where('orgId', '=', orgId)
-        .where('id', '=', id)
-        .executeTakeFirst();
-      if (shift !== undefined) await updateShift(write, shift);
-    });
-  }
+  const dueShifts = await selectDueShifts(context.database).select(['orgId', 'id']).execute();
+  await runRecordWrites(context, dueShifts, async (write, id) => {
+    await lockShift(write, id);
+    const shift = await selectDueShifts(write.transaction)
+      .selectAll()
+      .where('orgId', '=', write.orgId)
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (shift !== undefined) await updateShift(write, shift);
+  });
 }
 
 function markMissedShifts(context: ServerContext): Promise<void> {

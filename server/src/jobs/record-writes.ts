@@ -1,0 +1,19 @@
+import type { ServerContext } from '../context.ts';
+import { runWrite, type Write } from '../database/write.ts';
+
+/** Runs a scheduled job's write for each record. A record that fails does not hold up the others. */
+export async function runRecordWrites(
+  context: ServerContext,
+  records: { orgId: string; id: string }[],
+  applyWrite: (write: Write, id: string) => Promise<void>,
+): Promise<void> {
+  const errors: unknown[] = [];
+  for (const { orgId, id } of records) {
+    try {
+      await runWrite(context, { orgId, userId: null }, (write) => applyWrite(write, id));
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} of ${records.length} writes failed`);
+}
