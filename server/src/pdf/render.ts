@@ -5,7 +5,8 @@ import type { PdfInputs, PdfKind, PdfTask } from './worker.ts';
 // Layout takes seconds of CPU time, so it runs outside the event loop.
 const pool = createWorkerPool<PdfTask<PdfKind>, Uint8Array>({
   workerUrl: new URL('worker.ts', import.meta.url),
-  idleTimeoutMs: 30_000,
+  // After a long document the thread holds about 170 MB until it ends. Starting it again takes half a second.
+  idleTimeoutMs: 5000,
   maxHeapMb: 192,
 });
 
