@@ -1,10 +1,10 @@
-import { randomBytes } from 'node:crypto';
 import type { Checkpoint } from '@patrol/domain/schemas/checkpoints';
 import type { Client } from '@patrol/domain/schemas/clients';
 import type { Route } from '@patrol/domain/schemas/routes';
 import type { Site } from '@patrol/domain/schemas/sites';
 import type { User } from '@patrol/domain/schemas/users';
 import { nanoid } from 'nanoid';
+import { randomBytes } from 'node:crypto';
 import type { ServerContext } from '../../src/context.ts';
 import {
   CONTROL_ROOM_PHONE,
@@ -122,14 +122,10 @@ async function createSite(
   return { ...site, routeId: route.id, checkpoints };
 }
 
-async function createSimulatedGuard(context: ServerContext, api: DemoApi, admin: User, name: string, site: Site) {
-  const { id: siteId, instructionsVersion } = site;
+async function createSimulatedGuard(context: ServerContext, api: DemoApi, admin: User, name: string, siteId: string) {
   const guard = await createDemoGuard(context, admin, { name, siteId, isSimulated: true });
   const code = randomBytes(4).toString('hex');
   await api.sendRequest(admin, 'POST', '/access-chips', { code, holderId: guard.id, siteIds: [siteId] });
-  const occurredAt = api.getNow();
-  const operation = { id: nanoid(), type: 'confirmInstructions', payload: { siteId, instructionsVersion, occurredAt } };
-  await api.sendRequest(guard, 'POST', '/sync', { deviceSentAt: occurredAt, operations: [operation] });
 }
 
 /** Creates the agency's users and records, without any shift. */
@@ -141,7 +137,7 @@ export async function createDemoAgency(context: ServerContext, api: DemoApi): Pr
     for (const definition of definitions) {
       const site = await createSite(api, admin, client.id, definition);
       sites.push(site);
-      for (const name of definition.guardNames) await createSimulatedGuard(context, api, admin, name, site);
+      for (const name of definition.guardNames) await createSimulatedGuard(context, api, admin, name, site.id);
     }
   }
   const guard = await createDemoUser(context, admin, {

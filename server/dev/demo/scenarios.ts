@@ -1,6 +1,7 @@
 import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { addDays, addMinutes, type Instant } from '@patrol/domain/rules/time';
 import { nanoid } from 'nanoid';
+import { listSimulatedGuards } from './accounts.ts';
 import type { DemoApi } from './demo-api.ts';
 import { createScenarioShift, type ScenarioContext } from './scenario-shift.ts';
 
@@ -90,6 +91,15 @@ async function addUnassignedShift({ api, admin, sites }: ScenarioContext): Promi
   await api.sendRequest(admin, 'POST', '/shifts', shift);
 }
 
+async function addInstructionConfirmations({ context, api }: ScenarioContext): Promise<void> {
+  const occurredAt = api.getNow();
+  for (const guard of await listSimulatedGuards(context.database)) {
+    const payload = { siteId: guard.siteIds[0], instructionsVersion: 1, occurredAt };
+    const operations = [{ id: nanoid(), type: 'confirmInstructions', payload }];
+    await api.sendRequest(guard, 'POST', '/sync', { deviceSentAt: occurredAt, operations });
+  }
+}
+
 async function addOpenTask({ api, supervisor, guard, sites }: ScenarioContext): Promise<void> {
   const task = { siteId: sites[0]?.id, assigneeId: guard.id, title: 'Check the new padlock on the fuel store' };
   await api.sendRequest(supervisor, 'POST', '/tasks', task);
@@ -109,6 +119,7 @@ export async function addScenarios(scenario: ScenarioContext): Promise<void> {
   await addInterruptedRound(scenario);
   await addLateGuard(scenario);
   await addUnassignedShift(scenario);
+  await addInstructionConfirmations(scenario);
   await addOpenTask(scenario);
   await addSharedReport(scenario);
 }
