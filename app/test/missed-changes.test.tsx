@@ -5,17 +5,20 @@ import { createPhone, launchApp } from './support/phone.tsx';
 
 const backend = setUpBackend();
 
-test('an SOS that the event stream does not report is shown after 30 s', async () => {
+test.each([
+  ['/settings', '/api/urgent-records'],
+  ['/dashboard', '/api/alerts'],
+])('%s shows an SOS that the event stream does not report after 30 s', async (pageUrl, listPath) => {
   const { supervisor, guard, shift } = await backend.createAgency(backend.server);
   const phone = createPhone(backend);
   let isListLoaded = false;
   phone.network.interceptRequests(async ({ url, forwardRequest }) => {
     if (url.endsWith('/stream')) return new Promise(() => undefined);
     const response = await forwardRequest();
-    isListLoaded ||= url.endsWith('/urgent-records');
+    isListLoaded ||= url.includes(listPath);
     return response;
   });
-  await launchApp(phone, { signedInAs: supervisor, url: '/settings' });
+  await launchApp(phone, { signedInAs: supervisor, url: pageUrl });
   await waitFor(() => expect(isListLoaded).toBe(true));
 
   await guard.syncOperations(buildSos(shift));

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { usePolledQuery } from '../../queries/use-polled-query.ts';
+import { useApiQuery } from '../../queries/use-queries.ts';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -94,7 +95,7 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
 
 export function DashboardScreen() {
   const t = useTranslate();
-  const query = usePolledQuery('/dashboard', DashboardSchema);
+  const query = usePolledQuery(useApiQuery('/dashboard', DashboardSchema));
   return (
     <Screen title={t('navigation.dashboard')} isFullWidth>
       <QueryView query={query}>{(dashboard) => <DashboardPanels dashboard={dashboard} />}</QueryView>

@@ -1,6 +1,7 @@
 import { AlertSchema } from '@patrol/domain/schemas/alerts';
 import { OpenEventsSchema } from '@patrol/domain/schemas/events';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import { usePolledQuery } from '../../queries/use-polled-query.ts';
 import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -10,8 +11,8 @@ import { HandlingPanels } from './HandlingPanels.tsx';
 /** The alerts and events of all sites. If one list fails to load, the other is still shown. */
 export function OpenRecords() {
   const t = useTranslate();
-  const alertsQuery = useAllItems('/alerts', AlertSchema, { status: 'unresolved' });
-  const eventsQuery = useApiQuery('/events/open', OpenEventsSchema);
+  const alertsQuery = usePolledQuery(useAllItems('/alerts', AlertSchema, { status: 'unresolved' }));
+  const eventsQuery = usePolledQuery(useApiQuery('/events/open', OpenEventsSchema));
   const { data: alerts } = alertsQuery;
   const { data: events } = eventsQuery;
   const failedQuery = [alertsQuery, eventsQuery].find(({ isError }) => isError);

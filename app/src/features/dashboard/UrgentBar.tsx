@@ -3,6 +3,7 @@ import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { Pressable, StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { usePolledQuery } from '../../queries/use-polled-query.ts';
+import { useApiQuery } from '../../queries/use-queries.ts';
 import { useOpenPage } from '../../ui/forms/use-open-page.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/Layout.tsx';
@@ -22,7 +23,7 @@ export function UrgentBar() {
   const openPage = useOpenPage();
   const isDashboardOpen = usePathname() === '/dashboard';
   const { id: openRecordId } = useGlobalSearchParams<{ id?: string }>();
-  const { data } = usePolledQuery('/urgent-records', UrgentRecordsSchema);
+  const { data } = usePolledQuery(useApiQuery('/urgent-records', UrgentRecordsSchema));
 
   function openRecord({ id, reason }: UrgentRecord): void {
     openPage(reason === 'urgent_event' ? `/events/${id}` : `/alerts/${id}`);
