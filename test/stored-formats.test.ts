@@ -3,6 +3,7 @@ import path from 'node:path';
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createDevice } from '../app/test/support/device.ts';
+import { migrateDatabase } from '../server/src/database/migrate.ts';
 import { createApiClient, PASSWORD, sendRequest } from '../server/test/support/api-client.ts';
 import { createInfrastructure } from '../server/test/support/infrastructure.ts';
 import { startTestServer } from '../server/test/support/test-server.ts';
@@ -76,6 +77,13 @@ test("a phone's outbox of format 1 is stored once", async () => {
 
   expect(app.getEntries()).toEqual([]);
   expect((await admin.get(`/passes?shiftId=${app.getShifts()[0].id}`)).items).toHaveLength(2);
+});
+
+test('a database from a later version is not opened', async () => {
+  const { pool, database } = server.context;
+  await pool.query("insert into kysely_migration values ('999-later', '9999-01-01T00:00:00.000Z')");
+
+  await expect(migrateDatabase(database)).rejects.toThrow(/This version cannot migrate the database.*999-later/);
 });
 
 test("a phone's store from a later version is not opened", async () => {

@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { type Migration, Migrator } from 'kysely/migration';
+import { SettingsError } from '../settings.ts';
 import type { Database } from './connection.ts';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
@@ -23,5 +24,7 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({ db: database.withoutPlugins(), provider: { getMigrations } });
   const { error } = await migrator.migrateToLatest();
-  if (error !== undefined) throw error;
+  if (error !== undefined) {
+    throw new SettingsError(`This version cannot migrate the database at DATABASE_URL (${(error as Error).message}).`);
+  }
 }
