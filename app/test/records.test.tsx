@@ -101,6 +101,16 @@ test('deleting a record that is in use offers to archive it', async () => {
   expect((await admin.get(`/clients/${client.id}`)).archived).toBe(true);
 });
 
+test('archiving a record returns to the list, which no longer shows it', async () => {
+  await launchPortal(backend, 'admin', '/clients');
+
+  await pressText('Hanse Logistics');
+  await pressButton('Move to archive');
+  await pressButton('Archive');
+
+  expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
+});
+
 test('saving a record that was just restored does not archive it again', async () => {
   const admin = await backend.createAdmin(backend.server);
   const client = await admin.post('/clients', { name: 'Former client', archived: true });

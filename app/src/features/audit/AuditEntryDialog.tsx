@@ -7,11 +7,12 @@ import { DetailRow } from '../../ui/DetailRow.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { ASSETS } from '../records/collections.ts';
 import { useAuditFilters } from './use-audit-filters.ts';
 
 const LIST_PATHS: Partial<Record<AuditEntity, string>> = {
   accessChip: '/access-chips',
-  asset: '/inventory',
+  asset: ASSETS.basePath,
   checkpoint: '/checkpoints',
   client: '/clients',
   device: '/devices',

@@ -24,6 +24,7 @@ export function useRecordRemoval(form: RemovableRecordForm, name: string) {
   async function setArchived(archived: boolean): Promise<void> {
     await form.patchRecord({ archived });
     showToast(t(archived ? 'records.archiveDone' : 'records.restoreDone'));
+    if (archived) form.closeRecord();
   }
 
   const archiveConfirmation = {

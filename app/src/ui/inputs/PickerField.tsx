@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../Button.tsx';
 import { Icon, type IconName } from '../Icon.tsx';
@@ -21,6 +21,13 @@ export function PickerField({ valueText, icon, onPress, onClear, ...fieldProps }
   const t = useTranslate();
   const boxStyle = useInputBoxStyle(fieldProps);
   const text = valueText || t('common.choose');
+
+  function openPicker(): void {
+    // A text field would otherwise keep the focus, and its keyboard would cover the form after the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame {...fieldProps}>
       <View>
@@ -28,7 +35,7 @@ export function PickerField({ valueText, icon, onPress, onClear, ...fieldProps }
           role="button"
           aria-label={`${label}: ${text}`}
           disabled={isDisabled}
-          onPress={onPress}
+          onPress={openPicker}
           style={({ pressed }) => [boxStyle, styles.picker, onClear && styles.clearable, pressed && PRESSED_STYLE]}
         >
           <View style={styles.text}>
@@ -52,6 +59,6 @@ export function PickerField({ valueText, icon, onPress, onClear, ...fieldProps }
 const styles = StyleSheet.create({
   picker: { justifyContent: 'space-between', gap: SPACING.xs, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   clearable: { paddingRight: TARGET_SIZE },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingVertical: 3 },
   clearButton: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });
