@@ -6,7 +6,6 @@ import { useApi, useApiQuery, usePagedQuery } from '../../queries/use-queries.ts
 import { IconButton } from '../../ui/Button.tsx';
 import { useOpenPage } from '../../ui/forms/use-open-page.ts';
 import { QueryView } from '../../ui/States.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { Chat } from './Chat.tsx';
 import type { OutgoingMessage } from './Composer.tsx';
