@@ -34,4 +34,6 @@ export default {
   // With an empty cache, a file's first test also transforms the whole app.
   testTimeout: 300_000,
   workerIdleMemoryLimit: '1GB',
+  // By default Jest warns of a leak if a worker takes more than 0.5 s to exit.
+  workerGracefulExitTimeout: 30_000,
 };

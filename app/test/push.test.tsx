@@ -34,7 +34,7 @@ test('the phone registers once the user allows notifications', async () => {
   await pressButton('Allow notifications');
 
   await expectRegisteredFor(guard);
-  expect(screen.queryByRole('button', { name: 'Allow notifications' })).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Allow notifications' })).not.toBeOnTheScreen());
 });
 
 test('a denied permission leads to the system settings', async () => {
