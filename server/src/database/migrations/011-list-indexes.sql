@@ -35,6 +35,7 @@ drop index alerts_guard_id_idx;
 create index on alerts (guard_id, type);
 
 -- Filters that few rows match.
+create index on alerts (org_id, created_at, id) where status <> 'resolved';
 create index on events (org_id, category, created_at);
 create index on events (org_id, severity, created_at);
 create index on events (org_id, type, created_at);
