@@ -37,6 +37,9 @@ export const navigation: typeof english = {
   notFound: 'Diese Seite gibt es nicht',
   goHome: 'Zur Startseite',
   connectionLost: 'Keine Verbindung. Die Anzeige ist möglicherweise veraltet.',
+  renderFailed: 'Diese Seite konnte nicht angezeigt werden',
+  renderFailedHint: 'Versuchen Sie es erneut. Hilft das nicht, schließen Sie die App und öffnen Sie sie wieder.',
+  renderFailedGuardHint: 'Alles Gespeicherte bleibt erhalten. Passiert es wieder, rufen Sie die Leitstelle an.',
   storeFailed: 'Die Daten auf diesem Gerät konnten nicht geöffnet werden',
   storeFailedHint:
     'Es wurde nichts gelöscht. Entsperren Sie das Gerät oder geben Sie Speicher frei und versuchen Sie es erneut.',

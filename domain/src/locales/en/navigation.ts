@@ -35,6 +35,9 @@ export const navigation = {
   notFound: 'This page does not exist',
   goHome: 'Go to the start page',
   connectionLost: 'No connection. What you see may be out of date.',
+  renderFailed: 'This page could not be shown',
+  renderFailedHint: 'Try again. If it keeps happening, close the app and open it again.',
+  renderFailedGuardHint: 'Everything you have saved is safe. If it keeps happening, call the control room.',
   storeFailed: 'The data on this device could not be opened',
   storeFailedHint: 'Nothing was deleted. Unlock the device or free some space, then try again.',
 };
