@@ -1,5 +1,6 @@
 SELECT pg_catalog.set_config('search_path', '', false);
 CREATE EXTENSION IF NOT EXISTS pg_trgm WITH SCHEMA public;
+COMMENT ON EXTENSION pg_trgm IS 'text similarity measurement and index searching based on trigrams';
 CREATE DOMAIN public.record_id AS text COLLATE pg_catalog."C";
 CREATE TABLE public.access_chips (
     org_id public.record_id NOT NULL,
@@ -194,6 +195,8 @@ CREATE TABLE public.messages (
     id public.record_id NOT NULL,
     sequence_number bigint NOT NULL,
     shift_id public.record_id NOT NULL,
+    site_id public.record_id NOT NULL,
+    guard_id public.record_id NOT NULL,
     sender_id public.record_id NOT NULL,
     is_from_guard boolean NOT NULL,
     body text NOT NULL,
@@ -552,7 +555,7 @@ INSERT INTO public.kysely_migration VALUES ('008-inventory', '2027-01-07T23:35:5
 INSERT INTO public.kysely_migration VALUES ('009-report-shares', '2027-01-07T23:35:58.939Z');
 INSERT INTO public.kysely_migration VALUES ('010-privacy', '2027-01-07T23:35:58.959Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
-INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('D9BhxyIIgpZy4R1CERhl-', 'a8d1326b-933c-4384-bd72-5ede54a223dd', 1, 'AO-Sac3SE6UohfQhcKYK0', 'ocHnX5CseoZISZ4qkylKX', true, 'All quiet', '2027-01-07 18:00:00+00', NULL, NULL, NULL);
+INSERT INTO public.messages OVERRIDING SYSTEM VALUE VALUES ('D9BhxyIIgpZy4R1CERhl-', 'a8d1326b-933c-4384-bd72-5ede54a223dd', 1, 'AO-Sac3SE6UohfQhcKYK0', 'PD5AGl_w4sxqBiLdsio8z', 'ocHnX5CseoZISZ4qkylKX', 'ocHnX5CseoZISZ4qkylKX', true, 'All quiet', '2027-01-07 18:00:00+00', NULL, NULL, NULL);
 INSERT INTO public.operation_receipts VALUES ('D9BhxyIIgpZy4R1CERhl-', 'c1ca5e9c-0582-4bb7-b349-2d9626fb03da', '78LoWAse24o_S-oy_F5Omup9wooCN_i3h-hSpZ7GEwQ');
 INSERT INTO public.operation_receipts VALUES ('D9BhxyIIgpZy4R1CERhl-', '798e5e71-6bb2-4077-b565-45f1cfcd8e79', 'Ci7vi8QjC3iPOSw_72AveZTE80Ez6avdPunKUJbU-CM');
 INSERT INTO public.operation_receipts VALUES ('D9BhxyIIgpZy4R1CERhl-', '1a753a7a-2e32-49eb-9311-58b676505298', '21fwyLq4_Z_lz8GO_ax60Jdn_kJyaAgU7GtfKKcGiZQ');
@@ -680,45 +683,66 @@ ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_pkey PRIMARY KEY (org_id, id);
 ALTER TABLE ONLY public.welfare_checks
     ADD CONSTRAINT welfare_checks_pkey PRIMARY KEY (org_id, id);
+CREATE INDEX access_chips_code_idx ON public.access_chips USING gin (code public.gin_trgm_ops);
+CREATE INDEX access_chips_holder_id_idx ON public.access_chips USING btree (holder_id);
 CREATE UNIQUE INDEX access_chips_lower_org_id_idx ON public.access_chips USING btree (lower(code), org_id) WHERE (deleted_at IS NULL);
+CREATE INDEX access_chips_org_id_code_id_idx ON public.access_chips USING btree (org_id, code, id);
+CREATE INDEX accounts_email_idx ON public.accounts USING gin (email public.gin_trgm_ops);
 CREATE INDEX active_visits ON public.events USING btree (org_id, site_id) WHERE ((type = 'visit'::text) AND (checked_out_at IS NULL));
 CREATE INDEX alert_entries_alert_id_idx ON public.alert_entries USING btree (alert_id);
 CREATE INDEX alerts_created_at_id_idx ON public.alerts USING btree (created_at, id);
 CREATE INDEX alerts_escalates_at_idx ON public.alerts USING btree (escalates_at) WHERE (escalates_at IS NOT NULL);
-CREATE INDEX alerts_guard_id_idx ON public.alerts USING btree (guard_id) WHERE (type = 'sos'::text);
+CREATE INDEX alerts_guard_id_type_idx ON public.alerts USING btree (guard_id, type);
+CREATE INDEX alerts_org_id_created_at_id_idx ON public.alerts USING btree (org_id, created_at, id) WHERE (status <> 'resolved'::text);
 CREATE INDEX alerts_shift_id_idx ON public.alerts USING btree (shift_id);
 CREATE UNIQUE INDEX alerts_shift_id_type_org_id_idx ON public.alerts USING btree (shift_id, type, org_id) WHERE (status <> 'resolved'::text);
 CREATE INDEX alerts_site_id_created_at_idx ON public.alerts USING btree (site_id, created_at);
 CREATE INDEX alerts_type_created_at_idx ON public.alerts USING btree (type, created_at);
+CREATE INDEX assets_name_serial_condition_idx ON public.assets USING gin (name public.gin_trgm_ops, serial public.gin_trgm_ops, condition public.gin_trgm_ops);
+CREATE INDEX assets_org_id_name_id_idx ON public.assets USING btree (org_id, name, id);
 CREATE INDEX assets_site_id_idx ON public.assets USING btree (site_id);
 CREATE INDEX audit_entries_entity_id_idx ON public.audit_entries USING btree (entity_id) WHERE ((entity)::text <> 'pass'::text);
-CREATE INDEX audit_entries_org_id_entity_action_at_idx ON public.audit_entries USING btree (org_id, entity, action, at);
-CREATE INDEX audit_entries_org_id_user_id_at_idx ON public.audit_entries USING btree (org_id, user_id, at);
+CREATE INDEX audit_entries_org_id_entity_action_at_idx ON public.audit_entries USING btree (org_id, entity, action, at) WHERE ((entity)::text <> 'pass'::text);
+CREATE INDEX audit_entries_user_id_at_idx ON public.audit_entries USING btree (user_id, at);
+CREATE INDEX checkpoints_name_idx ON public.checkpoints USING gin (name public.gin_trgm_ops);
 CREATE UNIQUE INDEX checkpoints_nfc_uid_org_id_idx ON public.checkpoints USING btree (nfc_uid, org_id) WHERE (deleted_at IS NULL);
+CREATE INDEX checkpoints_org_id_name_id_idx ON public.checkpoints USING btree (org_id, name, id);
 CREATE UNIQUE INDEX checkpoints_qr_value_org_id_idx ON public.checkpoints USING btree (qr_value, org_id) WHERE (deleted_at IS NULL);
 CREATE INDEX checkpoints_site_id_idx ON public.checkpoints USING btree (site_id);
 CREATE INDEX devices_assigned_to_idx ON public.devices USING btree (assigned_to);
+CREATE INDEX devices_label_idx ON public.devices USING gin (label public.gin_trgm_ops);
 CREATE INDEX devices_session_id_idx ON public.devices USING btree (session_id);
+CREATE INDEX events_by_category ON public.events USING btree (org_id, category, created_at);
 CREATE INDEX events_by_number ON public.events USING btree (org_id, number);
+CREATE INDEX events_by_reporter ON public.events USING btree (reporter_id);
+CREATE INDEX events_by_severity ON public.events USING btree (org_id, severity, created_at);
 CREATE INDEX events_by_shift ON public.events USING btree (org_id, shift_id);
 CREATE INDEX events_by_site ON public.events USING btree (org_id, site_id, created_at, id);
 CREATE INDEX events_by_text ON public.events USING gin (text public.gin_trgm_ops, visitor_name public.gin_trgm_ops);
 CREATE INDEX events_by_time ON public.events USING btree (org_id, created_at, id);
+CREATE INDEX events_by_type ON public.events USING btree (org_id, type, created_at);
 CREATE INDEX events_synced_at_idx ON public.events USING btree (synced_at) WHERE (is_urgent AND (status = 'open'::text) AND (escalated_at IS NULL));
-CREATE INDEX messages_read_at_idx ON public.messages USING btree (read_at) WHERE (NOT is_from_guard);
+CREATE INDEX messages_guard_id_read_at_idx ON public.messages USING btree (guard_id, read_at);
 CREATE INDEX messages_sequence_number_idx ON public.messages USING btree (sequence_number);
 CREATE INDEX messages_shift_id_idx ON public.messages USING btree (shift_id) WHERE (is_from_guard AND (read_at IS NULL));
 CREATE INDEX messages_shift_id_sequence_number_idx ON public.messages USING btree (shift_id, sequence_number);
+CREATE INDEX messages_site_id_sequence_number_idx ON public.messages USING btree (site_id, sequence_number);
+CREATE INDEX passes_org_id_idx ON public.passes USING btree (org_id) WHERE (reason IS NOT NULL);
 CREATE INDEX passes_shift_id_idx ON public.passes USING btree (shift_id);
 CREATE INDEX rejected_operations_received_at_idx ON public.rejected_operations USING btree (received_at);
 CREATE INDEX report_shares_client_id_created_at_idx ON public.report_shares USING btree (client_id, created_at);
 CREATE INDEX report_shares_org_id_created_at_id_idx ON public.report_shares USING btree (org_id, created_at, id);
+CREATE INDEX routes_site_id_idx ON public.routes USING btree (site_id);
 CREATE INDEX session_tokens_session_id_idx ON public.session_tokens USING btree (session_id);
 CREATE INDEX sessions_account_id_idx ON public.sessions USING btree (account_id);
 CREATE INDEX shifts_guard_id_planned_start_idx ON public.shifts USING btree (guard_id, planned_start);
 CREATE INDEX shifts_planned_start_id_idx ON public.shifts USING btree (planned_start, id);
+CREATE INDEX shifts_planned_start_idx ON public.shifts USING btree (planned_start) WHERE (cancelled_at IS NOT NULL);
+CREATE INDEX shifts_site_id_id_idx ON public.shifts USING btree (site_id, id);
 CREATE INDEX shifts_site_id_planned_start_idx ON public.shifts USING btree (site_id, planned_start);
 CREATE INDEX shifts_status_planned_start_idx ON public.shifts USING btree (status, planned_start) WHERE ((status <> 'ended'::text) AND (cancelled_at IS NULL));
+CREATE INDEX sites_client_id_idx ON public.sites USING btree (client_id);
+CREATE INDEX sites_org_id_name_id_idx ON public.sites USING btree (org_id, name, id);
 CREATE INDEX sos_signals_alert_id_idx ON public.sos_signals USING btree (alert_id);
 CREATE INDEX tasks_assignee_id_completed_at_idx ON public.tasks USING btree (assignee_id, completed_at);
 CREATE INDEX tasks_org_id_created_at_id_idx ON public.tasks USING btree (org_id, created_at, id);
@@ -727,7 +751,9 @@ CREATE INDEX tasks_site_id_created_at_idx ON public.tasks USING btree (site_id, 
 CREATE INDEX tasks_status_created_at_idx ON public.tasks USING btree (status, created_at) WHERE (status <> 'done'::text);
 CREATE INDEX tasks_title_idx ON public.tasks USING gin (title public.gin_trgm_ops);
 CREATE INDEX unclosed_events ON public.events USING btree (org_id, created_at, id) WHERE (status <> 'closed'::text);
+CREATE INDEX users_name_idx ON public.users USING gin (name public.gin_trgm_ops);
 CREATE UNIQUE INDEX users_one_profile_per_account ON public.users USING btree (auth_id) WHERE (deleted_at IS NULL);
+CREATE INDEX users_org_id_name_id_idx ON public.users USING btree (org_id, name, id);
 CREATE INDEX welfare_checks_shift_id_occurred_at_idx ON public.welfare_checks USING btree (shift_id, occurred_at);
 ALTER TABLE ONLY public.access_chips
     ADD CONSTRAINT access_chips_org_id_fkey FOREIGN KEY (org_id) REFERENCES public.organisations(id);
@@ -778,9 +804,13 @@ ALTER TABLE ONLY public.instruction_confirmations
 ALTER TABLE ONLY public.instruction_confirmations
     ADD CONSTRAINT instruction_confirmations_org_id_site_id_fkey FOREIGN KEY (org_id, site_id) REFERENCES public.sites(org_id, id);
 ALTER TABLE ONLY public.messages
+    ADD CONSTRAINT messages_org_id_guard_id_fkey FOREIGN KEY (org_id, guard_id) REFERENCES public.users(org_id, id);
+ALTER TABLE ONLY public.messages
     ADD CONSTRAINT messages_org_id_sender_id_fkey FOREIGN KEY (org_id, sender_id) REFERENCES public.users(org_id, id);
 ALTER TABLE ONLY public.messages
     ADD CONSTRAINT messages_org_id_shift_id_fkey FOREIGN KEY (org_id, shift_id) REFERENCES public.shifts(org_id, id);
+ALTER TABLE ONLY public.messages
+    ADD CONSTRAINT messages_org_id_site_id_fkey FOREIGN KEY (org_id, site_id) REFERENCES public.sites(org_id, id);
 ALTER TABLE ONLY public.operation_receipts
     ADD CONSTRAINT operation_receipts_org_id_fkey FOREIGN KEY (org_id) REFERENCES public.organisations(id);
 ALTER TABLE ONLY public.passes

@@ -1,6 +1,9 @@
 -- Ids are compared byte by byte, which is faster than any linguistic collation.
 create domain record_id as text collate "C";
 
+-- Its indexes serve the searches for a part of a text.
+create extension if not exists pg_trgm;
+
 create table organisations (
   id record_id primary key,
   name text not null,
@@ -16,6 +19,7 @@ create table accounts (
   email text not null unique,
   password_hash text
 );
+create index on accounts using gin (email gin_trgm_ops);
 
 create table sessions (
   id record_id primary key,
@@ -78,6 +82,8 @@ create table users (
   foreign key (org_id, client_id) references clients
 );
 create unique index users_one_profile_per_account on users (auth_id) where deleted_at is null;
+create index on users (org_id, name, id);
+create index on users using gin (name gin_trgm_ops);
 
 -- Append-only, and written with every pass. It has no foreign keys, which would cost two lookups a row.
 create table audit_entries (
@@ -91,7 +97,7 @@ create table audit_entries (
   at timestamptz not null,
   primary key (org_id, at, id)
 );
-create index on audit_entries (org_id, user_id, at);
-create index on audit_entries (org_id, entity, action, at);
+create index on audit_entries (user_id, at);
+create index on audit_entries (org_id, entity, action, at) where entity <> 'pass';
 -- The entry of a pass is found by its time, which is the pass's synced_at.
 create index on audit_entries (entity_id) where entity <> 'pass';

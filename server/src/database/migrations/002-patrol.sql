@@ -20,6 +20,8 @@ create table sites (
   primary key (org_id, id),
   foreign key (org_id, client_id) references clients
 );
+create index on sites (org_id, name, id);
+create index on sites (client_id);
 
 create table checkpoints (
   org_id record_id not null,
@@ -39,6 +41,8 @@ create table checkpoints (
   foreign key (org_id, site_id) references sites
 );
 create index on checkpoints (site_id);
+create index on checkpoints (org_id, name, id);
+create index on checkpoints using gin (name gin_trgm_ops);
 create unique index on checkpoints (nfc_uid, org_id) where deleted_at is null;
 create unique index on checkpoints (qr_value, org_id) where deleted_at is null;
 
@@ -57,6 +61,7 @@ create table routes (
   primary key (org_id, id),
   foreign key (org_id, site_id) references sites
 );
+create index on routes (site_id);
 
 create table route_versions (
   org_id record_id not null,
@@ -112,6 +117,9 @@ create index on shifts (planned_start, id);
 create index on shifts (site_id, planned_start);
 create index on shifts (guard_id, planned_start);
 create index on shifts (status, planned_start) where status <> 'ended' and cancelled_at is null;
+create index on shifts (planned_start) where cancelled_at is not null;
+-- A site's passes are listed in the order of their shifts' ids.
+create index on shifts (site_id, id);
 
 create table passes (
   org_id record_id not null,
@@ -137,6 +145,8 @@ create table passes (
   foreign key (org_id, checkpoint_id) references checkpoints
 );
 create index on passes (shift_id);
+-- Erasure searches the reasons of manual passes.
+create index on passes (org_id) where reason is not null;
 
 -- One row per applied operation. A pass has none, because its own row holds the hash.
 create table operation_receipts (

@@ -36,14 +36,16 @@ create index events_by_time on events (org_id, created_at, id);
 create index events_by_site on events (org_id, site_id, created_at, id);
 create index events_by_shift on events (org_id, shift_id);
 create index events_by_number on events (org_id, number);
+create index events_by_reporter on events (reporter_id);
+create index events_by_type on events (org_id, type, created_at);
+create index events_by_category on events (org_id, category, created_at);
+create index events_by_severity on events (org_id, severity, created_at);
+create index events_by_text on events using gin (text gin_trgm_ops, visitor_name gin_trgm_ops);
 create index unclosed_events on events (org_id, created_at, id) where status != 'closed';
 create index active_visits on events (org_id, site_id) where type = 'visit' and checked_out_at is null;
 
 -- The escalation job reads only the urgent events that still wait for it.
 create index on events (synced_at) where is_urgent and status = 'open' and escalated_at is null;
-
-create extension if not exists pg_trgm;
-create index events_by_text on events using gin (text gin_trgm_ops, visitor_name gin_trgm_ops);
 
 -- A number is never used again, even after its event was deleted.
 create table event_counters (

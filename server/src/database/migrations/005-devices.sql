@@ -15,3 +15,4 @@ create table devices (
 );
 create index on devices (assigned_to);
 create index on devices (session_id);
+create index on devices using gin (label gin_trgm_ops);

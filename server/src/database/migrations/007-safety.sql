@@ -25,7 +25,8 @@ create index on alerts (shift_id);
 create index on alerts (created_at, id);
 create index on alerts (site_id, created_at);
 create index on alerts (type, created_at);
-create index on alerts (guard_id) where type = 'sos';
+create index on alerts (guard_id, type);
+create index on alerts (org_id, created_at, id) where status <> 'resolved';
 create index on alerts (escalates_at) where escalates_at is not null;
 
 create table alert_entries (

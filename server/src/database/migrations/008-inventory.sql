@@ -13,6 +13,8 @@ create table assets (
   foreign key (org_id, site_id) references sites
 );
 create index on assets (site_id);
+create index on assets (org_id, name, id);
+create index on assets using gin (name gin_trgm_ops, serial gin_trgm_ops, condition gin_trgm_ops);
 
 create table access_chips (
   org_id record_id not null references organisations,
@@ -28,3 +30,6 @@ create table access_chips (
   foreign key (org_id, holder_id) references users
 );
 create unique index on access_chips (lower(code), org_id) where deleted_at is null;
+create index on access_chips (org_id, code, id);
+create index on access_chips using gin (code gin_trgm_ops);
+create index on access_chips (holder_id);

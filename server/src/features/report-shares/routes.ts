@@ -15,8 +15,7 @@ import { runWrite } from '../../database/write.ts';
 import type { Api } from '../../http/api.ts';
 import { getAccessibleRecord } from '../records/queries.ts';
 import { addFileKeys, listReportShares } from './queries.ts';
-import { createReportShare, revokeReportShare } from './service.ts';
-import { readSharedReport } from './shared-report.ts';
+import { createReportShare, readSharedReport, revokeReportShare } from './service.ts';
 import { hashRequestBody, verifyPdfHash } from './verification.ts';
 
 const READER_ROLES = [...CONTROL_ROLES, 'client'] as const;

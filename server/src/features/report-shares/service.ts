@@ -7,7 +7,7 @@ import type { Caller } from '../../access/caller.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { runWrite, type Write } from '../../database/write.ts';
-import { createFieldError } from '../../http/api-error.ts';
+import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import { sendMailJob } from '../../jobs/send-mail.ts';
 import { createLocaliser } from '../../localiser.ts';
 import { getAccessibleRecord, getAccessibleRecords, insertRecord, softDeleteRecord } from '../records/queries.ts';
@@ -98,6 +98,12 @@ export async function createReportShare(
     }
     return { ...addFileKeys(share), recipientCount: await enqueueViewerMails(write, share, report, PUBLIC_URL) };
   });
+}
+
+export async function readSharedReport(context: ServerContext, share: ReportShareRow): Promise<Report> {
+  const file = await context.mediaStorage.readFile(getShareFileKey(share, 'json'));
+  if (file === null) throw createNotFoundError('reportShare', share.id);
+  return JSON.parse(file.toString());
 }
 
 /** The row stays, so that a copy of the PDF verifies as revoked. The files hold personal data, so they do not. */
