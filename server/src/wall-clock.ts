@@ -1,16 +1,14 @@
-import { type LocalDateTime, toLocalDateTime } from '@patrol/domain/rules/site-time';
+import { getOffsetMinutes, type LocalDateTime, toLocalDateTime } from '@patrol/domain/rules/site-time';
 import { type Instant, toInstant } from '@patrol/domain/rules/time';
-import { Temporal } from 'temporal-polyfill';
 import { memoiseByKey } from './memoise.ts';
 
 const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 const getZoneOffsets = memoiseByKey((timezone: string) =>
-  memoiseByKey((utcDayIndex: number) => {
-    const dayStart = Temporal.Instant.fromEpochMilliseconds(utcDayIndex * MS_PER_DAY);
-    return dayStart.toZonedDateTimeISO(timezone).offsetNanoseconds / 1e6;
-  }),
+  memoiseByKey(
+    (utcDayIndex: number) => getOffsetMinutes(toInstant(utcDayIndex * MS_PER_DAY), timezone) * MS_PER_MINUTE,
+  ),
 );
 const formatDate = memoiseByKey((dayIndex: number) => toInstant(dayIndex * MS_PER_DAY).slice(0, 10));
 const formatTime = memoiseByKey((minuteOfDay: number) => toInstant(minuteOfDay * MS_PER_MINUTE).slice(11, 16));
@@ -23,7 +21,7 @@ export function getConstantOffsetMs(timeMs: number, timezone: string): number | 
   return offsetMs === getOffsetMs(utcDayIndex + 1) ? offsetMs : null;
 }
 
-/** `toLocalDateTime` for the rows of a report or an export. Temporal is too slow to call for each row of a year. */
+/** `toLocalDateTime` for the rows of a report or an export. Intl is too slow to call for each row of a year. */
 export function readWallClock(instant: Instant, timezone: string): LocalDateTime {
   const timeMs = Date.parse(instant);
   const offsetMs = getConstantOffsetMs(timeMs, timezone);

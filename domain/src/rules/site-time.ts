@@ -49,7 +49,8 @@ function readAsUtc({ date, time }: LocalDateTime): Instant {
   return `${date}T${time}:00.000Z`;
 }
 
-function getOffsetMinutes(instant: Instant, timezone: string): number {
+/** The zone's offset from UTC at `instant`, which has to be a whole minute. */
+export function getOffsetMinutes(instant: Instant, timezone: string): number {
   return getMinutesBetween(instant, readAsUtc(toLocalDateTime(instant, timezone)));
 }
 
