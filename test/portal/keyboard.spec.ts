@@ -35,6 +35,37 @@ test('Escape returns the focus to the button that opened a confirmation', async 
   await expect(deleteButton).toBeFocused();
 });
 
+test('Escape closes the record beside its list', async ({ page, server }) => {
+  const { admin, client } = await createAgency(server);
+  await signIn(page, admin, `/clients?id=${client.id}`);
+
+  await page.getByLabel('Name').press('Escape');
+
+  await expect(page).toHaveURL(/\/clients$/);
+});
+
+test('Escape asks before it discards the changes to a record', async ({ page, server }) => {
+  const { admin, client } = await createAgency(server);
+  await signIn(page, admin, `/clients?id=${client.id}`);
+  await page.getByLabel('Name').fill('Baltic Freight');
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Discard' })).toBeVisible();
+});
+
+test('Escape in a dialog leaves the record behind it open', async ({ page, server }) => {
+  await signIn(page, await createAdmin(server), '/sites?id=new');
+  const timezoneField = page.getByRole('button', { name: /^Time zone: / });
+  await timezoneField.press('Enter');
+  await page.getByRole('dialog').waitFor();
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await expect(timezoneField).toBeFocused();
+});
+
 test('a long list of options opens with its search field focused', async ({ page, server }) => {
   await signIn(page, await createAdmin(server), '/activity-log');
 

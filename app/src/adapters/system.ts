@@ -5,6 +5,8 @@ export interface System {
   declareLanguage?(language: string): void;
   /** Names a browser's tab. */
   setPageTitle?(title: string): void;
+  /** Reports each Escape in a browser that no dialog has handled. Returns the function that unsubscribes. */
+  subscribeToEscapeKey?(listener: () => void): () => void;
   /** Opens a web or `tel:` URL. */
   openUrl(url: string): Promise<void>;
   /** Null in a browser, where a page cannot open its own permission settings. */

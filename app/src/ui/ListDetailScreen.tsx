@@ -7,6 +7,7 @@ import { useRecordNavigation } from './record-navigation.ts';
 import { useScreenTitle } from './Screen.tsx';
 import { Text } from './Text.tsx';
 import { NO_OUTLINE_STYLE, SPACING, useAppTheme, useIsAtLeast } from './theme.ts';
+import { useEscapeKey } from './use-escape-key.ts';
 
 interface ListDetailScreenProps {
   basePath: string;
@@ -27,6 +28,9 @@ export function ListDetailScreen({ basePath, listTitle, detailTitle, list, rende
   // A desktop's `?id=` link can be opened on a phone, where no back button leads from it to the list.
   const hasDetailHeader = isDesktop || !isRecordRoute;
   useScreenTitle(hasDetailHeader ? listTitle : detailTitle);
+  useEscapeKey(() => {
+    if (selectedId !== undefined) closeRecord();
+  });
 
   // Without this, a keyboard user would tab through the rest of the list to reach the record that they opened.
   const detailRef = useRef<ComponentRef<typeof View>>(null);

@@ -9,6 +9,14 @@ export const system: System = {
   setPageTitle(title) {
     document.title = title;
   },
+  subscribeToEscapeKey(listener) {
+    function handleKeyUp({ key }: KeyboardEvent) {
+      if (key === 'Escape') listener();
+    }
+    // An open Modal handles Escape's keyup on `document` and stops it there, before it reaches `window`.
+    window.addEventListener('keyup', handleKeyUp);
+    return () => window.removeEventListener('keyup', handleKeyUp);
+  },
   async openUrl(url) {
     window.open(url, url.startsWith('tel:') ? '_self' : '_blank', 'noopener');
   },
