@@ -75,6 +75,15 @@ test('a guard’s home screen has no WCAG 2.2 AA violation at phone width', asyn
   expect(await findViolations(page)).toEqual([]);
 });
 
+test('the date picker’s text field is named after the date that it sets', async ({ page, server }) => {
+  await signIn(page, await createAdmin(server), '/activity-log');
+  await page.getByRole('button', { name: /^From: / }).click();
+
+  await page.getByRole('button', { name: 'Type the date' }).click();
+
+  await expect(page.getByRole('dialog').getByRole('textbox')).toHaveAccessibleName('From');
+});
+
 test('the whole page follows a change of the colour scheme while it is rendering', async ({ page, server }) => {
   await signIn(page, await createAdmin(server), '/organisation');
   const checkbox = page.getByRole('checkbox', { name: 'Assets' });

@@ -49,6 +49,8 @@ export function DateInput({ value, onChange, ...fieldProps }: DateInputProps) {
             mode="single"
             locale={t('locale')}
             label={fieldProps.label}
+            // The library does not link `label` to the typed-date field, so screen readers name it by its placeholder.
+            placeholder={fieldProps.label}
             startWeekOnMonday
             date={value ? new Date(`${value}T12:00`) : undefined}
             onChange={selectDate}
