@@ -2,6 +2,7 @@ import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildEvent, buildOperation, buildStart } from '../../server/test/support/operations.ts';
 import { JPEG_BYTES } from './fakes/jpeg.ts';
+import { dropResponse } from './fakes/network.ts';
 import { fillField, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchAppAs } from './support/portal-actions.ts';
@@ -126,16 +127,48 @@ test('a filter narrows the list', async () => {
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
 });
 
-test('a phoned-in event opens once it is saved', async () => {
-  await launchWithIncident('/events');
+async function fillPhonedInForm() {
+  const { phone } = await launchWithIncident('/events');
   await pressButton('Record event');
   await pressButton(/^Site: /);
   await pressButton('Harbour depot', 'radio');
   await pressButton('Fire', 'radio');
   await fillField('What happened?', 'A neighbour sees smoke');
+  return phone;
+}
+
+async function saveWithLostResponse(phone) {
+  phone.network.interceptRequests((request) =>
+    request.options.method === 'POST' ? dropResponse(request) : request.forwardRequest(),
+  );
+  await pressButton('Save');
+  await screen.findByText(/^The server cannot be reached/);
+  phone.network.interceptRequests(null);
+}
+
+test('a phoned-in event opens once it is saved', async () => {
+  await fillPhonedInForm();
 
   await pressButton('Save');
 
   expect(await screen.findByText('No. 2')).toBeOnTheScreen();
   expect(screen.getByText('Call taken by')).toBeOnTheScreen();
+});
+
+test('a phoned-in event whose response was lost opens when it is saved again', async () => {
+  await saveWithLostResponse(await fillPhonedInForm());
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('No. 2')).toBeOnTheScreen();
+});
+
+test('an edit of a phoned-in event whose response was lost is shown as not saved', async () => {
+  await saveWithLostResponse(await fillPhonedInForm());
+  await fillField('What happened?', 'The roof is on fire');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/already saved, without your latest changes/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('The roof is on fire')).toBeOnTheScreen();
 });

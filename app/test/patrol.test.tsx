@@ -164,6 +164,19 @@ test('going back closes the manual pass form and keeps its reason', async () => 
   expect(await screen.findByDisplayValue('Tag painted over')).toBeOnTheScreen();
 });
 
+test('a manual pass that cannot be written keeps its reason', async () => {
+  const { phone } = await openRouteRun({ site: { allowManualPass: true } });
+  await pressButton('Confirm by hand');
+  await fillField('Reason', 'Tag painted over');
+  phone.sqlite.faults.isDiskFull = true;
+
+  await pressButton('Confirm checkpoint');
+  await screen.findByText('Scan not saved');
+  await pressButton('Confirm by hand');
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Tag painted over');
+});
+
 test('with the camera denied, a manual pass is stored with its reason', async () => {
   const { phone, getPasses } = await openRouteRun({ site: { allowManualPass: true } });
   phone.camera.permission.status = 'denied';

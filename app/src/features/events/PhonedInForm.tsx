@@ -2,7 +2,7 @@ import { EventDetailSchema, PhonedInEventSchema } from '@patrol/domain/schemas/e
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
-import { hasStatus } from '../../app-error.ts';
+import { AppError, getErrorCode } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
@@ -25,8 +25,10 @@ export function PhonedInForm() {
     defaultValues: { id, siteId, type: 'incident', severity: 1, text: '' },
     async onSubmit(values) {
       await api.post('/events', EventDetailSchema, values).catch((error: unknown) => {
-        // 409 means that an earlier attempt was stored, and only its response was lost.
-        if (!hasStatus(error, 409)) throw error;
+        // Both codes mean that an earlier attempt was stored. With id_conflict, its values differ from these.
+        const code = getErrorCode(error);
+        if (code === 'id_conflict') throw new AppError('event_already_saved', String(error));
+        if (code !== 'already_synced') throw error;
       });
       router.setParams({ id });
     },

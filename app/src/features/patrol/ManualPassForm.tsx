@@ -12,12 +12,13 @@ import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { type CurrentRound, getNextCheckpoint } from './local-shifts.ts';
+import type { ScanOutcome } from './use-scan-recorder.ts';
 
 interface ManualPassFormProps {
   round: CurrentRound;
   /** What was entered before the form was last closed. */
   initialReason: string;
-  onSubmit(scan: Scan): Promise<void>;
+  onSubmit(scan: Scan): Promise<ScanOutcome['type']>;
   onClose(unsentReason: string): void;
 }
 
@@ -30,7 +31,10 @@ export function ManualPassForm({ round, initialReason, onSubmit, onClose }: Manu
   const form = useSchemaForm({
     schema: ManualPassSchema,
     defaultValues: { checkpointId: getNextCheckpoint(round)?.id, reason: initialReason },
-    onSubmit: (values) => onSubmit({ method: 'manual', ...values }).then(() => onClose('')),
+    async onSubmit(values) {
+      const outcomeType = await onSubmit({ method: 'manual', ...values });
+      onClose(outcomeType === 'accepted' ? '' : values.reason);
+    },
   });
   const reasonLabels = COMMON_REASONS.map((reason) => t(`guard.manual.reason.${reason}`));
   const closeForm = () => onClose(form.values.reason);

@@ -42,12 +42,13 @@ export function useScanRecorder(shift: Shift) {
   return {
     outcome,
     reportReadFailure: () => showOutcome({ type: 'readFailed', scannedAt: clock.getNow() }),
-    async submitScan(scan: Scan): Promise<void> {
+    async submitScan(scan: Scan): Promise<ScanOutcome['type']> {
       const scannedAt = clock.getNow();
       const result = await enqueueScan(() => recordScan(client, shift, scan, scannedAt)).catch(() => ({
         type: 'saveFailed' as const,
       }));
       showOutcome({ ...result, scannedAt });
+      return result.type;
     },
   };
 }

@@ -100,5 +100,7 @@ export const events: typeof english = {
     too_many_photos: 'Eine Meldung darf höchstens 5 Fotos haben.',
     event_already_acknowledged: 'Jemand hat das bereits bestätigt.',
     event_already_closed: 'Jemand hat das bereits abgeschlossen.',
+    event_already_saved:
+      'Dieses Ereignis ist bereits gespeichert, ohne Ihre letzten Änderungen. Öffnen Sie es unter Ereignisse und ergänzen Sie sie als Notiz.',
   },
 };

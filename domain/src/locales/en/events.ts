@@ -98,5 +98,7 @@ export const events = {
     too_many_photos: 'A report can have at most 5 photos.',
     event_already_acknowledged: 'Someone has already acknowledged this.',
     event_already_closed: 'Someone has already closed this.',
+    event_already_saved:
+      'This event is already saved, without your latest changes. Open it under Events and add them as a note.',
   },
 };
