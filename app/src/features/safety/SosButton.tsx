@@ -57,6 +57,8 @@ export function SosButton() {
       onPressOut={() => setIsHeld(false)}
       // Without a handler, a phone's browser ends the hold with its context menu.
       onLongPress={() => undefined}
+      // A long press suppresses onPress, which has to explain every hold that was too short.
+      delayLongPress={HOLD_DURATION_MS}
       style={[styles.button, { backgroundColor: colors.alarm }]}
     >
       <Animated.View style={[styles.progress, { width: progressWidth, backgroundColor: colors.backdrop }]} />
