@@ -72,6 +72,7 @@ test('the guard is led to an unread message in another shift', async () => {
 
 test("the tab opens on the current shift's thread again", async () => {
   await openOtherThread();
+  await screen.findByText('Bring a torch');
 
   await openTab('Shift');
   await openTab('Messages');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { PASSWORD } from '../../server/test/support/api-client.ts';
 import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
@@ -136,8 +136,10 @@ test('acceptance 11: a deactivated guard is signed out at the next sync, and the
   await admin.patch(`/users/${guard.user.id}`, { active: false, version: 1 });
 
   await openTab('Settings');
+  // Once online, a reconnection of the event stream can sign the guard out and unmount the button.
+  const syncButton = await screen.findByRole('button', { name: 'Sync now' });
   phone.network.goOnline({ firesEvent: false });
-  await pressButton('Sync now');
+  await fireEvent.press(syncButton);
 
   expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen();
   expect(await getShiftStatus()).toBe('planned');
