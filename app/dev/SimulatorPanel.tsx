@@ -40,7 +40,7 @@ function SimulatorControls({ simulator }: { simulator: Simulator }) {
         <Column padding="md">
           <TagButtons field="nfcUid" onSelect={simulator.tapNfcTag} />
           <Row wrap gap="lg" justify="center">
-            <CheckboxInput label="Airplane mode" isInline value={isAirplaneMode} onChange={simulator.setAirplaneMode} />
+            <CheckboxInput label="Airplane mode" value={isAirplaneMode} onChange={simulator.setAirplaneMode} />
             <ChipInput
               label="Location"
               isLabelHidden

@@ -27,7 +27,7 @@ function useLiveCache(): void {
   }, [api, clock, guardClient, isForeground]);
 }
 
-function useBackgroundRelease(): void {
+function useEndLocationWaitsInBackground(): void {
   const { guardClient } = useUserSession();
   const isForeground = useIsForeground();
   useEffect(() => {
@@ -38,7 +38,7 @@ function useBackgroundRelease(): void {
 function GuardStack() {
   const headerOptions = useHeaderOptions();
   useLiveCache();
-  useBackgroundRelease();
+  useEndLocationWaitsInBackground();
   return (
     <SosProvider>
       <HeaderActionContext value={<SosButton />}>

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../queries/use-queries.ts';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { Button } from './Button.tsx';
-import { DetailRow } from './DetailRow.tsx';
 import { Column, Row } from './Layout.tsx';
 import { RowFrame } from './ListRow.tsx';
 import { EmptyState, type EmptyStateProps, QueryView } from './States.tsx';
@@ -22,10 +21,10 @@ export interface ListColumn<Item> {
 
 interface RecordListProps<Item> {
   query: PagedQuery<Item>;
-  /** In a card, the first column is the title. */
+  /** The first column is the title. */
   columns: ListColumn<Item>[];
-  /** Replaces the default card, which lists every column. */
-  renderCard?(item: Item): ReactNode;
+  /** The content of a row where the table does not fit. */
+  renderCard(item: Item): ReactNode;
   /** Usually a ListToolbar. It scrolls with the list. */
   toolbar?: ReactNode;
   empty: EmptyStateProps;
@@ -54,18 +53,6 @@ function TableCells<Item>({ columns, item }: { columns: ListColumn<Item>[]; item
       <Cell value={render(item)} isTitle={index === 0} />
     </View>
   ));
-}
-
-function CardFields<Item>({ columns, item }: { columns: ListColumn<Item>[]; item: Item }) {
-  return columns.map(({ label, render }, index) =>
-    index === 0 ? (
-      <Cell key={label} value={render(item)} isTitle />
-    ) : (
-      <DetailRow key={label} label={label}>
-        {render(item)}
-      </DetailRow>
-    ),
-  );
 }
 
 /** A virtualised, paged list: a table where its columns fit, and cards otherwise. It fills its parent. */
@@ -116,7 +103,7 @@ export function RecordList<Item extends { id: string | number }>(props: RecordLi
               <TableCells columns={columns} item={item} />
             ) : (
               <Column fill gap="xs">
-                {renderCard?.(item) ?? <CardFields columns={columns} item={item} />}
+                {renderCard(item)}
               </Column>
             )}
           </RowFrame>

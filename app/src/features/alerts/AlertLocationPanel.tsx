@@ -2,14 +2,14 @@ import { hasCoordinates } from '@patrol/domain/rules/distance';
 import type { AlertDetail } from '@patrol/domain/schemas/alerts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { LocationPanel, type RecordedLocation } from '../map/LocationPanel.tsx';
+import { LocationPanel, type LocationMarker } from '../map/LocationPanel.tsx';
 import { ALERT_TYPE_APPEARANCES } from './appearances.ts';
 
 /** Each SOS, and the guard's last known location unless that is one of them. */
 export function AlertLocationPanel({ alert }: { alert: AlertDetail }) {
   const t = useTranslate();
   const { formatTime } = useFormatter();
-  const locations: RecordedLocation[] = alert.sosSignals.filter(hasCoordinates).map((signal) => ({
+  const locations: LocationMarker[] = alert.sosSignals.filter(hasCoordinates).map((signal) => ({
     ...signal,
     ...ALERT_TYPE_APPEARANCES.sos,
     label: t('safety.alerts.sosLocation', { time: formatTime(signal.occurredAt, alert.timezone) }),

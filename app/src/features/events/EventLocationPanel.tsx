@@ -1,14 +1,14 @@
 import { hasCoordinates } from '@patrol/domain/rules/distance';
 import type { EventDetail } from '@patrol/domain/schemas/events';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
-import { LocationPanel, type RecordedLocation } from '../map/LocationPanel.tsx';
+import { LocationPanel, type LocationMarker } from '../map/LocationPanel.tsx';
 import { EVENT_TYPE_ICONS } from './appearances.ts';
 
 /** Where the event was reported, and where its visitor was checked out. */
 export function EventLocationPanel({ event }: { event: EventDetail }) {
   const t = useTranslate();
   const { formatTime } = useFormatter();
-  const locations: RecordedLocation[] = [];
+  const locations: LocationMarker[] = [];
   if (hasCoordinates(event)) {
     const labelKey = event.type === 'visit' ? 'events.location.checkIn' : 'events.location.report';
     locations.push({

@@ -1,13 +1,10 @@
-import { MAX_PHOTOS_PER_EVENT } from '@patrol/domain/limits';
 import { isUrgentEvent } from '@patrol/domain/rules/events';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { FormBody } from '../../ui/forms/FormBody.tsx';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
-import { PhotoInput } from '../photos/PhotoInput.tsx';
 import type { EventDraft } from './drafts.ts';
 import { DraftScreen } from './DraftScreen.tsx';
-import { DraftStatus } from './DraftStatus.tsx';
+import { DraftFormBody } from './DraftFormBody.tsx';
 import { useDraftForm } from './use-draft-form.ts';
 import { useEventOptions } from './use-event-options.ts';
 
@@ -16,7 +13,7 @@ function ReportForm({ draft }: { draft: EventDraft }) {
   const options = useEventOptions();
   const form = useDraftForm(draft, t('events.report.saved'));
   return (
-    <FormBody form={form} submitLabel={t('events.report.send')} isLarge>
+    <DraftFormBody form={form} submitLabel={t('events.report.send')}>
       <ChipInput {...options.type} {...form.bindField('type')} />
       <ChipInput
         {...options.severity}
@@ -26,13 +23,7 @@ function ReportForm({ draft }: { draft: EventDraft }) {
       {/* The one required choice comes last, so that a small screen cannot hide the preselected severity. */}
       <ChipInput {...options.category} {...form.bindField('category')} />
       <TextInput label={t('events.text')} multiline {...form.bindField('text')} />
-      <PhotoInput
-        photoIds={form.values.photoIds}
-        onChange={form.bindField('photoIds').onChange}
-        maxCount={MAX_PHOTOS_PER_EVENT}
-      />
-      <DraftStatus draftId={draft.id} hasSaveFailed={form.hasSaveFailed} />
-    </FormBody>
+    </DraftFormBody>
   );
 }
 

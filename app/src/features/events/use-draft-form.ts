@@ -9,6 +9,8 @@ import { useGuardClient } from '../outbox/use-guard-client.ts';
 import { useActiveShift } from '../patrol/use-local-shifts.ts';
 import { type DraftValues, DraftValuesSchema, type EventDraft, saveDraft, submitDraft } from './drafts.ts';
 
+export type DraftForm = ReturnType<typeof useDraftForm>;
+
 /** A form that stores its draft with every change. `successMessage` is shown once the event is in the outbox. */
 export function useDraftForm(draft: EventDraft, successMessage: string) {
   const showToast = useToast();
@@ -41,6 +43,7 @@ export function useDraftForm(draft: EventDraft, successMessage: string) {
 
   return {
     ...form,
+    draftId: draft.id,
     hasSaveFailed,
     // On a small screen the category's own error is scrolled out of view.
     submitError: form.bindField('category').error ?? form.submitError,

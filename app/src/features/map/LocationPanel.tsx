@@ -7,14 +7,14 @@ import { Text } from '../../ui/Text.tsx';
 import { MarkerMap } from './MarkerMap.tsx';
 import type { Marker } from './MarkerPin.tsx';
 
-export interface RecordedLocation extends Marker {
+export interface LocationMarker extends Marker {
   accuracyM: number | null;
 }
 
 const MAP_HEIGHT = 220;
 
 /** The coordinates are spelled out, so that they can be read to the emergency services. */
-export function LocationPanel({ locations }: { locations: RecordedLocation[] }) {
+export function LocationPanel({ locations }: { locations: LocationMarker[] }) {
   const t = useTranslate();
   return (
     <Panel title={t('map.location')} isFlush>

@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useGuardClient } from '../outbox/use-guard-client.ts';
-import { ContactsPanel } from './ContactsPanel.tsx';
+import { SiteContactsPanel } from './ContactsPanel.tsx';
 import { useBriefing } from './use-briefing.ts';
 
 function ConfirmButton({ site: { id: siteId, instructionsVersion } }: { site: Site }) {
@@ -54,8 +54,6 @@ export function BriefingScreen() {
   }
 
   const { site, handovers, needsConfirmation } = briefing;
-  const emergencyContacts =
-    site.emergencyPhone === null ? [] : [{ name: t('safety.briefing.emergencyNumber'), phone: site.emergencyPhone }];
   return (
     <Screen title={title} footer={needsConfirmation && <ConfirmButton site={site} />}>
       <Text variant="title">{site.name}</Text>
@@ -70,7 +68,7 @@ export function BriefingScreen() {
           <Text selectable>{site.instructions}</Text>
         </Panel>
       )}
-      <ContactsPanel contacts={[...emergencyContacts, ...site.contacts]} />
+      <SiteContactsPanel site={site} />
     </Screen>
   );
 }

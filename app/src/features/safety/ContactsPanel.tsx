@@ -23,3 +23,11 @@ export function ContactsPanel({ contacts }: Pick<Site, 'contacts'>) {
     </Panel>
   );
 }
+
+/** The site's emergency number, followed by its contacts. */
+export function SiteContactsPanel({ site: { emergencyPhone, contacts } }: { site: Site }) {
+  const t = useTranslate();
+  const emergencyContacts =
+    emergencyPhone === null ? [] : [{ name: t('safety.briefing.emergencyNumber'), phone: emergencyPhone }];
+  return <ContactsPanel contacts={[...emergencyContacts, ...contacts]} />;
+}

@@ -34,6 +34,7 @@ export function RejectedOperationListScreen() {
       <RecordList
         query={query}
         columns={[{ label: t('shifts.rejected.record'), render: renderOperation }]}
+        renderCard={renderOperation}
         toolbar={<Text color="muted">{t('shifts.rejected.explanation')}</Text>}
         empty={{ icon: 'cloud-check-outline', title: t('shifts.rejected.empty') }}
       />

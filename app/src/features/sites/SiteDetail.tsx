@@ -12,29 +12,12 @@ import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { usePhoneCall } from '../../ui/use-phone-call.ts';
 import { useIsModuleEnabled } from '../auth/use-session.ts';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import { describeRouteTiming } from '../routes/describe-route.ts';
+import { SiteContactsPanel } from '../safety/ContactsPanel.tsx';
 import { InstructionConfirmations } from '../safety/InstructionConfirmations.tsx';
 import { getSiteMarkers } from './site-markers.ts';
-
-function SiteContacts({ site }: { site: Site }) {
-  const t = useTranslate();
-  const callPhone = usePhoneCall();
-  const emergencyContacts = site.emergencyPhone
-    ? [{ name: t('records.site.emergencyPhone'), phone: site.emergencyPhone }]
-    : [];
-  const contacts = [...emergencyContacts, ...site.contacts];
-  if (contacts.length === 0) return null;
-  return (
-    <Panel title={t('records.site.contacts')} isFlush>
-      {contacts.map(({ name, phone }, index) => (
-        <ListRow key={index} icon="phone-outline" title={name} subtitle={phone} onPress={() => callPhone(phone)} />
-      ))}
-    </Panel>
-  );
-}
 
 function SiteRoutes({ siteId, checkpoints }: { siteId: string; checkpoints: Checkpoint[] }) {
   const t = useTranslate();
@@ -89,7 +72,7 @@ export function SiteDetail({ site }: { site: Site }) {
           {t(site.allowManualPass ? 'common.yes' : 'common.no')}
         </DetailRow>
       </Panel>
-      <SiteContacts site={site} />
+      <SiteContactsPanel site={site} />
       {site.instructions !== '' && (
         <Panel title={t('records.site.instructions')}>
           <Text>{site.instructions}</Text>

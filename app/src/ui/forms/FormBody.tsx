@@ -9,7 +9,7 @@ import type { FormStatus } from './use-schema-form.ts';
 interface FormBodyProps {
   form: FormStatus;
   submitLabel?: string;
-  /** Buttons beside the submit button, such as Delete. */
+  /** Buttons beside the submit button, such as Cancel. */
   secondaryActions?: ReactNode;
   /** A full-width, 64 dp submit button, for a guard's screen. */
   isLarge?: boolean;

@@ -61,7 +61,6 @@ export const records: typeof english = {
     emergencyPhoneHint: 'Wer SOS auslöst, kann diese Nummer direkt anrufen.',
     instructions: 'Dienstanweisung',
     instructionsHint: 'Nach jeder Änderung an Anweisung oder Kontakten muss sie erneut bestätigt werden.',
-    contacts: 'Kontakte',
     contactName: 'Kontakt {{number}}: Name',
     contactPhone: 'Kontakt {{number}}: Telefon',
     addContact: 'Kontakt hinzufügen',

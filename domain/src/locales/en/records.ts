@@ -58,7 +58,6 @@ export const records = {
     emergencyPhoneHint: 'A guard who raises an SOS can call this number with one tap.',
     instructions: 'Instructions',
     instructionsHint: 'Guards confirm them again whenever the instructions or the contacts change.',
-    contacts: 'Contacts',
     contactName: 'Contact {{number}}: name',
     contactPhone: 'Contact {{number}}: phone',
     addContact: 'Add contact',
