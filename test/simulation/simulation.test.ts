@@ -21,6 +21,7 @@ test(
   'once the faults stop, every outbox is flushed and each confirmed record is stored exactly once',
   { timeout: scheduleCount * TIMEOUT_MS_PER_SCHEDULE },
   async () => {
+    process.stdout.write(`SIMULATION_SEED=${seed} SIMULATION_SCHEDULE_COUNT=${scheduleCount}\n`);
     const agency = await createSimulatedAgency(server);
     const confirmedTypes = new Set<string>();
 
