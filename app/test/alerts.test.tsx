@@ -88,6 +88,16 @@ test('resolving an SOS without a note shows an error at the field', async () => 
   expect(await screen.findByText('Write a note to resolve an SOS.')).toBeOnTheScreen();
 });
 
+test('the error of a text field is not repeated in a summary', async () => {
+  await launchWithAlerts('/alerts/:id');
+  await pressButton('Resolve');
+
+  await pressButton('Resolve alert');
+  await screen.findByText('Write a note to resolve an SOS.');
+
+  expect(screen.queryByText('Some entries are not valid.')).not.toBeOnTheScreen();
+});
+
 test('an SOS that arrives while the note is typed needs a second submit', async () => {
   const { sendSos } = await launchWithAlerts('/alerts/:id');
   await pressButton('Resolve');

@@ -30,7 +30,7 @@ export interface FormStatus {
   submitForm(): Promise<void>;
   isSubmitting: boolean;
   hasUnsavedChanges: boolean;
-  /** Why the latest submit failed. */
+  /** Why the latest submit failed, unless a text field says so itself. */
   submitError: string | undefined;
   /** Resolves `submitError`, such as Reload after a stale edit. */
   submitErrorAction?: ButtonProps;
@@ -51,6 +51,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   const isSubmittingRef = useRef(false);
   const [textInputsByName] = useState(() => new Map<Path<Input>, TextInputHandle>());
   const focusField = (name: Path<Input>) => textInputsByName.get(name)?.focus();
+  const findInvalidTextField = () => [...textInputsByName.keys()].find((name) => form.getFieldState(name).invalid);
 
   async function saveValues(output: Output): Promise<void> {
     try {
@@ -59,9 +60,8 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     } catch (error) {
       const fieldCodes = error instanceof ResponseError ? (error.body.fields ?? {}) : {};
       for (const [name, message] of Object.entries(fieldCodes)) form.setError(name as Path<Input>, { message });
-      form.setError('root', {
-        message: Object.keys(fieldCodes).some((name) => name in values) ? 'validation_failed' : getErrorCode(error),
-      });
+      const hasFieldError = Object.keys(fieldCodes).some((name) => name in values);
+      if (!hasFieldError) form.setError('root', { message: getErrorCode(error) });
     }
   }
 
@@ -73,7 +73,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
       .handleSubmit(saveValues)()
       .finally(() => (isSubmittingRef.current = false));
     // Focus scrolls the field and its error into view.
-    const invalidName = [...textInputsByName.keys()].find((name) => form.getFieldState(name).invalid);
+    const invalidName = findInvalidTextField();
     if (invalidName !== undefined) focusField(invalidName);
   }
 
@@ -91,7 +91,9 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     form.setValue(name, value as PathValue<Input, Path<Input>>, { shouldDirty: true, shouldValidate: isSubmitted });
   }
 
-  const errorCode = errors.root?.message ?? (Object.keys(errors).length > 0 ? 'validation_failed' : undefined);
+  // Only a text field takes the focus, so the error of any other field may be out of view.
+  const needsErrorSummary = Object.keys(errors).length > 0 && findInvalidTextField() === undefined;
+  const errorCode = errors.root?.message ?? (needsErrorSummary ? 'validation_failed' : undefined);
   return {
     values,
     setFieldValue,
