@@ -117,14 +117,16 @@ test('sharing stores the previewed report for the client', async () => {
   ]);
 });
 
-test('sharing says what is missing if no site has a client', async () => {
+test('sharing leads an admin to the sites if none has a client', async () => {
   const { phone, admin, site } = await createScenario();
   await admin.patch(`/sites/${site.id}`, { clientId: null, version: site.version });
   await launchApp(phone, { signedInAs: admin, url: REPORT_URL });
 
   await pressButton('Share with client');
+  await screen.findByText('No site has a client yet');
+  await pressButton('Open sites');
 
-  expect(await screen.findByText('No site has a client yet')).toBeOnTheScreen();
+  expect(await screen.findByText(site.name)).toBeOnTheScreen();
 });
 
 test('a viewer opens a share from the list and cannot revoke it', async () => {

@@ -1,6 +1,7 @@
 import { describePeriod } from '@patrol/domain/report-views/describe';
 import { getReportFileName } from '@patrol/domain/report-views/report';
 import { type Site, SiteSchema } from '@patrol/domain/schemas/sites';
+import { router } from 'expo-router';
 import { toLanguageOption } from '../../i18n/language-option.ts';
 import { useLocaliser } from '../../i18n/use-localiser.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -124,6 +125,7 @@ function ShareForm({ sites }: { sites: Site[] }) {
 
 export function ShareReportScreen() {
   const t = useTranslate();
+  const isAdmin = useProfile().user.role === 'admin';
   useScreenTitle(t('shares.shareWithClient'));
   return (
     <QueryView query={useAllItems('/sites', SiteSchema)}>
@@ -131,7 +133,12 @@ export function ShareReportScreen() {
         sites.some(({ clientId }) => clientId !== null) ? (
           <ShareForm sites={sites} />
         ) : (
-          <EmptyState icon="briefcase-outline" title={t('shares.noClient')} hint={t('shares.noClientHint')} />
+          <EmptyState
+            icon="briefcase-outline"
+            title={t('shares.noClient')}
+            hint={t('shares.noClientHint')}
+            action={isAdmin ? { label: t('shares.openSites'), onPress: () => router.push('/sites') } : undefined}
+          />
         )
       }
     </QueryView>

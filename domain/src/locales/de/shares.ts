@@ -13,6 +13,7 @@ export const shares: typeof english = {
   noClient: 'Noch kein Objekt hat einen Kunden',
   noClientHint:
     'Ein Bericht wird mit dem Kunden eines Objekts geteilt. Die Administration kann ihn unter „Objekte“ festlegen.',
+  openSites: 'Objekte öffnen',
   shareNow: 'Jetzt teilen',
   shared_one: 'Geteilt. {{count}} Person erhält eine E-Mail.',
   shared_other: 'Geteilt. {{count}} Personen erhalten eine E-Mail.',

@@ -10,6 +10,7 @@ export const shares = {
   chooseClient: 'Choose a client and at least one of its sites to see the preview.',
   noClient: 'No site has a client yet',
   noClientHint: 'A report is shared with a site’s client. An administrator can set one under Sites.',
+  openSites: 'Open sites',
   shareNow: 'Share now',
   shared_one: 'Shared. {{count}} viewer gets an email.',
   shared_other: 'Shared. {{count}} viewers get an email.',
