@@ -64,7 +64,7 @@ export const reports: typeof english = {
 
   compliance: 'Erfüllung',
   progress: 'Fortschritt',
-  progressHint: 'pünktlich oder verspätet',
+  progressHint: 'pünktlich oder verspätet, abgerundet',
   expected: 'Erwartet',
   ofExpected_one: 'von {{count, number}} erwarteten Scan',
   ofExpected_other: 'von {{count, number}} erwarteten Scans',

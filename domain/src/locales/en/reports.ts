@@ -60,7 +60,7 @@ export const reports = {
 
   compliance: 'Compliance',
   progress: 'Progress',
-  progressHint: 'scanned on time or late',
+  progressHint: 'on time or late, rounded down',
   expected: 'Expected',
   ofExpected_one: 'of {{count, number}} expected scan',
   ofExpected_other: 'of {{count, number}} expected scans',
