@@ -2,6 +2,7 @@ import { ClientListItemSchema, ClientSchema } from '@patrol/domain/schemas/clien
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { CLIENTS } from '../records/collections.ts';
 import { RecordCard } from '../records/RecordCard.tsx';
 import { RecordLoader } from '../records/RecordLoader.tsx';
@@ -18,7 +19,7 @@ function ClientList() {
       columns={[
         { label: t('common.name'), flex: 2, render: (client) => client.name },
         { label: t('records.client.contactNote'), flex: 3, render: (client) => client.contactNote },
-        { label: t('navigation.sites'), render: (client) => t('records.site.count', { count: client.siteCount }) },
+        { label: t('navigation.sites'), render: (client) => <Text variant="readout">{client.siteCount}</Text> },
       ]}
       renderCard={({ name, siteCount, contactNote }) => (
         <RecordCard title={name} details={[t('records.site.count', { count: siteCount }), contactNote]} />
