@@ -118,7 +118,7 @@ async function createSite(
     serial: randomBytes(4).toString('hex'),
     condition: 'Good',
   });
-  await api.sendRequest(admin, 'POST', '/devices', { label: `${name} phone`, platform: 'Android' });
+  await api.sendRequest(admin, 'POST', '/devices', { label: `${name} phone`, platform: 'android' });
   return { ...site, routeId: route.id, checkpoints };
 }
 
