@@ -58,13 +58,11 @@ function RejectedEntryPanel({ entry }: { entry: OutboxEntry }) {
 export function RejectedOperationsScreen() {
   const t = useTranslate();
   const entries = useRejectedEntries();
+  const rejectedCount = useRejectedCount();
   return (
     <Screen title={t('guard.rejected.title')}>
-      {useRejectedCount() === 0 ? (
-        <EmptyState icon="check-circle-outline" title={t('guard.rejected.empty')} />
-      ) : (
-        <Text color="muted">{t('guard.rejected.explanation')}</Text>
-      )}
+      {rejectedCount === 0 && <EmptyState icon="check-circle-outline" title={t('guard.rejected.empty')} />}
+      {entries.length > 0 && <Text color="muted">{t('guard.rejected.explanation')}</Text>}
       {entries.map((entry) => (
         <RejectedEntryPanel key={entry.id} entry={entry} />
       ))}

@@ -19,7 +19,7 @@ export const auth: typeof english = {
   passwordSet: 'Ihr Passwort ist festgelegt. Melden Sie sich damit an.',
   noOrganisation: 'Bitten Sie Ihre Administration um Zugang',
   sessionEnded:
-    'Sie wurden abgemeldet. Noch nicht gesendete Einträge bleiben bis zu Ihrer nächsten Anmeldung auf diesem Telefon.',
+    'Sie wurden abgemeldet. Noch nicht gesendete Einträge bleiben bis zu Ihrer nächsten Anmeldung auf diesem Gerät.',
   invitationEmail: {
     subject: 'Ihre Einladung zu {{organisation}}',
     text: 'Guten Tag {{name}},\n\n{{organisation}} hat Sie zu Patrol eingeladen. Legen Sie hier Ihr Passwort fest:\n\n{{url}}\n\nDer Link gilt 3 Tage und lässt sich nur einmal verwenden.',

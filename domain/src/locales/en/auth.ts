@@ -16,7 +16,7 @@ export const auth = {
   setPassword: 'Set password',
   passwordSet: 'Your password is set. Sign in with it.',
   noOrganisation: 'Ask your administrator for access',
-  sessionEnded: 'You were signed out. Records that were waiting to send stay on this phone until you sign in again.',
+  sessionEnded: 'You were signed out. Anything waiting to send stays on this device until you sign in again.',
   invitationEmail: {
     subject: 'Your invitation to {{organisation}}',
     text: 'Hello {{name}},\n\n{{organisation}} has invited you to Patrol. Set your password here:\n\n{{url}}\n\nThe link works once, within 3 days.',
