@@ -10,6 +10,9 @@ import { parseSettings, SettingsError } from './settings.ts';
 
 const PORTAL_DIRECTORY = path.join(import.meta.dirname, '../../app/dist');
 
+/** Saves a system call for each request. The buffer is written at 4 kB, every 100 ms, and when the process exits. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
+
 async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
   try {
     await mkdir(mediaDirectory, { recursive: true });
@@ -23,8 +26,7 @@ async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
 export async function openProductionContext(): Promise<ServerContext> {
   const settings = parseSettings(process.env);
   await prepareMediaDirectory(settings.MEDIA_DIRECTORY);
-  // A direct write costs less than one through the thread pool, and no line is lost when the process is killed.
-  const logger = pino(destination({ sync: true }));
+  const logger = pino(destination(LOG_BUFFER_OPTIONS));
   return openContext({
     settings,
     logger,
