@@ -6,7 +6,7 @@ import { joinById } from '../../database/joins.ts';
 import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { runRecordWrites } from '../../jobs/record-writes.ts';
-import { lockShift } from '../shifts/queries.ts';
+import { lockShift } from '../shifts/state.ts';
 import { getMonitoredShift, selectMonitoredShifts } from './queries.ts';
 import { resolveShiftAlerts } from './resolution.ts';
 import { insertAlert, pushAlert } from './transitions.ts';

@@ -4,7 +4,7 @@ import { getEarlier, getLater } from '@patrol/domain/rules/time';
 import type { Operation } from '@patrol/domain/schemas/sync';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
-import { assertShiftStarted, lockAccessibleShift, recordShiftActivity } from '../shifts/queries.ts';
+import { assertShiftStarted, lockAccessibleShift, recordShiftActivity } from '../shifts/state.ts';
 import type { OperationSource } from '../sync/operation.ts';
 import { insertEvent } from './creation.ts';
 import { updateEvent } from './queries.ts';

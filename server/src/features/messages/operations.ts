@@ -7,7 +7,7 @@ import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertAuditEntries, insertAuditEntry } from '../audit/entries.ts';
 import { enqueuePush, getControlUserIds } from '../push/service.ts';
-import { lockAccessibleShift, recordShiftActivity } from '../shifts/queries.ts';
+import { lockAccessibleShift, recordShiftActivity } from '../shifts/state.ts';
 import type { OperationSource } from '../sync/operation.ts';
 import { getAccessibleMessage } from './queries.ts';
 

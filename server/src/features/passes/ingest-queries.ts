@@ -4,7 +4,7 @@ import type { Pass } from '@patrol/domain/schemas/passes';
 import type { Operation } from '@patrol/domain/schemas/sync';
 import type { Caller } from '../../access/caller.ts';
 import type { BatchedStatement, RunBatched } from '../../database/batched-statement.ts';
-import type { LastActivity } from '../shifts/queries.ts';
+import type { LastActivity } from '../shifts/state.ts';
 import type { OperationSource } from '../sync/operation.ts';
 
 export interface IngestState extends PatrolShift, ShiftProgress, LastActivity {

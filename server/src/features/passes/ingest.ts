@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context.ts';
 import { runWrite } from '../../database/write.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import { resolveShiftAlerts } from '../alerts/resolution.ts';
-import { addActivity, type LastActivity } from '../shifts/queries.ts';
+import { addActivity, type LastActivity } from '../shifts/state.ts';
 import { createReplayError, type OperationSource, type ReceivedOperation } from '../sync/operation.ts';
 import { type IngestState, insertPasses, type NewPass, selectIngestState } from './ingest-queries.ts';
 

@@ -8,7 +8,7 @@ import { createFieldError } from '../../http/api-error.ts';
 import { resolveShiftAlerts } from '../alerts/resolution.ts';
 import { getChanges, insertAuditEntry } from '../audit/entries.ts';
 import { recomputeProgress } from '../shifts/progress.ts';
-import { lockAccessibleShift, updateShiftState } from '../shifts/queries.ts';
+import { lockAccessibleShift, updateShiftState } from '../shifts/state.ts';
 import { assertNotCancelled } from './validation.ts';
 
 function assertPlausibleTimes({ now }: Write, shift: PlannedTimes, correction: ShiftCorrection): void {

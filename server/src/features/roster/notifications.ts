@@ -2,7 +2,7 @@ import { describeShiftTimes } from '@patrol/domain/locales/describe-shift';
 import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { enqueuePush } from '../push/service.ts';
-import { publishShiftChange } from '../shifts/queries.ts';
+import { publishShiftChange } from '../shifts/state.ts';
 import type { PlannedShift } from './plan.ts';
 
 export interface RosterChange extends Pick<PlannedShift, 'id' | 'siteId' | 'guardId' | 'plannedStart' | 'plannedEnd'> {

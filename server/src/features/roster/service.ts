@@ -11,7 +11,7 @@ import type { Caller } from '../../access/caller.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError, createStaleVersionError } from '../../http/api-error.ts';
 import { getAccessibleRecord, softDeleteRecord } from '../records/queries.ts';
-import { lockAccessibleShift } from '../shifts/queries.ts';
+import { lockAccessibleShift } from '../shifts/state.ts';
 import type { ShiftRow } from '../shifts/tables.ts';
 import { publishRosterChanges } from './notifications.ts';
 import { lockRoster, PLANNED_SHIFT_COLUMNS, type PlannedShift, type ShiftPlan } from './plan.ts';

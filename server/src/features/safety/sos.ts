@@ -6,7 +6,7 @@ import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { insertAlert, pushAlert, selectAlertsForUpdate, updateAlert } from '../alerts/transitions.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
-import { lockAccessibleShift, recordShiftActivity } from '../shifts/queries.ts';
+import { lockAccessibleShift, recordShiftActivity } from '../shifts/state.ts';
 import type { ShiftRow } from '../shifts/tables.ts';
 import type { OperationSource } from '../sync/operation.ts';
 

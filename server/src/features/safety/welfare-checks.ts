@@ -1,7 +1,7 @@
 import type { Operation } from '@patrol/domain/schemas/sync';
 import type { Write } from '../../database/write.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
-import { lockAccessibleShift, recordShiftActivity } from '../shifts/queries.ts';
+import { lockAccessibleShift, recordShiftActivity } from '../shifts/state.ts';
 import type { OperationSource } from '../sync/operation.ts';
 
 export async function createWelfareCheck(

@@ -8,7 +8,7 @@ import type { Write } from '../../database/write.ts';
 import { EVERY_MINUTE, type ScheduledJob } from '../../jobs/definitions.ts';
 import { runRecordWrites } from '../../jobs/record-writes.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
-import { lockShift, updateShiftState } from './queries.ts';
+import { lockShift, updateShiftState } from './state.ts';
 import type { ShiftRow } from './tables.ts';
 
 type SelectDueShifts = (database: Database) => SelectQueryBuilder<Tables, 'shiftDetails', object>;

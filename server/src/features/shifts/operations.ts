@@ -16,7 +16,7 @@ import { ApiError, createFieldError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import type { OperationSource } from '../sync/operation.ts';
 import { recomputeProgress } from './progress.ts';
-import { assertShiftStarted, lockAccessibleShift, recordShiftActivity, updateShiftState } from './queries.ts';
+import { assertShiftStarted, lockAccessibleShift, recordShiftActivity, updateShiftState } from './state.ts';
 import type { ShiftRow } from './tables.ts';
 
 function assertStartAllowed(shift: ShiftRow, start: StartShiftPayload): void {

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addPassesToProgress, EMPTY_PROGRESS, evaluatePasses } from '@patrol/domain/rules/progress';
 import type { Write } from '../../database/write.ts';
-import { updateShiftState } from './queries.ts';
+import { updateShiftState } from './state.ts';
 
 /** Evaluates all passes of a locked shift again. Call it after the shift's times or route changed. */
 export async function recomputeProgress(write: Write, shiftId: string): Promise<void> {

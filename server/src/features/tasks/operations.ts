@@ -6,7 +6,7 @@ import type { Write } from '../../database/write.ts';
 import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { enqueuePush, getControlUserIds } from '../push/service.ts';
-import { lockAccessibleShift, recordShiftActivity } from '../shifts/queries.ts';
+import { lockAccessibleShift, recordShiftActivity } from '../shifts/state.ts';
 import type { OperationSource } from '../sync/operation.ts';
 import { getAccessibleTask, publishTaskChange } from './queries.ts';
 import { assertTaskOpen } from './service.ts';
