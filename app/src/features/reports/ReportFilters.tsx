@@ -1,4 +1,5 @@
 import { PERIOD_PRESETS, type PeriodPreset } from '@patrol/domain/rules/report-periods';
+import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { DateInput } from '../../ui/inputs/DateInput.tsx';
@@ -37,7 +38,7 @@ export function ReportFilters({ periodError }: { periodError?: string }) {
           onChange={selectPreset}
         />
         {preset === 'custom' && (
-          <>
+          <Row wrap align="flex-start" style={styles.dates}>
             <DateInput
               isInline
               isLabelInside
@@ -53,9 +54,11 @@ export function ReportFilters({ periodError }: { periodError?: string }) {
               error={periodError}
               onChange={(to) => setFilters({ to })}
             />
-          </>
+          </Row>
         )}
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ dates: { maxWidth: '100%' } });

@@ -41,7 +41,7 @@ export function ChipInput<Value extends string | number | null>({
               <Text>{label}</Text>
               {isSelected && (
                 <View style={[styles.checkMark, { backgroundColor: colors[tone] }]}>
-                  <Icon name="check-bold" color="surface" size={12} />
+                  <Icon name="check-bold" color="surface" size={SPACING.md} />
                 </View>
               )}
             </ChoicePressable>
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   // It takes no width, so that a selection does not move the chips.
-  checkMark: { position: 'absolute', top: 0, left: 0, padding: 1, borderBottomRightRadius: RADIUS },
+  checkMark: { position: 'absolute', top: 0, left: 0, borderBottomRightRadius: RADIUS },
 });
