@@ -18,7 +18,9 @@ export function ExpandableRows<Item extends { id: string }>(props: ExpandableRow
   const { items, initialCount, renderItem, totalCount = items.length, onOpenAll } = props;
   const t = useTranslate();
   const [addedCount, setAddedCount] = useState(0);
-  const shownCount = initialCount + addedCount;
+  const maxCount = initialCount + addedCount;
+  // A single further row takes no more room than the button that would show it.
+  const shownCount = items.length === maxCount + 1 ? items.length : maxCount;
   const nextCount = Math.min(EXPANSION_ROW_COUNT, items.length - shownCount);
   return (
     <>

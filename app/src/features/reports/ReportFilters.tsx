@@ -61,4 +61,4 @@ export function ReportFilters({ periodError }: { periodError?: string }) {
   );
 }
 
-const styles = StyleSheet.create({ dates: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ dates: { flexGrow: 1, maxWidth: '100%' } });
