@@ -81,7 +81,7 @@ test('the date picker’s text field is named after the date that it sets', asyn
 
   await page.getByRole('button', { name: 'Type the date' }).click();
 
-  await expect(page.getByRole('dialog').getByRole('textbox')).toHaveAccessibleName('From');
+  await expect(page.getByRole('dialog').getByRole('textbox')).toHaveAccessibleName('From (DD/MM/YYYY)');
 });
 
 test('the whole page follows a change of the colour scheme while it is rendering', async ({ page, server }) => {

@@ -11,7 +11,7 @@ export const MARKER_OFFSETS: Record<MapMarker['anchor'], [x: number, y: number]>
 };
 
 /** Keeps the outermost markers and their labels inside the map. */
-export const FIT_PADDING = { top: 52, right: 72, bottom: 56, left: 72 };
+export const FIT_PADDING = { top: 52, right: 82, bottom: 56, left: 82 };
 
 export interface MapMarker extends Coordinates {
   id: string;

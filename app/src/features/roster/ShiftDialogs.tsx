@@ -116,6 +116,7 @@ export function CancelShiftDialog({ shift, onSaved, onClose }: ShiftDialogProps)
       form={form}
       submitLabel={t('roster.confirmCancel')}
       submitVariant="alarm"
+      cancelLabel={t('roster.keepShift')}
       onClose={onClose}
     >
       <Text color="muted">{t('roster.cancelHint')}</Text>

@@ -11,6 +11,7 @@ interface FormDialogProps {
   form: FormStatus;
   submitLabel: string;
   submitVariant?: ButtonProps['variant'];
+  cancelLabel?: string;
   onClose(): void;
 }
 
@@ -20,6 +21,7 @@ export function FormDialog({
   form,
   submitLabel,
   submitVariant = 'primary',
+  cancelLabel,
   onClose,
   children,
 }: PropsWithChildren<FormDialogProps>) {
@@ -31,7 +33,7 @@ export function FormDialog({
       onClose={form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
       actions={
         <>
-          <Button label={t('common.cancel')} onPress={onClose} />
+          <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
           <Button variant={submitVariant} label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
         </>
       }

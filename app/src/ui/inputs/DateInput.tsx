@@ -50,7 +50,8 @@ export function DateInput({ value, onChange, ...fieldProps }: DateInputProps) {
             locale={t('locale')}
             label={fieldProps.label}
             // The library does not link `label` to the typed-date field, so screen readers name it by its placeholder.
-            placeholder={fieldProps.label}
+            placeholder={t('common.typedDate', { label: fieldProps.label })}
+            withDateFormatInLabel={false}
             startWeekOnMonday
             date={value ? new Date(`${value}T12:00`) : undefined}
             onChange={selectDate}

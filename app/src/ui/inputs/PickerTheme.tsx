@@ -25,7 +25,8 @@ export function PickerTheme({ children }: PropsWithChildren) {
     surface: colors.surface,
     onSurface: colors.text,
     surfaceVariant: colors.surfaceRaised,
-    onSurfaceVariant: colors.muted,
+    // The calendar draws this colour translucent, which leaves `muted` too little contrast.
+    onSurfaceVariant: colors.text,
     outline: colors.fieldBorder,
     backdrop: colors.backdrop,
     elevation: { ...baseTheme.colors.elevation, level3: colors.surface },

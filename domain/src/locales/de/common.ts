@@ -35,6 +35,7 @@ export const common: typeof english = {
   loadFailed: 'Das konnte nicht geladen werden',
   selectedCount: '{{count}} ausgewählt',
   dateOf: '{{label}}: Datum',
+  typedDate: '{{label}} (TT.MM.JJJJ)',
   timeOf: '{{label}}: Uhrzeit',
   discardTitle: 'Änderungen verwerfen?',
   discardMessage: 'Ihre Eingaben wurden noch nicht gespeichert.',

@@ -17,7 +17,7 @@ export const dashboard: typeof english = {
   },
   siteState: {
     urgent: 'Dringend',
-    behind: 'Im Rückstand',
+    behind: 'Verspätet',
     staffed: 'Bewacht',
     idle: 'Zurzeit keine Schicht',
   },

@@ -7,7 +7,7 @@ export const guard: typeof english = {
     notLoaded: 'Ihre Schichten sind noch nicht auf diesem Telefon',
     notLoadedHint: 'Sie werden geladen, sobald Empfang besteht.',
     noRoute: 'Fester Posten ohne Route',
-    scanCheckpoints: 'Kontrollpunkte scannen',
+    scanCheckpoints: 'Zum Rundgang',
     report: 'Melden',
     upcoming: 'Demnächst',
     earlier: 'Zuletzt',

@@ -113,7 +113,7 @@ export const records: typeof english = {
     remove: '{{name}} entfernen',
     rounds: 'Rundgänge',
     timingOnce: 'Einmal pro Schicht, {{duration}} Zeit',
-    timingRepeated: 'Alle {{interval}}, {{duration}} Zeit',
+    timingRepeated: 'Alle {{interval}} ({{duration}} Zeit)',
     maxMinutes: 'Zeit für einen Rundgang (Minuten)',
     maxMinutesHint: 'Ein Scan nach dieser Zeit gilt als verspätet.',
     repeatEveryMinutes: 'Wiederholen alle (Minuten)',

@@ -55,6 +55,7 @@ export const roster: typeof english = {
   cancel: 'Schicht absagen',
   cancelHint: 'Eine abgesagte Schicht zählt in keiner Kennzahl. Die Wachperson wird benachrichtigt.',
   confirmCancel: 'Absage bestätigen',
+  keepShift: 'Schicht behalten',
   cancelled: 'Schicht abgesagt',
   optionalReason: 'Grund (optional)',
   correct: 'Zeiten korrigieren',

@@ -33,6 +33,7 @@ export const common = {
   loadFailed: 'This could not be loaded',
   selectedCount: '{{count}} selected',
   dateOf: '{{label}}: date',
+  typedDate: '{{label}} (DD/MM/YYYY)',
   timeOf: '{{label}}: time',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered has not been saved.',

@@ -15,7 +15,7 @@ export const dashboard = {
   },
   siteState: {
     urgent: 'Urgent',
-    behind: 'Behind',
+    behind: 'Late',
     staffed: 'Guarded',
     idle: 'No shift now',
   },

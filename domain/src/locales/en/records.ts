@@ -108,7 +108,7 @@ export const records = {
     remove: 'Remove {{name}}',
     rounds: 'Rounds',
     timingOnce: 'Once a shift, {{duration}} allowed',
-    timingRepeated: 'Every {{interval}}, {{duration}} allowed',
+    timingRepeated: 'Every {{interval}} ({{duration}} allowed)',
     maxMinutes: 'Time allowed for a round (minutes)',
     maxMinutesHint: 'A scan after this time counts as late.',
     repeatEveryMinutes: 'Repeat every (minutes)',

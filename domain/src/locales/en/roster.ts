@@ -53,6 +53,7 @@ export const roster = {
   cancel: 'Cancel shift',
   cancelHint: 'A cancelled shift counts in no report figure. Its guard is told.',
   confirmCancel: 'Confirm cancellation',
+  keepShift: 'Keep shift',
   cancelled: 'Shift cancelled',
   optionalReason: 'Reason (optional)',
   correct: 'Correct times',
