@@ -2,6 +2,7 @@ import { createStore, type Store } from 'tinybase/store';
 import type { RowChange, RowStorage } from '../adapters/row-storage.ts';
 import { AppError } from '../app-error.ts';
 import { createSerialQueue } from './serial-queue.ts';
+import { createTableView, type TableView } from './table-view.ts';
 
 /** A typed table of the local store. Its methods only describe a change; `commitChanges` applies it. */
 export interface LocalTable<Row> {
@@ -25,12 +26,6 @@ export interface LocalStore {
   subscribe(tableName: string, listener: () => void): () => void;
 }
 
-interface ParsedTable<Row> {
-  rowsById: Map<string, Row>;
-  /** Undefined after a change, until it is read. */
-  rows?: Row[];
-}
-
 export function defineTable<Row>(name: string, compareRows?: LocalTable<Row>['compareRows']): LocalTable<Row> {
   return {
     name,
@@ -44,38 +39,21 @@ function throwStorageError(cause: unknown): never {
   throw new AppError('storage_failed', `the local storage failed: ${String(cause)}`);
 }
 
-function parseTable<Row>(store: Store, { name, compareRows }: LocalTable<Row>): ParsedTable<Row> {
-  const parseRow = (id: string): Row => JSON.parse(String(store.getCell(name, id, 'json')));
-  const entries = store.getRowIds(name).map((id) => [id, parseRow(id)] as const);
-  if (compareRows) entries.sort(([, first], [, second]) => compareRows(first, second));
-  return { rowsById: new Map(entries) };
-}
-
 export async function openLocalStore(rowStorage: RowStorage, userId: string): Promise<LocalStore> {
   const store = createStore();
   const enqueueCommit = createSerialQueue();
-  // Each row is parsed once, so that a change costs the same in a large table as in a small one.
-  const parsedTables = new Map<string, ParsedTable<unknown>>();
+  const viewsByTableName = new Map<string, TableView<unknown>>();
 
-  function getParsedTable<Row>(table: LocalTable<Row>): ParsedTable<Row> {
-    if (!parsedTables.has(table.name)) parsedTables.set(table.name, parseTable(store, table));
-    return parsedTables.get(table.name) as ParsedTable<Row>;
-  }
-
-  function updateParsedRow({ tableName, id, json }: RowChange): void {
-    const parsedTable = parsedTables.get(tableName);
-    if (parsedTable === undefined || json === (store.getCell(tableName, id, 'json') ?? null)) return;
-    if (json === null) parsedTable.rowsById.delete(id);
-    else parsedTable.rowsById.set(id, JSON.parse(json));
-    parsedTable.rows = undefined;
+  function getView<Row>({ name, compareRows }: LocalTable<Row>): TableView<Row> {
+    if (!viewsByTableName.has(name)) viewsByTableName.set(name, createTableView(store, name, compareRows));
+    return viewsByTableName.get(name) as TableView<Row>;
   }
 
   function applyChanges(changes: RowChange[]): void {
     store.transaction(() => {
-      for (const change of changes) {
-        updateParsedRow(change);
-        if (change.json === null) store.delRow(change.tableName, change.id);
-        else store.setCell(change.tableName, change.id, 'json', change.json);
+      for (const { tableName, id, json } of changes) {
+        if (json === null) store.delRow(tableName, id);
+        else store.setCell(tableName, id, 'json', json);
       }
     });
   }
@@ -83,13 +61,9 @@ export async function openLocalStore(rowStorage: RowStorage, userId: string): Pr
   applyChanges(await rowStorage.loadRows(userId).catch(throwStorageError));
 
   return {
-    getRow: (table, id) => getParsedTable(table).rowsById.get(id),
+    getRow: (table, id) => getView(table).getRow(id),
     getRowIds: (table) => store.getRowIds(table.name),
-    getRows(table) {
-      const parsedTable = getParsedTable(table);
-      parsedTable.rows ??= [...parsedTable.rowsById.values()];
-      return parsedTable.rows;
-    },
+    getRows: (table) => getView(table).getRows(),
     commitChanges: (getChanges) =>
       enqueueCommit(async () => {
         const changes = getChanges();
