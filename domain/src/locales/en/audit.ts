@@ -150,7 +150,7 @@ export const audit = {
     languages: 'Languages',
     lat: 'Latitude',
     lng: 'Longitude',
-    maxMinutes: 'Time for one round',
+    maxMinutes: 'Time allowed for a round',
     modules: 'Modules',
     name: 'Name',
     nfcUid: 'NFC tag',

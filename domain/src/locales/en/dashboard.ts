@@ -28,7 +28,7 @@ export const dashboard = {
   openRoster: 'Open the roster',
   roundProgress: 'Round {{number}} of {{roundCount}} · {{scannedCount}}/{{checkpointCount}} · due {{time}}',
   roundComplete: 'Round {{number}} of {{roundCount}} complete',
-  noRoute: 'Post without a route',
+  noRoute: 'Fixed post, no route',
   lastSeen: 'Seen {{age}}',
   flaggedCount: '{{count}} flagged',
   dueShifts: 'Due to start',

@@ -33,7 +33,7 @@ export const safety = {
     sosLocation: 'SOS at {{time}}',
     lastLocation: 'Last known location, {{time}}',
     noLocation: 'The phone has not sent a location.',
-    history: 'History',
+    history: 'Timeline',
   },
   history: {
     raised: 'Raised',
