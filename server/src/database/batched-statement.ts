@@ -43,14 +43,18 @@ async function runBatch(pool: pg.Pool, statement: BatchedStatement, inputs: read
 /** Collects calls while the previous batch runs, so batches grow with the load and an idle server adds no delay. */
 function createLoader(pool: pg.Pool, statement: BatchedStatement): DataLoader<object, unknown> {
   let previousBatch = Promise.resolve<unknown[]>([]);
-  return new DataLoader((inputs) => (previousBatch = runBatch(pool, statement, inputs)), {
-    cache: false,
-    maxBatchSize: MAX_BATCH_SIZE,
-    async batchScheduleFn(dispatchBatch) {
-      await Promise.race([previousBatch, sleep(MAX_BATCH_DELAY_MS)]);
-      setImmediate(dispatchBatch);
-    },
-  });
+
+  function startBatch(inputs: readonly object[]): Promise<unknown[]> {
+    previousBatch = runBatch(pool, statement, inputs);
+    return previousBatch;
+  }
+
+  async function scheduleBatch(dispatchBatch: () => void): Promise<void> {
+    await Promise.race([previousBatch, sleep(MAX_BATCH_DELAY_MS)]);
+    setImmediate(dispatchBatch);
+  }
+
+  return new DataLoader(startBatch, { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: scheduleBatch });
 }
 
 export function createBatchRunner(pool: pg.Pool): RunBatched {
