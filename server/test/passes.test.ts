@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createAgency } from './support/agency.ts';
+import { createAlertScenario } from './support/alerts.ts';
 import { buildPass, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -67,4 +68,18 @@ test("the audit entry of a pass is found by the pass's id", async () => {
   const { items } = await admin.get(`/audit-entries?entityId=${passes[1].id}`);
 
   expect(items).toMatchObject([{ action: 'create', entity: 'pass', entityId: passes[1].id }]);
+});
+
+test('passes are acknowledged although resolving their alert fails', async () => {
+  const { guard, buildRound, runJobsAt } = await createAlertScenario(server, { route: { maxMinutes: 30 } });
+  await runJobsAt(35);
+  const { pool, logger } = server.context;
+  const logError = vi.spyOn(logger, 'error').mockReturnValueOnce();
+  await pool.query("alter table alerts add constraint never_resolved check (status <> 'resolved') not valid");
+  onTestFinished(() => pool.query('alter table alerts drop constraint never_resolved'));
+
+  const results = await guard.syncOperations(...buildRound(35));
+
+  expect(results).toMatchObject([{ status: 201 }, { status: 201 }, { status: 201 }]);
+  expect(logError).toHaveBeenCalledOnce();
 });
