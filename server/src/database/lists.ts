@@ -8,37 +8,62 @@ interface SortOrder<Row> {
   table: string;
   field: keyof Row & string;
   direction?: 'asc' | 'desc';
+  /** Sorts rows with an equal `field` by site. The query has to select `sites.name` as `siteName`. */
+  thenBySite?: boolean;
 }
 
-const SortValueSchema = v.union([v.string(), v.number()]);
-const CursorSchema = v.pipe(v.string(), v.parseJson(), v.tuple([SortValueSchema, SortValueSchema]));
+const NAME_FIELDS = ['name', 'label', 'siteName'];
 
-function decodeCursor(cursor: string): v.InferOutput<typeof CursorSchema> {
+const CursorSchema = v.pipe(v.string(), v.parseJson(), v.array(v.union([v.string(), v.number()])));
+
+function decodeCursor(cursor: string, valueCount: number): v.InferOutput<typeof CursorSchema> {
   const result = v.safeParse(CursorSchema, Buffer.from(cursor, 'base64url').toString());
-  if (!result.success) throw createFieldError('cursor', 'invalid_value');
+  if (!result.success || result.output.length !== valueCount) throw createFieldError('cursor', 'invalid_value');
   return result.output;
 }
 
-/** Keyset pagination over (`field`, `id`): a late page costs as little as the first. It selects one extra row. */
+/** In the order of this key, "gate 2" precedes "Gate 10". */
+export function getNameSortKey(name: Expression<unknown>): Expression<string> {
+  return sql`get_name_sort_key(${name})`;
+}
+
+function getSortKey(field: string, value: Expression<unknown>): Expression<unknown> {
+  return NAME_FIELDS.includes(field) ? getNameSortKey(value) : value;
+}
+
+/** Each column to sort by, with the field that holds its value in a row. */
+function getSortColumns<Row>({ table, field, thenBySite }: SortOrder<Row>): { column: string; field: string }[] {
+  return [
+    { column: `${table}.${field}`, field },
+    ...(thenBySite ? [{ column: 'sites.name', field: 'siteName' }] : []),
+    { column: `${table}.id`, field: 'id' },
+  ];
+}
+
+/** Keyset pagination: a late page costs as little as the first. It selects one extra row. */
 export function limitToPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   { limit, cursor }: PageQuery,
-  { table, field, direction = 'asc' }: SortOrder<Row>,
+  sortOrder: SortOrder<Row>,
 ): SelectQueryBuilder<Schema, Table, Row> {
-  const [sortColumn, idColumn] = [sql.ref(`${table}.${field}`), sql.ref(`${table}.id`)];
-  let pageQuery = query
-    .orderBy(sortColumn, direction)
-    .orderBy(idColumn, direction)
-    .limit(limit + 1);
-  if (cursor !== undefined) {
-    const [sortValue, id] = decodeCursor(cursor);
-    pageQuery = pageQuery.where(
-      sql`(${sortColumn}, ${idColumn})`,
-      direction === 'asc' ? '>' : '<',
-      sql`(${sortValue}, ${id})`,
-    );
-  }
-  return pageQuery;
+  const { direction = 'asc' } = sortOrder;
+  const columns = getSortColumns(sortOrder);
+  const rowKeys = columns.map(({ column, field }) => getSortKey(field, sql.ref(column)));
+  let pageQuery = query.limit(limit + 1);
+  for (const key of rowKeys) pageQuery = pageQuery.orderBy(key, direction);
+  if (cursor === undefined) return pageQuery;
+
+  const cursorValues = decodeCursor(cursor, columns.length);
+  const cursorKeys = columns.map(({ field }, index) => getSortKey(field, sql.val(cursorValues[index])));
+  // The second condition implies the first, but it cannot use an index if it spans two tables.
+  return pageQuery
+    .where(sql`${rowKeys[0]}`, direction === 'asc' ? '>=' : '<=', cursorKeys[0])
+    .where(sql`(${sql.join(rowKeys)})`, direction === 'asc' ? '>' : '<', sql`(${sql.join(cursorKeys)})`);
+}
+
+function encodeCursor<Row>(row: Record<string, unknown>, sortOrder: SortOrder<Row>): string {
+  const values = getSortColumns(sortOrder).map(({ field }) => row[field]);
+  return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
 export async function fetchPage<Schema, Table extends keyof Schema, Row extends { id: string | number }>(
@@ -48,9 +73,7 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row extends 
 ): Promise<Page<Row>> {
   const rows = (await limitToPage(query, { limit, cursor }, sortOrder).execute()) as Row[];
   const lastItem = rows.length > limit ? rows[limit - 1] : undefined;
-  const nextCursor =
-    lastItem && Buffer.from(JSON.stringify([lastItem[sortOrder.field], lastItem.id])).toString('base64url');
-  return { items: rows.slice(0, limit), nextCursor: nextCursor ?? null };
+  return { items: rows.slice(0, limit), nextCursor: lastItem ? encodeCursor(lastItem, sortOrder) : null };
 }
 
 /** Matches rows in which any of `columns` contains `search`, ignoring case. Without `search` it matches all. */

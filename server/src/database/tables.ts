@@ -3,6 +3,7 @@ import type { AuditTables } from '../features/audit/tables.ts';
 import type { AuthTables } from '../features/auth/tables.ts';
 import type { DeviceTables } from '../features/devices/tables.ts';
 import type { EventTables } from '../features/events/tables.ts';
+import type { MediaTables } from '../features/media/tables.ts';
 import type { MessageTables } from '../features/messages/tables.ts';
 import type { PrivacyTables } from '../features/privacy/tables.ts';
 import type { RecordTables } from '../features/records/tables.ts';
@@ -21,6 +22,7 @@ export interface Tables
     AuthTables,
     DeviceTables,
     EventTables,
+    MediaTables,
     MessageTables,
     PrivacyTables,
     RecordTables,

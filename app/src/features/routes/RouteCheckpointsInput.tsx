@@ -1,4 +1,5 @@
 import { hasCoordinates } from '@patrol/domain/rules/distance';
+import { compareByName } from '@patrol/domain/rules/names';
 import { type Checkpoint, CheckpointSchema } from '@patrol/domain/schemas/checkpoints';
 import { useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -22,11 +23,9 @@ interface RouteCheckpointsInputProps {
   error: string | undefined;
 }
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true });
-
-/** Tags are usually registered along the walk. Imported checkpoints share one time, and "Gate 2" precedes "Gate 10". */
+/** Tags are usually registered along the walk. Imported checkpoints share one time. */
 function compareByCreation(first: Checkpoint, second: Checkpoint): number {
-  return Date.parse(first.createdAt) - Date.parse(second.createdAt) || nameCollator.compare(first.name, second.name);
+  return Date.parse(first.createdAt) - Date.parse(second.createdAt) || compareByName(first, second);
 }
 
 /** The map hides labels that overlap, so a marker shows only its number in the list. */

@@ -25,8 +25,9 @@ import {
   updateRecord,
 } from '../records/queries.ts';
 
-const SITE_NAMES = sql<string[]>`
-  array(select name from sites where org_id = access_chips.org_id and id = any(access_chips.site_ids) order by name)`;
+const SITE_NAMES = sql<string[]>`array(
+  select name from sites where org_id = access_chips.org_id and id = any(access_chips.site_ids)
+  order by get_name_sort_key(name))`;
 
 export async function listAccessChips(
   database: Database,

@@ -32,7 +32,7 @@ export async function listAssets(
         siteId: 'sites',
       }),
     );
-  return fetchPage(assets, query, { table: 'assets', field: 'name' });
+  return fetchPage(assets, query, { table: 'assets', field: 'name', thenBySite: true });
 }
 
 export async function createAsset(write: Write, caller: Caller, input: AssetInput): Promise<Asset> {

@@ -43,7 +43,7 @@ export async function listCheckpoints(
     .where(
       await matchTextOrReferredName(database, caller.orgId, query.search, ['checkpoints.name'], { siteId: 'sites' }),
     );
-  return fetchPage(checkpoints, query, { table: 'checkpoints', field: 'name' });
+  return fetchPage(checkpoints, query, { table: 'checkpoints', field: 'name', thenBySite: true });
 }
 
 async function assertValidCheckpoint(write: Write, checkpoint: CheckpointInput & { id?: string }): Promise<void> {

@@ -1,4 +1,3 @@
-import { MAX_SHIFT_MINUTES } from '@patrol/domain/limits';
 import { addDays, addMinutes, type Instant } from '@patrol/domain/rules/time';
 import type { UrgentReason } from '@patrol/domain/schemas/dashboard';
 import { sql } from 'kysely';
@@ -6,7 +5,8 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { selectAccessibleShifts } from '../shifts/queries.ts';
+import { getNameSortKey } from '../../database/lists.ts';
+import { matchPlannedEndAfter, selectAccessibleShifts } from '../shifts/queries.ts';
 
 const DUE_WITHIN_MINUTES = 120;
 const UNASSIGNED_WITHIN_DAYS = 2;
@@ -21,7 +21,7 @@ export function listActiveShifts(database: Database, caller: Caller) {
     .select(['lastContactAt', 'lastLat', 'lastLng', 'lastPositionAt'])
     .where('status', '=', 'active')
     .where('cancelledAt', 'is', null)
-    .orderBy('siteName')
+    .orderBy(getNameSortKey(sql.ref('siteName')))
     .orderBy('id')
     .execute();
 }
@@ -32,8 +32,7 @@ export function listUpcomingShifts(database: Database, caller: Caller, now: Inst
     .select(SHIFT_COLUMNS)
     .where('status', 'in', ['planned', 'missed'])
     .where('cancelledAt', 'is', null)
-    .where('plannedEnd', '>', now)
-    .where('plannedStart', '>', addMinutes(now, -MAX_SHIFT_MINUTES))
+    .where(matchPlannedEndAfter(now))
     .where('plannedStart', '<=', addDays(now, UNASSIGNED_WITHIN_DAYS))
     .where((eb) => eb('guardId', 'is', null).or('plannedStart', '<=', addMinutes(now, DUE_WITHIN_MINUTES)))
     .orderBy('plannedStart')

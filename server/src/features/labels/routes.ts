@@ -1,4 +1,5 @@
 import { MAX_LABEL_COUNT } from '@patrol/domain/limits';
+import { compareByName } from '@patrol/domain/rules/names';
 import { IdParamsSchema } from '@patrol/domain/schemas/primitives';
 import type { NotNull } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
@@ -32,7 +33,7 @@ async function listLabels(database: Database, caller: Caller, siteId: string) {
       `site ${siteId} has ${labels.length} labels; the limit is ${MAX_LABEL_COUNT}`,
     );
   }
-  return labels.sort((first, second) => first.name.localeCompare(second.name, caller.language, { numeric: true }));
+  return labels.sort(compareByName);
 }
 
 export function registerLabelRoutes(api: Api, context: ServerContext): void {

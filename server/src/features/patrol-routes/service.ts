@@ -36,7 +36,7 @@ export async function listRoutes(
     .select('sites.name as siteName')
     .where(matchSiteRecords(caller, 'routes', query))
     .where(await matchTextOrReferredName(database, caller.orgId, query.search, ['routes.name'], { siteId: 'sites' }));
-  return fetchPage(routes, query, { table: 'routes', field: 'name' });
+  return fetchPage(routes, query, { table: 'routes', field: 'name', thenBySite: true });
 }
 
 async function assertValidRoute(write: Write, caller: Caller, route: RouteInput): Promise<void> {

@@ -1,4 +1,5 @@
 import { MAX_EXPLAINED_SHIFT_COUNT } from '@patrol/domain/limits';
+import { compareByName } from '@patrol/domain/rules/names';
 import {
   addToAttendance,
   EMPTY_ATTENDANCE,
@@ -66,7 +67,7 @@ export async function computeAttendanceReport(
     ...source.header,
     ...collector.fields,
     totals: { ...totals, cancelledCount: await countCancelledShifts(source), exceptionCount },
-    guardTotals: [...totalsByGuardId.values()].sort((first, second) => first.name.localeCompare(second.name)),
+    guardTotals: [...totalsByGuardId.values()].sort(compareByName),
     exceptions,
   };
 }

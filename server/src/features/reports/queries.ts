@@ -16,6 +16,7 @@ export interface ReportSource {
   transaction: Database;
   caller: Caller;
   header: ReportHeader;
+  /** Sorted by name. */
   sites: Site[];
 }
 
@@ -37,6 +38,7 @@ function selectShiftsInPeriod({ transaction, caller, header, sites }: ReportSour
 }
 
 export function selectReportShifts(source: ReportSource) {
+  const sortedSiteIds = source.sites.map(({ id }) => id);
   return selectShiftsInPeriod(source)
     .select(['id', 'siteId', 'siteName', 'timezone', 'guardName', 'status', 'flags', 'flaggedCount'])
     .select(({ ref }) => [
@@ -47,7 +49,7 @@ export function selectReportShifts(source: ReportSource) {
     ])
     .where('cancelledAt', 'is', null)
     .orderBy('shiftDetails.plannedStart')
-    .orderBy('siteName')
+    .orderBy(sql`array_position(${sortedSiteIds}, site_id)`)
     .orderBy('id');
 }
 

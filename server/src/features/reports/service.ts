@@ -1,3 +1,4 @@
+import { compareByName } from '@patrol/domain/rules/names';
 import type { Period } from '@patrol/domain/rules/report-periods';
 import type { Instant } from '@patrol/domain/rules/time';
 import { type Report, type ReportRow, ReportSchema, type ReportType } from '@patrol/domain/schemas/reports';
@@ -48,7 +49,7 @@ async function listReportSites(database: Database, caller: Caller, siteIds: stri
           .where('deletedAt', 'is', null)
           .execute()
       : await getAccessibleRecords(database, caller, 'sites', [...new Set(siteIds)]);
-  return sites.sort((first, second) => first.name.localeCompare(second.name));
+  return sites.sort(compareByName);
 }
 
 async function getCommonClientName(database: Database, caller: Caller, sites: Site[]): Promise<string | null> {
