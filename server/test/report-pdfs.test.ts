@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
+import { REPORT_TYPES } from '@patrol/domain/schemas/reports';
 import { extractImages } from 'unpdf';
 import { expect, test } from 'vitest';
 import { createAdmin, createAgency, createUser } from './support/agency.ts';
@@ -29,16 +30,13 @@ test('a report names agency, client, site, period, time zone, target and page', 
   );
 });
 
-test.each(['compliance', 'attendance', 'incidents', 'visitors'])(
-  "an empty %s report says so in the caller's language",
-  async (type) => {
-    const germanAdmin = await createUser(server, await createAdmin(server), { role: 'admin', language: 'de' });
+test.each(REPORT_TYPES)("an empty %s report says so in the caller's language", async (type) => {
+  const germanAdmin = await createUser(server, await createAdmin(server), { role: 'admin', language: 'de' });
 
-    const text = await readPdfText(await germanAdmin.get(getReportPath(type, { format: 'pdf' })));
+  const text = await readPdfText(await germanAdmin.get(getReportPath(type, { format: 'pdf' })));
 
-    expect(text).toContain('In diesem Zeitraum wurde nichts erfasst');
-  },
-);
+  expect(text).toContain('In diesem Zeitraum wurde nichts erfasst');
+});
 
 test('scenario 20: a photo that was taken sideways is upright in the PDF', async () => {
   const agency = await createReportAgency(server);
@@ -109,6 +107,19 @@ test('a printed event has its text and its timeline', async () => {
   expect(text).toMatch(
     /Gate at Café Łódź left open .* Reported by Gina Guard .* Closed by Sam Supervisor Locked again/,
   );
+});
+
+test('a printed event lists its late arrival, a note and its escalation in time order', async () => {
+  const { supervisor, guard, shift } = await createReportAgency(server);
+  const event = buildEvent(shift, { type: 'alarm' });
+  await guard.syncOperations(event);
+  await supervisor.post(`/events/${event.id}/notes`, { note: 'Calling the guard' });
+  server.clock.advanceMinutes(6);
+  await server.runScheduledJobs();
+
+  const text = await readPdfText(await supervisor.get(`/reports/events/${event.id}`));
+
+  expect(text).toMatch(/Reached the control room .* Note by Sam Supervisor .* Escalated/);
 });
 
 test('the label sheet has a label for each active checkpoint with a QR code, by name', async () => {

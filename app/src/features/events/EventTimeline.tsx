@@ -1,4 +1,4 @@
-import { getMinutesBetween, type Instant } from '@patrol/domain/rules/time';
+import { getTimelineSteps } from '@patrol/domain/rules/event-timeline';
 import { type EventDetail, EventDetailSchema, EventNoteSchema } from '@patrol/domain/schemas/events';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
@@ -23,30 +23,6 @@ const STEP_APPEARANCES = {
   close: EVENT_STATUS_APPEARANCES.closed,
   checkOut: { icon: 'logout', tone: 'muted' },
 } satisfies Record<string, StatusAppearance>;
-
-interface TimelineStep {
-  action: keyof typeof STEP_APPEARANCES;
-  at: Instant;
-  userName?: string;
-  note?: string | null;
-}
-
-function getTimelineSteps({
-  type,
-  reporterName,
-  createdAt,
-  syncedAt,
-  escalatedAt,
-  timeline,
-}: EventDetail): TimelineStep[] {
-  const laterSteps: TimelineStep[] = [];
-  if (Math.abs(getMinutesBetween(createdAt, syncedAt)) >= 1) laterSteps.push({ action: 'receive', at: syncedAt });
-  if (escalatedAt !== null) laterSteps.push({ action: 'escalate', at: escalatedAt });
-  laterSteps.push(...timeline);
-  laterSteps.sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
-  // The report stays first even if the phone's clock was ahead.
-  return [{ action: type === 'visit' ? 'checkIn' : 'report', at: createdAt, userName: reporterName }, ...laterSteps];
-}
 
 function NoteForm({ eventId }: { eventId: string }) {
   const t = useTranslate();

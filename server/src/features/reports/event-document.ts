@@ -5,6 +5,7 @@ import { describeMinutes } from '@patrol/domain/report-views/describe';
 import { describeEventTitle } from '@patrol/domain/report-views/incidents';
 import type { Fact, Localiser, ReportTable } from '@patrol/domain/report-views/view';
 import { hasCoordinates } from '@patrol/domain/rules/distance';
+import { getTimelineSteps } from '@patrol/domain/rules/event-timeline';
 import { getElapsedMinutes } from '@patrol/domain/rules/report-totals';
 import type { Instant } from '@patrol/domain/rules/time';
 import type { EventDetail } from '@patrol/domain/schemas/events';
@@ -47,13 +48,7 @@ function getEventFacts(localiser: Localiser, event: EventDetail): Fact[] {
 }
 
 function createTimelineTable({ t, formatDateTime }: Localiser, event: EventDetail): ReportTable {
-  const firstAction = event.type === 'visit' ? 'checkIn' : 'report';
-  const steps = [
-    { action: firstAction, at: event.createdAt, userName: event.reporterName, note: null } as const,
-    ...(event.escalatedAt ? [{ action: 'escalate', at: event.escalatedAt, userName: '', note: null } as const] : []),
-    ...event.timeline,
-  ];
-  const rows = steps.map((step, index) => ({ ...step, id: String(index) }));
+  const rows = getTimelineSteps(event).map((step, index) => ({ ...step, id: String(index) }));
   return createTable(rows, {
     title: t('events.timeline.title'),
     columns: [
@@ -67,7 +62,7 @@ function createTimelineTable({ t, formatDateTime }: Localiser, event: EventDetai
         label: t('reports.pdf.step'),
         kind: 'text',
         flex: 3.5,
-        getText: (step) => t(`events.timeline.${step.action}`, { name: step.userName }),
+        getText: ({ action, userName = '' }) => t(`events.timeline.${action}`, { name: userName }),
       },
       { label: t('reports.pdf.note'), kind: 'paragraph', flex: 5, getText: (step) => step.note ?? '' },
     ],
