@@ -1,13 +1,21 @@
 import { addCalendarDays } from '@patrol/domain/rules/site-time';
+import { addMinutes } from '@patrol/domain/rules/time';
 import { expect, test } from 'vitest';
 import { createAdmin, createAgency, createUser } from './support/agency.ts';
 import { requestLogin } from './support/api-client.ts';
-import { buildEvent } from './support/operations.ts';
+import { buildEvent, buildPass, buildStart } from './support/operations.ts';
 import { createWorkedShift, GUARD_LOCATION } from './support/personal-data.ts';
 import { registerPushDevice } from './support/push.ts';
+import { createNightShift, createReportAgency, REPORT_DATE } from './support/reports.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
+
+const NEXT_DATE = addCalendarDays(REPORT_DATE, 1);
+
+async function listShareIds(admin, subjectPath) {
+  return (await admin.get(`/data-subjects/${subjectPath}`)).reportShares.map(({ id }) => id);
+}
 
 async function eraseUser(admin, { user }) {
   const { version } = await admin.get(`/users/${user.id}`);
@@ -128,6 +136,15 @@ test('erasure replaces only the whole name in a text', async () => {
   expect(await getText()).toBe('[…] met Regina Guard and Gina Guardiola.');
 });
 
+test('a site contact that mentions an erased user keeps its phone number and loses the name', async () => {
+  const contact = { name: 'Deputy of Gina Guard', phone: '030 123' };
+  const { admin, guard, site } = await createAgency(server, { site: { contacts: [contact] } });
+
+  await eraseUser(admin, guard);
+
+  expect((await admin.get(`/sites/${site.id}`)).contacts).toEqual([{ name: 'Deputy of […]', phone: '030 123' }]);
+});
+
 test('a phone number that a colleague has too stays in texts', async () => {
   const scenario = await createWorkedShift(server);
   const { phone } = scenario.guard.user;
@@ -180,13 +197,39 @@ test('erasing a visitor with a one-word name leaves that word in other texts', a
 });
 
 test('a guard is listed with the shares that include guard names', async () => {
-  const { admin, guard, client, site, shift } = await createWorkedShift(server);
-  const from = shift.plannedStart.slice(0, 10);
-  const values = { clientId: client.id, type: 'compliance', siteIds: [site.id], from, to: addCalendarDays(from, 1) };
-  await admin.post('/report-shares', values);
-  const namedShare = await admin.post('/report-shares', { ...values, includeGuardNames: true });
+  const { admin, guard, createShare } = await createReportAgency(server);
+  await createShare();
+  const namedShare = await createShare({ includeGuardNames: true });
 
-  expect((await admin.get(`/data-subjects/users/${guard.user.id}`)).reportShares).toMatchObject([
-    { id: namedShare.id },
-  ]);
+  expect(await listShareIds(admin, `users/${guard.user.id}`)).toEqual([namedShare.id]);
+});
+
+test('a guard is not listed with the share of a period in which they did not work', async () => {
+  const { admin, guard, createShare } = await createReportAgency(server);
+  await createShare({ includeGuardNames: true, from: NEXT_DATE, to: NEXT_DATE });
+
+  expect(await listShareIds(admin, `users/${guard.user.id}`)).toEqual([]);
+});
+
+test('a visitor is listed with the shares of the visitor report', async () => {
+  const { admin, guard, shift, createShare } = await createReportAgency(server);
+  const [visit] = await guard.syncOperations(buildEvent(shift, { type: 'visit', visitorName: 'Vera' }));
+  await createShare({ type: 'incidents' });
+  const visitorShare = await createShare({ type: 'visitors' });
+
+  expect(await listShareIds(admin, `visitors/${visit.id}`)).toEqual([visitorShare.id]);
+});
+
+test.each([
+  ['incidents', (text, shift) => buildEvent(shift, { text })],
+  ['attendance', (reason, shift) => buildStart(shift, { reason, occurredAt: addMinutes(shift.plannedStart, 90) })],
+  ['compliance', (reason, shift, checkpoint) => buildPass(shift, checkpoint, { reason, method: 'manual' })],
+])('a person is listed with a shared %s report in which a guard typed their name', async (type, buildMention) => {
+  const agency = await createReportAgency(server, { site: { allowManualPass: true } });
+  const { admin, supervisor, guard, checkpoints, createShare } = agency;
+  const shift = await createNightShift(agency, { date: NEXT_DATE });
+  await guard.syncOperations(buildMention('Agreed with Sam Supervisor', shift, checkpoints[0]));
+  const share = await createShare({ type, to: NEXT_DATE });
+
+  expect(await listShareIds(admin, `users/${supervisor.user.id}`)).toEqual([share.id]);
 });

@@ -53,7 +53,7 @@ export const privacy: typeof english = {
     limits:
       'In frei eingegebenem Text wird nur der vollständige Name gefunden. Ein einzelner Vor- oder Spitzname bleibt stehen, ebenso Fotos von Vorfällen.',
     noShares:
-      'Kein Bericht, den Kunden noch öffnen können, nennt diese Person. Früher heruntergeladene Dateien lassen sich nicht ändern.',
+      'Diese Person wurde in keinem Bericht gefunden, den Kunden noch öffnen können. Früher heruntergeladene Dateien lassen sich nicht ändern.',
     shares_one:
       'Dieser geteilte Bericht kann die Person nennen und bleibt unverändert. Widerrufen Sie ihn, wenn der Kunde ihn nicht mehr sehen soll. Bereits heruntergeladene Dateien lassen sich nicht ändern.',
     shares_other:

@@ -50,7 +50,7 @@ export const privacy = {
     limits:
       'In typed text, only the full name is found. A first name or a nickname on its own stays, and so do photos of incidents.',
     noShares:
-      'No report that clients can still open names this person. Files that they downloaded earlier cannot be changed.',
+      'This person was found in no report that clients can still open. Files that they downloaded earlier cannot be changed.',
     shares_one:
       'This shared report may name the person, and stays as it is. Revoke it if the client should no longer see it. Files that were already downloaded cannot be changed.',
     shares_other:

@@ -1,5 +1,5 @@
 import type { DataSubject, DataSubjectType } from '@patrol/domain/schemas/privacy';
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
@@ -20,15 +20,13 @@ export function selectUnerasedUsers(database: Database, caller: Caller) {
     .where('erasedAt', 'is', null);
 }
 
+/** The search is implied by the equality, but only it can use the trigram index. */
+export function matchVisitorName(visitorName: string): Expression<SqlBool> {
+  return sql`${matchSearch(visitorName, ['visitorName'])} and lower(visitor_name) = lower(${visitorName})`;
+}
+
 export function selectVisits(database: Database, caller: Caller, visitorName: string) {
-  return (
-    database
-      .selectFrom('events')
-      .where(matchScope(caller, 'events'))
-      // The search condition is implied by the next one, but only it can use the trigram index.
-      .where(matchSearch(visitorName, ['visitorName']))
-      .where(sql<boolean>`lower(visitor_name) = lower(${visitorName})`)
-  );
+  return database.selectFrom('events').where(matchScope(caller, 'events')).where(matchVisitorName(visitorName));
 }
 
 export function toUserSubject(user: {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { DEFAULT_LANGUAGE } from '@patrol/domain/locales/catalogues';
 import type { DataSubject } from '@patrol/domain/schemas/privacy';
 import type { User } from '@patrol/domain/schemas/users';
@@ -16,7 +17,7 @@ import { publishSiteChange } from '../sites/queries.ts';
 import { replaceAccount } from '../users/accounts.ts';
 import { selectUsers } from '../users/queries.ts';
 import { selectUnerasedUsers, selectVisits, toUserSubject } from './data-subjects.ts';
-import { isFullName, redactTerms } from './redaction.ts';
+import { isFullName, redactTerms, redactText } from './redaction.ts';
 import { removeRejectedVisitorNames, removeVisitorNames } from './removal.ts';
 
 const IDENTITY_FIELDS = ['name', 'email', 'phone'] as const;
@@ -49,15 +50,18 @@ async function listIdentifiers({ transaction, orgId }: Write, user: User): Promi
   return [...listValues('name').filter(isFullName), ...listValues('email'), ...phones];
 }
 
-async function removeSiteContacts(write: Write, identifiers: string[]): Promise<void> {
+/** Removes the contacts that are the person, and redacts the names of those that only mention them. */
+async function eraseSiteContacts(write: Write, identifiers: string[]): Promise<void> {
   const { transaction, orgId } = write;
   const normaliseText = (text: string) => text.replace(/\s/g, '').toLowerCase();
   const isIdentifier = (text: string | null) =>
     text !== null && identifiers.map(normaliseText).includes(normaliseText(text));
   for (const site of await transaction.selectFrom('sites').selectAll().where('orgId', '=', orgId).execute()) {
-    const contacts = site.contacts.filter(({ name, phone }) => !isIdentifier(name) && !isIdentifier(phone));
+    const contacts = site.contacts
+      .filter(({ name, phone }) => !isIdentifier(name) && !isIdentifier(phone))
+      .map((contact) => ({ ...contact, name: redactText(contact.name, identifiers) }));
     const emergencyPhone = isIdentifier(site.emergencyPhone) ? null : site.emergencyPhone;
-    if (contacts.length === site.contacts.length && emergencyPhone === site.emergencyPhone) continue;
+    if (isDeepStrictEqual(contacts, site.contacts) && emergencyPhone === site.emergencyPhone) continue;
     await updateRecord(write, 'sites', site, { version: site.version, contacts, emergencyPhone });
     await publishSiteChange(write, site.id);
   }
@@ -78,7 +82,7 @@ async function eraseProfile(write: Write, user: User): Promise<void> {
   const { transaction, orgId, now } = write;
   const identifiers = await listIdentifiers(write, user);
   // This audits the contacts that it removes, so it comes before the redaction of the audit log.
-  await removeSiteContacts(write, identifiers);
+  await eraseSiteContacts(write, identifiers);
   await redactTerms(write, identifiers);
   await transaction
     .updateTable('auditEntries')

@@ -30,6 +30,10 @@ function createTermPattern(terms: string[]): RegExp {
   return new RegExp(`(?<![\\p{L}\\p{N}])(${alternatives.join('|')})s?(?![\\p{L}\\p{N}])`, 'giu');
 }
 
+export function redactText(text: string, terms: string[]): string {
+  return terms.length === 0 ? text : text.replace(createTermPattern(terms), REPLACEMENT);
+}
+
 interface Redaction {
   table: string;
   column: string;
@@ -59,13 +63,12 @@ async function redactColumn(
 /** Replaces `terms` in all free text of the organisation, the audit log and the copies of rejected operations included. */
 export async function redactTerms(write: Write, terms: string[]): Promise<void> {
   if (terms.length === 0) return;
-  const pattern = createTermPattern(terms);
-  const redactText = (text: string) => text.replace(pattern, REPLACEMENT);
+  const redactValue = (text: string) => redactText(text, terms);
   const redactJson = (json: string) =>
-    JSON.stringify(JSON.parse(json), (_key, value) => (typeof value === 'string' ? redactText(value) : value));
+    JSON.stringify(JSON.parse(json), (_key, value) => (typeof value === 'string' ? redactValue(value) : value));
 
   for (const [table, columns] of Object.entries(FREE_TEXT_COLUMNS)) {
-    for (const column of columns) await redactColumn(write, terms, { table, column, redactValue: redactText });
+    for (const column of columns) await redactColumn(write, terms, { table, column, redactValue });
   }
   await redactColumn(write, terms, { table: 'rejectedOperations', column: 'content', redactValue: redactJson });
   // Naming the other entities lets the index skip the entries of passes, which have no changes.
