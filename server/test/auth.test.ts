@@ -1,6 +1,9 @@
+import { hash } from '@node-rs/argon2';
 import { describe, expect, test } from 'vitest';
+import { storePasswordHash } from '../src/features/auth/passwords.ts';
 import { createAdmin, createUser, generateEmail } from './support/agency.ts';
 import { PASSWORD, sendRequest } from './support/api-client.ts';
+import { sendDuringWrite } from './support/concurrency.ts';
 import { waitForPasswordCode } from './support/mail.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -34,6 +37,20 @@ describe('login', () => {
 
     expect(status).toBe(401);
     expect(await logIn(user.email, 'wrong password')).toMatchObject({ status, body });
+  });
+
+  test('is rejected with a password that is being replaced', async () => {
+    const admin = await createAdmin(server);
+    const passwordHash = await hash('a brand new password');
+
+    const response = await sendDuringWrite(
+      server,
+      admin,
+      ({ transaction }) => storePasswordHash(transaction, admin.user.authId, passwordHash),
+      () => logIn(admin.user.email),
+    );
+
+    expect(response.body.code).toBe('invalid_credentials');
   });
 
   test('is throttled after 10 failures', async () => {
@@ -206,6 +223,13 @@ describe('a password reset', () => {
     server.clock.advanceMinutes(60);
 
     expect((await postAuth('set-password', { code, password })).body.code).toBe('invalid_code');
+  });
+
+  test('is throttled after 5 requests', async () => {
+    const email = generateEmail();
+    await Promise.all(Array.from({ length: 5 }, () => postAuth('reset-password', { email })));
+
+    expect((await postAuth('reset-password', { email })).status).toBe(429);
   });
 
   test('answers 204 for an unknown email too', async () => {

@@ -9,6 +9,7 @@ import { insertAuditEntry } from '../audit/entries.ts';
 import { deleteSessions } from '../users/accounts.ts';
 import { publishAccessChange } from '../users/queries.ts';
 import { sendPasswordLinkJob, setInvitationStatus } from './password-links.ts';
+import { openSession } from './sessions.ts';
 import { clearAttempts, countAttempt } from './throttle.ts';
 
 // Both limits are per email, so one guard's typing errors never lock out a site that shares an IP address.
@@ -21,39 +22,39 @@ function getLoginThrottleKeys(email: string, ipAddress: string): [emailKey: stri
   return [`login ${email}`, `login ${email} ${ipAddress}`];
 }
 
-/** Returns the id of the account that has this email and password. */
-export async function verifyCredentials(
-  context: ServerContext,
-  { email, password }: Login,
-  ipAddress: string,
-): Promise<string> {
+function selectAccount(database: Database, email: string) {
+  return database.selectFrom('accounts').selectAll().where('email', '=', email);
+}
+
+function createCredentialsError(): ApiError {
+  return new ApiError('invalid_credentials', 'no account has this email and password');
+}
+
+/** Opens a session for the account that has this email and password. */
+export async function logIn(context: ServerContext, { email, password }: Login, ipAddress: string) {
+  const { database } = context;
   const [emailKey, emailAndIpKey] = getLoginThrottleKeys(email, ipAddress);
   await countAttempt(context, emailAndIpKey, MAX_LOGINS_PER_EMAIL_AND_IP);
   await countAttempt(context, emailKey, MAX_LOGINS_PER_EMAIL);
 
-  const account = await context.database
-    .selectFrom('accounts')
-    .selectAll()
-    .where('email', '=', email)
-    .executeTakeFirst();
+  const account = await selectAccount(database, email).executeTakeFirst();
   // Hashing takes as long as verifying, so the response time does not reveal which emails exist.
   if (!account?.passwordHash) await hash(password);
-  if (!account?.passwordHash || !(await verify(account.passwordHash, password))) {
-    throw new ApiError('invalid_credentials', 'no account has this email and password');
-  }
+  if (!account?.passwordHash || !(await verify(account.passwordHash, password))) throw createCredentialsError();
   await clearAttempts(context, [emailKey, emailAndIpKey]);
   // Someone who is invited again still has a password, and may never open the link.
-  await setInvitationStatus(context.database, account.id, 'accepted');
-  return account.id;
+  await setInvitationStatus(database, account.id, 'accepted');
+
+  const session = await openSession(context, account.id);
+  // A password reset that ran during the verification has not deleted this session. The lock waits for its commit.
+  const currentAccount = await selectAccount(database, email).forShare().executeTakeFirst();
+  if (currentAccount?.passwordHash !== account.passwordHash) throw createCredentialsError();
+  return session;
 }
 
 export async function requestPasswordReset(context: ServerContext, email: string): Promise<void> {
   await countAttempt(context, `reset ${email}`, MAX_RESETS_PER_EMAIL);
-  const account = await context.database
-    .selectFrom('accounts')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
+  const account = await selectAccount(context.database, email).executeTakeFirst();
   // An unknown email enqueues a job too, so the response time does not reveal which emails exist.
   const request = { accountId: account?.id ?? '', purpose: 'reset' };
   // The user is waiting, and an import may have queued thousands of invitations.
