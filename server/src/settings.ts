@@ -1,28 +1,41 @@
+import { isIP } from 'node:net';
 import * as v from 'valibot';
 
 /** A mistake that the operator can fix. Entry points print its message without a stack trace. */
 export class SettingsError extends Error {}
 
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
+const NAMED_IP_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
 function isSecureUrl(text: string): boolean {
   const url = URL.parse(text);
   return url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK_HOSTNAME.test(url.hostname));
 }
 
+function isIpRangeList(text: string): boolean {
+  const addresses = text.split(',').map((range) => range.trim().replace(/\/[\d.]+$/, ''));
+  return text === '' || addresses.every((address) => isIP(address) !== 0 || NAMED_IP_RANGES.includes(address));
+}
+
+const SecureUrlSchema = v.pipe(v.string(), v.check(isSecureUrl, 'must be an https URL or a loopback URL'));
+const IpRangeListSchema = v.pipe(
+  v.string(),
+  v.check(isIpRangeList, 'must be IP addresses or ranges, separated by commas'),
+);
+
 const SettingsSchema = v.object(
   {
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
     PORT: v.optional(v.pipe(v.string(), v.digits('must be a number'), v.transform(Number), v.maxValue(65_535)), '3000'),
     HOST: v.optional(v.string(), 'localhost'),
-    /** The addresses of the proxies whose X-Forwarded-For header is trusted, separated by commas. */
-    TRUSTED_PROXIES: v.optional(v.string(), 'loopback'),
-    PUBLIC_URL: v.pipe(v.string(), v.check(isSecureUrl, 'must be an https URL or a loopback URL')),
+    /** The proxies whose X-Forwarded-For header is trusted. */
+    TRUSTED_PROXIES: v.optional(IpRangeListSchema, 'loopback'),
+    PUBLIC_URL: SecureUrlSchema,
     SECRET_KEY: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),
     MEDIA_DIRECTORY: v.pipe(v.string(), v.nonEmpty('must not be empty')),
     SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')),
     MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must contain an email address')),
-    MAP_STYLE_URL: v.nullish(v.pipe(v.string(), v.check(isSecureUrl, 'must be an https URL or a loopback URL')), null),
+    MAP_STYLE_URL: v.nullish(SecureUrlSchema, null),
     EXPO_ACCESS_TOKEN: v.optional(v.string()),
     APP_IDENTIFIER: v.optional(v.string()),
     APPLE_TEAM_ID: v.optional(v.string()),

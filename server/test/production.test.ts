@@ -33,6 +33,7 @@ describe('start-up', () => {
   test.each([
     ['SECRET_KEY', undefined],
     ['PUBLIC_URL', 'http://patrol.example.com'],
+    ['TRUSTED_PROXIES', 'nginx'],
     ['PORT', new URL(server.url).port],
     ['MEDIA_DIRECTORY', import.meta.filename],
     ['DATABASE_URL', `${server.environment.DATABASE_URL}_missing`],
