@@ -38,6 +38,7 @@ test('an invitation that the mail server rejects has the status failed', async (
 test('a password reset is sent before the invitations that are still queued', async () => {
   const { promise: pendingDelivery, resolve: finishDelivery } = Promise.withResolvers();
   const sendMail = vi.spyOn(server.context.mailSender, 'sendMail').mockReturnValueOnce(pendingDelivery);
+  onTestFinished(() => sendMail.mockRestore());
   await inviteGuard();
   await expect.poll(() => sendMail).toHaveBeenCalled();
   const { admin, user } = await inviteGuard();

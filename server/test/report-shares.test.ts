@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { REPORT_TYPES } from '@patrol/domain/schemas/reports';
 import { expect, test } from 'vitest';
 import { createSiteWithRoute, createUser } from './support/agency.ts';
 import { sendRequest } from './support/api-client.ts';
@@ -57,20 +58,17 @@ test('a share stays unchanged after a late sync and a route edit', async () => {
   expect(await downloadShare(viewer, share)).toEqual(originalContent);
 });
 
-test.each(['compliance', 'attendance', 'incidents', 'visitors'])(
-  'a shared %s report identifies no guard by default',
-  async (type) => {
-    const { guard, viewer, shift, createShare } = await createReportAgency(server);
-    await guard.syncOperations(buildEvent(shift), buildEvent(shift, { type: 'visit', visitorName: 'Vera' }));
+test.each(REPORT_TYPES)('a shared %s report identifies no guard by default', async (type) => {
+  const { guard, viewer, shift, createShare } = await createReportAgency(server);
+  await guard.syncOperations(buildEvent(shift), buildEvent(shift, { type: 'visit', visitorName: 'Vera' }));
 
-    const texts = await readShareTexts(viewer, await createShare({ type }));
+  const texts = await readShareTexts(viewer, await createShare({ type }));
 
-    for (const text of texts) {
-      expect(text).toContain('Harbour depot');
-      expect(text).not.toMatch(new RegExp(`Gina|${guard.user.id}`));
-    }
-  },
-);
+  for (const text of texts) {
+    expect(text).toContain('Harbour depot');
+    expect(text).not.toMatch(new RegExp(`Gina|${guard.user.id}`));
+  }
+});
 
 test('a share names the guards in every format if the sender includes them', async () => {
   const { viewer, createShare } = await createReportAgency(server);

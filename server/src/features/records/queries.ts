@@ -47,12 +47,12 @@ const DELETE_RESTRICTED_TABLES: RecordTable[] = ['checkpoints', 'clients', 'rout
 const ROWS_PER_INSERT = 500;
 
 /** Kysely cannot type a query on a generic table, so these functions query through the columns that all share. */
-function withSharedColumns(database: Database) {
+function castToSharedColumns(database: Database) {
   return database as unknown as Kysely<Record<string, SoftDeletable<RecordMetadata>>>;
 }
 
 function selectAccessibleRecords(database: Database, caller: Caller, table: RecordTable, ids: string[]) {
-  return withSharedColumns(database)
+  return castToSharedColumns(database)
     .selectFrom(table)
     .selectAll()
     .where(matchScope(caller, table))
@@ -121,7 +121,7 @@ export async function insertRecords<Table extends RecordTable>(
       version: 1,
       createdAt: write.now,
     }));
-    const insertion = withSharedColumns(write.transaction).insertInto<string>(table).values(rows).returningAll();
+    const insertion = castToSharedColumns(write.transaction).insertInto<string>(table).values(rows).returningAll();
     insertedRows.push(...(await insertion.execute()));
     const entity = ENTITY_BY_TABLE[table];
     await insertAuditEntries(
@@ -151,7 +151,7 @@ export async function updateRecord<Table extends RecordTable>(
 ): Promise<Row<Table>> {
   const { version, ...values }: { version: number } = patch;
   const entity = ENTITY_BY_TABLE[table];
-  const row = await withSharedColumns(write.transaction)
+  const row = await castToSharedColumns(write.transaction)
     .updateTable(table as RecordTable)
     .set({ ...values, version: version + 1 })
     .where('orgId', '=', write.orgId)
