@@ -90,6 +90,18 @@ test('the composer keeps its text if the phone cannot store the message', async 
   expect(screen.getByDisplayValue('Gate 2 is stuck')).toBeOnTheScreen();
 });
 
+test("the composer keeps its text if the guard's only shift is cancelled", async () => {
+  const { admin, shift } = await openGuardThread();
+  await fillField('Message', 'I am ill');
+  await openTab('Shift');
+
+  await admin.post(`/shifts/${shift.id}/cancel`, { version: shift.version });
+  await screen.findByText('No shifts in the next 7 days');
+  await openTab('Messages');
+
+  expect(await screen.findByDisplayValue('I am ill')).toBeOnTheScreen();
+});
+
 test('only the pushes of the thread on screen are hidden', async () => {
   const { phone, shift } = await openGuardThread();
 

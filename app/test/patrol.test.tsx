@@ -1,3 +1,5 @@
+import { AUTO_END_AFTER_MINUTES } from '@patrol/domain/rules/shift-status';
+import { addMinutes } from '@patrol/domain/rules/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
@@ -10,7 +12,7 @@ import {
   tapNfcTag,
 } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
-import { launchApp } from './support/phone.tsx';
+import { launchApp, type Phone } from './support/phone.tsx';
 
 const backend = setUpBackend();
 
@@ -27,6 +29,14 @@ async function endShift() {
   await pressButton('End shift');
   await pressButton('End shift now');
   await screen.findByText('Shift ended');
+}
+
+async function endShiftAutomatically(phone: Phone, shift) {
+  backend.server.clock.setTime(addMinutes(shift.plannedEnd, AUTO_END_AFTER_MINUTES));
+  await backend.server.runScheduledJobs();
+  phone.network.goOnline();
+  // Shift Home is mounted below the open screen.
+  await screen.findByText('Ended', { includeHiddenElements: true });
 }
 
 test('acceptance 2: scanning all three QR codes brings progress to 100%', async () => {
@@ -153,28 +163,89 @@ test('the torch is on again for the next QR code', async () => {
   expect(await screen.findByTestId('qr-scanner')).toHaveProp('isTorchOn', true);
 });
 
-test('going back closes the manual pass form and keeps its reason', async () => {
-  await openRouteRun({ site: { allowManualPass: true } });
-  await pressButton('Confirm by hand');
-  await fillField('Reason', 'Tag painted over');
+test('Route Run closes when the shift ends automatically', async () => {
+  const { phone, shift } = await openRouteRun();
 
-  await act(() => router.back());
-  await pressButton('Confirm by hand');
+  await endShiftAutomatically(phone, shift);
 
-  expect(await screen.findByDisplayValue('Tag painted over')).toBeOnTheScreen();
+  expect(await screen.findByText('You are not on duty')).toBeOnTheScreen();
 });
 
-test('a manual pass that cannot be written keeps its reason', async () => {
-  const { phone } = await openRouteRun({ site: { allowManualPass: true } });
-  await pressButton('Confirm by hand');
-  await fillField('Reason', 'Tag painted over');
-  phone.sqlite.faults.isDiskFull = true;
+describe('an End form that is open when the shift ends automatically', () => {
+  async function submitEndAfterAutomaticEnd() {
+    const { admin, phone, shift } = await launchOnDuty(backend);
+    const openedAt = addMinutes(shift.plannedEnd, 5);
+    backend.server.clock.setTime(openedAt);
+    await pressButton('End shift');
+    await fillField('Handover note', 'Gate 2 does not lock');
+    await endShiftAutomatically(phone, shift);
+    await pressButton('End shift now');
+    await screen.findByText('Shift ended');
+    await screen.findByText('Everything sent');
+    return { openedAt, endedShift: await admin.get(`/shifts/${shift.id}`) };
+  }
 
-  await pressButton('Confirm checkpoint');
-  await screen.findByText('Scan not saved');
-  await pressButton('Confirm by hand');
+  test('its handover note is stored', async () => {
+    const { endedShift } = await submitEndAfterAutomaticEnd();
 
-  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Tag painted over');
+    expect(endedShift.handoverNote).toBe('Gate 2 does not lock');
+  });
+
+  test('the shift ends at the time when the form was opened', async () => {
+    const { endedShift, openedAt } = await submitEndAfterAutomaticEnd();
+
+    expect(endedShift.actualEnd).toBe(openedAt);
+  });
+});
+
+describe('a manual pass form with a typed reason', () => {
+  async function typeReason() {
+    const scenario = await openRouteRun({ site: { allowManualPass: true } });
+    await pressButton('Confirm by hand');
+    await fillField('Reason', 'Tag painted over');
+    return scenario;
+  }
+
+  test('going back closes only the form, after a confirmation', async () => {
+    await typeReason();
+
+    await act(() => router.back());
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('button', { name: 'Scan QR code' })).toBeOnTheScreen();
+  });
+
+  test('it stays open if the pass cannot be written', async () => {
+    const { phone } = await typeReason();
+    phone.sqlite.faults.isDiskFull = true;
+
+    await pressButton('Confirm checkpoint');
+
+    await screen.findByText('Scan not saved');
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Tag painted over');
+  });
+
+  test('it stays open if an NFC tag is read', async () => {
+    const { phone, checkpoints } = await launchOnDuty(backend, { site: { allowManualPass: true } });
+    phone.nfcReader.canListenContinuously = true;
+    await pressButton('Scan checkpoints');
+    await pressButton('Confirm by hand');
+    await fillField('Reason', 'Tag painted over');
+
+    await waitFor(() => expect(phone.nfcReader.isReading()).toBe(true));
+    phone.nfcReader.finishRead({ type: 'tag', uid: checkpoints[1].nfcUid, isMifareClassic: false });
+
+    await screen.findByText('Scan saved');
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Tag painted over');
+  });
+
+  test('it stays open if the shift ends automatically', async () => {
+    const { phone, shift } = await typeReason();
+
+    await endShiftAutomatically(phone, shift);
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Tag painted over');
+  });
 });
 
 test('with the camera denied, a manual pass is stored with its reason', async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getPushPath } from '../src/features/push/push-paths.ts';
-import { fireTimer, launchOnDuty, pressButton } from './support/actions.ts';
+import { fillField, fireTimer, launchOnDuty, openTab, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp, terminateApp } from './support/phone.tsx';
 
@@ -24,6 +24,13 @@ async function launchByTap(phone, user, data) {
   await terminateApp();
   phone.pushNotifications.tapNotification(data);
   await launchApp(phone);
+}
+
+async function openRouteRun() {
+  const scenario = await launchOnDuty(backend);
+  await pressButton('Scan checkpoints');
+  await screen.findByRole('button', { name: 'Scan QR code' });
+  return scenario;
 }
 
 test('the phone registers once the user allows notifications', async () => {
@@ -108,9 +115,7 @@ test("a tap while the app runs opens the guard's thread", async () => {
 });
 
 test('a tap on a reminder during a round returns to Shift Home instead of stacking another', async () => {
-  const { phone, shift } = await launchOnDuty(backend);
-  await pressButton('Scan checkpoints');
-  await screen.findByRole('button', { name: 'Scan QR code' });
+  const { phone, shift } = await openRouteRun();
 
   phone.pushNotifications.tapNotification({ shiftId: shift.id });
 
@@ -119,13 +124,54 @@ test('a tap on a reminder during a round returns to Shift Home instead of stacki
 });
 
 test("a tap during a round opens the guard's thread", async () => {
-  const { phone, shift } = await launchOnDuty(backend);
-  await pressButton('Scan checkpoints');
-  await screen.findByRole('button', { name: 'Scan QR code' });
+  const { phone, shift } = await openRouteRun();
 
   phone.pushNotifications.tapNotification({ threadId: shift.id });
 
   expect(await screen.findByText('No messages in this shift yet')).toBeOnTheScreen();
+});
+
+test('a tap during a round opens the task', async () => {
+  const { phone, admin, guard, site } = await openRouteRun();
+  const task = await admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Check the boiler' });
+
+  phone.pushNotifications.tapNotification({ taskId: task.id });
+
+  expect(await screen.findByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
+});
+
+test('a tap while the QR scanner is open returns to Shift Home', async () => {
+  const { phone, shift } = await openRouteRun();
+  await pressButton('Scan QR code');
+  await screen.findByTestId('qr-scanner');
+
+  phone.pushNotifications.tapNotification({ shiftId: shift.id });
+
+  expect(await screen.findByRole('button', { name: 'Scan checkpoints' })).toBeOnTheScreen();
+});
+
+test('a tap while a handover note is being typed asks before discarding it', async () => {
+  const { phone, shift } = await launchOnDuty(backend);
+  await pressButton('End shift');
+  await fillField('Handover note', 'Gate 2 does not lock');
+
+  phone.pushNotifications.tapNotification({ shiftId: shift.id });
+
+  await pressButton('Cancel');
+  expect(screen.getByDisplayValue('Gate 2 does not lock')).toBeOnTheScreen();
+});
+
+test('a tap on a stacked screen keeps the text in the composer', async () => {
+  const { phone, shift } = await launchOnDuty(backend);
+  await openTab('Messages');
+  await fillField('Message', 'Gate 2 is stuck');
+  await openTab('Shift');
+  await pressButton('Report incident');
+  await screen.findByRole('button', { name: 'Send report' });
+
+  phone.pushNotifications.tapNotification({ threadId: shift.id });
+
+  expect(await screen.findByDisplayValue('Gate 2 is stuck')).toBeOnTheScreen();
 });
 
 test.each([
@@ -135,6 +181,6 @@ test.each([
   ['guard', { shiftId: 'shift-01' }, '/guard'],
   ['supervisor', { eventId: '../sign-in' }, null],
   ['client', { eventId: 'event-01' }, null],
-])('for a %s, the push data %j opens %s', (role, data, expectedPath) => {
+])('for the role %s, the push data %j opens %s', (role, data, expectedPath) => {
   expect(getPushPath(data, role)).toBe(expectedPath);
 });

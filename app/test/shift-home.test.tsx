@@ -26,6 +26,18 @@ test('a start after more than 60 min asks for a reason', async () => {
   await waitFor(async () => expect((await admin.get(`/shifts/${shift.id}`)).lateStartReason).toBe('Flat tyre'));
 });
 
+test('the late start dialog of a cancelled shift does not pass to the next shift', async () => {
+  const { admin, shift, createShift } = await launchWithShiftIn(-90);
+  await createShift({ plannedStart: shift.plannedEnd });
+  await screen.findByText('Coming up');
+  await pressButton('Start shift');
+  await screen.findByText('Start now');
+
+  await admin.post(`/shifts/${shift.id}/cancel`, { version: shift.version, reason: 'Covered by a colleague' });
+
+  await waitFor(() => expect(screen.queryByText('Start now')).not.toBeOnTheScreen());
+});
+
 test('offline, the badge counts what waits to be sent', async () => {
   const { phone } = await launchGuardApp(backend);
   phone.network.goOffline();

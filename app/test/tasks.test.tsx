@@ -100,6 +100,27 @@ test('a guard can finish a task that control deletes while the note is being typ
   await waitFor(async () => expect(await getTask()).toMatchObject({ status: 'done', note: 'Already done' }));
 });
 
+test('a decline reason stays on screen if control deletes the task while it is being typed', async () => {
+  const { supervisor, task } = await openTaskAsGuard();
+  await pressButton('Decline');
+  await fillField('Reason', 'No key');
+
+  await supervisor.delete(`/tasks/${task.id}`);
+
+  await screen.findByText('The control room has removed this task.');
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('No key');
+});
+
+test('a deleted task leaves the phone if its note was typed and erased', async () => {
+  const { supervisor, task } = await openTaskAsGuard();
+  await fillField('Note', 'Half done');
+  await fillField('Note', '');
+
+  await supervisor.delete(`/tasks/${task.id}`);
+
+  expect(await screen.findByText('This task is not on your phone')).toBeOnTheScreen();
+});
+
 test('a result that the phone cannot store is not confirmed', async () => {
   const { phone } = await openTaskAsGuard();
   phone.sqlite.faults.isDiskFull = true;

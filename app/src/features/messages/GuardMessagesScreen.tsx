@@ -6,6 +6,7 @@ import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ScreenBody, useScreenTitle } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/States.tsx';
+import { useLastDefined } from '../../use-last-defined.ts';
 import { useLocationWatch } from '../location/use-location-watch.ts';
 import { useCacheSection, useGuardClient } from '../outbox/use-guard-client.ts';
 import { useLocalShifts } from '../patrol/use-local-shifts.ts';
@@ -46,8 +47,10 @@ export function GuardMessagesScreen() {
   const { shiftId } = useLocalSearchParams<{ shiftId?: string }>();
   const shifts = useLocalShifts();
   const threadShifts = [...shifts, ...useCacheSection('otherThreadShifts')];
-  const shift =
-    threadShifts.find(({ id }) => id === shiftId) ?? getDefaultShift(shifts, clock.getNow()) ?? threadShifts[0];
+  // If the guard's only shift is cancelled, its thread stays open with the text in the composer.
+  const shift = useLastDefined(
+    threadShifts.find(({ id }) => id === shiftId) ?? getDefaultShift(shifts, clock.getNow()) ?? threadShifts[0],
+  );
   useScreenTitle(t('navigation.messages'));
 
   if (shift === undefined) {

@@ -2,10 +2,12 @@ import { getShiftSummary } from '@patrol/domain/rules/progress';
 import { TextSchema } from '@patrol/domain/schemas/primitives';
 import type { Shift } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import * as v from 'valibot';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { AppError } from '../../app-error.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { NO_LOCATION } from '../../sync/guard-client.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
@@ -29,6 +31,8 @@ function EndShiftForm({ shift }: { shift: Shift }) {
   const client = useGuardClient();
   const draftCount = useOpenDraftCount();
   const now = useNow();
+  const [openedAt] = useState(now);
+  const wasEndedRemotely = shift.flags.includes('auto_ended') || shift.isEndCorrected;
   const shiftProgress = useShiftProgress(shift);
   const { expectedCount, missedCount } = getShiftSummary({ ...shiftProgress, status: 'ended' }, now);
   useLocationWatch();
@@ -38,11 +42,10 @@ function EndShiftForm({ shift }: { shift: Shift }) {
     defaultValues: { handoverNote: '' },
     async onSubmit({ handoverNote }) {
       if (draftCount > 0) throw new AppError('open_drafts', `draftCount is ${draftCount}`);
-      await client.enqueueFieldAction('endShift', {
-        shiftId: shift.id,
-        occurredAt: clock.getNow(),
-        handoverNote: handoverNote || null,
-      });
+      const end = { shiftId: shift.id, handoverNote: handoverNote || null };
+      // This End replaces an automatic one, and the form may have been open for hours since the guard left the site.
+      if (wasEndedRemotely) await client.enqueueOperation('endShift', { ...end, occurredAt: openedAt, ...NO_LOCATION });
+      else await client.enqueueFieldAction('endShift', { ...end, occurredAt: clock.getNow() });
       showToast(t('guard.end.done'));
       router.dismissTo('/guard');
     },
@@ -51,6 +54,7 @@ function EndShiftForm({ shift }: { shift: Shift }) {
   return (
     <FormBody form={form} submitLabel={t('guard.end.confirm')} isLarge>
       <Text variant="title">{shift.siteName}</Text>
+      {wasEndedRemotely && <Banner tone="info" message={t('guard.end.alreadyEnded')} />}
       {now < shift.plannedEnd && (
         <Text>{t('guard.end.early', { time: formatTime(shift.plannedEnd, shift.timezone) })}</Text>
       )}
@@ -71,5 +75,9 @@ function EndShiftForm({ shift }: { shift: Shift }) {
 
 export function EndShiftScreen() {
   const t = useTranslate();
-  return <ActiveShiftGate title={t('guard.end.title')}>{(shift) => <EndShiftForm shift={shift} />}</ActiveShiftGate>;
+  return (
+    <ActiveShiftGate title={t('guard.end.title')} hasOpenForm>
+      {(shift) => <EndShiftForm shift={shift} />}
+    </ActiveShiftGate>
+  );
 }

@@ -1,47 +1,69 @@
 import type { Scan } from '@patrol/domain/rules/scan';
 import { IdSchema, RequiredTextSchema } from '@patrol/domain/schemas/primitives';
-import { usePreventRemove } from 'expo-router';
+import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { IconButton } from '../../ui/Button.tsx';
-import { FormBody } from '../../ui/forms/FormBody.tsx';
+import { Button, IconButton } from '../../ui/Button.tsx';
+import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Row } from '../../ui/Layout.tsx';
+import { ScreenBody } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useCloseOnBack } from '../scanning/use-close-on-back.ts';
 import { type CurrentRound, getNextCheckpoint } from './local-shifts.ts';
 import type { ScanOutcome } from './use-scan-recorder.ts';
 
 interface ManualPassFormProps {
   round: CurrentRound;
-  /** What was entered before the form was last closed. */
-  initialReason: string;
+  /** The result of a failed submit, or of an NFC tag that was read while the form is open. */
+  outcomeCard: ReactNode;
   onSubmit(scan: Scan): Promise<ScanOutcome['type']>;
-  onClose(unsentReason: string): void;
+  onClose(): void;
 }
 
 const ManualPassSchema = v.object({ checkpointId: IdSchema, reason: RequiredTextSchema });
 const COMMON_REASONS = ['tagDamaged', 'tagMissing', 'scannerFailed'] as const;
 
 /** In place of its screen's body, like QrScanView. Going back closes only the form. */
-export function ManualPassForm({ round, initialReason, onSubmit, onClose }: ManualPassFormProps) {
+export function ManualPassForm({ round, outcomeCard, onSubmit, onClose }: ManualPassFormProps) {
   const t = useTranslate();
   const form = useSchemaForm({
     schema: ManualPassSchema,
-    defaultValues: { checkpointId: getNextCheckpoint(round)?.id, reason: initialReason },
+    defaultValues: { checkpointId: getNextCheckpoint(round)?.id, reason: '' },
     async onSubmit(values) {
       const outcomeType = await onSubmit({ method: 'manual', ...values });
-      onClose(outcomeType === 'accepted' ? '' : values.reason);
+      if (outcomeType === 'accepted') onClose();
     },
   });
   const reasonLabels = COMMON_REASONS.map((reason) => t(`guard.manual.reason.${reason}`));
-  const closeForm = () => onClose(form.values.reason);
-  usePreventRemove(true, closeForm);
+  const hasTypedReason = form.values.reason !== '' && !reasonLabels.includes(form.values.reason);
 
+  const confirmation = {
+    title: t('guard.manual.discardTitle'),
+    message: t('guard.manual.discardMessage'),
+    confirmLabel: t('common.discard'),
+    isDestructive: true,
+  };
+  const closeForm = useCloseOnBack(onClose, hasTypedReason ? confirmation : undefined);
+
+  const footer = (
+    <>
+      {outcomeCard}
+      <SubmitErrorBanner form={form} />
+      <Button
+        variant="primary"
+        isLarge
+        label={t('guard.manual.confirm')}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
   return (
-    <FormBody form={{ ...form, hasUnsavedChanges: false }} submitLabel={t('guard.manual.confirm')} isLarge>
+    <ScreenBody footer={footer}>
       <Row justify="space-between">
         <Text variant="heading" role="heading" aria-level={2}>
           {t('guard.manual.title')}
@@ -60,6 +82,6 @@ export function ManualPassForm({ round, initialReason, onSubmit, onClose }: Manu
         error={undefined}
       />
       <TextInput label={t('common.reason')} hint={t('guard.manual.hint')} {...form.bindField('reason')} />
-    </FormBody>
+    </ScreenBody>
   );
 }

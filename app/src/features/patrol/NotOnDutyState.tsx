@@ -11,7 +11,7 @@ export function NotOnDutyState() {
   );
   return (
     <ScreenBody footer={footer}>
-      <EmptyState icon="shield-off-outline" title={t('guard.home.notOnDuty')} />
+      <EmptyState icon="shield-off-outline" title={t('guard.home.notOnDuty')} hint={t('guard.home.notOnDutyHint')} />
     </ScreenBody>
   );
 }

@@ -23,34 +23,39 @@ import { ScanOutcomeCard } from './ScanOutcomeCard.tsx';
 import { useCurrentRound, useShiftSite } from './use-local-shifts.ts';
 import { useScanRecorder } from './use-scan-recorder.ts';
 
-function RouteRun({ shift }: { shift: Shift }) {
+type InputMode = 'camera' | 'manual' | null;
+
+interface RouteRunProps {
+  shift: Shift;
+  inputMode: InputMode;
+  setInputMode(inputMode: InputMode): void;
+}
+
+function RouteRun({ shift, inputMode, setInputMode }: RouteRunProps) {
   const t = useTranslate();
   const round = useCurrentRound(shift);
   const site = useShiftSite(shift);
   const locationPermission = useLocationWatch();
   const torch = useTorch();
-  const [inputMode, setInputMode] = useState<'camera' | 'manual' | null>(null);
-  const [manualReason, setManualReason] = useState('');
-  const { outcome, submitScan, reportReadFailure } = useScanRecorder(shift);
+  const { outcome, clearOutcome, submitScan, reportReadFailure } = useScanRecorder(shift);
   const nfc = useNfcScanner((result) => {
     if (result.type === 'failed') reportReadFailure();
     if (result.type === 'tag') submitTag('nfc', result.uid);
   });
 
   function submitTag(method: 'nfc' | 'qr', tagValue: string) {
-    setInputMode(null);
+    if (inputMode === 'camera') setInputMode(null);
     void submitScan({ method, tagValue });
   }
 
-  function closeManualForm(unsentReason: string) {
-    setManualReason(unsentReason);
-    setInputMode(null);
+  function openManualForm() {
+    clearOutcome();
+    setInputMode('manual');
   }
 
   if (round === null) return <EmptyState icon="map-marker-off-outline" title={t('guard.home.noRoute')} />;
-  const manualAction = site?.allowManualPass
-    ? { label: t('guard.manual.title'), onPress: () => setInputMode('manual') }
-    : undefined;
+  const manualAction = site?.allowManualPass ? { label: t('guard.manual.title'), onPress: openManualForm } : undefined;
+  const outcomeCard = outcome && <ScanOutcomeCard shift={shift} outcome={outcome} />;
   if (inputMode === 'camera') {
     return (
       <QrScanView
@@ -63,7 +68,12 @@ function RouteRun({ shift }: { shift: Shift }) {
   }
   if (inputMode === 'manual') {
     return (
-      <ManualPassForm round={round} initialReason={manualReason} onSubmit={submitScan} onClose={closeManualForm} />
+      <ManualPassForm
+        round={round}
+        outcomeCard={outcomeCard}
+        onSubmit={submitScan}
+        onClose={() => setInputMode(null)}
+      />
     );
   }
 
@@ -79,7 +89,7 @@ function RouteRun({ shift }: { shift: Shift }) {
   const nfcAction: ButtonProps = { icon: 'nfc-tap', label: t('guard.scan.nfc'), onPress: nfc.requestRead };
   const footer = (
     <>
-      {outcome && <ScanOutcomeCard shift={shift} outcome={outcome} />}
+      {outcomeCard}
       {needsNfcButton && <Button {...qrAction} />}
       <ReportShortcutRow>
         <Button variant="primary" isLarge {...(needsNfcButton ? nfcAction : qrAction)} />
@@ -103,5 +113,10 @@ function RouteRun({ shift }: { shift: Shift }) {
 
 export function RouteRunScreen() {
   const t = useTranslate();
-  return <ActiveShiftGate title={t('guard.scan.title')}>{(shift) => <RouteRun shift={shift} />}</ActiveShiftGate>;
+  const [inputMode, setInputMode] = useState<InputMode>(null);
+  return (
+    <ActiveShiftGate title={t('guard.scan.title')} hasOpenForm={inputMode === 'manual'}>
+      {(shift) => <RouteRun shift={shift} inputMode={inputMode} setInputMode={setInputMode} />}
+    </ActiveShiftGate>
+  );
 }

@@ -32,7 +32,8 @@ function useShiftActions(shift: Shift): ShiftActions {
 
 export function PrimaryShiftAction({ shift }: { shift: Shift }) {
   const { primaryAction } = useShiftActions(shift);
-  if (shift.status !== 'active') return <StartShiftButton shift={shift} />;
+  // The key keeps the late start dialog of a shift that is cancelled meanwhile from starting the next shift.
+  if (shift.status !== 'active') return <StartShiftButton key={shift.id} shift={shift} />;
   if (primaryAction === null) return <ReportButton />;
   return (
     <ReportShortcutRow>

@@ -41,6 +41,7 @@ export function useScanRecorder(shift: Shift) {
 
   return {
     outcome,
+    clearOutcome: () => setOutcome(null),
     reportReadFailure: () => showOutcome({ type: 'readFailed', scannedAt: clock.getNow() }),
     async submitScan(scan: Scan): Promise<ScanOutcome['type']> {
       const scannedAt = clock.getNow();

@@ -59,9 +59,9 @@ export function PushListener() {
         if (path === null) return;
         // In the portal, navigate would reuse the screen of an open record and drop what was typed there.
         if (role !== 'guard') return router.push(path);
-        // From a stacked screen, navigate alone would add another copy of the tabs with every reminder.
-        if (router.canDismiss()) router.dismissAll();
-        router.navigate(path);
+        // From a stacked screen, navigate would add another copy of the tabs with every reminder.
+        if (router.canDismiss()) router.dismissTo(path);
+        else router.navigate(path);
       }),
     [pushNotifications, role],
   );

@@ -1,4 +1,4 @@
-import { useIsFocused, usePreventRemove } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters.ts';
@@ -11,6 +11,7 @@ import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING, useAppTheme } from '../../ui/theme.ts';
 import { useCamera } from './use-camera.ts';
+import { useCloseOnBack } from './use-close-on-back.ts';
 import type { Torch } from './use-torch.ts';
 
 interface QrScanViewProps {
@@ -29,7 +30,7 @@ export function QrScanView({ torch, onScan, onClose, fallbackAction }: QrScanVie
   const { QrScanner } = useAdapters().camera;
   const isFocused = useIsFocused();
   const { isUsable, problem, reportFailure } = useCamera('scan');
-  usePreventRemove(true, onClose);
+  useCloseOnBack(onClose);
 
   const closeAction: ButtonProps = { icon: 'close', label: t('common.close'), onPress: onClose };
   if (problem !== null) {

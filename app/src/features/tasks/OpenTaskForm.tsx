@@ -20,22 +20,37 @@ import { useTaskActions } from './use-task-actions.ts';
 const CompletionFormSchema = v.object({ note: TextSchema, photoIds: v.array(v.string()) });
 const DeclineFormSchema = v.pick(TASK_PAYLOAD_SCHEMAS.declineTask, ['reason']);
 
-function DeclineDialog({ task, onClose }: { task: LocalTask; onClose(): void }) {
+interface DeclineDialogProps {
+  note: string;
+  onChangeNote(note: string): void;
+  onSubmit(values: { reason: string }): Promise<void>;
+  onClose(): void;
+}
+
+/** The reason is the task's note, so the draft holds it too. */
+function DeclineDialog({ note, onChangeNote, onSubmit, onClose }: DeclineDialogProps) {
   const t = useTranslate();
-  const { getDraft, declineTask } = useTaskActions(task);
-  const form = useSchemaForm({
-    schema: DeclineFormSchema,
-    defaultValues: { reason: getDraft().note },
-    onSubmit: declineTask,
-  });
+  const form = useSchemaForm({ schema: DeclineFormSchema, defaultValues: { reason: note }, onSubmit });
+
+  function changeReason(reason: string) {
+    form.setFieldValue('reason', reason);
+    onChangeNote(reason);
+  }
+
   return (
-    <FormDialog title={t('tasks.declineTitle')} form={form} submitLabel={t('tasks.declineConfirm')} onClose={onClose}>
+    <FormDialog
+      title={t('tasks.declineTitle')}
+      form={{ ...form, hasUnsavedChanges: false }}
+      submitLabel={t('tasks.declineConfirm')}
+      onClose={onClose}
+    >
       <TextInput
         label={t('common.reason')}
         hint={t('tasks.declineHint')}
         multiline
         autoFocus
         {...form.bindField('reason')}
+        onChange={changeReason}
       />
     </FormDialog>
   );
@@ -80,7 +95,14 @@ export function OpenTaskForm({ task }: { task: LocalTask }) {
         <PhotoInput photoIds={form.values.photoIds} maxCount={1} onChange={(ids) => changeField('photoIds', ids)} />
         <Button variant="danger" label={t('tasks.decline')} onPress={() => setIsDeclining(true)} />
       </Row>
-      {isDeclining && <DeclineDialog task={task} onClose={() => setIsDeclining(false)} />}
+      {isDeclining && (
+        <DeclineDialog
+          note={form.values.note}
+          onChangeNote={(note) => changeField('note', note)}
+          onSubmit={actions.declineTask}
+          onClose={() => setIsDeclining(false)}
+        />
+      )}
     </FormBody>
   );
 }

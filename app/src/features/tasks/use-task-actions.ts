@@ -39,7 +39,8 @@ export function useTaskActions(task: Task) {
       .commitChanges(() => {
         // A keyboard can deliver an autocorrection after the submit. Its draft would later list the task as open again.
         if (hasResultOperation(store, task.id)) return [];
-        return [taskDraftTable.putRow(task.id, { ...values, task })];
+        const hasContent = values.note !== '' || values.photoIds.length > 0;
+        return [hasContent ? taskDraftTable.putRow(task.id, { ...values, task }) : taskDraftTable.deleteRow(task.id)];
       })
       .catch((error) => showToast(describeErrorCode(t, getErrorCode(error)), 'danger'));
   }

@@ -11,7 +11,8 @@ export const guard: typeof english = {
     report: 'Melden',
     upcoming: 'Demnächst',
     earlier: 'Zuletzt',
-    notOnDuty: 'Beginnen Sie zuerst Ihre Schicht',
+    notOnDuty: 'Sie sind nicht im Dienst',
+    notOnDutyHint: 'Ihre Schicht ist beendet, oder Sie haben sie noch nicht begonnen.',
     showShifts: 'Meine Schichten anzeigen',
   },
   start: {
@@ -26,6 +27,8 @@ export const guard: typeof english = {
     confirm: 'Schicht jetzt beenden',
     done: 'Schicht beendet',
     early: 'Ihre Schicht ist bis {{time}} geplant. Eine beendete Schicht lässt sich nicht fortsetzen.',
+    alreadyEnded:
+      'Ihre Schicht wurde inzwischen für Sie beendet. Beenden Sie sie selbst, um Ihre Übergabenotiz zu senden.',
     unscanned_one: '{{count}} von {{total}} Scans fehlt und zählt als versäumt.',
     unscanned_other: '{{count}} von {{total}} Scans fehlen und zählen als versäumt.',
     allScanned: 'Alle Kontrollpunkte wurden gescannt.',
@@ -63,6 +66,8 @@ export const guard: typeof english = {
     title: 'Manuell bestätigen',
     confirm: 'Kontrollpunkt bestätigen',
     hint: 'Berichte zeigen, dass und warum manuell bestätigt wurde.',
+    discardTitle: 'Grund verwerfen?',
+    discardMessage: 'Es wird kein Kontrollpunkt manuell bestätigt.',
     commonReasons: 'Häufige Gründe',
     reason: {
       tagDamaged: 'Etikett beschädigt',

@@ -9,7 +9,8 @@ export const guard = {
     report: 'Report',
     upcoming: 'Coming up',
     earlier: 'Earlier',
-    notOnDuty: 'Start your shift first',
+    notOnDuty: 'You are not on duty',
+    notOnDutyHint: 'Your shift has ended, or you have not started it yet.',
     showShifts: 'Show my shifts',
   },
   start: {
@@ -24,6 +25,7 @@ export const guard = {
     confirm: 'End shift now',
     done: 'Shift ended',
     early: 'Your shift is planned until {{time}}. Once ended, it cannot be continued.',
+    alreadyEnded: 'Your shift was ended for you in the meantime. End it yourself to send your handover note.',
     unscanned_one: '{{count}} of {{total}} scans is not done and will count as missed.',
     unscanned_other: '{{count}} of {{total}} scans are not done and will count as missed.',
     allScanned: 'Every checkpoint was scanned.',
@@ -61,6 +63,8 @@ export const guard = {
     title: 'Confirm by hand',
     confirm: 'Confirm checkpoint',
     hint: 'Reports show that it was confirmed by hand, and why.',
+    discardTitle: 'Discard your reason?',
+    discardMessage: 'No checkpoint is confirmed by hand.',
     commonReasons: 'Common reasons',
     reason: {
       tagDamaged: 'Tag damaged',
