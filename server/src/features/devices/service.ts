@@ -22,6 +22,7 @@ function selectAccessibleDevices(database: Database, caller: Caller) {
       eb.case().when('sessionId', '=', caller.sessionId).then(eb.ref('pushId')).end().as('pushId'),
       eb('sessionId', 'is not', null).and('users.active', 'is', true).$castTo<boolean>().as('receivesPush'),
     ])
+    .where('devices.orgId', '=', caller.orgId)
     .where((eb) => eb.or([matchScope(caller, 'devices'), eb('sessionId', '=', caller.sessionId)]))
     .where('devices.deletedAt', 'is', null);
 }
