@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { createLoadCoalescer } from '../src/features/dashboard/coalesce.ts';
+import { createLoadCoalescer } from '../src/features/dashboard/load-coalescer.ts';
 
 test('requests that arrive during a load share one later load', async () => {
   const coalesceLoad = createLoadCoalescer();

@@ -33,7 +33,7 @@ function toExpoMessage({ pushId, title, body, data, isUrgent }: PushMessage): Ex
     body: truncateText(body, MAX_BODY_LENGTH),
     data,
     sound: 'default',
-    // Android delays a message of normal priority while the phone dozes in a pocket.
+    // In Doze mode, Android delays a message of normal priority.
     priority: 'high',
     channelId: isUrgent ? PUSH_CHANNEL_IDS.urgent : PUSH_CHANNEL_IDS.updates,
     interruptionLevel: isUrgent ? 'time-sensitive' : 'active',
@@ -74,7 +74,7 @@ export function createExpoPushSender(options: ExpoPushSenderOptions): PushSender
       try {
         tickets.push(...(await sendWithRetries((client) => client.sendPushNotificationsAsync(chunk))));
       } catch (error) {
-        // One token of another Expo project fails the whole request, and must not silence the other recipients.
+        // One token of another Expo project fails the whole request, so each message is then sent separately.
         if ((error as ExpoError).code !== 'PUSH_TOO_MANY_EXPERIENCE_IDS' || chunk.length === 1) throw error;
         tickets.push(...(await sendChunks(chunk.map((message) => [message]))));
       }

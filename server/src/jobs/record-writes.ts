@@ -1,7 +1,7 @@
 import type { ServerContext } from '../context.ts';
 import { runWrite, type Write } from '../database/write.ts';
 
-/** Runs a scheduled job's write for each record. A record that fails does not hold up the others. */
+/** Runs `applyWrite` for each of `records` in a transaction of its own, so that one failure does not block the rest. */
 export async function runRecordWrites(
   context: ServerContext,
   records: { orgId: string; id: string }[],

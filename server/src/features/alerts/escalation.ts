@@ -1,6 +1,4 @@
 import { describeEventCategory } from '@patrol/domain/locales/describe';
-import { type Formatter, getFormatter } from '@patrol/domain/locales/format';
-import type { Translate } from '@patrol/domain/locales/translate';
 import { ESCALATE_AFTER_MINUTES } from '@patrol/domain/rules/alerts';
 import { addMinutes } from '@patrol/domain/rules/time';
 import type { ServerContext } from '../../context.ts';
@@ -8,40 +6,11 @@ import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
 import type { Write } from '../../database/write.ts';
 import { runRecordWrites } from '../../jobs/record-writes.ts';
-import { sendMailJob } from '../../jobs/send-mail.ts';
-import { getTranslator } from '../../translator.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
 import { updateEvent } from '../events/queries.ts';
-import { enqueuePush, type PushRequest } from '../push/service.ts';
-import { selectUsers } from '../users/queries.ts';
+import { buildAlertText, notifyAdmins } from './notifications.ts';
 import { getAlert } from './queries.ts';
-import { buildAlertText, selectAlertsForUpdate, updateAlert } from './transitions.ts';
-
-interface Escalation extends Pick<PushRequest, 'data' | 'buildText'> {
-  url: URL;
-}
-
-async function notifyAdmins(write: Write, { data, url, buildText }: Escalation): Promise<void> {
-  const admins = await selectUsers(write.transaction)
-    .where('users.orgId', '=', write.orgId)
-    .where('role', '=', 'admin')
-    .where('active', '=', true)
-    .execute();
-
-  function buildEscalationText(t: Translate, formatter: Formatter) {
-    const { title, body } = buildText(t, formatter);
-    return { title: t('safety.escalation.title', { title }), body };
-  }
-
-  const userIds = admins.map(({ id }) => id);
-  await enqueuePush(write, { userIds, data, isUrgent: true, buildText: buildEscalationText });
-  for (const { email, language } of admins) {
-    const t = getTranslator(language);
-    const { title, body } = buildEscalationText(t, getFormatter(language));
-    const text = t('safety.escalation.mail', { body, minutes: ESCALATE_AFTER_MINUTES, url: url.href });
-    await write.enqueueJob(sendMailJob, { to: email, subject: title, text });
-  }
-}
+import { selectAlertsForUpdate, updateAlert } from './transitions.ts';
 
 async function escalateAlert(write: Write, alertId: string, publicUrl: string): Promise<void> {
   const dueAlert = await selectAlertsForUpdate(write)

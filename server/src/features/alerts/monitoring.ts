@@ -1,23 +1,24 @@
 import { getNewAlertCauses, hasCauseEnded } from '@patrol/domain/rules/alerts';
-import { addDays, type Instant } from '@patrol/domain/rules/time';
+import type { Instant } from '@patrol/domain/rules/time';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
 import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { runRecordWrites } from '../../jobs/record-writes.ts';
+import { matchPlannedEndAfter } from '../shifts/queries.ts';
 import { lockShift } from '../shifts/state.ts';
+import { pushAlert } from './notifications.ts';
 import { getMonitoredShift, selectMonitoredShifts } from './queries.ts';
 import { resolveShiftAlerts } from './resolution.ts';
-import { insertAlert, pushAlert } from './transitions.ts';
+import { insertAlert } from './transitions.ts';
 
 /** The shifts of all organisations that are running, should be running, or have an unresolved alert. */
 function listCandidateShifts(database: Database, now: Instant) {
   const shifts = database.selectFrom('shifts').select(['orgId', 'id as shiftId']).where('cancelledAt', 'is', null);
   const candidates = shifts
     .where('status', '=', 'active')
-    // No shift lasts a day, and the lower bound lets the query use the index on plannedStart.
-    .union(shifts.where((eb) => eb.between('plannedStart', addDays(now, -1), now)).where('actualStart', 'is', null))
+    .union(shifts.where('actualStart', 'is', null).where('plannedStart', '<=', now).where(matchPlannedEndAfter(now)))
     .union(database.selectFrom('alerts').select(['orgId', 'shiftId']).where('status', '!=', 'resolved'));
   return selectMonitoredShifts(database)
     .innerJoin(candidates.as('candidates'), (join) => join.on(joinById('shift', 'candidates.shiftId')))
@@ -28,7 +29,7 @@ function selectCauses(database: Database) {
   return database.selectFrom('alerts').select(['shiftId', 'type', 'status', 'since', 'roundIndex']);
 }
 
-/** Decides under the shift's lock, because a sync or another instance may have been faster. */
+/** Evaluates the shift again under its lock, because a sync or another instance may have changed it or its alerts. */
 async function reconcileAlerts(write: Write, shiftId: string): Promise<void> {
   const { transaction, orgId, now } = write;
   await lockShift(write, shiftId);

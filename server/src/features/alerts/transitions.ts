@@ -1,15 +1,10 @@
-import { describeAlert } from '@patrol/domain/locales/describe-alert';
-import type { Formatter } from '@patrol/domain/locales/format';
-import type { Translate } from '@patrol/domain/locales/translate';
 import { type AlertCause, getEscalationTime } from '@patrol/domain/rules/alerts';
-import type { Alert, AlertEntry } from '@patrol/domain/schemas/alerts';
+import type { AlertEntry } from '@patrol/domain/schemas/alerts';
 import type { AuditAction } from '@patrol/domain/schemas/audit';
 import type { Shift } from '@patrol/domain/schemas/shifts';
 import { nanoid } from 'nanoid';
 import type { Write } from '../../database/write.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
-import { enqueuePush, getControlUserIds } from '../push/service.ts';
-import { getAlert } from './queries.ts';
 import type { AlertRow } from './tables.ts';
 
 type AlertReference = Pick<AlertRow, 'id' | 'siteId'>;
@@ -71,21 +66,4 @@ export async function updateAlert(
 /** Selects alerts and locks them until the transaction ends. */
 export function selectAlertsForUpdate({ transaction, orgId }: Write) {
   return transaction.selectFrom('alerts').selectAll().where('orgId', '=', orgId).orderBy('id').forNoKeyUpdate();
-}
-
-export function buildAlertText(alert: Alert, t: Translate, formatter: Formatter) {
-  return {
-    title: `${t(`safety.type.${alert.type}`)} · ${alert.siteName}`,
-    body: describeAlert(t, formatter, alert),
-  };
-}
-
-export async function pushAlert(write: Write, alertId: string): Promise<void> {
-  const alert = await getAlert(write, alertId);
-  await enqueuePush(write, {
-    userIds: await getControlUserIds(write, alert.siteId),
-    data: { alertId },
-    isUrgent: alert.escalatesAt !== null,
-    buildText: (t, formatter) => buildAlertText(alert, t, formatter),
-  });
 }

@@ -2,7 +2,7 @@ import { type Dashboard, DashboardSchema, UrgentRecordsSchema } from '@patrol/do
 import { CONTROL_ROLES } from '@patrol/domain/schemas/users';
 import type { ServerContext } from '../../context.ts';
 import type { Api } from '../../http/api.ts';
-import { createLoadCoalescer } from './coalesce.ts';
+import { createLoadCoalescer } from './load-coalescer.ts';
 import { loadDashboard, loadUnacknowledgedRecords } from './service.ts';
 
 export function registerDashboardRoutes(api: Api, context: ServerContext): void {

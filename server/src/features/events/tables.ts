@@ -11,5 +11,4 @@ export interface EventTables {
     id: Generated<number>;
     eventId: string;
   };
-  storedPhotos: { orgId: string; key: string; uploadHash: string };
 }

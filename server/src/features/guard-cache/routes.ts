@@ -1,7 +1,7 @@
 import { GuardCacheQuerySchema, GuardCacheResponseSchema } from '@patrol/domain/schemas/guard-cache';
 import type { ServerContext } from '../../context.ts';
 import type { Api } from '../../http/api.ts';
-import { getChangedSections } from './service.ts';
+import { getChangedSections, loadGuardCache, recordPhoneContact } from './service.ts';
 
 export function registerGuardCacheRoutes(api: Api, context: ServerContext): void {
   api.get(
@@ -14,6 +14,10 @@ export function registerGuardCacheRoutes(api: Api, context: ServerContext): void
         response: { 200: GuardCacheResponseSchema },
       },
     },
-    ({ caller, query }) => getChangedSections(context.database, caller, query.hashes, context.getNow()),
+    async ({ caller, query }) => {
+      const now = context.getNow();
+      await recordPhoneContact(context.database, caller, now);
+      return getChangedSections(await loadGuardCache(context.database, caller, now), query.hashes);
+    },
   );
 }

@@ -7,6 +7,7 @@ import { selectMessagesWithShift, THREAD_SHIFT_COLUMNS } from './threads.ts';
 
 /** Control can write in any shift. Such a thread stays on the phone until a day after the guard has read it. */
 export async function loadMessageSections(database: Database, { caller, now, shiftIds }: CacheScope) {
+  if (!caller.modules.includes('messages')) return { messages: [], otherThreadShifts: [] };
   const otherThreadShifts = await selectMessagesWithShift(database, caller)
     .select(THREAD_SHIFT_COLUMNS)
     .distinct()

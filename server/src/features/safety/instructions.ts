@@ -1,4 +1,4 @@
-import { addDays, type Instant } from '@patrol/domain/rules/time';
+import type { Instant } from '@patrol/domain/rules/time';
 import type { Page, PageQuery } from '@patrol/domain/schemas/lists';
 import type { InstructionConfirmation } from '@patrol/domain/schemas/safety';
 import type { Site } from '@patrol/domain/schemas/sites';
@@ -10,6 +10,7 @@ import { fetchPage } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
+import { matchPlannedEndAfter } from '../shifts/queries.ts';
 import type { OperationSource } from '../sync/operation.ts';
 
 export async function confirmInstructions(
@@ -52,8 +53,7 @@ export function listInstructionConfirmations(
     .select('guardId')
     .where('orgId', '=', site.orgId)
     .where('siteId', '=', site.id)
-    .where('plannedStart', '>', addDays(now, -1))
-    .where('plannedEnd', '>', now)
+    .where(matchPlannedEndAfter(now))
     .where('cancelledAt', 'is', null)
     .where('deletedAt', 'is', null);
   const latestConfirmations = database

@@ -1,17 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addPassesToProgress, EMPTY_PROGRESS, evaluatePasses } from '@patrol/domain/rules/progress';
 import type { Write } from '../../database/write.ts';
+import { getShift } from './queries.ts';
 import { updateShiftState } from './state.ts';
 
 /** Evaluates all passes of a locked shift again. Call it after the shift's times or route changed. */
 export async function recomputeProgress(write: Write, shiftId: string): Promise<void> {
   const { transaction, orgId } = write;
-  const shift = await transaction
-    .selectFrom('shiftDetails')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('id', '=', shiftId)
-    .executeTakeFirstOrThrow();
+  const shift = await getShift(write, shiftId);
   const storedPasses = await transaction
     .selectFrom('passes')
     .select(['id', 'checkpointId', 'scannedAt', 'roundIndex', 'state', 'flags'])

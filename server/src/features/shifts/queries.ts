@@ -1,18 +1,36 @@
+import { MAX_SHIFT_MINUTES } from '@patrol/domain/limits';
 import { getShiftSummary } from '@patrol/domain/rules/progress';
-import type { Instant } from '@patrol/domain/rules/time';
+import { addMinutes, type Instant } from '@patrol/domain/rules/time';
 import type { Page } from '@patrol/domain/schemas/lists';
 import type { ShiftDetail, ShiftListQuery } from '@patrol/domain/schemas/shifts';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { matchReferredName } from '../../database/name-search.ts';
+import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { matchPeriodAtAllSites } from '../sites/periods.ts';
 import type { ShiftRow } from './tables.ts';
 
 export function addSummary(shift: ShiftRow, now: Instant): ShiftDetail {
   return { ...shift, summary: getShiftSummary(shift, now) };
+}
+
+/** The bound on `plannedStart` follows from the maximum length of a shift, and only it can use an index. */
+export function matchPlannedEndAfter(instant: Instant): Expression<SqlBool> {
+  return sql`planned_end > ${instant} and planned_start > ${addMinutes(instant, -MAX_SHIFT_MINUTES)}`;
+}
+
+/** Applies no scope, and finds a deleted shift too. */
+export function getShift({ transaction, orgId }: Write, id: string): Promise<ShiftRow> {
+  return transaction
+    .selectFrom('shiftDetails')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
 }
 
 /** A guard also reaches a deleted shift, because a phone may have started it offline. */

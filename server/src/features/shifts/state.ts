@@ -21,7 +21,7 @@ function selectShiftForUpdate({ transaction, orgId }: Write, id: string) {
   return transaction.selectFrom('shifts').select('id').where('orgId', '=', orgId).where('id', '=', id).forNoKeyUpdate();
 }
 
-/** Takes the lock of `lockAccessibleShift` for a job, which has no caller. */
+/** Takes the lock of `lockAccessibleShift` without applying a caller's scope. */
 export async function lockShift(write: Write, id: string): Promise<void> {
   await selectShiftForUpdate(write, id).execute();
 }
@@ -68,7 +68,7 @@ export function addActivity(activity: LastActivity, action: FieldAction, now: In
     : { lastRecordAt, lastLat, lastLng, lastPositionAt };
 }
 
-/** Updates the last-seen time and position of a locked shift. Every operation in a shift calls it. */
+/** Updates the last-seen time and position of a locked shift. */
 export async function recordShiftActivity(write: Write, shift: ShiftRow, action: FieldAction): Promise<void> {
   await updateShiftState(write, shift, { ...addActivity(shift, action, write.now), lastSyncedAt: write.now });
 }

@@ -1,0 +1,3 @@
+export interface MediaTables {
+  storedPhotos: { orgId: string; key: string; uploadHash: string };
+}
