@@ -19,7 +19,7 @@ export const events: typeof english = {
   },
   draft: {
     title: 'Unfertige Meldungen',
-    saved: 'Entwurf auf diesem Telefon gespeichert',
+    saved: 'Entwurf gespeichert',
     discard: 'Entwurf verwerfen',
     discardTitle: 'Diesen Entwurf verwerfen?',
     discardMessage: 'Text und Fotos werden von diesem Telefon gelöscht.',
