@@ -24,6 +24,20 @@ test('acceptance 6: the report on 2 of 3 checkpoints shows 1 missed and a compli
   await expect(page.getByRole('group', { name: 'Missed' })).toHaveText('Missed1');
 });
 
+test('at tablet width the six metrics wrap into two rows of three', async ({ page, server }) => {
+  const { supervisor } = await createReportAgency(server);
+  await page.setViewportSize({ width: 820, height: 900 });
+
+  await signIn(page, supervisor, REPORT_URL);
+
+  const readRowLengths = () =>
+    page.getByRole('group').evaluateAll((tiles) => {
+      const rows = Map.groupBy(tiles, (tile) => tile.getBoundingClientRect().top);
+      return [...rows.values()].map((row) => row.length);
+    });
+  await expect.poll(readRowLengths).toEqual([3, 3]);
+});
+
 test('the chart draws missed passes in red', async ({ page, server }) => {
   const { supervisor } = await createReportAgency(server);
 

@@ -1,9 +1,8 @@
 import type { ImportCollection, ImportResult, PreviewRow } from '@patrol/domain/schemas/imports';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { MetricTile } from '../../ui/MetricTile.tsx';
+import { MetricTiles } from '../../ui/MetricTiles.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { type StatusAppearance, StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -45,11 +44,12 @@ export function ImportPreview({ collection, result }: { collection: ImportCollec
   return (
     <>
       <Text color="muted">{t(counts.keep === totalCount ? 'imports.nothingToImport' : 'imports.previewHint')}</Text>
-      <Row wrap align="stretch">
-        {(['create', 'change', 'keep'] as const).map((action) => (
-          <MetricTile key={action} label={t(`imports.action.${action}`)} value={formatNumber(counts[action])} />
-        ))}
-      </Row>
+      <MetricTiles
+        metrics={(['create', 'change', 'keep'] as const).map((action) => ({
+          label: t(`imports.action.${action}`),
+          value: formatNumber(counts[action]),
+        }))}
+      />
       {sheetName !== null && <Banner tone="info" message={t('imports.sheetNotice', { sheetName })} />}
       {ignoredColumns.length > 0 && (
         <Banner tone="warning" message={t('imports.ignoredColumns', { columns: ignoredColumns.join(', ') })} />

@@ -2,8 +2,7 @@ import { createReportView } from '@patrol/domain/report-views/report';
 import type { Report } from '@patrol/domain/schemas/reports';
 import { useMemo } from 'react';
 import { useLocaliser } from '../../i18n/use-localiser.ts';
-import { Row } from '../../ui/Layout.tsx';
-import { MetricTile } from '../../ui/MetricTile.tsx';
+import { MetricTiles } from '../../ui/MetricTiles.tsx';
 import { EmptyState } from '../../ui/States.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { ReportChart } from './ReportChart.tsx';
@@ -31,11 +30,7 @@ export function ReportContent({ report, canOpenRecords = false }: { report: Repo
   }
   return (
     <>
-      <Row wrap align="stretch">
-        {metrics.map((metric) => (
-          <MetricTile key={metric.label} {...metric} />
-        ))}
-      </Row>
+      <MetricTiles metrics={metrics} />
       <ReportChart chart={chart} />
       {notesText}
       {tables

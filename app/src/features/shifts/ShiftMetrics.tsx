@@ -1,7 +1,6 @@
 import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
-import { Row } from '../../ui/Layout.tsx';
-import { MetricTile } from '../../ui/MetricTile.tsx';
+import { MetricTiles } from '../../ui/MetricTiles.tsx';
 
 export function ShiftMetrics({ shift: { status, cancelledAt, summary } }: { shift: ShiftDetail }) {
   const t = useTranslate();
@@ -9,27 +8,25 @@ export function ShiftMetrics({ shift: { status, cancelledAt, summary } }: { shif
   const { expectedCount, onTimeCount, lateCount, missedCount, flaggedCount } = summary;
   if (status === 'planned' || cancelledAt !== null || expectedCount === 0) return null;
   return (
-    <Row wrap align="stretch">
-      <MetricTile
-        label={t('shifts.progress')}
-        value={formatPercent(summary.progressPercent)}
-        hint={t('shifts.progressHint', { count: onTimeCount + lateCount, total: expectedCount })}
-      />
-      <MetricTile
-        label={t('shifts.compliance')}
-        value={formatPercent(summary.compliancePercent)}
-        hint={t('shifts.complianceHint', { onTime: onTimeCount, late: lateCount })}
-      />
-      <MetricTile
-        label={t('shifts.missed')}
-        value={formatNumber(missedCount)}
-        tone={missedCount > 0 ? 'danger' : undefined}
-      />
-      <MetricTile
-        label={t('shifts.flagged')}
-        value={formatNumber(flaggedCount)}
-        tone={flaggedCount > 0 ? 'warning' : undefined}
-      />
-    </Row>
+    <MetricTiles
+      metrics={[
+        {
+          label: t('shifts.progress'),
+          value: formatPercent(summary.progressPercent),
+          hint: t('shifts.progressHint', { count: onTimeCount + lateCount, total: expectedCount }),
+        },
+        {
+          label: t('shifts.compliance'),
+          value: formatPercent(summary.compliancePercent),
+          hint: t('shifts.complianceHint', { onTime: onTimeCount, late: lateCount }),
+        },
+        { label: t('shifts.missed'), value: formatNumber(missedCount), tone: missedCount > 0 ? 'danger' : undefined },
+        {
+          label: t('shifts.flagged'),
+          value: formatNumber(flaggedCount),
+          tone: flaggedCount > 0 ? 'warning' : undefined,
+        },
+      ]}
+    />
   );
 }
