@@ -6,9 +6,9 @@ import { createPhone, launchApp } from './support/phone.tsx';
 const backend = setUpBackend();
 
 test.each([
-  ['/settings', '/api/urgent-records'],
-  ['/dashboard', '/api/alerts'],
-])('%s shows an SOS that the event stream does not report after 30 s', async (pageUrl, listPath) => {
+  ['/settings', '/api/urgent-records', 'SOS · Harbour depot'],
+  ['/dashboard', '/api/alerts', /Called for help/],
+])('after 30 s, %s shows an SOS that the event stream did not report', async (pageUrl, listPath, expectedText) => {
   const { supervisor, guard, shift } = await backend.createAgency(backend.server);
   const phone = createPhone(backend);
   let isListLoaded = false;
@@ -25,6 +25,6 @@ test.each([
 
   await waitFor(() => {
     phone.clock.fireTimers(30_000);
-    expect(screen.getByText('SOS · Harbour depot')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });

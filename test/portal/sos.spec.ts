@@ -21,7 +21,7 @@ test("an SOS reaches the Dashboard, and its handling reaches the guard's screen"
   await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
   await expect(guardPage.getByText('Acknowledged by Sam Supervisor')).toBeVisible();
 
-  await page.getByText('SOS · Harbour depot').click();
+  await page.getByText('Called for help').click();
   await page.getByRole('button', { name: 'Resolve', exact: true }).click();
   await page.getByLabel('What happened, and what was done?').fill('Guard is safe');
   await page.getByRole('button', { name: 'Resolve alert' }).click();
