@@ -84,6 +84,18 @@ test('a live update does not move a map that the user has panned', async ({ page
   expect((await siteMarker.boundingBox()).x).toBeCloseTo(expectedX, -2);
 });
 
+test('on a phone the long label of an outermost marker stays inside the map', async ({ page, server }) => {
+  const name = 'Harbour depot and container terminal west';
+  const { guard, supervisor, shift } = await createAgency(server, { site: { name } });
+  await guard.syncOperations(buildStart(shift, { lat: 52.52, lng: 14 }));
+  await page.setViewportSize({ width: 360, height: 2000 });
+
+  await signIn(page, supervisor);
+
+  await expect(locateMarker(page, /^Gina Guard/)).toBeVisible();
+  await expect(locateMarker(page, name)).toBeInViewport({ ratio: 0.99 });
+});
+
 test('markers show although the map style cannot be loaded', async ({ page, server }) => {
   const { supervisor, site } = await createAgency(server);
   await page.route('**/api/map-settings', (route) =>

@@ -10,8 +10,9 @@ export const MARKER_OFFSETS: Record<MapMarker['anchor'], [x: number, y: number]>
   bottom: [0, MARKER_SIZE / 2],
 };
 
+export const MAX_LABEL_WIDTH = 184;
 /** Keeps the outermost markers and their labels inside the map. */
-export const FIT_PADDING = { top: 52, right: 82, bottom: 56, left: 82 };
+export const FIT_PADDING = { top: 52, right: MAX_LABEL_WIDTH / 2, bottom: 56, left: MAX_LABEL_WIDTH / 2 };
 
 export interface MapMarker extends Coordinates {
   id: string;

@@ -3,21 +3,33 @@ import { maps } from '../../src/adapters/native/maps.tsx';
 
 jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'Map', Camera: 'Camera', Marker: 'Marker' }));
 
-async function renderMap(styleUrl = null) {
+const BOUNDS = [13.4, 52.5, 13.5, 52.6];
+
+async function renderMap(props = {}) {
   const listeners = { onUserMove: jest.fn(), onZoomChange: jest.fn(), onPressMap: jest.fn() };
   await render(
-    <maps.MapView styleUrl={styleUrl} backgroundColor="#123456" bounds={null} markers={[]} {...listeners} />,
+    <maps.MapView styleUrl={null} backgroundColor="#123456" bounds={null} markers={[]} {...listeners} {...props} />,
   );
   return listeners;
 }
 
 test('a style that fails to load is replaced by the plain background', async () => {
-  await renderMap('http://127.0.0.1/style.json');
+  await renderMap({ styleUrl: 'http://127.0.0.1/style.json' });
   expect(screen.root.props.mapStyle).toBe('http://127.0.0.1/style.json');
 
   await fireEvent(screen.root, 'didFailLoadingMap');
 
   expect(screen.root.props.mapStyle.layers).toMatchObject([{ paint: { 'background-color': '#123456' } }]);
+});
+
+test.each([
+  ['a map that fits its markers', false, { bounds: BOUNDS, onPressMap: undefined }],
+  ['a map that the user has zoomed', true, { bounds: null, onPressMap: undefined }],
+  ['a coordinate picker', true, { bounds: BOUNDS }],
+])('%s has dragPan %s', async (_description, expectedDragPan, props) => {
+  await renderMap(props);
+
+  expect(screen.root.props.dragPan).toBe(expectedDragPan);
 });
 
 test('a press is converted from [lng, lat] to coordinates', async () => {

@@ -10,6 +10,8 @@ function MapView({ styleUrl, backgroundColor, bounds, markers, onUserMove, onZoo
       mapStyle={styleUrl === null || styleUrl === failedStyleUrl ? createPlainStyle(backgroundColor) : styleUrl}
       // Android does not clip a SurfaceView to the scroll view around it.
       androidView="texture"
+      // A map that pans takes the drag from the page, so one that shows all markers pans only after a zoom gesture.
+      dragPan={bounds === null || onPressMap !== undefined}
       touchRotate={false}
       touchPitch={false}
       logo={false}

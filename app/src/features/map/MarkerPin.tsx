@@ -1,10 +1,10 @@
 import type { Coordinates } from '@patrol/domain/rules/distance';
 import { StyleSheet, View } from 'react-native';
-import { MARKER_SIZE } from '../../adapters/maps.ts';
+import { MARKER_SIZE, MAX_LABEL_WIDTH } from '../../adapters/maps.ts';
 import { Icon, type IconName } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACING, type Tone, useAppTheme } from '../../ui/theme.ts';
-import { type Cluster, MAX_LABEL_LINE_COUNT, MAX_LABEL_WIDTH, PIN_SIZE } from './marker-layout.ts';
+import { type Cluster, MAX_LABEL_LINE_COUNT, PIN_SIZE } from './marker-layout.ts';
 
 export interface Marker extends Coordinates {
   id: string;

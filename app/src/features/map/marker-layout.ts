@@ -1,5 +1,5 @@
 import type { Coordinates } from '@patrol/domain/rules/distance';
-import type { MapBounds } from '../../adapters/maps.ts';
+import { type MapBounds, MAX_LABEL_WIDTH } from '../../adapters/maps.ts';
 
 interface LabelledPoint extends Coordinates {
   label: string;
@@ -32,7 +32,6 @@ interface PinGroup<Point = LabelledPoint> extends Pick<Cluster<Point>, 'members'
 }
 
 export const PIN_SIZE = 26;
-export const MAX_LABEL_WIDTH = 190;
 export const MAX_LABEL_LINE_COUNT = 2;
 /** In order of preference. */
 const LABEL_LAYOUTS: LabelLayout[] = [
