@@ -27,6 +27,15 @@ test('the demo has patrols from four weeks ago', async () => {
   expect(totals.onTimeCount).toBeGreaterThan(0);
 });
 
+test("a past shift's passes were received when they were scanned", async () => {
+  const date = addDays(server.clock.getNow(), -28).slice(0, 10);
+  const [shift] = (await admin.get(`/shifts?date=${date}`)).items;
+
+  const [pass] = (await admin.get(`/passes?shiftId=${shift.id}`)).items;
+
+  expect(pass.syncedAt).toBe(pass.scannedAt);
+});
+
 test.each([
   ...ALERT_TYPES.map((type) => `/alerts?type=${type}`),
   '/alerts?status=open',

@@ -1,5 +1,6 @@
 import { EARLY_START_MINUTES } from '@patrol/domain/rules/shift-status';
 import { addMinutes } from '@patrol/domain/rules/time';
+import type { Shift } from '@patrol/domain/schemas/shifts';
 import type { User } from '@patrol/domain/schemas/users';
 import type { Database } from '../../src/database/connection.ts';
 import { getDemoUser, listSimulatedGuards } from './accounts.ts';
@@ -32,6 +33,16 @@ async function sendOperations(api: DemoApi, guard: User, supervisor: User, opera
   }
 }
 
+/** A phone with signal sends each pass at once, but the demo batches them so that it starts quickly. */
+async function backdatePassReceipts(database: Database, { id, orgId }: Shift): Promise<void> {
+  await database
+    .updateTable('passes')
+    .set((builder) => ({ syncedAt: builder.ref('scannedAt') }))
+    .where('orgId', '=', orgId)
+    .where('shiftId', '=', id)
+    .execute();
+}
+
 /** Sends what the simulated guards have done since the previous call. */
 export async function advancePatrols(database: Database, api: DemoApi): Promise<void> {
   const now = api.getNow();
@@ -61,6 +72,8 @@ export async function advancePatrols(database: Database, api: DemoApi): Promise<
     const operations = scriptShift(shift, routeCheckpoints).filter(
       ({ occurredAt }) => occurredAt > (shift.lastRecordAt ?? '') && occurredAt <= now,
     );
+    if (operations.length === 0) continue;
     await sendOperations(api, guard, supervisor, operations);
+    await backdatePassReceipts(database, shift);
   }
 }
