@@ -6,7 +6,7 @@ import { systemClock } from '../clock.ts';
 import { alarmSignal } from './alarm-signal.ts';
 import { camera } from './camera.ts';
 import { charts } from './charts.tsx';
-import { createConnectivity } from './connectivity.ts';
+import { connectivity } from './connectivity.ts';
 import { files } from './files.ts';
 import { haptics } from './haptics.ts';
 import { locationProvider } from './location-provider.ts';
@@ -31,11 +31,11 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     fetch: (url, options) => fetch(url, options),
     generateId: () => generateId(),
     clock: systemClock,
-    connectivity: createConnectivity(serverUrl),
     nfcReader: createNfcReader(systemClock),
     alarmSignal,
     camera,
     charts,
+    connectivity,
     files,
     haptics,
     locationProvider,
