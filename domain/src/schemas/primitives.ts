@@ -31,6 +31,8 @@ export const TextSchema = v.pipe(TrimmedStringSchema, v.maxCodePoints(MAX_TEXT_L
 
 export const RequiredTextSchema = v.pipe(TextSchema, v.nonEmpty('required'));
 
+export const ReasonSchema = v.pipe(TextSchema, v.nonEmpty('reason_required'));
+
 export const EmailSchema = v.pipe(
   TrimmedStringSchema,
   v.toLowerCase(),

@@ -8,6 +8,7 @@ import {
   defaultToNull,
   IdSchema,
   InstantSchema,
+  ReasonSchema,
   StoredInstantSchema,
   TextSchema,
   TimeSchema,
@@ -70,7 +71,7 @@ export type ShiftPatch = v.InferOutput<typeof ShiftPatchSchema>;
 export const ShiftCorrectionSchema = v.object({
   actualStart: v.optional(InstantSchema),
   actualEnd: v.optional(InstantSchema),
-  reason: v.pipe(TextSchema, v.nonEmpty('reason_required')),
+  reason: ReasonSchema,
 });
 export type ShiftCorrection = v.InferOutput<typeof ShiftCorrectionSchema>;
 

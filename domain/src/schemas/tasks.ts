@@ -7,6 +7,7 @@ import {
   InstantSchema,
   LocationSchema,
   NameSchema,
+  ReasonSchema,
   RecordMetadataSchema,
   StoredInstantSchema,
   TextSchema,
@@ -75,7 +76,7 @@ export const TASK_PAYLOAD_SCHEMAS = {
     note: defaultToNull(TextSchema),
     photoKey: defaultToNull(v.string()),
   }),
-  declineTask: v.object({ ...TaskResultSchema.entries, reason: v.pipe(TextSchema, v.nonEmpty('reason_required')) }),
+  declineTask: v.object({ ...TaskResultSchema.entries, reason: ReasonSchema }),
 };
 
 export const TASK_CACHE_SCHEMAS = { tasks: v.array(TaskSchema) };
