@@ -105,7 +105,7 @@ test('a request without a response is aborted after 10 s', async () => {
   expect(signal.aborted).toBe(true);
 });
 
-test('an outbox of more than 500 operations and 1 MB is sent in several requests', async () => {
+test('an outbox of more than 1 MB is sent in several requests', async () => {
   const { admin, app, device, shift, checkpoints } = await startPatrol(server, { site: { allowManualPass: true } });
   const { payload } = buildPass(shift, checkpoints[0], { method: 'manual', reason: '€'.repeat(1000) });
   device.network.goOffline();
