@@ -40,11 +40,14 @@ async function restorePhone() {
   return { app, device };
 }
 
-test.each(Object.entries(itemsByCollection))('the %s of format 1 open whole', async (collection, expectedItems) => {
-  const { items } = await admin.get(`/${collection}`);
+test.each(Object.entries(itemsByCollection))(
+  'the %s of format 1 keep their values',
+  async (collection, expectedItems) => {
+    const { items } = await admin.get(`/${collection}`);
 
-  expect(expectedItems.map(({ id }) => items.find((item) => item.id === id))).toMatchObject(expectedItems);
-});
+    expect(expectedItems.map(({ id }) => items.find((item) => item.id === id))).toMatchObject(expectedItems);
+  },
+);
 
 test('the photos and shared reports of format 1 are served unchanged', async () => {
   const photoKeys = itemsByCollection.events.flatMap((event) => event.photoKeys);

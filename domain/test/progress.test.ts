@@ -80,7 +80,7 @@ describe('a pass', () => {
     expect(evaluatePass(shift, secondRoundOpensAt).roundIndex).toBe(1);
   });
 
-  test('1 s earlier belongs to the previous round', () => {
+  test('10 min and 1 s before a round belongs to the previous round', () => {
     expect(evaluatePass(shift, addSeconds(secondRoundOpensAt, -1)).roundIndex).toBe(0);
   });
 

@@ -52,7 +52,7 @@ export function createAuthorisedApi(
     await runningRefresh;
   }
 
-  const sendAuthorised: SendRequest = async (request, readResponse) => {
+  const sendAuthorisedRequest: SendRequest = async (request, readResponse) => {
     assertSessionOpen();
     await replaceAccessToken(undefined);
     const usedToken = accessToken;
@@ -67,7 +67,7 @@ export function createAuthorisedApi(
   };
 
   return createApiClient(async (request, readResponse) => {
-    const result = await sendAuthorised(request, readResponse);
+    const result = await sendAuthorisedRequest(request, readResponse);
     // A response that arrives after sign-out must not refill the cleared cache.
     assertSessionOpen();
     return result;

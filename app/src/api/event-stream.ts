@@ -10,15 +10,15 @@ interface StreamListener {
   onDisconnect?(): void;
 }
 
-const SILENCE_TIMEOUT_MS = 2.5 * STREAM_HEARTBEAT_MS;
+const IDLE_TIMEOUT_MS = 2.5 * STREAM_HEARTBEAT_MS;
 // The server ends a stream when its access token expires, which is sooner.
 const MAX_CONNECTION_MS = 20 * 60_000;
 const FIRST_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
 async function readStream(api: ApiClient, clock: Clock, connection: AbortController, onEvent: (name: string) => void) {
-  const startSilenceTimer = () => clock.startTimer(() => connection.abort(), SILENCE_TIMEOUT_MS);
-  let cancelSilenceTimer = startSilenceTimer();
+  const startIdleTimer = () => clock.startTimer(() => connection.abort(), IDLE_TIMEOUT_MS);
+  let cancelIdleTimer = startIdleTimer();
 
   async function readEvents({ body }: Response): Promise<void> {
     if (body === null) return;
@@ -26,14 +26,14 @@ async function readStream(api: ApiClient, clock: Clock, connection: AbortControl
     const decoder = new TextDecoder();
     const parser = createParser({ onEvent: ({ event }) => event && onEvent(event) });
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-      cancelSilenceTimer();
-      cancelSilenceTimer = startSilenceTimer();
+      cancelIdleTimer();
+      cancelIdleTimer = startIdleTimer();
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
   }
 
   const request = { method: 'GET', path: '/stream', signal: connection.signal, timeoutMs: MAX_CONNECTION_MS } as const;
-  await api.sendRequest(request, readEvents).finally(() => cancelSilenceTimer());
+  await api.sendRequest(request, readEvents).finally(() => cancelIdleTimer());
 }
 
 /** Keeps the event stream open, reconnecting without limit. Returns a function that closes it. */

@@ -23,7 +23,7 @@ const COLLECTIONS_BY_TOPIC: Record<StreamTopic, string[]> = {
 };
 
 /** Limits a busy control room to two refetches a second. */
-const REFETCH_PAUSE_MS = 500;
+const THROTTLE_MS = 500;
 
 /** Refetches the collections that the event stream reports as changed. Returns a function that stops. */
 export function followOutdatedCollections(api: ApiClient, clock: Clock, listener: CollectionListener): () => void {
@@ -32,7 +32,7 @@ export function followOutdatedCollections(api: ApiClient, clock: Clock, listener
   const refetchLoop = createRetryLoop({ clock, signal: abortController.signal }, async () => {
     const refetches = [...outdatedCollections].map(listener.refetchCollection);
     outdatedCollections.clear();
-    await Promise.all([...refetches, new Promise<void>((resolve) => clock.startTimer(resolve, REFETCH_PAUSE_MS))]);
+    await Promise.all([...refetches, new Promise<void>((resolve) => clock.startTimer(resolve, THROTTLE_MS))]);
   });
 
   function markOutdated(collections: string[] = []): void {

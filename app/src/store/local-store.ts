@@ -1,4 +1,4 @@
-import { createStore, type Store } from 'tinybase/store';
+import { createStore } from 'tinybase/store';
 import type { RowChange, RowStorage } from '../adapters/row-storage.ts';
 import { AppError } from '../app-error.ts';
 import { createSerialQueue } from './serial-queue.ts';

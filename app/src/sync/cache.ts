@@ -42,10 +42,10 @@ function lacksStartedShift(shifts: GuardCache['shifts'], entries: OutboxEntry[])
 /** A refresh replaces old data. On a phone that stays offline it expires instead, once no cached shift needs it. */
 function getExpiryDeletions(store: LocalStore, now: Instant): RowChange[] {
   const metadata = getCacheMetadata(store);
-  const isOld = metadata !== undefined && now > addDays(metadata.refreshedAt, MAX_CACHE_AGE_DAYS);
-  const isNeeded = getCacheSection(store, 'shifts')?.some(({ plannedEnd }) => now < addDays(plannedEnd, 1));
+  const isExpired = metadata !== undefined && now > addDays(metadata.refreshedAt, MAX_CACHE_AGE_DAYS);
+  const isInUse = getCacheSection(store, 'shifts')?.some(({ plannedEnd }) => now < addDays(plannedEnd, 1));
   // The profile stays, because it keeps the guard signed in.
-  return isOld && !isNeeded ? getSyncedDataDeletions(store).filter(({ id }) => id !== 'profile') : [];
+  return isExpired && !isInUse ? getSyncedDataDeletions(store).filter(({ id }) => id !== 'profile') : [];
 }
 
 export async function refreshCache(api: ApiClient, store: LocalStore, now: Instant): Promise<void> {

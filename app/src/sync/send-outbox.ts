@@ -39,12 +39,12 @@ export function selectBatch(entries: OutboxEntry[], isUrgent: boolean, sentBatch
 export async function sendBatch(api: ApiClient, store: LocalStore, clock: Clock, batch: OutboxEntry[]): Promise<void> {
   const operations = batch.map(toOperation);
   const { results } = await api.post('/sync', SyncResponseSchema, { deviceSentAt: clock.getNow(), operations });
-  const answeredEntries = batch.map((entry, index) => {
+  const updatedEntries = batch.map((entry, index) => {
     const result = results[index];
     if (result?.id !== entry.id || result.status >= 500) {
       throw new AppError('network_error', `the sync response has no final result for operation ${entry.id}`);
     }
     return applyResult(entry, result);
   });
-  await store.commitChanges(() => answeredEntries.map((entry) => outboxTable.putRow(entry.id, entry)));
+  await store.commitChanges(() => updatedEntries.map((entry) => outboxTable.putRow(entry.id, entry)));
 }

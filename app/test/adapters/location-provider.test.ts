@@ -45,7 +45,7 @@ test('a user who leaves location services off can be asked again', async () => {
   expect(await locationProvider.permission.requestPermission()).toBe('undetermined');
 });
 
-test('a fix keeps its own time and its mocked mark', () => {
+test('a fix keeps its timestamp and its mocked flag', () => {
   const onFix = jest.fn();
   watchPositionAsync.mockImplementation(async (_options, callback) =>
     callback({ coords: { latitude: 1, longitude: 2, accuracy: 9 }, timestamp: 0, mocked: true }),
