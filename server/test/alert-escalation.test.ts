@@ -89,7 +89,7 @@ describe.each([
 test('a second SOS does not postpone the escalation', async () => {
   const { admin, guard, buildAction, runJobsAt } = await raiseSos();
   server.clock.setTime(getTimeAt(39));
-  await guard.syncOperations(buildAction('triggerSos'));
+  await guard.storeOperations(buildAction('triggerSos'));
   await runJobsAt(40);
   expect(await countEscalations(admin)).toBe(1);
 });
@@ -111,7 +111,7 @@ test('an overdue start does not escalate', async () => {
 
 test('an event that is not urgent does not escalate', async () => {
   const { admin, guard, shift, runJobsAt } = await createAlertScenario(server);
-  await guard.syncOperations(buildEvent(shift));
+  await guard.storeOperations(buildEvent(shift));
   await runJobsAt(30);
   expect(await countEscalations(admin)).toBe(0);
 });

@@ -57,7 +57,7 @@ describe('shift_start_overdue', () => {
 
   test('resolves when the shift is cancelled', async () => {
     const { admin, shift, getAlerts } = await raiseStartAlert();
-    await admin.post(`/shifts/${shift.id}/cancel`, { version: shift.version, reason: 'Site closed' });
+    await admin.post(`/shifts/${shift.id}/cancel`, { reason: 'Site closed' });
     expect(await getAlerts()).toMatchObject([{ status: 'resolved' }]);
   });
 

@@ -159,7 +159,7 @@ test('a supervisor of another site gets no urgent records', async () => {
   const { site } = await createSiteWithRoute(admin);
   const otherSupervisor = await createUser(server, admin, { role: 'supervisor', siteIds: [site.id] });
 
-  await guard.syncOperations(buildSos(shift), buildEvent(shift, { severity: 3 }));
+  await guard.storeOperations(buildSos(shift), buildEvent(shift, { severity: 3 }));
 
   expect((await otherSupervisor.get('/urgent-records')).items).toEqual([]);
 });

@@ -85,7 +85,7 @@ test('type alarm and category alarm are pushed, and non-urgent events are not', 
   ];
   const alarms = [buildEvent(shift, { type: 'alarm' }), buildEvent(shift, { category: 'alarm' })];
 
-  await guard.syncOperations(...nonUrgentEvents, ...alarms);
+  await guard.storeOperations(...nonUrgentEvents, ...alarms);
 
   await expect
     .poll(() => new Set(getPushes().map(({ data }) => data.eventId)))

@@ -31,7 +31,7 @@ test('photo_pending clears after concurrent uploads', async () => {
   expect((await guard.get(`/events/${event.id}`)).flags).toEqual([]);
 });
 
-test('a repeated upload succeeds with one audit entry', async () => {
+test('concurrent uploads of one photo all succeed, with one audit entry', async () => {
   const { admin, guard, event, path } = await createEventWithPhotoKeys(server);
 
   const responses = await Promise.all([1, 2, 3].map(() => guard.request('PUT', path, photo)));

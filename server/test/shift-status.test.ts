@@ -85,10 +85,18 @@ describe('Start', () => {
     expect(await getShift()).toMatchObject({ status: 'active', cancelledAt: null, flags: ['schedule_changed'] });
   });
 
+  test('more than 5 min ahead of server time is flagged clock_skew', async () => {
+    const { guard, shift, getShift } = await createScenario();
+
+    await guard.syncOperations(buildStart(shift, { occurredAt: getTimeAt(6) }));
+
+    expect((await getShift()).flags).toEqual(['clock_skew']);
+  });
+
   test('the earliest of several counts', async () => {
     const { guard, shift, getShift } = await createScenario();
 
-    await guard.syncOperations(
+    await guard.storeOperations(
       ...[-5, -10, -1].map((minutes) => buildStart(shift, { occurredAt: getTimeAt(minutes) })),
     );
 
@@ -129,7 +137,7 @@ describe('End', () => {
     const { guard, shift, getShift } = await createScenario();
     const ends = [100, 200, 150].map((minutes) => buildEnd(shift, { occurredAt: getTimeAt(minutes) }));
 
-    await guard.syncOperations(buildStart(shift), ...ends);
+    await guard.storeOperations(buildStart(shift), ...ends);
 
     expect((await getShift()).actualEnd).toBe(getTimeAt(200));
   });

@@ -32,7 +32,7 @@ test('an SOS is accepted before the Start has arrived', async () => {
 test('an SOS is accepted after the End and after plannedEnd', async () => {
   const { guard, buildAction, getAlerts } = await createAlertScenario(server);
   server.clock.setTime(getTimeAt(490));
-  await guard.syncOperations(buildAction('endShift'), buildAction('triggerSos'));
+  await guard.storeOperations(buildAction('endShift'), buildAction('triggerSos'));
   expect(await getAlerts()).toMatchObject([{ type: 'sos', status: 'open' }]);
 });
 
@@ -45,7 +45,7 @@ test('an SOS is accepted for a shift that was deleted while the phone was offlin
 
 test('an SOS does not resolve itself when the shift ends', async () => {
   const { guard, buildAction, runJobsAt, getAlerts } = await raiseSos();
-  await guard.syncOperations(buildAction('endShift'));
+  await guard.storeOperations(buildAction('endShift'));
   await runJobsAt(700);
   expect(await getAlerts()).toMatchObject([{ status: 'open' }]);
 });

@@ -52,6 +52,11 @@ export function createApiClient(
     return response.body;
   }
 
+  async function syncOperations(...operations: unknown[]) {
+    const { results } = await requestBody('POST', '/sync', { deviceSentAt: server.clock.getNow(), operations });
+    return results;
+  }
+
   return {
     user: session.user,
     tokens,
@@ -62,9 +67,11 @@ export function createApiClient(
     put: (path: string, body: unknown) => requestBody('PUT', path, body),
     patch: (path: string, body: unknown) => requestBody('PATCH', path, body),
     delete: (path: string) => requestBody('DELETE', path),
-    async syncOperations(...operations: unknown[]) {
-      const { results } = await requestBody('POST', '/sync', { deviceSentAt: server.clock.getNow(), operations });
-      return results;
+    syncOperations,
+    /** Like `syncOperations`, but throws if an operation is rejected. */
+    async storeOperations(...operations: unknown[]) {
+      const rejection = (await syncOperations(...operations)).find(({ status }) => status !== 201);
+      if (rejection) throw new Error(`an operation was rejected: ${JSON.stringify(rejection)}`);
     },
   };
 }

@@ -32,8 +32,7 @@ export async function createWorkedShift(server: TestServer) {
     buildOperation('triggerSos', action),
     buildEnd(shift, GUARD_LOCATION),
   ];
-  const failure = (await guard.syncOperations(...operations)).find(({ status }) => status !== 201);
-  if (failure) throw new Error(`an operation was rejected: ${JSON.stringify(failure)}`);
+  await guard.storeOperations(...operations);
   await guard.syncOperations(buildEvent(shift, { ...visitValues, severity: 9 }));
 
   const photo = await createImage().toBuffer();

@@ -16,8 +16,7 @@ export async function createPopulatedAgency(server: TestServer) {
   await admin.patch(`/users/${guardId}`, { version: guard.user.version, siteIds: [siteId] });
 
   async function storeOperation(operation) {
-    const [result] = await guard.syncOperations(operation);
-    if (result.status !== 201) throw new Error(`${operation.type} was rejected: ${JSON.stringify(result)}`);
+    await guard.storeOperations(operation);
     return { id: operation.id, ...operation.payload };
   }
 
