@@ -20,6 +20,15 @@ test('a correction needs a reason', async () => {
   expect(body.fields).toEqual({ reason: 'reason_required' });
 });
 
+test('a shift without a guard cannot be corrected', async () => {
+  const { createShift, requestCorrection } = await createAgencyAfterShift();
+  const shift = await createShift({ guardId: null });
+
+  const { body } = await requestCorrection(shift, { actualStart: shift.plannedStart });
+
+  expect(body.fields).toEqual({ guardId: 'required' });
+});
+
 test('a corrected start recomputes the summary and sets the flag', async () => {
   const { guard, shift, checkpoints, requestCorrection } = await createAgencyAfterShift();
   const latePass = buildPass(shift, checkpoints[0], { scannedAt: addMinutes(shift.plannedStart, 70) });
@@ -55,7 +64,7 @@ test('a Start and an End that arrive after a correction do not undo it', async (
   const times = { actualStart: addMinutes(shift.plannedStart, 10), actualEnd: addMinutes(shift.plannedEnd, -10) };
   await requestCorrection(shift, times);
 
-  await guard.syncOperations(buildStart(shift), buildEnd(shift));
+  await guard.storeOperations(buildStart(shift), buildEnd(shift));
 
   expect(await getShift(shift)).toMatchObject({ ...times, status: 'ended' });
 });
@@ -75,7 +84,7 @@ test.each([
 
 test('a corrected start within the first hour clears late_start', async () => {
   const { guard, shift, requestCorrection } = await createAgencyAfterShift();
-  await guard.syncOperations(buildStart(shift, { occurredAt: addMinutes(shift.plannedStart, 90), reason: 'Forgot' }));
+  await guard.storeOperations(buildStart(shift, { occurredAt: addMinutes(shift.plannedStart, 90), reason: 'Forgot' }));
 
   expect((await requestCorrection(shift, { actualStart: shift.plannedStart })).body.flags).toEqual(['corrected']);
 });

@@ -50,6 +50,14 @@ test('a guard is notified when a shift is reassigned to them and away from them'
   await expect.poll(getSortedTitles).toEqual(['New shift', 'Shift cancelled']);
 });
 
+test('an unassigned shift is announced as new to the guard who gets it', async () => {
+  const { guardId, createShift, requestChange, getSortedTitles } = await createAgencyWithPhone();
+
+  await requestChange(await createShift({ guardId: null }), { guardId });
+
+  await expect.poll(getSortedTitles).toEqual(['New shift']);
+});
+
 test('shifts that have already ended are left out of a push', async () => {
   const { guardId, createSeries, getSortedTitles } = await createAgencyWithPhone();
 

@@ -30,6 +30,8 @@ export async function correctShift(write: Write, caller: Caller, id: string, inp
   const correctsStart = input.actualStart !== undefined;
   const correctsEnd = input.actualEnd !== undefined;
   assertNotCancelled(shift);
+  // It would count as attended, and a shift that has started cannot get a guard.
+  if (shift.guardId === null) throw createFieldError('guardId', 'required');
   if (!correctsStart && !correctsEnd) throw createFieldError('actualStart', 'correction_required');
   if (actualStart === null) throw createFieldError('actualStart', 'required');
   if (actualEnd !== null && actualEnd <= actualStart) throw createFieldError('actualEnd', 'shift_end_before_start');

@@ -6,6 +6,7 @@ import { publishShiftChange } from '../shifts/state.ts';
 import type { PlannedShift } from './plan.ts';
 
 export interface RosterChange extends Pick<PlannedShift, 'id' | 'siteId' | 'guardId' | 'plannedStart' | 'plannedEnd'> {
+  /** From the guard's perspective: assigning an unassigned shift is `planned`. */
   type: 'planned' | 'changed' | 'cancelled';
 }
 

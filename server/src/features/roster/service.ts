@@ -102,12 +102,13 @@ export async function cancelShift(write: Write, caller: Caller, id: string, inpu
   await publishRosterChanges(write, await cancelShifts(write, [shift, ...laterShifts], input.reason));
 }
 
-/** In a planned shift, every record but an alert or a message sets `lastRecordAt`. */
+/** In a planned shift, every record but an alert, a message or a task result sets `lastRecordAt`. */
 async function hasRecords({ transaction, orgId }: Write, shift: ShiftRow): Promise<boolean> {
   if (shift.status !== 'planned' || shift.lastRecordAt !== null) return true;
-  const selectIds = (table: 'alerts' | 'messages') =>
+  const selectIds = (table: 'alerts' | 'messages' | 'tasks') =>
     transaction.selectFrom(table).select('id').where('orgId', '=', orgId).where('shiftId', '=', shift.id);
-  return (await selectIds('alerts').unionAll(selectIds('messages')).limit(1).executeTakeFirst()) !== undefined;
+  const records = selectIds('alerts').unionAll(selectIds('messages')).unionAll(selectIds('tasks'));
+  return (await records.limit(1).executeTakeFirst()) !== undefined;
 }
 
 export async function deleteShift(write: Write, caller: Caller, id: string): Promise<void> {

@@ -55,7 +55,7 @@ async function editShifts(write: Write, edits: ShiftEdit[]): Promise<RosterChang
   await resolveObsoleteAlerts(write, shifts);
   return edits.map(({ current, next }) => ({
     ...next,
-    type: 'changed',
+    type: current.guardId === null ? 'planned' : 'changed',
     id: current.id,
     // The guard is also notified if the edit moves the end into the past.
     plannedEnd: getLater(current.plannedEnd, next.plannedEnd),
