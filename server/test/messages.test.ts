@@ -85,7 +85,7 @@ test.each(['guard', 'supervisor'])('a %s outside the shift cannot read its threa
 test("a guard's receipt does not mark their own message as read", async () => {
   const { guard, supervisor, shift } = await createAgency(server);
 
-  await guard.syncOperations(buildReceipt(await sendMessage(guard, shift)));
+  await guard.storeOperations(buildReceipt(await sendMessage(guard, shift)));
 
   expect(await supervisor.get('/message-threads/unread-count')).toEqual({ unreadCount: 1 });
 });
@@ -94,17 +94,17 @@ test("another guard's receipt marks nothing as read", async () => {
   const { admin, shift } = await createAgency(server);
   const message = await sendMessage(admin, shift);
 
-  await (await createUser(server, admin)).syncOperations(buildReceipt(message));
+  await (await createUser(server, admin)).storeOperations(buildReceipt(message));
 
   expect((await admin.get(`/messages/${message.id}`)).readAt).toBeNull();
 });
 
 test("neither control's message nor its receipt counts as activity of the guard", async () => {
   const { guard, supervisor, shift } = await createAgency(server);
-  await guard.syncOperations(buildStart(shift));
+  await guard.storeOperations(buildStart(shift));
   server.clock.advanceMinutes(10);
 
-  await guard.syncOperations(buildReceipt(await sendMessage(supervisor, shift)));
+  await guard.storeOperations(buildReceipt(await sendMessage(supervisor, shift)));
 
   expect((await supervisor.get(`/shifts/${shift.id}`)).lastRecordAt).toBe(shift.plannedStart);
 });
@@ -142,6 +142,17 @@ test('a message that was queued before its shift was deleted reaches the inbox',
   await guard.syncOperations(buildOperation('createMessage', buildPayload(shift)));
 
   expect((await supervisor.get('/message-threads')).items).toMatchObject([{ id: shift.id, unreadCount: 1 }]);
+});
+
+test('control can answer a message that arrived after its shift was deleted', async () => {
+  const { guard, supervisor, shift } = await createAgency(server);
+  await supervisor.delete(`/shifts/${shift.id}`);
+  await sendMessage(guard, shift, { body: 'Question' });
+
+  await sendMessage(supervisor, shift, { body: 'Answer' });
+
+  const { messages } = (await guard.get('/guard-cache')).changedSections;
+  expect(messages).toMatchObject([{ body: 'Question' }, { body: 'Answer' }]);
 });
 
 test('the guard cache holds an unread message of a shift outside the cached days', async () => {

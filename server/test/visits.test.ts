@@ -81,7 +81,7 @@ test('a guard at another site cannot check the visitor out', async () => {
 test('of several check-outs the earliest counts', async () => {
   const { guard, shift, visit, getCheckedOutAt } = await createAgencyWithVisit();
 
-  await guard.syncOperations(...[30, 10, 20].map((minutes) => buildCheckOut(shift, visit, minutes)));
+  await guard.storeOperations(...[30, 10, 20].map((minutes) => buildCheckOut(shift, visit, minutes)));
 
   expect(await getCheckedOutAt()).toBe(addMinutes(visit.payload.createdAt, 10));
 });
@@ -108,6 +108,16 @@ test.each(['/events?type=visit', '/events/{id}'])('with the module disabled, GET
   await disableModules(admin);
 
   expect((await admin.request('GET', path.replace('{id}', visit.id))).body.code).toBe('module_disabled');
+});
+
+test('with the module disabled, an urgent visit can still be acknowledged', async () => {
+  const { admin, guard, shift } = await createAgency(server);
+  const [{ id }] = await guard.syncOperations(buildEvent(shift, { type: 'visit', category: 'alarm' }));
+  await disableModules(admin);
+
+  await admin.patch(`/events/${id}`, { status: 'acknowledged' });
+
+  expect((await admin.get('/events/open')).items).toMatchObject([{ id, status: 'acknowledged' }]);
 });
 
 test('with the module disabled, a visit that waited offline still syncs', async () => {

@@ -20,15 +20,15 @@ export function selectAccessibleEvents(database: Database, caller: Caller) {
     .where(matchScope(caller, 'events'));
 }
 
-/** Leaves out visits while their module is disabled. */
+/** Leaves out visits while their module is disabled. An urgent one stays, because control has to acknowledge it. */
 export function matchEnabledEventTypes({ modules }: Caller): Expression<SqlBool> {
-  return modules.includes('visitors') ? sql.lit(true) : sql`events.type <> 'visit'`;
+  return modules.includes('visitors') ? sql.lit(true) : sql`(events.type <> 'visit' or events.is_urgent)`;
 }
 
 export async function getAccessibleEvent(database: Database, caller: Caller, id: string): Promise<FieldEvent> {
   const event = await selectAccessibleEvents(database, caller).where('events.id', '=', id).executeTakeFirst();
   if (event === undefined) throw createNotFoundError('event', id);
-  if (event.type === 'visit') assertModuleEnabled(caller, 'visitors');
+  if (event.type === 'visit' && !event.isUrgent) assertModuleEnabled(caller, 'visitors');
   return event;
 }
 

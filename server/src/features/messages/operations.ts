@@ -7,9 +7,11 @@ import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertAuditEntries, insertAuditEntry } from '../audit/entries.ts';
 import { enqueuePush, getControlUserIds } from '../push/service.ts';
-import { lockAccessibleShift, recordShiftActivity } from '../shifts/state.ts';
+import { getShift } from '../shifts/queries.ts';
+import { lockShift, recordShiftActivity } from '../shifts/state.ts';
 import type { OperationSource } from '../sync/operation.ts';
 import { getAccessibleMessage } from './queries.ts';
+import { getAccessibleThread } from './threads.ts';
 
 async function createMessage(
   write: Write,
@@ -17,7 +19,10 @@ async function createMessage(
   { id, payload }: Operation<'createMessage'>,
 ): Promise<void> {
   const { shiftId, body, sentAt, lat, lng } = payload;
-  const shift = await lockAccessibleShift(write, caller, shiftId);
+  // lockAccessibleShift would keep control from answering a message that arrived after its shift was deleted.
+  await getAccessibleThread(write.transaction, caller, shiftId);
+  await lockShift(write, shiftId);
+  const shift = await getShift(write, shiftId);
   const { siteId, guardId } = shift;
   if (guardId === null) throw new ApiError('thread_without_guard', `shift ${shiftId} has no guardId`);
 
