@@ -55,8 +55,14 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unkn
   );
 }
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch(): unknown };
+  query: QueryState<Data>;
   children(data: Data): ReactNode;
 }
 

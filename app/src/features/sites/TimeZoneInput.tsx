@@ -12,10 +12,17 @@ interface TimeZoneInputProps {
 
 export function TimeZoneInput(props: TimeZoneInputProps) {
   const t = useTranslate();
-  const { data: timezones = [] } = useApiQuery('/time-zones', TimeZoneListSchema);
+  const query = useApiQuery('/time-zones', TimeZoneListSchema);
   // The current value comes first. It may be an alias that the server's list lacks.
-  const options = [...new Set([props.value, ...timezones])].map((value) => ({ value, label: formatTimeZone(value) }));
+  const timezones = new Set([props.value, ...(query.data ?? [])]);
+  const options = [...timezones].map((value) => ({ value, label: formatTimeZone(value) }));
   return (
-    <SelectInput label={t('records.timezone')} hint={t('records.site.timezoneHint')} options={options} {...props} />
+    <SelectInput
+      label={t('records.timezone')}
+      hint={t('records.site.timezoneHint')}
+      options={options}
+      optionsQuery={query}
+      {...props}
+    />
   );
 }

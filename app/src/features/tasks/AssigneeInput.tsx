@@ -3,7 +3,6 @@ import { UserSchema } from '@patrol/domain/schemas/users';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems } from '../../queries/use-queries.ts';
 import { SelectInput, type SelectInputProps } from '../../ui/inputs/SelectInput.tsx';
-import { QueryView } from '../../ui/States.tsx';
 
 type AssigneeInputProps = Omit<SelectInputProps<string>, 'options'> & { siteId: string | undefined };
 
@@ -20,6 +19,5 @@ export function AssigneeInput({ siteId, ...inputProps }: AssigneeInputProps) {
       label: guard.name,
       description: isOnDuty(guard) ? t('patrol.shiftStatus.active') : undefined,
     }));
-  const emptyContent = guards.data === undefined ? <QueryView query={guards}>{() => null}</QueryView> : undefined;
-  return <SelectInput {...inputProps} options={options} emptyContent={emptyContent} />;
+  return <SelectInput {...inputProps} options={options} optionsQuery={guards} />;
 }

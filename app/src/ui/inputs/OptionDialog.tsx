@@ -5,7 +5,7 @@ import { Button } from '../Button.tsx';
 import { Dialog } from '../Dialog.tsx';
 import { Icon } from '../Icon.tsx';
 import { Column } from '../Layout.tsx';
-import { EmptyState } from '../States.tsx';
+import { EmptyState, type QueryState, QueryView } from '../States.tsx';
 import { Text } from '../Text.tsx';
 import { SPACING, TARGET_SIZE, useAppTheme, useIsAtLeast } from '../theme.ts';
 import { ChoicePressable } from './ChoicePressable.tsx';
@@ -23,7 +23,9 @@ interface OptionDialogProps<Value> {
   options: Option<Value>[];
   selectedValues: Value[];
   role: 'radio' | 'checkbox';
-  /** Replaces the "nothing matches" state, for example while the options load. */
+  /** The source of `options`. Its loading or error state is shown until it has data. */
+  optionsQuery?: QueryState<unknown>;
+  /** Replaces the "nothing matches" state. */
   emptyContent?: ReactNode;
   onSelect(value: Value): void;
   onClose(): void;
@@ -41,6 +43,7 @@ export function OptionDialog<Value>({
   options,
   selectedValues,
   role,
+  optionsQuery,
   emptyContent,
   onSelect,
   onClose,
@@ -79,6 +82,18 @@ export function OptionDialog<Value>({
     );
   }
 
+  const list = (
+    <FlatList
+      data={matchingOptions}
+      keyExtractor={({ value }) => String(value)}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={20}
+      renderItem={renderOption}
+      ListEmptyComponent={<View>{emptyContent ?? <EmptyState icon="magnify" title={emptyTitle} />}</View>}
+      style={isSearchable && styles.searchableList}
+      contentContainerStyle={styles.list}
+    />
+  );
   return (
     <Dialog
       title={title}
@@ -91,16 +106,7 @@ export function OptionDialog<Value>({
           <SearchInput value={search} onChange={setSearch} isInline={false} ref={searchRef} />
         </View>
       )}
-      <FlatList
-        data={matchingOptions}
-        keyExtractor={({ value }) => String(value)}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={20}
-        renderItem={renderOption}
-        ListEmptyComponent={<View>{emptyContent ?? <EmptyState icon="magnify" title={emptyTitle} />}</View>}
-        style={isSearchable && styles.searchableList}
-        contentContainerStyle={styles.list}
-      />
+      {optionsQuery ? <QueryView query={optionsQuery}>{() => list}</QueryView> : list}
     </Dialog>
   );
 }

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import type { QueryParameters } from '../../api/http-client.ts';
 import { useAllItems, useRecordsById } from '../../queries/use-queries.ts';
-import { QueryView } from '../States.tsx';
 import { MultiSelectInput, type MultiSelectInputProps, SelectInput, type SelectInputProps } from './SelectInput.tsx';
 
 interface RecordSource {
@@ -19,7 +18,7 @@ function useRecordOptions({ path, query }: RecordSource, selectedIds: string[]) 
   const unlistedRecords = useRecordsById(path, NamedRecordSchema, unlistedIds);
   return {
     options: [...unlistedRecords, ...(records.data ?? [])].map(({ id, name }) => ({ value: id, label: name })),
-    emptyContent: records.data === undefined ? <QueryView query={records}>{() => null}</QueryView> : undefined,
+    optionsQuery: records,
   };
 }
 

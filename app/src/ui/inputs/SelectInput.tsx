@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
+import type { QueryState } from '../States.tsx';
 import type { FieldProps } from './FieldFrame.tsx';
 import { type Option, OptionDialog } from './OptionDialog.tsx';
 import { PickerField } from './PickerField.tsx';
@@ -7,7 +8,7 @@ import { toggleValue } from './toggle-value.ts';
 
 interface OptionsProps<Value> extends FieldProps {
   options: Option<Value>[];
-  emptyContent?: ReactNode;
+  optionsQuery?: QueryState<unknown>;
 }
 
 export interface SelectInputProps<Value> extends OptionsProps<Value> {
@@ -17,17 +18,26 @@ export interface SelectInputProps<Value> extends OptionsProps<Value> {
   nullLabel?: string;
 }
 
+/** Replaces the label of a selected value until the options have loaded. */
+function usePendingLabel(optionsQuery: QueryState<unknown> | undefined): string | undefined {
+  const t = useTranslate();
+  if (optionsQuery === undefined || optionsQuery.data !== undefined) return undefined;
+  // TanStack Query renders again only for properties that were read, so `error` is read before the dialog opens.
+  return t(optionsQuery.error ? 'common.loadFailed' : 'common.loading');
+}
+
 export function SelectInput<Value extends string | number>({
   options,
   value = null,
   onChange,
   nullLabel,
-  emptyContent,
+  optionsQuery,
   ...fieldProps
 }: SelectInputProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const allOptions: Option<Value | null>[] = nullLabel ? [{ value: null, label: nullLabel }, ...options] : options;
   const selectedOption = allOptions.find((option) => option.value === value);
+  const pendingLabel = usePendingLabel(optionsQuery);
 
   function selectValue(selectedValue: Value | null) {
     setIsOpen(false);
@@ -39,7 +49,7 @@ export function SelectInput<Value extends string | number>({
       <PickerField
         {...fieldProps}
         icon="chevron-down"
-        valueText={selectedOption?.label}
+        valueText={value === null ? nullLabel : (selectedOption?.label ?? pendingLabel)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -48,7 +58,7 @@ export function SelectInput<Value extends string | number>({
           title={fieldProps.label}
           options={allOptions}
           selectedValues={selectedOption ? [selectedOption.value] : []}
-          emptyContent={emptyContent}
+          optionsQuery={optionsQuery}
           onSelect={selectValue}
           onClose={() => setIsOpen(false)}
         />
@@ -68,25 +78,31 @@ export function MultiSelectInput<Value extends string | number>({
   options,
   value = [],
   onChange,
-  emptyContent,
+  optionsQuery,
   ...fieldProps
 }: MultiSelectInputProps<Value>) {
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const labels = options.filter((option) => value.includes(option.value)).map(({ label }) => label);
-  const valueText =
+  const pendingLabel = usePendingLabel(optionsQuery);
+  const selectionText =
     value.length > MAX_LISTED_LABEL_COUNT ? t('common.selectedCount', { count: value.length }) : labels.join(', ');
 
   return (
     <>
-      <PickerField {...fieldProps} icon="chevron-down" valueText={valueText} onPress={() => setIsOpen(true)} />
+      <PickerField
+        {...fieldProps}
+        icon="chevron-down"
+        valueText={value.length === 0 ? undefined : (pendingLabel ?? selectionText)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionDialog
           role="checkbox"
           title={fieldProps.label}
           options={options}
           selectedValues={value}
-          emptyContent={emptyContent}
+          optionsQuery={optionsQuery}
           onSelect={(toggledValue) => onChange(toggleValue(value, toggledValue))}
           onClose={() => setIsOpen(false)}
         />
