@@ -56,6 +56,15 @@ test('a new event category is stored without the spaces around it', async () => 
   expect((await admin.get('/organisation')).eventCategories).toContain('Water leak');
 });
 
+test('Save stores a new event category that was only typed', async () => {
+  const admin = await launchNewAdmin('/organisation');
+
+  await fillField('New category', 'Water leak');
+  await saveForm();
+
+  expect((await admin.get('/organisation')).eventCategories).toContain('Water leak');
+});
+
 test("a step of a new organisation's checklist opens its form", async () => {
   await launchNewAdmin('/dashboard');
   await screen.findByText('0 of 6 done');

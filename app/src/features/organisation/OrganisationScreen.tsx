@@ -19,6 +19,7 @@ import { useToast } from '../../ui/ToastProvider.tsx';
 import { useUserSession } from '../auth/use-session.ts';
 import { useRecordEditor } from '../records/use-record-editor.ts';
 import { EventCategoriesPanel } from './EventCategoriesPanel.tsx';
+import { useCategoryEditor } from './use-category-editor.ts';
 
 function OrganisationForm({ organisation }: { organisation: Organisation }) {
   const t = useTranslate();
@@ -35,9 +36,17 @@ function OrganisationForm({ organisation }: { organisation: Organisation }) {
     },
   });
   const { languages } = form.values;
+  const categoryEditor = useCategoryEditor(form.bindField('eventCategories'));
+  const hasUnsavedChanges = form.hasUnsavedChanges || categoryEditor.typedName !== '';
+
+  // On a phone, pressing a button does not blur the field of the new category.
+  function submitForm(): Promise<void> {
+    categoryEditor.addTypedCategory();
+    return form.submitForm();
+  }
 
   return (
-    <FormBody form={form}>
+    <FormBody form={{ ...form, hasUnsavedChanges, submitForm }}>
       <TextInput
         label={t('settings.organisationName')}
         hint={t('settings.organisationNameHint')}
@@ -72,7 +81,7 @@ function OrganisationForm({ organisation }: { organisation: Organisation }) {
           />
         )}
       </Panel>
-      <EventCategoriesPanel {...form.bindField('eventCategories')} />
+      <EventCategoriesPanel editor={categoryEditor} />
     </FormBody>
   );
 }
