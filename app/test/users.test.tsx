@@ -112,6 +112,17 @@ test('the last admin is told why they cannot be deactivated', async () => {
   expect(await screen.findByText(/needs one active administrator/)).toBeOnTheScreen();
 });
 
+test('deleting a user with unsaved edits returns to the list without a second question', async () => {
+  await launchPortal(backend, 'admin', '/users');
+  await pressText('Sam Supervisor');
+  await fillField('Name', 'Samuel Supervisor');
+
+  await pressButton('Delete');
+  await pressButton('Delete person');
+
+  expect(await screen.findByRole('button', { name: 'Invite' })).toBeOnTheScreen();
+});
+
 test('a deleted user who signs in is told to ask for access', async () => {
   const { supervisor } = await launchPortal(backend, 'admin', '/users');
   await pressText('Sam Supervisor');

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams, useRoute } from 'expo-router';
-import { useDiscardConfirmation } from './forms/UnsavedChangesProvider.tsx';
+import { useDiscardConfirmation, useUnsavedChanges } from './forms/UnsavedChangesProvider.tsx';
 import { useIsAtLeast } from './theme.ts';
 
 /** The `id` in the URL of the form that creates a record. */
@@ -19,7 +19,14 @@ export function useRecordNavigation(basePath: string) {
   const { id: selectedId, ...filters } = useLocalSearchParams<{ id?: string }>();
   const isRecordRoute = useRoute().name.endsWith('[id]');
   const isDesktop = useIsAtLeast('desktop');
+  const hasUnsavedChanges = useUnsavedChanges();
   const runAfterDiscard = useDiscardConfirmation();
+
+  function closeRecord(): void {
+    if (isRecordRoute) navigateBack(basePath);
+    else runAfterDiscard(() => router.setParams({ id: undefined }));
+  }
+
   return {
     selectedId,
     isRecordRoute,
@@ -27,9 +34,11 @@ export function useRecordNavigation(basePath: string) {
       if (isDesktop || selectedId !== undefined) runAfterDiscard(() => router.setParams({ id }));
       else router.push({ pathname: `${basePath}/[id]`, params: { ...filters, id } });
     },
-    closeRecord(): void {
-      if (isRecordRoute) navigateBack(basePath);
-      else runAfterDiscard(() => router.setParams({ id: undefined }));
+    closeRecord,
+    /** Does not ask about unsaved changes, which can no longer be saved. */
+    closeDeletedRecord(): void {
+      hasUnsavedChanges.setValue(false);
+      closeRecord();
     },
   };
 }

@@ -8,9 +8,9 @@ import { Button } from '../../ui/Button.tsx';
 import { NumberInput } from '../../ui/inputs/NumberInput.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
+import type { Locator } from '../location/use-locator.ts';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import type { Marker } from '../map/MarkerPin.tsx';
-import type { Locator } from '../location/use-locator.ts';
 
 interface NumberField {
   value: number | null | undefined;

@@ -35,7 +35,7 @@ export function RecordFormBody({
     <FormBody
       // The key starts the next record at the top of the form, without the previous record's messages.
       key={form.addedCount}
-      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleting }}
+      form={form}
       secondaryActions={saveAndAddButton}
     >
       {record?.archived === true && (

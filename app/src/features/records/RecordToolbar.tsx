@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { CheckboxFilter } from '../../ui/inputs/Filters.tsx';
 import { ListExportButton } from '../../ui/ListExportButton.tsx';

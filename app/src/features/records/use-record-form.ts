@@ -22,7 +22,7 @@ export function useRecordForm<Input extends FieldValues, Output extends object>(
 }: RecordFormOptions<Input, Output>) {
   const t = useTranslate();
   const showToast = useToast();
-  const { closeRecord } = useRecordNavigation(collection.basePath);
+  const { closeRecord, closeDeletedRecord } = useRecordNavigation(collection.basePath);
   const nextValuesRef = useRef<DefaultValues<Input> | null>(null);
   const [addedCount, setAddedCount] = useState(0);
   const form = useRecordEditor({
@@ -43,5 +43,5 @@ export function useRecordForm<Input extends FieldValues, Output extends object>(
     nextValuesRef.current = null;
   }
 
-  return { ...form, closeRecord, addedCount, submitAndAddNext };
+  return { ...form, closeRecord, closeDeletedRecord, addedCount, submitAndAddNext };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { getErrorCode } from '../../app-error.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useConfirm } from '../../ui/ConfirmProvider.tsx';
@@ -12,6 +11,7 @@ export interface RemovableRecordForm {
   patchRecord(values: { archived: boolean }): Promise<unknown>;
   deleteRecord(): Promise<unknown>;
   closeRecord(): void;
+  closeDeletedRecord(): void;
 }
 
 /** Delete, archive and restore, with their confirmations. */
@@ -19,7 +19,6 @@ export function useRecordRemoval(form: RemovableRecordForm, name: string) {
   const t = useTranslate();
   const showToast = useToast();
   const requestConfirmation = useConfirm();
-  const [isDeleted, setIsDeleted] = useState(false);
 
   async function setArchived(archived: boolean): Promise<void> {
     await form.patchRecord({ archived });
@@ -53,11 +52,9 @@ export function useRecordRemoval(form: RemovableRecordForm, name: string) {
       if (getErrorCode(error) !== 'record_in_use' || form.record?.archived) throw error;
       return offerArchiving();
     }
-    setIsDeleted(true);
     showToast(t('records.deleteDone'));
-    form.closeRecord();
+    form.closeDeletedRecord();
   });
 
-  // The router closes the form only after the action has ended.
-  return { archiveRecord, isArchiving, restoreRecord, isRestoring, deleteRecord, isDeleting: isDeleting || isDeleted };
+  return { archiveRecord, isArchiving, restoreRecord, isRestoring, deleteRecord, isDeleting };
 }

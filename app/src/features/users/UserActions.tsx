@@ -17,7 +17,7 @@ export function UserActions({ user }: { user: User }) {
   const t = useTranslate();
   const api = useApi();
   const showToast = useToast();
-  const { closeRecord } = useRecordNavigation(USERS.basePath);
+  const { closeRecord, closeDeletedRecord } = useRecordNavigation(USERS.basePath);
   const path = getApiPath(USERS, id);
 
   function buildConfirmation(action: 'deactivate' | 'delete'): Confirmation {
@@ -40,7 +40,7 @@ export function UserActions({ user }: { user: User }) {
   const [deleteUser, isDeleting] = useConfirmedAction(buildConfirmation('delete'), async () => {
     await api.delete(path);
     showToast(t('users.deleted', { name }));
-    closeRecord();
+    closeDeletedRecord();
   });
 
   return (
