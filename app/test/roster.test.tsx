@@ -95,7 +95,7 @@ test('a change can apply to the rest of a series', async () => {
   await pressButton('This and all later shifts', 'radio');
   await pressButton('Save');
 
-  await screen.findByText('Shift changed');
+  await screen.findByText('This and all later shifts changed');
   expect((await listWeek('2027-03-08')).map((times) => times.slice(-5))).toEqual(['16:30', '18:00', '18:00']);
 });
 
@@ -111,6 +111,41 @@ test('reassigning shows the replacement shift', async () => {
 
   await screen.findByText('Saved');
   expect(await screen.findByText(/Rita Relief/)).toBeOnTheScreen();
+});
+
+test('a guard picker whose options failed to load offers a retry', async () => {
+  const { shift, openScreen } = await createRosterAgency();
+  const phone = await openScreen(`/shifts/${shift.id}`);
+  await screen.findByRole('button', { name: 'Reassign' });
+  phone.network.goOffline();
+
+  await pressButton('Reassign');
+  await pressButton(/^Guard: /);
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('a cancellation can apply to the rest of a series', async () => {
+  const { createSeries, openScreen, listWeek } = await createRosterAgency();
+  await openScreen(`/shifts/${(await createSeries())[1].id}`);
+
+  await pressButton('Cancel shift');
+  await pressButton('This and all later shifts', 'radio');
+  await pressButton('Confirm cancellation');
+
+  await screen.findByText('This and all later shifts cancelled');
+  expect(await listWeek('2027-03-08')).toEqual(['2027-03-08 08:30–16:30']);
+});
+
+test('"Keep shift" closes the dialog without cancelling the shift', async () => {
+  const { shift, openScreen, getShift } = await createRosterAgency();
+  await openScreen(`/shifts/${shift.id}`);
+  await pressButton('Cancel shift');
+
+  await pressButton('Keep shift');
+
+  expect(screen.queryByRole('button', { name: 'Confirm cancellation' })).not.toBeOnTheScreen();
+  expect((await getShift(shift)).cancelledAt).toBeNull();
 });
 
 test('cancelling a missed shift asks for a reason', async () => {

@@ -11,7 +11,7 @@ import { UNASSIGNED_APPEARANCE } from './ShiftTile.tsx';
 import { useRosterFilters } from './use-roster-filters.ts';
 
 /** Seven columns cannot wrap, so their text grows less than the system's font size. */
-const MAX_FONT_SCALE = 1.4;
+const MAX_DAY_FONT_SCALE = 1.4;
 
 /** The days of a week, each marked if it has unassigned shifts. */
 export function DayStrip({ summary }: { summary: RosterSummary | null }) {
@@ -36,10 +36,10 @@ export function DayStrip({ summary }: { summary: RosterSummary | null }) {
             onPress={() => setFilters({ date })}
             style={({ pressed }) => [styles.day, (isSelected || pressed) && selectedColorStyle]}
           >
-            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
               {t(`roster.weekday.${getWeekday(date)}`)}
             </Text>
-            <Text variant="readout" color={isSelected ? 'info' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="readout" color={isSelected ? 'info' : 'text'} maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
               {new Date(date).getUTCDate()}
             </Text>
             {count > 0 && <Icon name={UNASSIGNED_APPEARANCE.icon} color={UNASSIGNED_APPEARANCE.tone} size={14} />}

@@ -26,12 +26,12 @@ function DeleteShiftButton({ shiftId }: { shiftId: string }) {
     confirmLabel: t('roster.delete'),
     isDestructive: true,
   };
-  const [deleteShift] = useConfirmedAction(confirmation, async () => {
+  const [deleteShift, isDeleting] = useConfirmedAction(confirmation, async () => {
     await api.delete(`/shifts/${shiftId}`);
     showToast(t('roster.deleted'));
     closeRecord();
   });
-  return <DeleteButton onPress={deleteShift} />;
+  return <DeleteButton isBusy={isDeleting} onPress={deleteShift} />;
 }
 
 export function ShiftActions({ shift }: { shift: ShiftDetail }) {
@@ -47,34 +47,35 @@ export function ShiftActions({ shift }: { shift: ShiftDetail }) {
     showToast(message);
   }
 
-  const buttons = (
-    <ButtonRow>
-      {!hasStarted && (
-        <Button
-          variant={shift.guardId === null ? 'primary' : 'secondary'}
-          icon="account-switch-outline"
-          label={t(shift.guardId === null ? 'roster.assign' : 'roster.reassign')}
-          onPress={() => openDialog(ReassignShiftDialog)}
-        />
-      )}
-      <Button icon="calendar-edit" label={t('roster.change')} onPress={() => openDialog(ChangeShiftDialog)} />
-      {shift.status !== 'planned' && shift.guardId !== null && (
-        <Button icon="clock-edit-outline" label={t('roster.correct')} onPress={() => openDialog(CorrectTimesDialog)} />
-      )}
-      {!hasStarted && (
-        <Button
-          variant="danger"
-          icon="cancel"
-          label={t('roster.cancel')}
-          onPress={() => openDialog(CancelShiftDialog)}
-        />
-      )}
-      {shift.status === 'planned' && shift.lastRecordAt === null && <DeleteShiftButton shiftId={shift.id} />}
-    </ButtonRow>
-  );
   return (
     <>
-      {buttons}
+      <ButtonRow>
+        {!hasStarted && (
+          <Button
+            variant={shift.guardId === null ? 'primary' : 'secondary'}
+            icon="account-switch-outline"
+            label={t(shift.guardId === null ? 'roster.assign' : 'roster.reassign')}
+            onPress={() => openDialog(ReassignShiftDialog)}
+          />
+        )}
+        <Button icon="calendar-edit" label={t('roster.change')} onPress={() => openDialog(ChangeShiftDialog)} />
+        {shift.status !== 'planned' && shift.guardId !== null && (
+          <Button
+            icon="clock-edit-outline"
+            label={t('roster.correct')}
+            onPress={() => openDialog(CorrectTimesDialog)}
+          />
+        )}
+        {!hasStarted && (
+          <Button
+            variant="danger"
+            icon="cancel"
+            label={t('roster.cancel')}
+            onPress={() => openDialog(CancelShiftDialog)}
+          />
+        )}
+        {shift.status === 'planned' && shift.lastRecordAt === null && <DeleteShiftButton shiftId={shift.id} />}
+      </ButtonRow>
       {dialog && <dialog.Component shift={dialog.shift} onSaved={finishDialog} onClose={() => setDialog(null)} />}
     </>
   );

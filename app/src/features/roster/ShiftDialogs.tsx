@@ -52,7 +52,7 @@ export function ChangeShiftDialog({ shift, onSaved, onClose }: ShiftDialogProps)
       const isMoved = (['date', 'startTime', 'endTime'] as const).some((field) => times[field] !== storedTimes[field]);
       const patch = { version, routeId, scope, ...(isMoved && toPlannedTimes(times, timezone)) };
       await api.patch(`/shifts/${id}`, ShiftSchema, patch);
-      onSaved(t('roster.changed'));
+      onSaved(t(`roster.changed.${scope}`));
     },
   });
   return (
@@ -107,7 +107,7 @@ export function CancelShiftDialog({ shift, onSaved, onClose }: ShiftDialogProps)
     defaultValues: { scope: 'shift', reason: null },
     async onSubmit(values) {
       await api.post(`/shifts/${shift.id}/cancel`, ShiftSchema, values);
-      onSaved(t('roster.cancelled'));
+      onSaved(t(`roster.cancelled.${values.scope}`));
     },
   });
   return (

@@ -2,6 +2,7 @@ import { describeDuration } from '@patrol/domain/locales/describe';
 import { findLengthError, getPlannedMinutes, isOvernight, toPlannedTimes } from '@patrol/domain/rules/roster';
 import { WallClockTimesSchema } from '@patrol/domain/schemas/roster';
 import * as v from 'valibot';
+import { formatTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { DateInput } from '../../ui/inputs/DateInput.tsx';
 import { TimeInput } from '../../ui/inputs/TimeInput.tsx';
@@ -25,7 +26,11 @@ export function ShiftTimeFields({ timezone, bindField }: ShiftTimeFieldsProps) {
   const duration = plannedTimes && describeDuration(t, getPlannedMinutes(plannedTimes));
   return (
     <>
-      <DateInput label={t('roster.date')} hint={timezone && t('roster.siteTime', { timezone })} {...date} />
+      <DateInput
+        label={t('roster.date')}
+        hint={timezone && t('roster.siteTime', { timezone: formatTimeZone(timezone) })}
+        {...date}
+      />
       <Column gap="xs">
         <Row align="flex-start">
           <TimeInput label={t('roster.start')} isInline {...startTime} />
