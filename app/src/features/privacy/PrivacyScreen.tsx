@@ -10,6 +10,7 @@ import { useApiQuery } from '../../queries/use-queries.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { useDiscardConfirmation } from '../../ui/forms/UnsavedChangesProvider.tsx';
 import { SearchInput } from '../../ui/inputs/SearchInput.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -27,26 +28,24 @@ function SearchPanel({ onSelect }: { onSelect(subject: DataSubject): void }) {
   const matches = useApiQuery(hasSearch ? '/data-subjects' : null, DataSubjectListSchema, { search });
 
   function renderMatches({ items }: { items: DataSubject[] }) {
-    if (items.length === 0) return <Text color="muted">{t('common.noMatches')}</Text>;
-    return (
-      <Panel isFlush>
-        {items.map((subject) => (
-          <ListRow
-            key={subject.id}
-            icon={subject.type === 'user' ? 'account-outline' : 'badge-account-horizontal-outline'}
-            title={subject.name}
-            subtitle={subject.email ?? t('privacy.subject.visitor')}
-            onPress={() => onSelect(subject)}
-          />
-        ))}
-      </Panel>
-    );
+    return items.map((subject) => (
+      <ListRow
+        key={subject.id}
+        icon={subject.type === 'user' ? 'account-outline' : 'badge-account-horizontal-outline'}
+        title={subject.name}
+        subtitle={subject.email ?? t('privacy.subject.visitor')}
+        onPress={() => onSelect(subject)}
+      />
+    ));
   }
 
   return (
-    <Panel title={t('privacy.subject.title')}>
-      <Text color="muted">{t('privacy.subject.hint')}</Text>
-      <SearchInput isInline={false} value={search} onChange={setSearch} />
+    <Panel title={t('privacy.subject.title')} isFlush>
+      <Column padding="lg">
+        <Text color="muted">{t('privacy.subject.hint')}</Text>
+        <SearchInput isInline={false} value={search} onChange={setSearch} />
+        {matches.data?.items.length === 0 && <Text color="muted">{t('common.noMatches')}</Text>}
+      </Column>
       {hasSearch && <QueryView query={matches}>{renderMatches}</QueryView>}
     </Panel>
   );
@@ -87,10 +86,11 @@ export function PrivacyScreen() {
     <Screen title={t('navigation.privacy')}>
       {subjectPath === null ? (
         <>
+          {/* At the end of the page, a phone's keyboard would cover the matches. */}
+          <SearchPanel onSelect={selectSubject} />
           <QueryView query={policyQuery}>
             {(policy) => <RetentionPanel key={policy.version} policy={policy} />}
           </QueryView>
-          <SearchPanel onSelect={selectSubject} />
         </>
       ) : (
         <SubjectPanel path={subjectPath} onClose={() => setFilters({ userId: null, visitorId: null })} />

@@ -66,7 +66,9 @@ export function RetentionPanel({ policy }: { policy: RetentionPolicy }) {
     ...PERIOD_OPTIONS_MONTHS,
     ...Object.values(storedPeriods).filter((months) => months !== null),
   ]);
-  const options = [...monthCounts].map((value) => ({ value, label: describeRetentionPeriod(t, value) }));
+  const options = [...monthCounts]
+    .sort((first, second) => first - second)
+    .map((value) => ({ value, label: describeRetentionPeriod(t, value) }));
   return (
     <Panel title={t('privacy.retention.title')}>
       {!isChosen && <Banner tone="warning" message={t('privacy.retention.notChosen')} />}
