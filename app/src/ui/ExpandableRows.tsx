@@ -19,7 +19,7 @@ export function ExpandableRows<Item extends { id: string }>(props: ExpandableRow
   const t = useTranslate();
   const [addedCount, setAddedCount] = useState(0);
   const maxCount = initialCount + addedCount;
-  // A single further row takes no more room than the button that would show it.
+  // A single further row is about as high as the button that would show it.
   const shownCount = items.length === maxCount + 1 ? items.length : maxCount;
   const nextCount = Math.min(EXPANSION_ROW_COUNT, items.length - shownCount);
   return (
