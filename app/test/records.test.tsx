@@ -54,8 +54,7 @@ test('a site’s labels are saved as a PDF that is named after it', async () => 
 });
 
 test('a supervisor reads a site without a way to edit it', async () => {
-  const { supervisor } = await backend.createAgency(backend.server);
-  await launchAppAs(backend, supervisor, '/sites');
+  await launchPortal(backend, 'supervisor', '/sites');
 
   await pressText('Harbour depot');
 

@@ -12,7 +12,7 @@ interface Metric {
   tone?: Tone;
 }
 
-const MIN_TILE_WIDTH = 132;
+const MIN_TILE_WIDTH = 140;
 /** Of the monospaced `metric` variant. */
 const CHARACTER_WIDTH = 17;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { PagedQuery } from '../queries/use-queries.ts';
 import { useTranslate } from '../i18n/use-translate.ts';
+import type { PagedQuery } from '../queries/use-queries.ts';
 import { Button } from './Button.tsx';
 import { Column, Row } from './Layout.tsx';
 import { RowFrame } from './ListRow.tsx';

@@ -3,8 +3,8 @@ import { RouteSchema } from '@patrol/domain/schemas/routes';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { Panel } from '../../ui/Panel.tsx';
 import { LinkRow } from '../../ui/forms/LinkRow.tsx';
+import { Panel } from '../../ui/Panel.tsx';
 
 export function CheckpointRoutes({ checkpoint }: { checkpoint: Checkpoint }) {
   const t = useTranslate();

@@ -63,7 +63,7 @@ function CheckpointList() {
           actions={
             <>
               {siteId !== undefined && <PrintLabelsButton siteId={siteId} />}
-              <ImportButton collection={CHECKPOINTS.name} />
+              <ImportButton collection="checkpoints" />
             </>
           }
         >

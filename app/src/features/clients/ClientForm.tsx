@@ -2,10 +2,10 @@ import { type Client, ClientInputSchema } from '@patrol/domain/schemas/clients';
 import { SiteSchema } from '@patrol/domain/schemas/sites';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems } from '../../queries/use-queries.ts';
+import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { CLIENTS } from '../records/collections.ts';
-import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 import { RecordFormBody } from '../records/RecordFormBody.tsx';
 import { useRecordForm } from '../records/use-record-form.ts';
 

@@ -6,6 +6,7 @@ import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 import { OptionDialog } from '../../ui/inputs/OptionDialog.tsx';
 import { toggleValue } from '../../ui/inputs/toggle-value.ts';
 import { Column } from '../../ui/Layout.tsx';
@@ -13,7 +14,6 @@ import { Panel } from '../../ui/Panel.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { MarkerMap } from '../map/MarkerMap.tsx';
 import type { Marker } from '../map/MarkerPin.tsx';
-import { LinkRow } from '../../ui/forms/LinkRow.tsx';
 import { RouteCheckpointRow } from './RouteCheckpointRow.tsx';
 
 interface RouteCheckpointsInputProps {

@@ -39,7 +39,7 @@ function SiteList({ isAdmin }: { isAdmin: boolean }) {
         />
       )}
       toolbar={
-        <RecordToolbar collection={SITES} actions={isAdmin && <ImportButton collection={SITES.name} />}>
+        <RecordToolbar collection={SITES} actions={isAdmin && <ImportButton collection="sites" />}>
           <ArchivedFilter />
         </RecordToolbar>
       }
