@@ -90,6 +90,12 @@ test('a flag is explained in a sentence', async () => {
   expect(screen.getByText('The phone had no location when this was reported.')).toBeOnTheScreen();
 });
 
+test("the reporter's number is shown", async () => {
+  const { guard } = await launchWithIncident();
+
+  expect(screen.getByText(guard.user.phone)).toBeOnTheScreen();
+});
+
 test("the call button dials the reporter's number", async () => {
   const { phone } = await launchWithIncident();
 

@@ -110,7 +110,7 @@ test('the timeline is in time order and ends with the handover note', async () =
 
   expect(entries.map(({ props }) => props.children)).toEqual([
     'Shift started',
-    'Round 1 · 2 scans',
+    'Round 1 · 2 of 3 scanned',
     'Incident · Other',
     'Shift ended',
     'Handover note: Keys are in the safe',
@@ -142,6 +142,12 @@ test('an admin sees a malformed operation that names no shift', async () => {
   await launchAppAs(backend, admin, '/shifts/rejected-operations');
 
   expect(await screen.findByText('Unknown record')).toBeOnTheScreen();
+});
+
+test("the guard's number is shown", async () => {
+  const { guard } = await openShiftDetail();
+
+  expect(await screen.findByText(guard.user.phone)).toBeOnTheScreen();
 });
 
 test("the call button dials the guard's number", async () => {

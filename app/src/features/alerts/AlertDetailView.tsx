@@ -75,7 +75,7 @@ export function AlertDetailView({ alert }: { alert: AlertDetail }) {
             <DetailRow label={t('common.status')}>
               <AlertStatusChip status={alert.status} />
             </DetailRow>
-            <DetailRow label={t('safety.alerts.phone')}>{alert.guardPhone ?? t('safety.alerts.noPhone')}</DetailRow>
+            <DetailRow label={t('handling.phone')}>{alert.guardPhone ?? t('safety.alerts.noPhone')}</DetailRow>
             <DetailRow label={t('safety.alerts.lastRecord')}>
               {alert.lastRecordAt && formatDateTime(alert.lastRecordAt, alert.timezone)}
             </DetailRow>

@@ -34,6 +34,7 @@ function ReportPanel({ event }: { event: EventDetail }) {
         <DetailRow label={t(event.shiftId === null ? 'events.detail.recorder' : 'events.detail.reporter')}>
           {event.reporterName}
         </DetailRow>
+        {event.shiftId !== null && <DetailRow label={t('handling.phone')}>{event.reporterPhone}</DetailRow>}
       </Column>
       {event.shiftId !== null && (
         <ButtonRow>

@@ -21,7 +21,7 @@ function PassFields({ pass, timezone }: { pass: Pass; timezone: string }) {
         </Row>
       )}
       <DetailRow label={t('shifts.pass.scannedAt')}>{formatDateTime(pass.scannedAt, timezone)}</DetailRow>
-      <DetailRow label={t('shifts.rejected.received')}>{formatDateTime(pass.syncedAt, timezone)}</DetailRow>
+      <DetailRow label={t('shifts.received')}>{formatDateTime(pass.syncedAt, timezone)}</DetailRow>
       <DetailRow label={t('shifts.pass.method')}>{t(`patrol.method.${pass.method}`)}</DetailRow>
       {distanceM !== null && (
         <DetailRow label={t('shifts.pass.distance')}>

@@ -33,7 +33,7 @@ function parsePayload(content: string) {
     text: TEXT_FIELDS.map((field) => payload[field])
       .filter((value) => typeof value === 'string')
       .join('\n'),
-    position: typeof lat === 'number' && typeof lng === 'number' ? formatCoordinates({ lat, lng }) : null,
+    coordinates: typeof lat === 'number' && typeof lng === 'number' ? formatCoordinates({ lat, lng }) : null,
   };
 }
 
@@ -45,7 +45,7 @@ function describeOperationType(t: Translate, type: string | null): string {
 export function RejectedOperationFields({ operation, timezone, siteName, checkpoints }: RejectedOperationFieldsProps) {
   const t = useTranslate();
   const { formatDateTime } = useFormatter();
-  const { checkpointId, category, occurredAt, text, position } = parsePayload(operation.content);
+  const { checkpointId, category, occurredAt, text, coordinates } = parsePayload(operation.content);
   return (
     <Column gap="xs">
       <Text variant="strong">{describeOperationType(t, operation.type)}</Text>
@@ -56,8 +56,8 @@ export function RejectedOperationFields({ operation, timezone, siteName, checkpo
       <DetailRow label={t('shifts.rejected.category')}>{category && describeEventCategory(t, category)}</DetailRow>
       <DetailRow label={t('shifts.rejected.text')}>{text}</DetailRow>
       <DetailRow label={t('shifts.rejected.recorded')}>{occurredAt && formatDateTime(occurredAt, timezone)}</DetailRow>
-      <DetailRow label={t('shifts.rejected.received')}>{formatDateTime(operation.receivedAt, timezone)}</DetailRow>
-      <DetailRow label={t('map.location')}>{position}</DetailRow>
+      <DetailRow label={t('shifts.received')}>{formatDateTime(operation.receivedAt, timezone)}</DetailRow>
+      <DetailRow label={t('map.location')}>{coordinates}</DetailRow>
     </Column>
   );
 }

@@ -27,6 +27,7 @@ function ShiftFields({ shift }: { shift: ShiftDetail }) {
   return (
     <Column gap="xs">
       <DetailRow label={t('common.guard')}>{shift.guardName ?? t('shifts.unassigned')}</DetailRow>
+      <DetailRow label={t('handling.phone')}>{shift.guardPhone}</DetailRow>
       <DetailRow label={t('common.route')}>{shift.routeName ?? t('dashboard.noRoute')}</DetailRow>
       <DetailRow label={t('shifts.date')}>{formatDate(plannedStart, timezone)}</DetailRow>
       <DetailRow label={t('shifts.planned')}>{formatTimeRange(plannedStart, plannedEnd, timezone)}</DetailRow>

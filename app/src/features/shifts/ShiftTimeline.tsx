@@ -1,7 +1,4 @@
 import type { Instant } from '@patrol/domain/rules/time';
-import type { Pass } from '@patrol/domain/schemas/passes';
-import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
-import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
@@ -11,7 +8,7 @@ import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useHasLargeText } from '../../ui/use-has-large-text.ts';
-import { buildTimelineEntries, type TimelineEntry } from './timeline-entries.ts';
+import { buildTimelineEntries, type TimelineEntry, type TimelineRecords } from './timeline-entries.ts';
 
 const INITIAL_ROW_COUNT = 50;
 const PREVIEW_LINE_COUNT = 3;
@@ -39,7 +36,7 @@ function TimelineRow({ entry: { icon, tone, title, detail, path }, time }: { ent
   );
 }
 
-export function ShiftTimeline(props: { shift: ShiftDetail; activity: ShiftActivity; passes: Pass[] }) {
+export function ShiftTimeline(props: TimelineRecords) {
   const t = useTranslate();
   const { formatTime } = useFormatter();
   const formatSiteTime = (instant: Instant) => formatTime(instant, props.shift.timezone);

@@ -17,27 +17,43 @@ export interface TimelineEntry extends StatusAppearance {
   path?: string;
 }
 
+export interface TimelineRecords {
+  shift: ShiftDetail;
+  activity: ShiftActivity;
+  passes: Pass[];
+}
+
+type FormatTime = (instant: Instant) => string;
+
+function countCheckpoints(passes: Pass[]): number {
+  return new Set(passes.map(({ checkpointId }) => checkpointId)).size;
+}
+
 /** The passes of one round form one entry, which keeps a night with 60 passes readable. */
-function buildRoundEntries(t: Translate, passes: Pass[], formatTime: (instant: Instant) => string): TimelineEntry[] {
+function buildRoundEntries(t: Translate, { shift, passes }: TimelineRecords, formatTime: FormatTime): TimelineEntry[] {
+  const checkpointCount = shift.routePlan?.checkpointIds.length ?? 0;
   const roundIndexes = new Set(passes.map(({ roundIndex }) => roundIndex));
   return [...roundIndexes].flatMap<TimelineEntry>((roundIndex) => {
     const roundPasses = passes.filter((pass) => pass.roundIndex === roundIndex);
     const [firstPass] = roundPasses;
     if (firstPass === undefined) return [];
-    const roundName =
-      roundIndex === null ? t('patrol.passFlag.outside_shift') : t('shifts.round', { number: roundIndex + 1 });
+    const onTimeCount = countCheckpoints(roundPasses.filter(({ state }) => state === 'passed'));
+    const counts = { scannedCount: countCheckpoints(roundPasses), checkpointCount };
     return {
       id: firstPass.id,
       occurredAt: firstPass.scannedAt,
       icon: 'map-marker-check-outline',
-      tone: roundPasses.every(({ state }) => state === 'passed') ? 'success' : 'warning',
-      title: `${roundName} · ${t('shifts.timeline.passes', { count: roundPasses.length })}`,
+      tone: onTimeCount === checkpointCount ? 'success' : 'warning',
+      title:
+        roundIndex === null
+          ? t('patrol.passFlag.outside_shift')
+          : t('shifts.timeline.round', { number: roundIndex + 1, ...counts }),
       detail: roundPasses.map((pass) => `${pass.checkpointName} ${formatTime(pass.scannedAt)}`).join(', '),
     };
   });
 }
 
-function buildRecordEntries(t: Translate, shiftId: string, activity: ShiftActivity): TimelineEntry[] {
+function buildActivityEntries(t: Translate, { shift, activity }: TimelineRecords): TimelineEntry[] {
   return [
     ...activity.events.map<TimelineEntry>((event) => ({
       id: event.id,
@@ -64,7 +80,7 @@ function buildRecordEntries(t: Translate, shiftId: string, activity: ShiftActivi
       tone: 'muted',
       title: t('shifts.timeline.message', { name: senderName }),
       detail: body,
-      path: `/messages/${shiftId}`,
+      path: `/messages/${shift.id}`,
     })),
     ...activity.alerts.map<TimelineEntry>(({ id, occurredAt, type, status }) => ({
       id,
@@ -84,12 +100,9 @@ function buildRecordEntries(t: Translate, shiftId: string, activity: ShiftActivi
 }
 
 /** Everything that happened in a shift, in time order. */
-export function buildTimelineEntries(
-  t: Translate,
-  { shift, activity, passes }: { shift: ShiftDetail; activity: ShiftActivity; passes: Pass[] },
-  formatTime: (instant: Instant) => string,
-): TimelineEntry[] {
-  const entries = [...buildRoundEntries(t, passes, formatTime), ...buildRecordEntries(t, shift.id, activity)];
+export function buildTimelineEntries(t: Translate, records: TimelineRecords, formatTime: FormatTime): TimelineEntry[] {
+  const { shift } = records;
+  const entries = [...buildRoundEntries(t, records, formatTime), ...buildActivityEntries(t, records)];
   if (shift.actualStart !== null) {
     const title = t('shifts.timeline.started');
     entries.unshift({ id: 'start', occurredAt: shift.actualStart, icon: 'play-circle-outline', tone: 'info', title });

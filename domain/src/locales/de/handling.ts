@@ -2,6 +2,7 @@ import type { handling as english } from '../en/handling.ts';
 
 export const handling: typeof english = {
   acknowledge: 'Bestätigen',
+  phone: 'Telefon',
   callGuard: 'Anrufen',
   openShift: 'Schicht öffnen',
   conflict: {

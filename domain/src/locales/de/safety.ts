@@ -26,7 +26,6 @@ export const safety: typeof english = {
     lastContact: 'Letzter Kontakt zum Telefon: {{age}}',
     neverInContact: 'Noch kein Kontakt zum Telefon',
     lastRecord: 'Letzter Eintrag',
-    phone: 'Telefon',
     noPhone: 'Keine Nummer hinterlegt',
     resolve: 'Erledigen',
     resolveTitle: 'Warnung erledigen',

@@ -1,5 +1,6 @@
 export const handling = {
   acknowledge: 'Acknowledge',
+  phone: 'Phone',
   callGuard: 'Call guard',
   openShift: 'Open shift',
   conflict: {

@@ -24,7 +24,6 @@ export const safety = {
     lastContact: 'Phone last in contact {{age}}',
     neverInContact: 'Phone has not been in contact',
     lastRecord: 'Last record',
-    phone: 'Phone',
     noPhone: 'No number on file',
     resolve: 'Resolve',
     resolveTitle: 'Resolve alert',
