@@ -1,10 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { openTab, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchPortal } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
+
+const PHONE_WINDOW = Dimensions.get('window');
+beforeEach(() => Dimensions.set({ window: PHONE_WINDOW }));
 
 test('More lists only the sections that have no tab', async () => {
   await launchPortal(backend, 'supervisor', '/dashboard');
@@ -22,6 +25,14 @@ test('a shift that is opened from the Dashboard leaves that tab selected', async
 
   await screen.findByText('Nothing has happened in this shift yet.');
   expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+});
+
+test('a tablet as wide as a desktop has sidebar links of touch size', async () => {
+  Dimensions.set({ window: { ...PHONE_WINDOW, width: 1366 } });
+
+  await launchPortal(backend, 'supervisor', '/settings');
+
+  expect(await screen.findByRole('link', { name: /Events/ })).toHaveStyle({ minHeight: 48 });
 });
 
 if (Platform.OS === 'android') {
