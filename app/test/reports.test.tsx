@@ -26,14 +26,21 @@ test('the compliance report shows its KPI against the contract target', async ()
   await expectMetric('Compliance', 'Target of 95% not met');
 });
 
-test('the attendance report has the hours worked and a bar for each day', async () => {
+test('selecting the attendance report shows the hours worked', async () => {
   const { phone, supervisor } = await createScenario();
   await launchApp(phone, { signedInAs: supervisor, url: REPORT_URL });
 
   await pressButton('Attendance', 'radio');
 
   await expectMetric('Hours worked', '12');
-  expect(screen.getByTestId('bar-chart').props.chart.bars).toEqual([
+});
+
+test('the chart has a bar for each day', async () => {
+  const { phone, supervisor } = await createScenario();
+
+  await launchApp(phone, { signedInAs: supervisor, url: `${REPORT_URL}&type=attendance` });
+
+  expect((await screen.findByTestId('bar-chart')).props.chart.bars).toEqual([
     { label: '10 Jun', values: [1, 0, 0] },
     { label: '11 Jun', values: [0, 0, 0] },
   ]);

@@ -40,6 +40,7 @@ export function SharedReportsScreen() {
             <Text variant="caption">
               {[!isClient && share.clientName, describeSites(localiser, share.siteNames)].filter(Boolean).join(' · ')}
             </Text>
+            <Text variant="caption">{`${t('shares.issued')} ${formatDateTime(share.createdAt)}`}</Text>
           </>
         )}
         toolbar={!isClient && toolbar}

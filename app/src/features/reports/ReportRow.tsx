@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
   headingCell: { maxWidth: '100%' },
   fields: { columnGap: 0 },
   numberField: { minWidth: '25%', paddingRight: SPACING.md },
-  textField: { width: '50%', paddingRight: SPACING.md },
+  textField: { width: '50%', flexGrow: 1, paddingRight: SPACING.md },
   wideTextField: { width: '100%' },
 });
