@@ -53,7 +53,7 @@ function scriptPasses(shift: Shift, checkpoints: Checkpoint[]): ScriptedOperatio
   return getShiftRounds(shift).flatMap((round, roundIndex) =>
     checkpoints.flatMap(({ id, lat, lng }, index) => {
       const name = `pass-${roundIndex}-${index}`;
-      const hasFault = (fault: string, share = 1) => getSeededRandom(shift, `${name} ${fault}`) < faultRate * share;
+      const hasFault = (fault: string, weight = 1) => getSeededRandom(shift, `${name} ${fault}`) < faultRate * weight;
       if (hasFault('missed')) return [];
       const scannedAt = addMinutes(
         round.plannedAt,
@@ -70,9 +70,9 @@ function scriptPasses(shift: Shift, checkpoints: Checkpoint[]): ScriptedOperatio
   );
 }
 
-/** Picks one of `items` with the probability `share`, and nothing otherwise. */
-function pickSeededItem<Item>(shift: Shift, seed: string, items: Item[], share: number): Item | undefined {
-  return items[Math.floor((getSeededRandom(shift, seed) / share) * items.length)];
+/** Returns one of `items` with `probability`, and undefined otherwise. */
+function pickSeededItem<Item>(shift: Shift, seed: string, items: Item[], probability: number): Item | undefined {
+  return items[Math.floor((getSeededRandom(shift, seed) / probability) * items.length)];
 }
 
 function scriptReport(shift: Shift, location: object): ScriptedOperation[] {
