@@ -1,8 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { followEventStream } from '../app/src/api/event-stream.ts';
 import { dropResponse } from '../app/test/fakes/network.ts';
-import { setUpServer } from '../server/test/support/set-up-server.ts';
 import { buildPass } from '../server/test/support/operations.ts';
-import { startPatrol } from './support/patrol.ts';
+import { setUpServer } from '../server/test/support/set-up-server.ts';
+import { signInGuard, startPatrol } from './support/patrol.ts';
 
 const server = await setUpServer();
 
@@ -130,6 +131,31 @@ test('a cache refresh does not hide a pass that was acknowledged while it ran', 
   await app.getClient().refreshCache();
 
   expect(app.getEntries()).toMatchObject([{ type: 'createPass', state: 'acknowledged' }]);
+});
+
+test('a cache refresh keeps a cancelled shift whose Start is still unsent', async () => {
+  const { admin, app, device, shift } = await signInGuard(server);
+  device.network.interceptRequests(({ url, forwardRequest }) =>
+    url.endsWith('/sync') ? Promise.reject(new TypeError('Network request failed')) : forwardRequest(),
+  );
+  await app.startShift();
+  await admin.delete(`/shifts/${shift.id}`);
+
+  await app.getClient().refreshCache();
+
+  expect(app.getShifts()).toMatchObject([{ id: shift.id, status: 'active' }]);
+});
+
+test('an event stream that misses two heartbeats is reconnected', async () => {
+  const { app, device } = await startPatrol(server);
+  const { api } = app.getSessionManager().getSession();
+  const onConnect = vi.fn();
+  onTestFinished(followEventStream(api, device.clock, { onConnect, onChange: vi.fn() }));
+  await expect.poll(() => onConnect).toHaveBeenCalledTimes(1);
+
+  device.clock.fireTimers(37_500);
+
+  await expect.poll(() => onConnect).toHaveBeenCalledTimes(2);
 });
 
 test('a response whose body never ends times out', async () => {

@@ -78,6 +78,17 @@ test('a change that arrives after the submit does not restore the draft', async 
   expect(getRows(draftTable)).toEqual([]);
 });
 
+test('a second submit of a draft does not change its queued operation', async () => {
+  const { app, device, submitReport } = await startReport();
+  device.network.goOffline();
+  await submitReport();
+  const expectedEntries = app.getEntries();
+
+  await submitReport();
+
+  expect(app.getEntries()).toEqual(expectedEntries);
+});
+
 test('a draft of an earlier shift keeps its own time and gets no location', async () => {
   const updatedAt = addMinutes(server.clock.getNow(), -600);
   const { app, submitReport, getEvents } = await startReport({ updatedAt });

@@ -1,3 +1,4 @@
+import { ProfileSchema } from '@patrol/domain/schemas/auth';
 import { expect, test } from 'vitest';
 import { dropResponse } from '../app/test/fakes/network.ts';
 import { createUser, SITE_COORDINATES } from '../server/test/support/agency.ts';
@@ -109,4 +110,33 @@ test('a fix that arrives after sign-out and sign-in does not change a scan that 
   await app.restartApp();
 
   expect(app.getEntries()).toEqual([]);
+});
+
+test('a cache response that arrives after sign-out is not stored', async () => {
+  const { guard, app, device } = await startPatrol(server);
+  device.network.interceptRequests(async ({ forwardRequest }) => {
+    device.network.interceptRequests(null);
+    const response = await forwardRequest();
+    await app.signOut();
+    return response;
+  });
+
+  await app.getClient().refreshCache();
+
+  expect(await device.rowStorage.loadRows(guard.user.id)).toEqual([]);
+});
+
+test('concurrent requests with an expired access token share one refresh', async () => {
+  const { app, device } = await startPatrol(server);
+  const { api } = app.getSessionManager().getSession();
+  let refreshCount = 0;
+  device.network.interceptRequests(({ url, forwardRequest }) => {
+    if (url.endsWith('/auth/refresh')) refreshCount += 1;
+    return forwardRequest();
+  });
+  server.clock.advanceMinutes(16);
+
+  await Promise.all([api.get('/profile', ProfileSchema), api.get('/profile', ProfileSchema)]);
+
+  expect(refreshCount).toBe(1);
 });
