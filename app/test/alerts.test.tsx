@@ -34,7 +34,7 @@ test('the Dashboard lists an SOS before a newer alert', async () => {
 test('an alert shows when the phone was last in contact', async () => {
   await launchWithAlerts('/alerts/:id');
 
-  expect(await screen.findByText('Phone last in contact 16 min ago')).toBeOnTheScreen();
+  expect(await screen.findByText('Phone last seen 16 min ago')).toBeOnTheScreen();
 });
 
 test('an SOS opens from the list with its coordinates', async () => {
