@@ -68,6 +68,15 @@ test('a row that is taller than a page is printed to its end', async () => {
   expect(text).toContain('last line');
 });
 
+test('a description stays on the page of its event', async () => {
+  const { admin, guard, shift } = await createReportAgency(server);
+  await guard.syncOperations(buildEvent(shift), buildEvent(shift, { text: `first line${'\nline'.repeat(30)}` }));
+
+  const text = await readPdfText(await admin.get(getReportPath('incidents', { format: 'pdf' })));
+
+  expect(text).toMatch(/Page 1 of 2 .* Incident no\. 2 .* first line/);
+});
+
 test('a table past the size limit is cut off with a note', async () => {
   const { admin, guard, shift } = await createReportAgency(server);
   const text = 'unauthorised '.repeat(769);

@@ -21,7 +21,7 @@ export function createEventColumn(
   return {
     label: localiser.t('reports.event'),
     kind: 'text',
-    flex: 2.2,
+    flex: 2.5,
     getText: (row) => describeEventTitle(localiser, row),
     getDetail: (row) => describeEventCategory(localiser.t, row.category),
   };
