@@ -14,9 +14,9 @@ import {
   edgeCaseTime,
   PROPERTY_TEST_OPTIONS,
 } from './support/edge-case-values.ts';
+import { findFailingReads } from './support/failing-reads.ts';
 import { sendImport } from './support/imports.ts';
 import { createPopulatedAgency } from './support/populated-agency.ts';
-import { findFailingReads } from './support/route-client.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();

@@ -8,8 +8,9 @@ import {
   edgeCaseText,
   PROPERTY_TEST_OPTIONS,
 } from './support/edge-case-values.ts';
+import { findFailingReads } from './support/failing-reads.ts';
 import { createPopulatedAgency } from './support/populated-agency.ts';
-import { callRoute, findFailingReads, loadApiDescription } from './support/route-client.ts';
+import { callRoute, loadApiDescription } from './support/route-client.ts';
 import { setUpServer } from './support/set-up-server.ts';
 import { buildValidRequest } from './support/valid-requests.ts';
 

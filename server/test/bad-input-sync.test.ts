@@ -7,9 +7,10 @@ import {
   edgeCaseJson,
   PROPERTY_TEST_OPTIONS,
 } from './support/edge-case-values.ts';
+import { findFailingReads } from './support/failing-reads.ts';
 import { buildEvent, buildOperation, buildPass, buildStart } from './support/operations.ts';
 import { createPopulatedAgency } from './support/populated-agency.ts';
-import { findFailingReads, loadApiDescription } from './support/route-client.ts';
+import { loadApiDescription } from './support/route-client.ts';
 import { setUpServer } from './support/set-up-server.ts';
 import { VALID_PAYLOADS } from './support/valid-payloads.ts';
 
