@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { PASSWORD } from '../../server/test/support/api-client.ts';
 import { fillField, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
@@ -78,10 +79,15 @@ async function waitForMail(email) {
   return findMail();
 }
 
-test('a password that was set from an invitation link signs in', async () => {
+async function inviteGuard() {
   const admin = await backend.createAdmin(backend.server);
   const user = await admin.post('/users', { email: backend.generateEmail(), name: 'Nina New', role: 'guard' });
   const [url] = (await waitForMail(user.email)).text.match(/\/set-password\S+/);
+  return { user, url };
+}
+
+test('a password that was set from an invitation link signs in', async () => {
+  const { user, url } = await inviteGuard();
   await launchApp(createPhone(backend), { url });
 
   await fillField('New password', PASSWORD);
@@ -91,6 +97,35 @@ test('a password that was set from an invitation link signs in', async () => {
 
   expect(await screen.findByText('No shifts in the next 7 days')).toBeOnTheScreen();
 });
+
+test('a new link works while the screen of an expired link is still open', async () => {
+  const { url } = await inviteGuard();
+  await launchApp(createPhone(backend), { url: '/set-password?code=expired' });
+  await screen.findByLabelText('New password');
+
+  await act(() => router.navigate(url));
+  await fillField('New password', PASSWORD);
+  await pressButton('Set password');
+
+  expect(await screen.findByText('Your password is set. Sign in with it.')).toBeOnTheScreen();
+});
+
+test.each(['signed in', 'signed out'])(
+  'after a link has set a password while %s, no screen is left below sign-in',
+  async (state) => {
+    const { guard } = await backend.createAgency(backend.server);
+    const { url } = await inviteGuard();
+    await launchApp(createPhone(backend), { signedInAs: state === 'signed in' ? guard : undefined });
+    await screen.findByRole('button', { name: /^(Start shift|Sign in)$/ });
+    await act(() => router.navigate(url));
+
+    await fillField('New password', PASSWORD);
+    await pressButton('Set password');
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(router.canGoBack()).toBe(false);
+  },
+);
 
 test('a forgotten password is answered with a reset email', async () => {
   const { user } = await backend.createAdmin(backend.server);

@@ -1,5 +1,4 @@
 import { PasswordResetSchema } from '@patrol/domain/schemas/auth';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { readNoContent } from '../../api/http-client.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
@@ -9,6 +8,7 @@ import { SubmitErrorBanner } from '../../ui/forms/SubmitErrorBanner.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { EmailInput } from './EmailInput.tsx';
+import { returnToSignIn } from './return-to-sign-in.ts';
 import { useSessionManager } from './use-session.ts';
 
 export function ResetPasswordScreen() {
@@ -36,7 +36,7 @@ export function ResetPasswordScreen() {
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />
-      <Button variant="text" label={t('auth.backToSignIn')} onPress={() => router.dismissTo('/sign-in')} />
+      <Button variant="text" label={t('auth.backToSignIn')} onPress={returnToSignIn} />
     </PublicScreen>
   );
 }

@@ -8,13 +8,13 @@ import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { PasswordInput } from './PasswordInput.tsx';
+import { returnToSignIn } from './return-to-sign-in.ts';
 import { useSessionManager } from './use-session.ts';
 
-export function SetPasswordScreen() {
+function SetPasswordForm({ code }: { code: string }) {
   const t = useTranslate();
   const showToast = useToast();
   const sessionManager = useSessionManager();
-  const { code = '' } = useLocalSearchParams<{ code?: string }>();
   const form = useSchemaForm({
     schema: SetPasswordSchema,
     defaultValues: { code, password: '' },
@@ -26,7 +26,7 @@ export function SetPasswordScreen() {
       // The link may belong to someone other than the user who is signed in on this device.
       await sessionManager.signOut();
       showToast(t('auth.passwordSet'));
-      router.replace('/sign-in');
+      returnToSignIn();
     },
   });
 
@@ -49,4 +49,10 @@ export function SetPasswordScreen() {
       <Button variant="text" label={t('auth.requestNewLink')} onPress={() => router.push('/reset-password')} />
     </PublicScreen>
   );
+}
+
+export function SetPasswordScreen() {
+  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  // On a phone, a second link changes the code of the screen that is already open.
+  return <SetPasswordForm key={code} code={code} />;
 }
