@@ -8,6 +8,7 @@ import { launchApp, type Phone } from './support/phone.tsx';
 const backend = setUpBackend();
 
 const HOLD_DURATION_MS = 1000;
+const SYNC_INTERVAL_MS = 8000;
 const RECEIVED_TEXT = 'SOS sent';
 const SITE_WITH_PHONE = { site: { emergencyPhone: '+49 (0)40 555-110' } };
 
@@ -199,7 +200,7 @@ test('an SOS that can be neither stored nor sent is retried', async () => {
   await screen.findByText('Not sent yet');
 
   phone.network.goOnline();
-  await fireTimer(phone, 8000);
+  await fireTimer(phone, SYNC_INTERVAL_MS);
 
   await screen.findByText(RECEIVED_TEXT);
   expect(await getSosSignals(supervisor)).toHaveLength(1);
@@ -215,6 +216,19 @@ test('an SOS that the server rejects is shown as not accepted', async () => {
   await holdSosButton(phone);
 
   expect(await screen.findByText('SOS not accepted')).toBeOnTheScreen();
+});
+
+test('an SOS without a shift is not shown with the status of an earlier SOS', async () => {
+  const { phone, admin, shift } = await launchGuardApp(backend);
+  await holdSosButton(phone);
+  await screen.findByText(RECEIVED_TEXT);
+  await admin.post(`/shifts/${shift.id}/cancel`, {});
+  await launchApp(phone);
+  await screen.findByText('No shifts in the next 7 days');
+
+  await holdSosButton(phone);
+
+  expect(await screen.findByText('SOS cannot be sent')).toBeOnTheScreen();
 });
 
 test('a guard without any shift is told so and offered the public emergency number', async () => {

@@ -24,12 +24,14 @@ export function useSos(): Sos {
 /** Follows the guard's SOS until control has acknowledged it, whichever screen is open. */
 export function SosProvider({ children }: PropsWithChildren) {
   const { clock } = useAdapters();
-  const { unstoredEntry, triggerSos, syncSos } = useSosSender();
+  const { unstoredEntry, wasTriggeredWithoutShift, triggerSos, syncSos } = useSosSender();
   const entries = useLocalRows(outboxTable).concat(unstoredEntry ?? []);
   const latestStatus = getSosStatus(useCacheSection('sosSignals'), entries);
   const hasShift = useCacheSection('shifts').length > 0;
-  const status: SosStatus = hasShift || isSosOpen(latestStatus) ? latestStatus : { state: 'noShift' };
-  const isWaiting = status.state === 'notSent' || status.state === 'received';
+  // An open SOS outlives its shift, but its status must not stand for a later SOS that could not be sent.
+  const isLatestSosOpen = isSosOpen(latestStatus) && !wasTriggeredWithoutShift;
+  const status: SosStatus = hasShift || isLatestSosOpen ? latestStatus : { state: 'noShift' };
+  const isWaiting = latestStatus.state === 'notSent' || latestStatus.state === 'received';
 
   const handleTimer = useEffectEvent(syncSos);
   useEffect(() => {

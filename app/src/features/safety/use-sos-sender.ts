@@ -20,6 +20,7 @@ export function useSosSender() {
   const { enqueueOperation, locationTracker } = guardClient;
   const shifts = useLocalShifts();
   const [unstoredEntry, setUnstoredEntry] = useState<OutboxEntry | null>(null);
+  const [wasTriggeredWithoutShift, setWasTriggeredWithoutShift] = useState(false);
 
   /** Resolves to undefined without a final result. */
   async function postOperation({ id, type, payload }: Operation) {
@@ -47,6 +48,7 @@ export function useSosSender() {
     haptics.playPattern('warning');
     const occurredAt = clock.getNow();
     const shift = getSosShift(shifts, occurredAt);
+    setWasTriggeredWithoutShift(shift === undefined);
     if (shift === undefined) return;
     const id = generateId();
     const location = locationTracker.getFreshLocation();
@@ -68,5 +70,5 @@ export function useSosSender() {
     void guardClient.syncNow();
   }
 
-  return { unstoredEntry, triggerSos, syncSos };
+  return { unstoredEntry, wasTriggeredWithoutShift, triggerSos, syncSos };
 }
