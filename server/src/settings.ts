@@ -28,7 +28,7 @@ const SettingsSchema = v.object(
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
     PORT: v.optional(v.pipe(v.string(), v.digits('must be a number'), v.transform(Number), v.maxValue(65_535)), '3000'),
     HOST: v.optional(v.string(), 'localhost'),
-    /** The proxies whose X-Forwarded-For header is trusted. */
+    /** The proxies whose X-Forwarded-For header is trusted. An empty value trusts none. */
     TRUSTED_PROXIES: v.optional(IpRangeListSchema, 'loopback'),
     PUBLIC_URL: SecureUrlSchema,
     SECRET_KEY: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),

@@ -30,8 +30,7 @@ function createCredentialsError(): ApiError {
   return new ApiError('invalid_credentials', 'no account has this email and password');
 }
 
-/** Opens a session for the account that has this email and password. */
-export async function logIn(context: ServerContext, { email, password }: Login, ipAddress: string) {
+export async function openSessionWithPassword(context: ServerContext, { email, password }: Login, ipAddress: string) {
   const { database } = context;
   const [emailKey, emailAndIpKey] = getLoginThrottleKeys(email, ipAddress);
   await countAttempt(context, emailAndIpKey, MAX_LOGINS_PER_EMAIL_AND_IP);

@@ -9,7 +9,7 @@ import {
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../../context.ts';
 import type { Api } from '../../http/api.ts';
-import { logIn, requestPasswordReset, setPassword } from './passwords.ts';
+import { openSessionWithPassword, requestPasswordReset, setPassword } from './passwords.ts';
 import { closeSession, REFRESH_TOKEN_DAYS, refreshSession } from './sessions.ts';
 
 const REFRESH_COOKIE = 'refreshToken';
@@ -37,7 +37,7 @@ export function registerAuthRoutes(api: Api, context: ServerContext): void {
     '/auth/login',
     { config, schema: { summary: 'Sign in', body: LoginSchema, response: { 200: LoginResponseSchema } } },
     async ({ body, ip }, reply) => {
-      const session = await logIn(context, body, ip);
+      const session = await openSessionWithPassword(context, body, ip);
       if (!body.useCookie) return session;
       writeRefreshCookie(reply, session.refreshToken, REFRESH_TOKEN_DAYS);
       return { ...session, refreshToken: undefined };
