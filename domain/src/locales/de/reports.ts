@@ -105,7 +105,7 @@ export const reports: typeof english = {
   photos: 'Fotos',
   urgent: 'Dringend',
   urgentHint: 'Schweregrad 3 und Alarme',
-  unclosed: 'Nicht abgeschlossen',
+  unclosed: 'Ohne Abschluss',
   toAcknowledge: 'Bestätigt nach',
   toClose: 'Abschluss nach',
   average: 'im Durchschnitt',
