@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, addMinutes } from '@patrol/domain/rules/time';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildEnd,
   buildEvent,
@@ -13,6 +14,9 @@ import { setUpBackend } from './support/backend.ts';
 import { launchAppAs, launchPortal } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
+
+const PHONE_WINDOW = Dimensions.get('window');
+beforeEach(() => Dimensions.set({ window: PHONE_WINDOW }));
 
 /** Opens the detail of a past shift from 00:30 to 08:30 site time, after its guard has sent the operations. */
 async function openShiftDetail(buildOperations = (_agency) => []) {
@@ -77,6 +81,23 @@ test('the grid names the state of each checkpoint', async () => {
   expect(await screen.findByLabelText(/^North gate, round 1: Passed \d\d:\d\d, flagged$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Loading dock, round 1: Late 01:31')).toBeOnTheScreen();
   expect(screen.getByLabelText('Server room, round 1: Missed')).toBeOnTheScreen();
+});
+
+test('with normal text the name of a checkpoint is outside its cells', async () => {
+  Dimensions.set({ window: { ...PHONE_WINDOW, fontScale: 1 } });
+
+  await openShiftDetail(buildPatrol);
+
+  const cell = await screen.findByLabelText('Server room, round 1: Missed');
+  expect(cell).not.toContainElement(screen.getByText('Server room'));
+});
+
+test('with large text a cell shows the name of its checkpoint', async () => {
+  Dimensions.set({ window: { ...PHONE_WINDOW, fontScale: 2 } });
+
+  await openShiftDetail(buildPatrol);
+
+  expect(await screen.findByLabelText('Server room, round 1: Missed')).toHaveTextContent(/Server room/);
 });
 
 test('a cell opens its pass with the time, method, distance and accuracy', async () => {

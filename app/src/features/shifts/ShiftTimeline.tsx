@@ -1,4 +1,3 @@
-import type { Instant } from '@patrol/domain/rules/time';
 import { router } from 'expo-router';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { ExpandableRows } from '../../ui/ExpandableRows.tsx';
@@ -8,6 +7,7 @@ import { RowFrame } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useHasLargeText } from '../../ui/use-has-large-text.ts';
+import { useNow } from '../../ui/use-now.ts';
 import { buildTimelineEntries, type TimelineEntry, type TimelineRecords } from './timeline-entries.ts';
 
 const INITIAL_ROW_COUNT = 50;
@@ -38,16 +38,17 @@ function TimelineRow({ entry: { icon, tone, title, detail, path }, time }: { ent
 
 export function ShiftTimeline(props: TimelineRecords) {
   const t = useTranslate();
-  const { formatTime } = useFormatter();
-  const formatSiteTime = (instant: Instant) => formatTime(instant, props.shift.timezone);
-  const entries = buildTimelineEntries(t, props, formatSiteTime);
+  const formatter = useFormatter();
+  const entries = buildTimelineEntries(t, formatter, props, useNow());
   return (
     <Panel title={t('shifts.timeline.title')} isFlush={entries.length > 0}>
       {entries.length === 0 && <Text color="muted">{t('shifts.timeline.empty')}</Text>}
       <ExpandableRows
         items={entries}
         initialCount={INITIAL_ROW_COUNT}
-        renderItem={(entry) => <TimelineRow entry={entry} time={formatSiteTime(entry.occurredAt)} />}
+        renderItem={(entry) => (
+          <TimelineRow entry={entry} time={formatter.formatTime(entry.occurredAt, props.shift.timezone)} />
+        )}
       />
     </Panel>
   );

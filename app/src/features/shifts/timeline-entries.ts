@@ -1,8 +1,10 @@
+import type { Formatter } from '@patrol/domain/locales/format';
 import type { Translate } from '@patrol/domain/locales/translate';
+import { getCheckpointStates, isScanned } from '@patrol/domain/rules/progress';
 import type { Instant } from '@patrol/domain/rules/time';
 import type { Pass } from '@patrol/domain/schemas/passes';
 import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
-import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
+import type { CheckpointState, ShiftDetail } from '@patrol/domain/schemas/shifts';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 import { ALERT_TYPE_APPEARANCES } from '../alerts/appearances.ts';
 import { EVENT_TYPE_ICONS } from '../events/appearances.ts';
@@ -23,32 +25,41 @@ export interface TimelineRecords {
   passes: Pass[];
 }
 
-type FormatTime = (instant: Instant) => string;
-
-function countCheckpoints(passes: Pass[]): number {
-  return new Set(passes.map(({ checkpointId }) => checkpointId)).size;
+function summariseRound(
+  t: Translate,
+  roundIndex: number | null,
+  statesByRound: CheckpointState[][],
+): Pick<TimelineEntry, 'title' | 'tone'> {
+  if (roundIndex === null) return { title: t('patrol.passFlag.outside_shift'), tone: 'warning' };
+  const states = statesByRound[roundIndex] ?? [];
+  const counts = { scannedCount: states.filter(isScanned).length, checkpointCount: states.length };
+  return {
+    title: t('shifts.timeline.round', { number: roundIndex + 1, ...counts }),
+    tone: states.includes('late') || states.includes('missed') ? 'warning' : 'success',
+  };
 }
 
 /** The passes of one round form one entry, which keeps a night with 60 passes readable. */
-function buildRoundEntries(t: Translate, { shift, passes }: TimelineRecords, formatTime: FormatTime): TimelineEntry[] {
-  const checkpointCount = shift.routePlan?.checkpointIds.length ?? 0;
+function buildRoundEntries(
+  t: Translate,
+  { formatTime }: Formatter,
+  { shift, passes }: TimelineRecords,
+  now: Instant,
+): TimelineEntry[] {
+  const statesByRound = getCheckpointStates(shift, now);
   const roundIndexes = new Set(passes.map(({ roundIndex }) => roundIndex));
   return [...roundIndexes].flatMap<TimelineEntry>((roundIndex) => {
     const roundPasses = passes.filter((pass) => pass.roundIndex === roundIndex);
     const [firstPass] = roundPasses;
     if (firstPass === undefined) return [];
-    const onTimeCount = countCheckpoints(roundPasses.filter(({ state }) => state === 'passed'));
-    const counts = { scannedCount: countCheckpoints(roundPasses), checkpointCount };
     return {
       id: firstPass.id,
       occurredAt: firstPass.scannedAt,
       icon: 'map-marker-check-outline',
-      tone: onTimeCount === checkpointCount ? 'success' : 'warning',
-      title:
-        roundIndex === null
-          ? t('patrol.passFlag.outside_shift')
-          : t('shifts.timeline.round', { number: roundIndex + 1, ...counts }),
-      detail: roundPasses.map((pass) => `${pass.checkpointName} ${formatTime(pass.scannedAt)}`).join(', '),
+      ...summariseRound(t, roundIndex, statesByRound),
+      detail: roundPasses
+        .map((pass) => `${pass.checkpointName} ${formatTime(pass.scannedAt, shift.timezone)}`)
+        .join(', '),
     };
   });
 }
@@ -100,9 +111,14 @@ function buildActivityEntries(t: Translate, { shift, activity }: TimelineRecords
 }
 
 /** Everything that happened in a shift, in time order. */
-export function buildTimelineEntries(t: Translate, records: TimelineRecords, formatTime: FormatTime): TimelineEntry[] {
+export function buildTimelineEntries(
+  t: Translate,
+  formatter: Formatter,
+  records: TimelineRecords,
+  now: Instant,
+): TimelineEntry[] {
   const { shift } = records;
-  const entries = [...buildRoundEntries(t, records, formatTime), ...buildActivityEntries(t, records)];
+  const entries = [...buildRoundEntries(t, formatter, records, now), ...buildActivityEntries(t, records)];
   if (shift.actualStart !== null) {
     const title = t('shifts.timeline.started');
     entries.unshift({ id: 'start', occurredAt: shift.actualStart, icon: 'play-circle-outline', tone: 'info', title });
