@@ -56,7 +56,7 @@ export function MarkerMap({ markers, height = 280, onPressMap }: MarkerMapProps)
       ...marker,
       icon,
       tone,
-      isProminent: tone === 'danger',
+      isProminent: marker.isProminent ?? tone === 'danger',
     }))
     .sort((first, second) => TONE_PRIORITIES.indexOf(first.tone) - TONE_PRIORITIES.indexOf(second.tone));
 

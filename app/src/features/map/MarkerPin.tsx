@@ -11,10 +11,12 @@ export interface Marker extends Coordinates {
   label: string;
   icon?: IconName;
   tone?: Tone;
+  /** Keeps the label among crowded markers. By default only the `danger` tone does. */
+  isProminent?: boolean;
   onPress?(): void;
 }
 
-export type StyledMarker = Marker & Required<Pick<Marker, 'icon' | 'tone'>> & { isProminent: boolean };
+export type StyledMarker = Marker & Required<Pick<Marker, 'icon' | 'tone' | 'isProminent'>>;
 
 /** Its text does not scale, because marker-layout.ts positions labels by their unscaled size. */
 export function MarkerPin({ members, labelLayout }: Cluster<StyledMarker>) {

@@ -62,7 +62,7 @@ export function CoordinatesInput({ fields, locator, markerLabel, otherMarkers = 
   const t = useTranslate();
   const coordinates = { lat: fields.lat.value, lng: fields.lng.value };
   const ownMarkers: Marker[] = v.is(CoordinatesSchema, coordinates)
-    ? [{ ...coordinates, id: 'edited', label: markerLabel, icon: 'map-marker', tone: 'info' }]
+    ? [{ ...coordinates, id: 'edited', label: markerLabel, isProminent: true }]
     : [];
 
   async function applyDeviceLocation(): Promise<void> {
