@@ -1,3 +1,4 @@
+import { addMinutes } from '@patrol/domain/rules/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPass, buildStart } from '../../server/test/support/operations.ts';
 import { pressButton, pressText } from './support/actions.ts';
@@ -18,6 +19,20 @@ test('an entry reads as a sentence and shows what changed', async () => {
 
   expect(await screen.findByText('Ada Admin changed the site Harbour depot')).toBeOnTheScreen();
   expect(screen.getByText('Welfare check every: 1 h 30 min')).toBeOnTheScreen();
+});
+
+test('a moved shift lists its start before its end', async () => {
+  const { admin, shift } = await backend.createAgency(backend.server);
+  await admin.patch(`/shifts/${shift.id}`, {
+    version: shift.version,
+    plannedStart: addMinutes(shift.plannedStart, 60),
+    plannedEnd: addMinutes(shift.plannedEnd, 60),
+  });
+
+  await launchAppAs(backend, admin, '/activity-log');
+
+  const [firstChange] = await screen.findAllByText(/^Planned (start|end): /);
+  expect(firstChange).toHaveTextContent(/^Planned start/);
 });
 
 test('passes are listed only when their record type is chosen', async () => {

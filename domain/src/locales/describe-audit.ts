@@ -23,6 +23,9 @@ const CREATION_VERBS: Partial<Record<AuditEntity, Verb>> = {
   welfareCheck: 'send',
 };
 
+/** Listed first, because jsonb orders keys by length, which puts an end before its start. */
+const TIME_FIELDS = ['plannedStart', 'plannedEnd', 'actualStart', 'actualEnd'];
+
 function getVerb({ action, entity, changes }: AuditEntry): Verb {
   if (action === 'create') return CREATION_VERBS[entity] ?? action;
   if (action === 'delete') return entity === 'reportShare' ? 'revoke' : action;
@@ -47,13 +50,15 @@ export function describeAuditEntry(t: Translate, formatter: Formatter, entry: Au
 
 /** Leaves out the fields that only the server maintains, such as `deletedAt`, which have no label. */
 export function describeAuditChanges(t: Translate, formatter: Formatter, entry: AuditEntry): ChangeDescription[] {
-  return Object.entries(entry.changes ?? {}).flatMap(([field, { from, to }]) => {
-    if (!isAuditField(field)) return [];
+  const changes = entry.changes ?? {};
+  return [...new Set([...TIME_FIELDS, ...Object.keys(changes)])].flatMap((field) => {
+    const change = changes[field];
+    if (change === undefined || !isAuditField(field)) return [];
     const context = { t, formatter, entry, field };
     return {
       label: t(`audit.field.${field}`),
-      from: describeAuditValue(context, from),
-      to: describeAuditValue(context, to),
+      from: describeAuditValue(context, change.from),
+      to: describeAuditValue(context, change.to),
     };
   });
 }
