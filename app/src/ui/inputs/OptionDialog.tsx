@@ -82,18 +82,8 @@ export function OptionDialog<Value>({
     );
   }
 
-  const list = (
-    <FlatList
-      data={matchingOptions}
-      keyExtractor={({ value }) => String(value)}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={20}
-      renderItem={renderOption}
-      ListEmptyComponent={<View>{emptyContent ?? <EmptyState icon="magnify" title={emptyTitle} />}</View>}
-      style={isSearchable && styles.searchableList}
-      contentContainerStyle={styles.list}
-    />
-  );
+  const isLoaded = optionsQuery === undefined || optionsQuery.data !== undefined;
+  const emptyState = emptyContent ?? <EmptyState icon="magnify" title={emptyTitle} />;
   return (
     <Dialog
       title={title}
@@ -106,7 +96,18 @@ export function OptionDialog<Value>({
           <SearchInput value={search} onChange={setSearch} isInline={false} ref={searchRef} />
         </View>
       )}
-      {optionsQuery ? <QueryView query={optionsQuery}>{() => list}</QueryView> : list}
+      <FlatList
+        data={isLoaded ? matchingOptions : []}
+        keyExtractor={({ value }) => String(value)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={20}
+        renderItem={renderOption}
+        ListEmptyComponent={
+          <View>{optionsQuery ? <QueryView query={optionsQuery}>{() => emptyState}</QueryView> : emptyState}</View>
+        }
+        style={isSearchable && styles.searchableList}
+        contentContainerStyle={styles.list}
+      />
     </Dialog>
   );
 }
