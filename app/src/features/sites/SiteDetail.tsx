@@ -61,7 +61,9 @@ export function SiteDetail({ site }: { site: Site }) {
   const { data: client } = useApiQuery(site.clientId && `/clients/${site.clientId}`, ClientSchema);
   return (
     <ScreenBody>
-      <Text variant="title">{site.name}</Text>
+      <Text variant="title" role="heading" aria-level={2}>
+        {site.name}
+      </Text>
       {site.archived && <StatusChip icon="archive-outline" tone="warning" label={t('records.archived')} />}
       <Panel>
         <DetailRow label={t('common.client')}>{client?.name}</DetailRow>

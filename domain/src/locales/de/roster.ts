@@ -53,7 +53,7 @@ export const roster: typeof english = {
   reassign: 'Umbesetzen',
   reassignHint: 'Die Schicht von {{name}} wird abgesagt und eine neue geplant. Die Betroffenen werden benachrichtigt.',
   cancel: 'Schicht absagen',
-  cancelHint: 'Eine abgesagte Schicht zählt in keiner Kennzahl. Die Wachperson wird benachrichtigt.',
+  cancelHint: 'Eine abgesagte Schicht zählt in keiner Kennzahl. Wer eingeteilt ist, wird benachrichtigt.',
   confirmCancel: 'Absage bestätigen',
   keepShift: 'Schicht behalten',
   cancelled: { shift: 'Schicht abgesagt', series: 'Diese und alle späteren Schichten abgesagt' },

@@ -51,7 +51,7 @@ export const roster = {
   reassign: 'Reassign',
   reassignHint: 'The shift of {{name}} is cancelled and a new one is planned. Each guard is told.',
   cancel: 'Cancel shift',
-  cancelHint: 'A cancelled shift counts in no report figure. Its guard is told.',
+  cancelHint: 'A cancelled shift counts in no report figure. If it has a guard, they are told.',
   confirmCancel: 'Confirm cancellation',
   keepShift: 'Keep shift',
   cancelled: { shift: 'Shift cancelled', series: 'This and all later shifts cancelled' },
