@@ -138,6 +138,12 @@ test('the timeline is in time order and ends with the handover note', async () =
   ]);
 });
 
+test('the timeline marks a late pass with a word', async () => {
+  await openShiftDetail(buildPatrol);
+
+  expect(await screen.findByText('North gate 00:31, Loading dock 01:31 (Late)')).toBeOnTheScreen();
+});
+
 test('an SOS is acknowledged from its shift', async () => {
   await openShiftDetail(({ shift }) => [buildStart(shift), buildSos(shift)]);
 

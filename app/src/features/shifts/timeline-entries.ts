@@ -48,6 +48,12 @@ function buildRoundEntries(
 ): TimelineEntry[] {
   const statesByRound = getCheckpointStates(shift, now);
   const roundIndexes = new Set(passes.map(({ roundIndex }) => roundIndex));
+
+  function describePass({ checkpointName, scannedAt, state }: Pass): string {
+    const text = `${checkpointName} ${formatTime(scannedAt, shift.timezone)}`;
+    return state === 'late' ? `${text} (${t('patrol.checkpointState.late')})` : text;
+  }
+
   return [...roundIndexes].flatMap<TimelineEntry>((roundIndex) => {
     const roundPasses = passes.filter((pass) => pass.roundIndex === roundIndex);
     const [firstPass] = roundPasses;
@@ -57,9 +63,7 @@ function buildRoundEntries(
       occurredAt: firstPass.scannedAt,
       icon: 'map-marker-check-outline',
       ...summariseRound(t, roundIndex, statesByRound),
-      detail: roundPasses
-        .map((pass) => `${pass.checkpointName} ${formatTime(pass.scannedAt, shift.timezone)}`)
-        .join(', '),
+      detail: roundPasses.map(describePass).join(', '),
     };
   });
 }

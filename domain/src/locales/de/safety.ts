@@ -32,7 +32,7 @@ export const safety: typeof english = {
     note: 'Was ist passiert, und was wurde getan?',
     noteOptional: 'Optional.',
     sosLocation: 'SOS um {{time}}',
-    lastLocation: 'Letzter bekannter Standort, {{time}}',
+    lastLocation: 'Letzter Standort, {{time}}',
     noLocation: 'Das Telefon hat keinen Standort gesendet.',
     history: 'Verlauf',
   },
