@@ -5,6 +5,8 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../adapters/adapters.ts';
 import { useSessionManager, useSessionState } from '../features/auth/use-session.ts';
 import { useTranslate } from '../i18n/use-translate.ts';
@@ -53,6 +55,7 @@ function RootContent() {
 
 export function RootLayout() {
   const { colors, isDark } = useAppTheme();
+  const insets = useSafeAreaInsets();
   useSessionResumption();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationColors = {
@@ -75,7 +78,11 @@ export function RootLayout() {
             </UnsavedChangesProvider>
           </ConfirmProvider>
         </ToastProvider>
+        {/* Keeps the status bar's light icons legible on a screen without a header. */}
+        <View style={[styles.statusBarBackground, { height: insets.top, backgroundColor: colors.chrome }]} />
       </Column>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({ statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0 } });
