@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getPushPath } from '../src/features/push/push-paths.ts';
 import { fillField, fireTimer, launchOnDuty, openTab, pressButton } from './support/actions.ts';
@@ -7,6 +7,8 @@ import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp, terminateApp } from './support/phone.tsx';
 
 const backend = setUpBackend();
+
+const FIRST_RETRY_DELAY_MS = 5000;
 
 async function createPushPhone() {
   const agency = await backend.createAgency(backend.server);
@@ -60,7 +62,7 @@ test('a failed registration is repeated without blocking the app', async () => {
   await launchApp(phone, { signedInAs: guard });
   await screen.findByRole('button', { name: 'Start shift' });
 
-  await fireTimer(phone, 5000);
+  await fireTimer(phone, FIRST_RETRY_DELAY_MS);
 
   await expectRegisteredFor(guard);
 });
@@ -131,13 +133,15 @@ test("a tap during a round opens the guard's thread", async () => {
   expect(await screen.findByText('No messages in this shift yet')).toBeOnTheScreen();
 });
 
-test('a tap during a round opens the task', async () => {
+test('going back from a task that a tap opened during a round returns to the round', async () => {
   const { phone, admin, guard, site } = await openRouteRun();
   const task = await admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Check the boiler' });
 
   phone.pushNotifications.tapNotification({ taskId: task.id });
+  await screen.findByRole('button', { name: 'Mark done' });
+  await act(() => router.back());
 
-  expect(await screen.findByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Scan QR code' })).toBeOnTheScreen();
 });
 
 test('a tap while the QR scanner is open returns to Shift Home', async () => {

@@ -60,7 +60,8 @@ export function PushListener() {
         // In the portal, navigate would reuse the screen of an open record and drop what was typed there.
         if (role !== 'guard') return router.push(path);
         // From a stacked screen, navigate would add another copy of the tabs with every reminder.
-        if (router.canDismiss()) router.dismissTo(path);
+        const isTabPath = !path.startsWith('/guard/tasks/');
+        if (isTabPath && router.canDismiss()) router.dismissTo(path);
         else router.navigate(path);
       }),
     [pushNotifications, role],
