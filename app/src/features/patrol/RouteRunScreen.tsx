@@ -54,6 +54,7 @@ function RouteRun({ shift, inputMode, setInputMode }: RouteRunProps) {
   }
 
   if (round === null) return <EmptyState icon="map-marker-off-outline" title={t('guard.home.noRoute')} />;
+
   const manualAction = site?.allowManualPass ? { label: t('guard.manual.title'), onPress: openManualForm } : undefined;
   const outcomeCard = outcome && <ScanOutcomeCard shift={shift} outcome={outcome} />;
   if (inputMode === 'camera') {

@@ -88,10 +88,11 @@ export function ShiftHomeScreen() {
   const welfareStatus = useWelfareStatus(activeShift);
   const isWelfareCheckDue = welfareStatus !== null && now >= welfareStatus.dueAt;
   const welfarePanel = activeShift && <WelfareCheckPanel shift={activeShift} />;
+  // A new key scrolls to the top, where a started shift and a due welfare check are.
+  const scrollKey = `${activeShift?.id}:${isWelfareCheckDue}`;
 
   return (
-    // The key resets the scroll position when a shift starts or ends.
-    <Screen key={activeShift?.id} title={t('navigation.shift')} footer={shift && <PrimaryShiftAction shift={shift} />}>
+    <Screen key={scrollKey} title={t('navigation.shift')} footer={shift && <PrimaryShiftAction shift={shift} />}>
       <SyncBadge />
       {isWelfareCheckDue && welfarePanel}
       {shift ? <PostPanel shift={shift} /> : <NoShiftState />}
