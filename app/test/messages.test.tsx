@@ -95,7 +95,7 @@ test("the composer keeps its text if the guard's only shift is cancelled", async
   await fillField('Message', 'I am ill');
   await openTab('Shift');
 
-  await admin.post(`/shifts/${shift.id}/cancel`, { version: shift.version });
+  await admin.post(`/shifts/${shift.id}/cancel`, {});
   await screen.findByText('No shifts in the next 7 days');
   await openTab('Messages');
 

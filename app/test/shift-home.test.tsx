@@ -33,7 +33,7 @@ test('the late start dialog of a cancelled shift does not pass to the next shift
   await pressButton('Start shift');
   await screen.findByText('Start now');
 
-  await admin.post(`/shifts/${shift.id}/cancel`, { version: shift.version, reason: 'Covered by a colleague' });
+  await admin.post(`/shifts/${shift.id}/cancel`, { reason: 'Covered by a colleague' });
 
   await waitFor(() => expect(screen.queryByText('Start now')).not.toBeOnTheScreen());
 });

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, use } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { IconButton } from '../../ui/Button.tsx';
@@ -13,6 +13,8 @@ interface FullScreenModalProps {
   footer?: ReactNode;
   onClose(): void;
 }
+
+export const MODAL_COLUMN_STYLE: ViewStyle = { width: '100%', maxWidth: 520, alignSelf: 'center' };
 
 /** The dark frame of the camera and of a full-size photo. Open for as long as it is rendered. */
 export function FullScreenModal({ title, footer, onClose, children }: PropsWithChildren<FullScreenModalProps>) {
@@ -36,7 +38,7 @@ export function FullScreenModal({ title, footer, onClose, children }: PropsWithC
           {children}
         </Column>
         {footer ? (
-          <Column padding="lg" style={styles.footer}>
+          <Column padding="lg" style={MODAL_COLUMN_STYLE}>
             {footer}
           </Column>
         ) : null}
@@ -44,5 +46,3 @@ export function FullScreenModal({ title, footer, onClose, children }: PropsWithC
     </ScreenModal>
   );
 }
-
-const styles = StyleSheet.create({ footer: { width: '100%', maxWidth: 520, alignSelf: 'center' } });

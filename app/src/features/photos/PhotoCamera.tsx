@@ -13,7 +13,7 @@ import { EmptyState } from '../../ui/States.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { type CameraProblem, useCamera } from '../scanning/use-camera.ts';
 import type { Torch } from '../scanning/use-torch.ts';
-import { FullScreenModal } from './FullScreenModal.tsx';
+import { FullScreenModal, MODAL_COLUMN_STYLE } from './FullScreenModal.tsx';
 
 interface PhotoCameraProps {
   torch: Torch;
@@ -25,7 +25,7 @@ interface PhotoCameraProps {
 function ProblemPanel({ problem: { title, hint } }: { problem: CameraProblem }) {
   return (
     <ScrollView>
-      <Column padding="lg">
+      <Column padding="lg" style={MODAL_COLUMN_STYLE}>
         <Panel>
           <EmptyState icon="camera-outline" title={title} hint={hint} />
         </Panel>
