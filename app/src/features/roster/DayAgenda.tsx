@@ -10,7 +10,9 @@ import { Panel } from '../../ui/Panel.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { ShiftStatusChip } from '../patrol/StateChips.tsx';
+import { DayStrip } from './DayStrip.tsx';
 import { MoreUnassignedButton } from './MoreUnassignedButton.tsx';
 import { countUnassignedShifts, type RosterRow, sumPlannedMinutes } from './roster-rows.ts';
 import { RosterList } from './RosterList.tsx';
@@ -18,6 +20,7 @@ import { RosterToolbar } from './RosterToolbar.tsx';
 import { UNASSIGNED_APPEARANCE } from './ShiftTile.tsx';
 import type { Roster } from './use-roster.ts';
 import { useRosterFilters } from './use-roster-filters.ts';
+import { WeekNavigation } from './WeekNavigation.tsx';
 
 interface AgendaGroupProps {
   row: RosterRow;
@@ -72,25 +75,43 @@ export function DayAgenda({ roster }: { roster: Roster }) {
   const t = useTranslate();
   const { view, date, unassigned, setFilters } = useRosterFilters();
   const unassignedCount = countUnassignedShifts(roster.summary, date);
+  // With large text, a pinned date selector would cover most of the screen.
+  const isPinned = !useHasLargeText();
+  const dateSelector = (
+    <>
+      <WeekNavigation />
+      <DayStrip summary={roster.summary} />
+    </>
+  );
   const header = (
-    <Column padding="lg" gap="sm">
-      <RosterToolbar />
-      {view === 'site' && !unassigned && unassignedCount > 0 && (
-        <Button
-          icon={UNASSIGNED_APPEARANCE.icon}
-          label={t('roster.showUnassigned', { count: unassignedCount })}
-          onPress={() => setFilters({ unassigned: 'true' })}
-        />
-      )}
-    </Column>
+    <>
+      {!isPinned && dateSelector}
+      <Column padding="lg" gap="sm">
+        <RosterToolbar />
+        {view === 'site' && !unassigned && unassignedCount > 0 && (
+          <Button
+            icon={UNASSIGNED_APPEARANCE.icon}
+            label={t('roster.showUnassigned', { count: unassignedCount })}
+            onPress={() => setFilters({ unassigned: 'true' })}
+          />
+        )}
+      </Column>
+    </>
   );
   return (
-    <RosterList
-      roster={roster}
-      empty={{ icon: 'calendar-blank-outline', title: t('roster.noShiftsOnDay'), hint: t('roster.noShiftsOnDayHint') }}
-      renderItem={({ item }) => <AgendaGroup row={item} view={view} date={date} unassignedCount={unassignedCount} />}
-      ListHeaderComponent={header}
-    />
+    <>
+      {isPinned && dateSelector}
+      <RosterList
+        roster={roster}
+        empty={{
+          icon: 'calendar-blank-outline',
+          title: t('roster.noShiftsOnDay'),
+          hint: t('roster.noShiftsOnDayHint'),
+        }}
+        renderItem={({ item }) => <AgendaGroup row={item} view={view} date={date} unassignedCount={unassignedCount} />}
+        ListHeaderComponent={header}
+      />
+    </>
   );
 }
 

@@ -8,7 +8,6 @@ import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsAtLeast } from '../../ui/theme.ts';
 import { DayAgenda } from './DayAgenda.tsx';
-import { DayStrip } from './DayStrip.tsx';
 import { openPlanForm } from './roster-navigation.ts';
 import { countUnassignedShifts } from './roster-rows.ts';
 import { RosterToolbar } from './RosterToolbar.tsx';
@@ -70,8 +69,6 @@ function DayRoster() {
   const roster = useRoster(useRosterFilters().date);
   return (
     <Screen title={t('navigation.roster')} isScrollable={false} footer={<PlanButton />}>
-      <WeekNavigation />
-      <DayStrip summary={roster.summary} />
       <DayAgenda roster={roster} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { DateInput } from '../../ui/inputs/DateInput.tsx';
 import { TimeInput } from '../../ui/inputs/TimeInput.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 
 interface ShiftTimeFieldsProps {
   /** Undefined until a site is chosen. */
@@ -17,6 +18,7 @@ interface ShiftTimeFieldsProps {
 
 export function ShiftTimeFields({ timezone, bindField }: ShiftTimeFieldsProps) {
   const t = useTranslate();
+  const hasLargeText = useHasLargeText();
   const date = bindField('date');
   const startTime = bindField('startTime');
   const endTime = bindField('endTime');
@@ -32,7 +34,7 @@ export function ShiftTimeFields({ timezone, bindField }: ShiftTimeFieldsProps) {
         {...date}
       />
       <Column gap="xs">
-        <Row align="flex-start">
+        <Row wrap={hasLargeText} align="flex-start">
           <TimeInput label={t('roster.start')} isInline {...startTime} />
           <TimeInput
             label={t('roster.end')}

@@ -6,6 +6,7 @@ import { Button, IconButton } from '../../ui/Button.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACING } from '../../ui/theme.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { useToday } from '../../ui/use-today.ts';
 import { useRosterFilters } from './use-roster-filters.ts';
 
@@ -13,10 +14,11 @@ export function WeekNavigation() {
   const t = useTranslate();
   const { formatCalendarDate } = useFormatter();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const { date, setFilters } = useRosterFilters();
   const moveByDays = (days: number) => setFilters({ date: addCalendarDays(date, days) });
   return (
-    <Row gap="none" justify="space-between" style={styles.bar}>
+    <Row wrap={hasLargeText} gap="none" justify={hasLargeText ? 'center' : 'space-between'} style={styles.bar}>
       <Row gap="none" style={styles.week}>
         <IconButton icon="chevron-left" label={t('roster.previousWeek')} onPress={() => moveByDays(-7)} />
         <Text variant="strong" role="heading" aria-level={2} isCentered>
