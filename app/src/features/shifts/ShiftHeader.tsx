@@ -35,9 +35,12 @@ function ShiftFields({ shift }: { shift: ShiftDetail }) {
         <DetailRow label={t('shifts.actual')}>
           {actualEnd === null
             ? t('shifts.since', { time: formatTime(actualStart, timezone) })
-            : `${formatTimeRange(actualStart, actualEnd, timezone)} · ${describeDuration(t, getMinutesBetween(actualStart, actualEnd))}`}
+            : formatTimeRange(actualStart, actualEnd, timezone)}
         </DetailRow>
       )}
+      <DetailRow label={t('shifts.duration')}>
+        {actualStart && actualEnd && describeDuration(t, getMinutesBetween(actualStart, actualEnd))}
+      </DetailRow>
       {shift.status === 'active' && lastContactAt !== null && (
         <DetailRow label={t('shifts.lastSeen')}>{describeAge(t, getMinutesBetween(lastContactAt, now))}</DetailRow>
       )}

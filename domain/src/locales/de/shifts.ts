@@ -8,6 +8,7 @@ export const shifts: typeof english = {
   unassigned: 'Noch unbesetzt',
   planned: 'Geplant',
   actual: 'Tatsächlich',
+  duration: 'Dauer',
   since: 'Seit {{time}}',
   lastSeen: 'Letzter Kontakt',
   received: 'Empfangen',

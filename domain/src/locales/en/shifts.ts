@@ -6,6 +6,7 @@ export const shifts = {
   unassigned: 'No guard yet',
   planned: 'Planned',
   actual: 'Actual',
+  duration: 'Duration',
   since: 'Since {{time}}',
   lastSeen: 'Last seen',
   received: 'Received',
