@@ -35,6 +35,16 @@ test('a tablet as wide as a desktop has sidebar links of touch size', async () =
   expect(await screen.findByRole('link', { name: /Events/ })).toHaveStyle({ minHeight: 48 });
 });
 
+test('on a tablet, a record opens beside its list', async () => {
+  Dimensions.set({ window: { ...PHONE_WINDOW, width: 820, fontScale: 1 } });
+  await launchPortal(backend, 'admin', '/checkpoints');
+
+  await pressText('North gate');
+
+  expect(await screen.findByDisplayValue('North gate')).toBeOnTheScreen();
+  expect(screen.getByText('Loading dock')).toBeOnTheScreen();
+});
+
 if (Platform.OS === 'android') {
   test('the back button leads from another tab to the Dashboard', async () => {
     await launchPortal(backend, 'supervisor', '/dashboard');

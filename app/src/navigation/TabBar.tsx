@@ -1,11 +1,9 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n/use-translate.ts';
-import { CountBadge } from '../ui/CountBadge.tsx';
-import { Icon } from '../ui/Icon.tsx';
-import { Text } from '../ui/Text.tsx';
-import { SPACING, TARGET_SIZE, useAppTheme } from '../ui/theme.ts';
+import { TARGET_SIZE, useAppTheme } from '../ui/theme.ts';
 import type { NavigationItem } from './items.ts';
+import { TabContent } from './TabContent.tsx';
 
 export interface MenuProps {
   activePath: string | undefined;
@@ -28,35 +26,23 @@ export function TabBar({ items, activePath, badgeCounts, onSelect }: TabBarProps
       style={{ backgroundColor: colors.chrome, paddingBottom: insets.bottom }}
     >
       <View role="tablist" style={styles.tabs}>
-        {items.map(({ path, labelKey, icon }) => {
-          const isActive = path === activePath;
-          const color = isActive ? 'accent' : 'onChromeMuted';
+        {items.map((item) => {
+          const isActive = item.path === activePath;
+          const badgeCount = badgeCounts[item.path];
           return (
             <Pressable
-              key={path}
+              key={item.path}
               role="tab"
-              aria-label={[t(labelKey), badgeCounts[path]].filter(Boolean).join(' ')}
+              aria-label={[t(item.labelKey), badgeCount].filter(Boolean).join(' ')}
               aria-selected={isActive}
-              onPress={() => onSelect(path)}
+              onPress={() => onSelect(item.path)}
               style={({ pressed }) => [
                 styles.tab,
                 { borderColor: isActive ? colors.accent : colors.chromeRaised },
                 pressed && { backgroundColor: colors.chromeRaised },
               ]}
             >
-              <Icon name={icon} color={color} size={24} />
-              <Text
-                variant="captionStrong"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}
-              >
-                {t(labelKey)}
-              </Text>
-              <View style={styles.badge}>
-                <CountBadge count={badgeCounts[path] ?? 0} />
-              </View>
+              <TabContent item={item} isActive={isActive} badgeCount={badgeCount} />
             </Pressable>
           );
         })}
@@ -77,6 +63,4 @@ const styles = StyleSheet.create({
     minHeight: 58,
     borderTopWidth: 2,
   },
-  label: { fontSize: 11 },
-  badge: { position: 'absolute', top: SPACING.xs, left: '55%' },
 });

@@ -41,10 +41,10 @@ export interface ButtonProps {
 
 const IsStretchedContext = createContext(false);
 
-/** Buttons that wrap. On a phone they fill each line, so that the lines are not ragged. */
+/** Buttons that wrap. On a phone or tablet they fill each line, so that the lines are not ragged. */
 export function ButtonRow({ justify, children }: PropsWithChildren<{ justify?: 'flex-end' }>) {
   return (
-    <IsStretchedContext value={!useIsAtLeast('tablet')}>
+    <IsStretchedContext value={!useIsAtLeast('desktop')}>
       <Row wrap justify={justify}>
         {children}
       </Row>

@@ -16,12 +16,13 @@ const MIN_TILE_WIDTH = 140;
 /** Of the monospaced `metric` variant. */
 const CHARACTER_WIDTH = 17;
 
-/** The least width at which tiles fill their rows evenly: six wrap as 3 + 3, not as 4 + 2. */
+/** The width at which tiles fill their rows evenly: six wrap as 3 + 3, not as 4 + 2. */
 function getEvenTileWidth(tileCount: number, minTileWidth: number, rowWidth: number): number {
   const maxColumnCount = Math.max(1, Math.floor((rowWidth + SPACING.sm) / (minTileWidth + SPACING.sm)));
   const rowCount = Math.ceil(tileCount / maxColumnCount);
   const columnCount = Math.ceil(tileCount / rowCount);
-  return Math.max(minTileWidth, rowWidth / (columnCount + 1));
+  // 1 dp less than the exact share, because `rowWidth` may have been rounded up.
+  return (rowWidth + SPACING.sm) / columnCount - SPACING.sm - 1;
 }
 
 function MetricTile({ label, value, hint, tone, minWidth }: Metric & { minWidth: number }) {

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams, useRoute } from 'expo-router';
 import { useDiscardConfirmation, useUnsavedChanges } from './forms/UnsavedChangesProvider.tsx';
 import { useIsAtLeast } from './theme.ts';
+import { useHasLargeText } from './use-has-large-text.ts';
 
 /** The `id` in the URL of the form that creates a record. */
 export const NEW_RECORD_ID = 'new';
@@ -11,14 +12,19 @@ export function navigateBack(fallbackPath: string): void {
   else router.replace(fallbackPath);
 }
 
+/** Whether there is room for a record beside its list. */
+export function useIsSplitView(): boolean {
+  return useIsAtLeast(useHasLargeText() ? 'desktop' : 'tablet');
+}
+
 /**
- * For the routes `${basePath}` and `${basePath}/[id]`. On a desktop a record opens as `${basePath}?id=`,
+ * For the routes `${basePath}` and `${basePath}/[id]`. In a split view a record opens as `${basePath}?id=`,
  * which keeps the list beside it mounted, with its scroll position.
  */
 export function useRecordNavigation(basePath: string) {
   const { id: selectedId, ...filters } = useLocalSearchParams<{ id?: string }>();
   const isRecordRoute = useRoute().name.endsWith('[id]');
-  const isDesktop = useIsAtLeast('desktop');
+  const isSplitView = useIsSplitView();
   const hasUnsavedChanges = useUnsavedChanges();
   const runAfterDiscard = useDiscardConfirmation();
 
@@ -31,7 +37,7 @@ export function useRecordNavigation(basePath: string) {
     selectedId,
     isRecordRoute,
     openRecord(id: string): void {
-      if (isDesktop || selectedId !== undefined) runAfterDiscard(() => router.setParams({ id }));
+      if (isSplitView || selectedId !== undefined) runAfterDiscard(() => router.setParams({ id }));
       else router.push({ pathname: `${basePath}/[id]`, params: { ...filters, id } });
     },
     closeRecord,

@@ -49,11 +49,11 @@ function ReportPanel({ event }: { event: EventDetail }) {
 export function EventDetailView({ event }: { event: EventDetail }) {
   const t = useTranslate();
   const [isCloseDialogOpen, setIsCloseDialogOpen] = useState(false);
-  const isTablet = useIsAtLeast('tablet');
+  const isDesktop = useIsAtLeast('desktop');
   const downloadButton = (
     <DownloadButton
       label={t('reports.downloadPdf')}
-      isLabelHidden={!isTablet}
+      isLabelHidden={!isDesktop}
       path={`/reports/events/${event.id}`}
       fileName={t('events.detail.fileName', { site: event.siteName, number: event.number })}
       format="pdf"

@@ -62,8 +62,8 @@ export function EventList() {
           flex: 1.5,
           render: (event) => <CaptionedValue value={formatCreation(event)} caption={event.reporterName} />,
         },
-        { label: t('events.severity'), flex: 1.2, render: (event) => <SeverityChip event={event} /> },
-        { label: t('common.status'), flex: 1.5, render: (event) => <EventStatusChip event={event} /> },
+        { label: t('events.severity'), flex: 1.2, minWidth: 112, render: (event) => <SeverityChip event={event} /> },
+        { label: t('common.status'), flex: 1.5, minWidth: 128, render: (event) => <EventStatusChip event={event} /> },
       ]}
       renderCard={(event) => (
         <>

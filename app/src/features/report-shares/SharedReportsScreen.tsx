@@ -27,7 +27,7 @@ export function SharedReportsScreen() {
       <RecordList
         query={usePagedQuery('/report-shares', ReportShareSchema, filters)}
         columns={[
-          { label: t('reports.report'), render: (share) => t(`reports.type.${share.type}`) },
+          { label: t('reports.report'), minWidth: 140, render: (share) => t(`reports.type.${share.type}`) },
           ...(isClient ? [] : [clientColumn]),
           { label: t('reports.sites'), render: (share) => describeSites(localiser, share.siteNames) },
           { label: t('reports.period'), render: (share) => describePeriod(localiser, share) },

@@ -10,7 +10,7 @@ import { useIsAtLeast } from '../../ui/theme.ts';
 /** The children are the report's buttons. */
 export function ReportHeading({ type, subtitle, children }: PropsWithChildren<{ type: ReportType; subtitle: string }>) {
   const t = useTranslate();
-  const isTablet = useIsAtLeast('tablet');
+  const isDesktop = useIsAtLeast('desktop');
   return (
     <Row wrap gap="md" justify="space-between">
       <Column gap="none" style={styles.titles}>
@@ -19,7 +19,7 @@ export function ReportHeading({ type, subtitle, children }: PropsWithChildren<{ 
         </Text>
         <Text color="muted">{subtitle}</Text>
       </Column>
-      <View style={[styles.buttons, !isTablet && styles.stretched]}>
+      <View style={[styles.buttons, !isDesktop && styles.stretched]}>
         <ButtonRow>{children}</ButtonRow>
       </View>
     </Row>

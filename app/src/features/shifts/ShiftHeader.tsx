@@ -74,11 +74,11 @@ export function ShiftHeader({ shift, children }: PropsWithChildren<{ shift: Shif
     late_start: shift.lateStartReason,
     corrected: shift.correctionReason,
   };
-  const isTablet = useIsAtLeast('tablet');
+  const isDesktop = useIsAtLeast('desktop');
   const downloadButton = (
     <DownloadButton
       label={t('reports.downloadPdf')}
-      isLabelHidden={!isTablet}
+      isLabelHidden={!isDesktop}
       path={`/reports/shifts/${shift.id}`}
       fileName={`${t('common.shift')} ${shift.siteName} ${toLocalDateTime(shift.plannedStart, shift.timezone).date}`}
       format="pdf"

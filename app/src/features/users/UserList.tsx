@@ -79,7 +79,7 @@ export function UserList() {
     <RecordList
       query={usePagedQuery('/users', UserSchema, filters)}
       columns={[
-        { label: t('common.name'), flex: 1.6, render: (user) => <UserIdentity user={user} /> },
+        { label: t('common.name'), flex: 2, render: (user) => <UserIdentity user={user} /> },
         { label: t('users.role'), render: ({ role }) => t(`common.role.${role}`) },
         { label: t('users.access'), flex: 1.4, render: describeAccess },
         { label: t('common.status'), render: (user) => <UserStatusChip user={user} /> },
