@@ -2,7 +2,7 @@ import { addSeconds } from '@patrol/domain/rules/time';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAgency } from './support/agency.ts';
 import { getTimeAt } from './support/alerts.ts';
-import { buildEnd, buildPass, buildStart } from './support/operations.ts';
+import { buildEnd, buildOperation, buildPass, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -194,6 +194,26 @@ describe('the auto-end job', () => {
     await runJobsAt(getTimeAt(619));
 
     expect((await getShift()).status).toBe('active');
+  });
+
+  test('moves the end to a later pass that waited offline', async () => {
+    const { guard, shift, checkpoints, getShift } = await createShiftWithoutEnd(100);
+    await runJobsAt(getTimeAt(600));
+    await guard.syncOperations(buildPass(shift, checkpoints[1], { scannedAt: getTimeAt(450) }));
+
+    await runJobsAt(getTimeAt(601));
+
+    expect(await getShift()).toMatchObject({ actualEnd: getTimeAt(450), flags: ['auto_ended'] });
+  });
+
+  test('does not move the end to an SOS that was sent off duty', async () => {
+    const { guard, shift, getShift } = await createShiftWithoutEnd();
+    await runJobsAt(getTimeAt(700));
+    await guard.syncOperations(buildOperation('triggerSos', { shiftId: shift.id, occurredAt: getTimeAt(700) }));
+
+    await runJobsAt(getTimeAt(701));
+
+    expect(await getShift()).toMatchObject({ lastRecordAt: getTimeAt(700), actualEnd: getTimeAt(400) });
   });
 
   test("is replaced by the guard's own End", async () => {

@@ -1,6 +1,6 @@
 import { AUTO_END_AFTER_MINUTES, MISSED_AFTER_MINUTES, setShiftFlag } from '@patrol/domain/rules/shift-status';
-import { addMinutes, getLater } from '@patrol/domain/rules/time';
-import type { SelectQueryBuilder } from 'kysely';
+import { addMinutes, getLater, type Instant } from '@patrol/domain/rules/time';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -46,6 +46,15 @@ function markMissedShifts(context: ServerContext): Promise<void> {
   });
 }
 
+async function endAtLastRecord(write: Write, shift: ShiftRow): Promise<void> {
+  await updateShiftState(write, shift, {
+    status: 'ended',
+    actualEnd: getLater(shift.actualStart ?? shift.plannedStart, shift.lastRecordAt),
+    flags: setShiftFlag(shift.flags, 'auto_ended', true),
+  });
+  await insertAuditEntry(write, { action: 'end', entity: 'shift', entityId: shift.id });
+}
+
 function endInactiveShifts(context: ServerContext): Promise<void> {
   const cutoff = addMinutes(context.getNow(), -AUTO_END_AFTER_MINUTES);
   const selectDueShifts: SelectDueShifts = (database) =>
@@ -54,17 +63,24 @@ function endInactiveShifts(context: ServerContext): Promise<void> {
       .where('status', '=', 'active')
       .where('cancelledAt', 'is', null)
       .where(({ eb, fn }) => eb(fn('greatest', ['plannedEnd', 'lastRecordAt']), '<=', cutoff));
-  return updateDueShifts(context, selectDueShifts, async (write, shift) => {
-    await updateShiftState(write, shift, {
-      status: 'ended',
-      actualEnd: getLater(shift.actualStart ?? shift.plannedStart, shift.lastRecordAt),
-      flags: setShiftFlag(shift.flags, 'auto_ended', true),
-    });
-    await insertAuditEntry(write, { action: 'end', entity: 'shift', entityId: shift.id });
-  });
+  return updateDueShifts(context, selectDueShifts, endAtLastRecord);
+}
+
+/** Moves an automatic end to a later record that waited on a phone without signal. */
+function updateAutomaticEnds(context: ServerContext): Promise<void> {
+  // An SOS off duty is stored in the nearest shift, and must not add hours to it.
+  const latestEnd = sql<Instant>`planned_end + make_interval(mins => ${AUTO_END_AFTER_MINUTES})`;
+  const selectDueShifts: SelectDueShifts = (database) =>
+    database
+      .selectFrom('shiftDetails')
+      .where(sql<boolean>`'auto_ended' = any(flags)`)
+      .whereRef('lastRecordAt', '>', 'actualEnd')
+      .where('lastRecordAt', '<=', latestEnd);
+  return updateDueShifts(context, selectDueShifts, endAtLastRecord);
 }
 
 export const SHIFT_SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'mark-missed-shifts', cron: EVERY_MINUTE, run: markMissedShifts },
   { name: 'end-inactive-shifts', cron: EVERY_MINUTE, run: endInactiveShifts },
+  { name: 'update-automatic-ends', cron: EVERY_MINUTE, run: updateAutomaticEnds },
 ];
