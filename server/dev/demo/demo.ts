@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../src/context.ts';
+import { SHIFT_SCHEDULED_JOBS } from '../../src/features/shifts/jobs.ts';
 import { createDemoAdmin, DEMO_EMAILS } from './accounts.ts';
 import { createDemoAgency } from './agency.ts';
 import { createDemoApi, type DemoApi } from './demo-api.ts';
@@ -22,6 +23,8 @@ export async function prepareDemo(context: ServerContext, api: DemoApi): Promise
     const agency = await createDemoAgency(context, api);
     await planRoster(database, api);
     await advancePatrols(database, api);
+    // The report that addScenarios shares has to count the missed shifts.
+    for (const job of SHIFT_SCHEDULED_JOBS) await job.run(context);
     await addScenarios({ ...agency, context, api });
   } else {
     await planRoster(database, api).catch(printDemoError);
