@@ -1,6 +1,6 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { matchAny, matchSearch } from './conditions.ts';
 import type { Database } from './connection.ts';
-import { matchAny, matchSearch } from './lists.ts';
 
 type TablesByColumn = Record<string, 'sites' | 'users'>;
 

@@ -1,9 +1,9 @@
 import { getNewAlertCauses, hasCauseEnded } from '@patrol/domain/rules/alerts';
 import type { Instant } from '@patrol/domain/rules/time';
 import type { ServerContext } from '../../context.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { runRecordWrites } from '../../jobs/record-writes.ts';
 import { matchPlannedEndAfter } from '../shifts/queries.ts';

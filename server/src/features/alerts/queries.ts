@@ -2,10 +2,11 @@ import type { Alert, AlertDetail, AlertListQuery } from '@patrol/domain/schemas/
 import type { Page } from '@patrol/domain/schemas/lists';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { matchReferredName } from '../../database/name-search.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 

@@ -3,8 +3,8 @@ import type { ArchivableListQuery, Page } from '@patrol/domain/schemas/lists';
 import type { Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage } from '../../database/lists.ts';
 import { matchTextOrReferredName } from '../../database/name-search.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import type { Write } from '../../database/write.ts';
 import {
   getAccessibleRecord,

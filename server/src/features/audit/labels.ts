@@ -1,8 +1,8 @@
 import { type AuditEntity, type AuditEntry, ENTITY_BY_ID_FIELD, type RecordLabel } from '@patrol/domain/schemas/audit';
 import type { Selectable } from 'kysely';
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { matchAny } from '../../database/lists.ts';
 import type { AuditTables } from './tables.ts';
 
 export type AuditRow = Selectable<AuditTables['auditEntries']>;

@@ -4,8 +4,9 @@ import type { Page } from '@patrol/domain/schemas/lists';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchAny, matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, limitToPage, matchAny, matchFilters } from '../../database/lists.ts';
+import { fetchPage, limitToPage } from '../../database/pagination.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { addLabels, type AuditRow } from './labels.ts';
 

@@ -2,9 +2,10 @@ import type { Client, ClientInput, ClientListItem, ClientPatch } from '@patrol/d
 import type { ArchivableListQuery, Page } from '@patrol/domain/schemas/lists';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchFilters, matchSearch } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import type { Write } from '../../database/write.ts';
 import {
   getAccessibleRecord,

@@ -5,7 +5,7 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { getNameSortKey } from '../../database/lists.ts';
+import { getNameSortKey } from '../../database/pagination.ts';
 import { matchPlannedEndAfter, selectAccessibleShifts } from '../shifts/queries.ts';
 
 const DUE_WITHIN_MINUTES = 120;

@@ -1,7 +1,7 @@
 import type { Caller } from '../../access/caller.ts';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
+import { matchAny, matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchAny, matchFilters } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { insertRecord, matchUndeleted, updateRecord } from '../records/queries.ts';
 

@@ -3,7 +3,7 @@ import { getInitialEventStatus, isUrgentEvent } from '@patrol/domain/rules/event
 import type { EventContent, PhonedInEvent } from '@patrol/domain/schemas/events';
 import { nanoid } from 'nanoid';
 import type { Caller } from '../../access/caller.ts';
-import { matchFilters } from '../../database/lists.ts';
+import { matchFilters } from '../../database/conditions.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';

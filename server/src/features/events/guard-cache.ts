@@ -1,8 +1,8 @@
 import type { GuardCache } from '@patrol/domain/schemas/guard-cache';
 import { sql } from 'kysely';
 import { matchScope } from '../../access/scope.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchAny } from '../../database/lists.ts';
 import type { CacheScope } from '../guard-cache/cache-scope.ts';
 
 // A section is transferred whole whenever it changes, and a list row shows only this much.

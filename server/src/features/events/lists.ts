@@ -2,9 +2,10 @@ import type { EventListQuery, FieldEvent, OpenEvents } from '@patrol/domain/sche
 import type { Page } from '@patrol/domain/schemas/lists';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { assertModuleEnabled, type Caller } from '../../access/caller.ts';
+import { matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { matchTextOrReferredName } from '../../database/name-search.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import { matchPeriodAtAllSites } from '../sites/periods.ts';
 import { matchEnabledEventTypes, selectAccessibleEvents } from './queries.ts';
 

@@ -1,7 +1,7 @@
 import { addMinutes, getEarlier, getLater, type Instant } from '@patrol/domain/rules/time';
 import { sql } from 'kysely';
 import { matchScope } from '../../access/scope.ts';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import { PLANNED_SHIFT_COLUMNS, type PlannedShift } from '../roster/plan.ts';
 import type { ImportContext } from './import-plan.ts';
 

@@ -1,6 +1,6 @@
 import { addDays } from '@patrol/domain/rules/time';
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchAny } from '../../database/lists.ts';
 import type { CacheScope } from '../guard-cache/cache-scope.ts';
 import { selectMessagesWithSender } from './queries.ts';
 import { selectMessagesWithShift, THREAD_SHIFT_COLUMNS } from './threads.ts';

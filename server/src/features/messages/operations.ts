@@ -2,7 +2,7 @@ import { getEarlier } from '@patrol/domain/rules/time';
 import type { Operation, Payload } from '@patrol/domain/schemas/sync';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { insertAuditEntries, insertAuditEntry } from '../audit/entries.ts';

@@ -3,10 +3,11 @@ import type { InboxEntry, InboxQuery, MessageThread } from '@patrol/domain/schem
 import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { matchReferredName } from '../../database/name-search.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { selectAccessibleMessages } from './queries.ts';
 

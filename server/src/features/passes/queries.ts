@@ -2,9 +2,10 @@ import type { Page, ShiftRecordListQuery } from '@patrol/domain/schemas/lists';
 import type { Pass } from '@patrol/domain/schemas/passes';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchFilters } from '../../database/lists.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 
 export function selectAccessiblePasses(database: Database, caller: Caller) {

@@ -4,8 +4,8 @@ import type { Route, RouteInput, RouteListItem, RoutePatch } from '@patrol/domai
 import type { Caller } from '../../access/caller.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage } from '../../database/lists.ts';
 import { matchTextOrReferredName } from '../../database/name-search.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import {

@@ -2,8 +2,8 @@ import type { DataSubject, DataSubjectType } from '@patrol/domain/schemas/privac
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchSearch } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchSearch } from '../../database/lists.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { matchNameOrEmail } from '../users/queries.ts';
 

@@ -5,7 +5,7 @@ import type { User } from '@patrol/domain/schemas/users';
 import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import type { MediaStorage } from '../../adapters/media-storage.ts';
-import { matchSearch } from '../../database/lists.ts';
+import { matchSearch } from '../../database/conditions.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { getTranslator } from '../../translator.ts';

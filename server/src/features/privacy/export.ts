@@ -1,7 +1,7 @@
 import type { DataSubject } from '@patrol/domain/schemas/privacy';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Write } from '../../database/write.ts';
 import { insertAuditEntry } from '../audit/entries.ts';

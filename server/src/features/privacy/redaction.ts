@@ -1,6 +1,6 @@
 import { AUDIT_ENTITIES } from '@patrol/domain/schemas/audit';
 import { type Expression, sql, type SqlBool } from 'kysely';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { Write } from '../../database/write.ts';
 

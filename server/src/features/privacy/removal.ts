@@ -1,6 +1,6 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { MediaStorage } from '../../adapters/media-storage.ts';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Write } from '../../database/write.ts';
 
 type Rows = { id: string }[];

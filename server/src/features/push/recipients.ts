@@ -1,6 +1,6 @@
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { matchAny } from '../../database/lists.ts';
 
 /** The devices on which these users are signed in, each joined with its user. A deactivated user has none. */
 export function selectRecipientDevices(database: Database, orgId: string, userIds: string[]) {

@@ -1,7 +1,7 @@
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchAny } from '../../database/lists.ts';
 
 type NamedTable = 'checkpoints' | 'clients' | 'sites';
 

@@ -3,8 +3,9 @@ import type { ReportShare } from '@patrol/domain/schemas/report-shares';
 import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchSearch } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, matchSearch } from '../../database/lists.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import type { ReportShareRow } from './tables.ts';
 
 export const SHARE_FILE_FORMATS = ['json', 'csv', 'pdf'] as const;

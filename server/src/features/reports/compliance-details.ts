@@ -1,7 +1,7 @@
 import type { ComplianceReport, ReportRow } from '@patrol/domain/schemas/reports';
 import { sql } from 'kysely';
 import { takeWithinBudget } from '../../budget.ts';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import { selectAccessiblePasses } from '../passes/queries.ts';
 import { getNamesById } from '../records/names.ts';
 import type { ComplianceShift } from './compliance-shifts.ts';

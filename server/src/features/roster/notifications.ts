@@ -1,5 +1,5 @@
 import { describeShiftTimes } from '@patrol/domain/locales/describe-shift';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Write } from '../../database/write.ts';
 import { enqueuePush } from '../push/service.ts';
 import { publishShiftChange } from '../shifts/state.ts';

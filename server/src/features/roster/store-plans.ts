@@ -1,6 +1,6 @@
 import { isStartOverdue, setLateStartFlag } from '@patrol/domain/rules/shift-status';
 import { getLater } from '@patrol/domain/rules/time';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import { resolveShiftAlerts } from '../alerts/resolution.ts';

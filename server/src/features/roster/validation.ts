@@ -4,7 +4,7 @@ import type { ShiftInput } from '@patrol/domain/schemas/roster';
 import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
-import { matchAny } from '../../database/lists.ts';
+import { matchAny } from '../../database/conditions.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import type { ShiftRow } from '../shifts/tables.ts';

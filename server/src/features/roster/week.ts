@@ -4,9 +4,10 @@ import type { RosterPage, RosterQuery, RosterShift, RosterSummary } from '@patro
 import { sql } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchAny, matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchAny, matchFilters } from '../../database/lists.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import { listSiteTimezones, matchPeriodInTimezones } from '../sites/periods.ts';
 
 type ShiftQuery = ReturnType<typeof selectRosterShifts>;

@@ -1,9 +1,9 @@
 import { addDays } from '@patrol/domain/rules/time';
 import type { CachedSos, Handover } from '@patrol/domain/schemas/safety';
 import type { NotNull } from 'kysely';
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { matchAny } from '../../database/lists.ts';
 import type { CacheScope } from '../guard-cache/cache-scope.ts';
 
 const MAX_HANDOVER_AGE_DAYS = 14;

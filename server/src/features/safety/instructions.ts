@@ -6,7 +6,7 @@ import type { Operation } from '@patrol/domain/schemas/sync';
 import { matchScope } from '../../access/scope.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage } from '../../database/lists.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError, createNotFoundError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';

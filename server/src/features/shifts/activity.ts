@@ -1,9 +1,9 @@
 import type { ShiftActivity } from '@patrol/domain/schemas/shift-activity';
 import type { NotNull } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
+import { matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { matchFilters } from '../../database/lists.ts';
 import { matchEnabledEventTypes } from '../events/queries.ts';
 import { listNames } from '../records/names.ts';
 import { getAccessibleShift } from './queries.ts';

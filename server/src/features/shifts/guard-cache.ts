@@ -1,5 +1,5 @@
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchAny } from '../../database/lists.ts';
 import type { CacheScope } from '../guard-cache/cache-scope.ts';
 
 export async function loadShiftSections(database: Database, { caller, shifts, shiftIds, siteIds }: CacheScope) {

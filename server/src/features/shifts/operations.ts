@@ -9,8 +9,8 @@ import {
 import type { Instant } from '@patrol/domain/rules/time';
 import type { ShiftFlag, StartShiftPayload } from '@patrol/domain/schemas/shifts';
 import type { Operation } from '@patrol/domain/schemas/sync';
+import { matchFilters } from '../../database/conditions.ts';
 import { joinById } from '../../database/joins.ts';
-import { matchFilters } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';

@@ -6,9 +6,10 @@ import type { ShiftDetail, ShiftListQuery } from '@patrol/domain/schemas/shifts'
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchFilters } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, matchFilters } from '../../database/lists.ts';
 import { matchReferredName } from '../../database/name-search.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import type { Write } from '../../database/write.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { matchPeriodAtAllSites } from '../sites/periods.ts';

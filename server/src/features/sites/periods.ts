@@ -3,8 +3,8 @@ import { getDateRangeBounds } from '@patrol/domain/rules/site-time';
 import { getEarlier, getLater, type Instant } from '@patrol/domain/rules/time';
 import type { Site } from '@patrol/domain/schemas/sites';
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchAny } from '../../database/lists.ts';
 
 /** The column whose instant decides the date that a row belongs to. */
 const TIME_COLUMNS = {

@@ -4,9 +4,10 @@ import type { SiteListItem, SiteListQuery } from '@patrol/domain/schemas/sites';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
+import { matchFilters, matchSearch } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
 import { joinById } from '../../database/joins.ts';
-import { fetchPage, matchFilters, matchSearch } from '../../database/lists.ts';
+import { fetchPage } from '../../database/pagination.ts';
 import type { Write } from '../../database/write.ts';
 
 function countSiteRecords(database: Database, table: 'checkpoints' | 'routes') {

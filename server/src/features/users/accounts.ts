@@ -1,8 +1,8 @@
 import type { User } from '@patrol/domain/schemas/users';
 import { sql } from 'kysely';
 import { nanoid } from 'nanoid';
+import { matchAny } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
-import { matchAny } from '../../database/lists.ts';
 import type { Write } from '../../database/write.ts';
 import { createFieldError } from '../../http/api-error.ts';
 import { selectUsers } from './queries.ts';
