@@ -138,3 +138,18 @@ test('a forgotten password is answered with a reset email', async () => {
 
   expect((await waitForMail(user.email)).subject).toBe('Reset your password');
 });
+
+test('a failed reset request removes the confirmation of an earlier one', async () => {
+  const phone = createPhone(backend);
+  await launchApp(phone, { url: '/reset-password' });
+  await fillField('Email', 'mistyped@example.com');
+  await pressButton('Send link');
+  await screen.findByText(/a link is on its way/);
+  phone.network.goOffline();
+
+  await fillField('Email', 'corrected@example.com');
+  await pressButton('Send link');
+
+  await screen.findByText(/^The server cannot be reached/);
+  expect(screen.queryByText(/a link is on its way/)).not.toBeOnTheScreen();
+});

@@ -19,6 +19,7 @@ export function ResetPasswordScreen() {
     schema: PasswordResetSchema,
     defaultValues: { email: '' },
     async onSubmit(body) {
+      setIsSent(false);
       await anonymousApi.sendRequest({ method: 'POST', path: '/auth/reset-password', body }, readNoContent);
       setIsSent(true);
     },
