@@ -27,7 +27,7 @@ function ControlThreadHeader({ thread }: { thread: MessageThread }) {
           onPress={() => callPhone(guardPhone)}
         />
       )}
-      <IconButton icon="shield-account-outline" color="info" label={t('messages.openShift')} onPress={openShift} />
+      <IconButton icon="shield-outline" color="info" label={t('handling.openShift')} onPress={openShift} />
     </ThreadHeader>
   );
 }

@@ -25,7 +25,6 @@ export const messages: typeof english = {
   lastMessage: 'Letzte Nachricht',
   time: 'Zeit',
   controlPreview: 'Leitstelle: {{text}}',
-  openShift: 'Schicht öffnen',
   call: 'Wachperson anrufen',
   pushTitle: 'Nachricht von {{name}}',
   operations: { createMessage: 'Nachricht', readMessages: 'Lesebestätigung' },

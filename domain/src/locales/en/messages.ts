@@ -22,7 +22,6 @@ export const messages = {
   lastMessage: 'Last message',
   time: 'Time',
   controlPreview: 'Control room: {{text}}',
-  openShift: 'Open shift',
   call: 'Call guard',
   pushTitle: 'Message from {{name}}',
   operations: { createMessage: 'Message', readMessages: 'Read receipt' },
