@@ -53,7 +53,13 @@ function RouteRun({ shift, inputMode, setInputMode }: RouteRunProps) {
     setInputMode('manual');
   }
 
-  if (round === null) return <EmptyState icon="map-marker-off-outline" title={t('guard.home.noRoute')} />;
+  if (round === null) {
+    return (
+      <ScreenBody>
+        <EmptyState icon="map-marker-off-outline" title={t('guard.home.noRoute')} />
+      </ScreenBody>
+    );
+  }
 
   const manualAction = site?.allowManualPass ? { label: t('guard.manual.title'), onPress: openManualForm } : undefined;
   const outcomeCard = outcome && <ScanOutcomeCard shift={shift} outcome={outcome} />;

@@ -20,6 +20,7 @@ export function ReminderScheduler() {
   const passes = useCacheSection('passes');
   const entries = useLocalRows(outboxTable);
   const welfareDueAt = useWelfareStatus(shift)?.dueAt ?? null;
+  // Repeats the effect when the guard returns from allowing exact alarms in the system settings.
   const isForeground = useIsForeground();
 
   useEffect(() => {
