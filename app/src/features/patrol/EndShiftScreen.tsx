@@ -54,7 +54,9 @@ function EndShiftForm({ shift }: { shift: Shift }) {
   return (
     <FormBody form={form} submitLabel={t('guard.end.confirm')} isLarge>
       <Text variant="title">{shift.siteName}</Text>
-      {wasEndedRemotely && <Banner tone="info" message={t('guard.end.alreadyEnded')} />}
+      {wasEndedRemotely && (
+        <Banner tone="info" message={t('guard.end.alreadyEnded', { time: formatTime(openedAt, shift.timezone) })} />
+      )}
       {now < shift.plannedEnd && (
         <Text>{t('guard.end.early', { time: formatTime(shift.plannedEnd, shift.timezone) })}</Text>
       )}

@@ -28,7 +28,7 @@ export const guard: typeof english = {
     done: 'Schicht beendet',
     early: 'Ihre Schicht ist bis {{time}} geplant. Eine beendete Schicht lässt sich nicht fortsetzen.',
     alreadyEnded:
-      'Ihre Schicht wurde inzwischen für Sie beendet. Beenden Sie sie selbst, um Ihre Übergabenotiz zu senden.',
+      'Ihre Schicht wurde inzwischen für Sie beendet. Sie können Ihr Dienstende um {{time}} noch melden, mit Ihrer Übergabenotiz.',
     unscanned_one: '{{count}} von {{total}} Scans fehlt und zählt als versäumt.',
     unscanned_other: '{{count}} von {{total}} Scans fehlen und zählen als versäumt.',
     allScanned: 'Alle Kontrollpunkte wurden gescannt.',

@@ -25,7 +25,8 @@ export const guard = {
     confirm: 'End shift now',
     done: 'Shift ended',
     early: 'Your shift is planned until {{time}}. Once ended, it cannot be continued.',
-    alreadyEnded: 'Your shift was ended for you in the meantime. End it yourself to send your handover note.',
+    alreadyEnded:
+      'Your shift was ended for you in the meantime. You can still report that you finished at {{time}}, with your handover note.',
     unscanned_one: '{{count}} of {{total}} scans is not done and will count as missed.',
     unscanned_other: '{{count}} of {{total}} scans are not done and will count as missed.',
     allScanned: 'Every checkpoint was scanned.',
