@@ -145,8 +145,8 @@ test('concurrent requests of different scopes each get their own sites and shift
 test('urgent records are the SOS first and then the urgent event, without minor events', async () => {
   const { guard, supervisor, shift } = await createAgencyOnDuty();
 
-  await guard.syncOperations(buildSos(shift));
-  await guard.syncOperations(buildEvent(shift), buildEvent(shift, { severity: 3 }));
+  await guard.storeOperations(buildSos(shift));
+  await guard.storeOperations(buildEvent(shift), buildEvent(shift, { severity: 3 }));
 
   expect((await supervisor.get('/urgent-records')).items).toMatchObject([
     { reason: 'sos' },

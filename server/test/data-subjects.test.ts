@@ -67,7 +67,7 @@ test("a guard's export leaves out the details of visits, also of a rejected one"
 
 test("a visitor's export holds the visits under that name, whatever its case", async () => {
   const { admin, guard, shift, visit } = await createWorkedShift(server);
-  await guard.syncOperations(
+  await guard.storeOperations(
     ...['VERA VISITOR', 'Vera Visitor-Smith'].map((visitorName) => buildEvent(shift, { type: 'visit', visitorName })),
   );
 

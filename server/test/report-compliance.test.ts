@@ -103,7 +103,7 @@ test('the total weighs shifts by their expected passes: 3 of 3 with 42 of 60 is 
 
 test('an active shift is listed but not counted', async () => {
   const agency = await createReportAgency(server);
-  await agency.guard.syncOperations(buildStart(await createNightShift(agency, { date: TWO_DAYS.to })));
+  await agency.guard.storeOperations(buildStart(await createNightShift(agency, { date: TWO_DAYS.to })));
 
   const report = await agency.admin.get(getReportPath('compliance', TWO_DAYS));
 
@@ -178,7 +178,7 @@ test('a report that counts a flagged pass says what a flag is', async () => {
 test('a pass outside the shift is neither counted nor explained', async () => {
   const { admin, guard, shift, checkpoints } = await createReportAgency(server);
   const passWithoutLocation = buildPass(shift, checkpoints[0], { lat: null, lng: null });
-  await guard.syncOperations(
+  await guard.storeOperations(
     passWithoutLocation,
     buildPass(shift, checkpoints[2], { scannedAt: addMinutes(shift.plannedEnd, 1) }),
   );

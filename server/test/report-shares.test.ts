@@ -60,7 +60,7 @@ test('a share stays unchanged after a late sync and a route edit', async () => {
 
 test.each(REPORT_TYPES)('a shared %s report identifies no guard by default', async (type) => {
   const { guard, viewer, shift, createShare } = await createReportAgency(server);
-  await guard.syncOperations(buildEvent(shift), buildEvent(shift, { type: 'visit', visitorName: 'Vera' }));
+  await guard.storeOperations(buildEvent(shift), buildEvent(shift, { type: 'visit', visitorName: 'Vera' }));
 
   const texts = await readShareTexts(viewer, await createShare({ type }));
 

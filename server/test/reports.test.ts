@@ -169,7 +169,7 @@ test('a visit is in the visitor report with its duration', async () => {
 
 test('a visit is not in the incident report', async () => {
   const { admin, guard, shift } = await createReportAgency(server);
-  await guard.syncOperations(buildEvent(shift, { type: 'visit', visitorName: 'Vera Visitor' }));
+  await guard.storeOperations(buildEvent(shift, { type: 'visit', visitorName: 'Vera Visitor' }));
 
   expect((await admin.get(getReportPath('incidents'))).rows).toEqual([]);
 });

@@ -62,7 +62,7 @@ test('a pass that arrives after its shift lost its coordinates loses its own at 
   const { admin, guard, shift, checkpoints, listTablesContaining } = await createWorkedShift(server);
   await applyPeriods(admin, { coordinateMonths: 1 });
 
-  await guard.syncOperations(buildPass(shift, checkpoints[1], GUARD_LOCATION));
+  await guard.storeOperations(buildPass(shift, checkpoints[1], GUARD_LOCATION));
   await runRetentionJob();
 
   expect(await listTablesContaining(GUARD_LOCATION.lat)).toEqual([]);
@@ -133,7 +133,7 @@ test('a new event from a phone whose clock is years behind stays', async () => {
 
 test('one run removes more rows than a batch holds', async () => {
   const { admin, guard, shift } = await createAgency(server);
-  await guard.syncOperations(buildStart(shift), ...Array.from({ length: 201 }, () => buildEvent(shift)));
+  await guard.storeOperations(buildStart(shift), ...Array.from({ length: 201 }, () => buildEvent(shift)));
 
   await applyPeriods(admin, { eventMonths: 1 });
 
