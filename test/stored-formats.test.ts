@@ -4,7 +4,7 @@ import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createDevice } from '../app/test/support/device.ts';
 import { migrateDatabase } from '../server/src/database/migrate.ts';
-import { createApiClient, PASSWORD, sendRequest } from '../server/test/support/api-client.ts';
+import { createApiClient, requestLogin } from '../server/test/support/api-client.ts';
 import { createInfrastructure } from '../server/test/support/infrastructure.ts';
 import { startTestServer } from '../server/test/support/test-server.ts';
 import { createGuardApp } from './support/guard-app.ts';
@@ -27,7 +27,7 @@ async function restoreInfrastructure() {
 const server = await startTestServer({}, restoreInfrastructure());
 afterAll(() => server.close());
 server.clock.setTime(storedAt);
-const login = await sendRequest(server.url, 'POST', '/auth/login', { email: adminEmail, password: PASSWORD });
+const login = await requestLogin(server.url, adminEmail);
 const admin = createApiClient(server, login.body);
 
 /** Its outbox holds a pass that the server has already stored, and one that it has not. */

@@ -6,7 +6,7 @@ import { buildOperation } from './support/operations.ts';
 import { createPopulatedAgency } from './support/populated-agency.ts';
 import { callRoute, loadApiDescription } from './support/route-client.ts';
 import { setUpServer } from './support/set-up-server.ts';
-import { createTask, VALID_PAYLOADS } from './support/valid-payloads.ts';
+import { VALID_PAYLOADS } from './support/valid-payloads.ts';
 import { buildValidRequest } from './support/valid-requests.ts';
 
 const server = await setUpServer();
@@ -96,7 +96,7 @@ describe.each(operationRows)('the operation %s', (type, expectedStatuses) => {
 });
 
 async function storeTaskPhoto() {
-  const { id, orgId } = await createTask(agency);
+  const { id, orgId } = await agency.createTask();
   const photoKey = buildTaskPhotoKey(orgId, id);
   await agency.storeOperation(buildOperation('completeTask', { taskId: id, occurredAt: agency.now, photoKey }));
   await agency.guard.put(`/media/${photoKey}`, agency.photo);

@@ -3,6 +3,7 @@ import { getFormatter } from '@patrol/domain/locales/format';
 import { expect, test } from 'vitest';
 import { getTranslator } from '../src/translator.ts';
 import { createAgency } from './support/agency.ts';
+import { listItemsByCursor } from './support/lists.ts';
 import { buildEvent, buildOperation, buildPass, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -114,12 +115,9 @@ test('since is inclusive and before is exclusive', async () => {
 test.each(['', 'action=create'])('paging "%s" returns each of several simultaneous entries once', async (query) => {
   const { admin } = await createPatrol();
 
-  const pages = [await admin.get(`/audit-entries?${query}&limit=2`)];
-  while (pages.at(-1).nextCursor) {
-    pages.push(await admin.get(`/audit-entries?${query}&limit=2&cursor=${pages.at(-1).nextCursor}`));
-  }
+  const entries = await listItemsByCursor(admin, '/audit-entries', query);
 
-  expect(pages.flatMap(({ items }) => items)).toEqual(await listEntries(admin, query));
+  expect(entries).toEqual(await listEntries(admin, query));
 });
 
 test('a record of another organisation has no entries', async () => {

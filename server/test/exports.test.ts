@@ -101,11 +101,11 @@ test.each([
   ['tasks', { Task: 'Lock up', Guard: 'Gina Guard', Assigned: '2027-03-01 12:00' }],
   ['audit-entries?entity=asset', { Person: 'Ada Admin', 'What happened': expect.stringContaining('Radio') }],
 ])('the export of %s has names and words instead of ids', async (path, expectedRow) => {
-  const { admin, guard, site, shift } = await createRosterAgency(server);
+  const { admin, guard, site, shift, createTask } = await createRosterAgency(server);
   await registerPushDevice(server, guard);
   await admin.post('/assets', { siteId: site.id, name: 'Radio' });
   await admin.post('/access-chips', { code: 'A1', holderId: guard.user.id, siteIds: [site.id] });
-  await admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock up' });
+  await createTask({ title: 'Lock up' });
   await guard.syncOperations(buildStart(shift), buildEvent(shift));
 
   expect(await readExport(admin, path)).toMatchObject([expectedRow]);

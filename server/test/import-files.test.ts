@@ -6,7 +6,8 @@ import writeExcelFile from 'write-excel-file/node';
 import { readCsv } from '../src/features/imports/file-formats.ts';
 import { indexFields } from '../src/features/imports/headers.ts';
 import { createAdmin, createUser } from './support/agency.ts';
-import { listItems, sendImport } from './support/imports.ts';
+import { sendImport } from './support/imports.ts';
+import { listItems } from './support/lists.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();

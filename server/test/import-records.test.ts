@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createAdmin, createAgency, generateEmail } from './support/agency.ts';
-import { listItems, sendImport } from './support/imports.ts';
+import { sendImport } from './support/imports.ts';
+import { listItems } from './support/lists.ts';
 import { waitForMail } from './support/mail.ts';
 import { setUpServer } from './support/set-up-server.ts';
 

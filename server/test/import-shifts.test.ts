@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { createUser } from './support/agency.ts';
-import { listItems, sendImport } from './support/imports.ts';
+import { sendImport } from './support/imports.ts';
+import { listItems } from './support/lists.ts';
 import { createRosterAgency, formatTimes } from './support/roster.ts';
 import { setUpServer } from './support/set-up-server.ts';
 

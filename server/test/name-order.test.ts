@@ -1,17 +1,9 @@
 import { expect, test } from 'vitest';
-import { createAdmin, createAgency, createSiteWithRoute, SITE_COORDINATES } from './support/agency.ts';
+import { createAdmin, createAgency, createSite, createSiteWithRoute } from './support/agency.ts';
+import { listItemsByCursor } from './support/lists.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
-
-/** Requests one row per page, so that the cursor has to continue after every row. */
-async function listAllItems(client, path) {
-  const pages = [await client.get(`${path}?limit=1`)];
-  while (pages.at(-1).nextCursor !== null) {
-    pages.push(await client.get(`${path}?limit=1&cursor=${pages.at(-1).nextCursor}`));
-  }
-  return pages.flatMap(({ items }) => items);
-}
 
 test.each([
   ['numbers by their value', ['Hall 2', 'Hall 10', 'Hall 100']],
@@ -20,11 +12,9 @@ test.each([
   ['letters without their case', ['Airport', 'depot', 'Zoo']],
 ])('a list sorts %s', async (_description, expectedNames) => {
   const admin = await createAdmin(server);
-  for (const name of expectedNames.toReversed()) {
-    await admin.post('/sites', { name, timezone: 'Europe/Berlin', ...SITE_COORDINATES });
-  }
+  for (const name of expectedNames.toReversed()) await createSite(admin, { name });
 
-  const sites = await listAllItems(admin, '/sites');
+  const sites = await listItemsByCursor(admin, '/sites');
 
   expect(sites.map(({ name }) => name)).toEqual(expectedNames);
 });
@@ -35,7 +25,7 @@ test.each(['/routes', '/checkpoints'])('%s sorts records of the same name by sit
     await createSiteWithRoute(admin, { site: { name }, checkpointNames: ['Main gate'] });
   }
 
-  const records = await listAllItems(admin, path);
+  const records = await listItemsByCursor(admin, path);
 
   expect(records.map(({ siteName }) => siteName)).toEqual(['Site 1', 'Site 2', 'Site 3', 'Site 10', 'Site 20']);
 });

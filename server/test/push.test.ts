@@ -55,13 +55,13 @@ test('a deactivated user gets no push that was queued earlier', async () => {
 });
 
 test('an urgent push does not wait for an earlier ordinary one', async () => {
-  const { supervisor, guard, site, shift } = await createAgency(server);
+  const { supervisor, guard, shift, createTask } = await createAgency(server);
   await registerPushDevice(server, guard);
   const getSupervisorPushes = await registerPushDevice(server, supervisor);
   const { promise: pendingResult, resolve } = Promise.withResolvers();
   onTestFinished(() => resolve({ tickets: [], unregisteredPushIds: [] }));
   const sendPushMessages = vi.spyOn(server.context.pushSender, 'sendPushMessages').mockReturnValueOnce(pendingResult);
-  await supervisor.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock up' });
+  await createTask();
   await expect.poll(() => sendPushMessages).toHaveBeenCalled();
 
   await guard.syncOperations(buildSos(shift));

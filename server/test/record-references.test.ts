@@ -7,10 +7,10 @@ import { deleteUser } from '../src/features/users/service.ts';
 import {
   createAdmin,
   createAgency,
+  createSite,
   createSiteWithRoute,
   createUser,
   generateEmail,
-  SITE_COORDINATES,
 } from './support/agency.ts';
 import { sendDuringWrite } from './support/concurrency.ts';
 import { setUpServer } from './support/set-up-server.ts';
@@ -22,7 +22,7 @@ const SHIFT_TIMES = { plannedStart: '2030-01-07T18:00:00Z', plannedEnd: '2030-01
 
 async function createUnusedSite() {
   const admin = await createAdmin(server);
-  const site = await admin.post('/sites', { name: 'Depot', timezone: 'Europe/Berlin', ...SITE_COORDINATES });
+  const site = await createSite(admin);
   return { admin, site };
 }
 

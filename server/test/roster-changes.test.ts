@@ -212,8 +212,8 @@ test('a missed shift cannot be deleted', async () => {
 });
 
 test('a shift with a task result cannot be deleted', async () => {
-  const { supervisor, guard, site, shift } = await createRosterAgency(server);
-  const task = await supervisor.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock up' });
+  const { supervisor, guard, shift, createTask } = await createRosterAgency(server);
+  const task = await createTask();
   const result = { taskId: task.id, shiftId: shift.id, occurredAt: task.createdAt };
   await guard.syncOperations(buildOperation('completeTask', result));
 

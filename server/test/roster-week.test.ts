@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createUser, SITE_COORDINATES } from './support/agency.ts';
+import { createSite, createUser } from './support/agency.ts';
 import { buildTimes, createRosterAgency } from './support/roster.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
@@ -18,9 +18,8 @@ async function listRowNames(client, query) {
 async function createAgencyWithThreeSites() {
   const agency = await createRosterAgency(server);
   const { admin, createShift } = agency;
-  const createSite = (name) => admin.post('/sites', { name, timezone: 'Europe/Berlin', ...SITE_COORDINATES });
-  const airport = await createSite('Airport');
-  const zoo = await createSite('Zoo');
+  const airport = await createSite(admin, { name: 'Airport' });
+  const zoo = await createSite(admin, { name: 'Zoo' });
   const { user: otto } = await createUser(server, admin, { name: 'Otto Other', siteIds: [airport.id] });
   await createShift({ ...TUESDAY_TIMES, siteId: airport.id, routeId: null, guardId: otto.id });
   return { ...agency, airport, zoo, otto };
@@ -38,7 +37,7 @@ test('a week holds the shifts from Monday 00:00 to Sunday 23:59 in site time', a
 
 test('the same instant is in the week in Tokyo and before it in Berlin', async () => {
   const { admin, createShift } = await createRosterAgency(server);
-  const tokyo = await admin.post('/sites', { name: 'Tokyo', timezone: 'Asia/Tokyo', ...SITE_COORDINATES });
+  const tokyo = await createSite(admin, { name: 'Tokyo', timezone: 'Asia/Tokyo' });
   const values = { plannedStart: '2027-03-07T16:00:00Z', routeId: null, guardId: null };
   await createShift(values);
   await createShift({ ...values, siteId: tokyo.id });

@@ -7,8 +7,8 @@ const server = await setUpServer();
 
 async function createShiftWithRecords() {
   const agency = await createAgency(server);
-  const { guard, supervisor, shift, site } = agency;
-  const task = await supervisor.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock gate' });
+  const { guard, shift, createTask } = agency;
+  const task = await createTask({ title: 'Lock gate' });
   const action = { shiftId: shift.id, occurredAt: server.clock.getNow() };
   await guard.syncOperations(
     buildStart(shift),

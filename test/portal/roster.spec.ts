@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { SITE_COORDINATES } from '../../server/test/support/agency.ts';
+import { createSite } from '../../server/test/support/agency.ts';
 import { createRosterAgency } from '../../server/test/support/roster.ts';
 import { chooseFile, signIn } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
@@ -7,7 +7,7 @@ import { test } from './support/fixtures.ts';
 /** Their names put Harbour depot on the second page. */
 async function createPageOfSites(admin) {
   for (let index = 0; index < 20; index += 1) {
-    await admin.post('/sites', { name: `Airport ${index}`, timezone: 'Europe/Berlin', ...SITE_COORDINATES });
+    await createSite(admin, { name: `Airport ${index}` });
   }
 }
 

@@ -4,8 +4,8 @@ import { selectOption, signIn } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
 
 test('a copy of a task opens beside the list once it is assigned', async ({ page, server }) => {
-  const { supervisor, guard, site } = await createAgency(server);
-  const task = await supervisor.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock gate 2' });
+  const { supervisor, createTask } = await createAgency(server);
+  const task = await createTask({ title: 'Lock gate 2' });
   await signIn(page, supervisor, `/tasks/${task.id}`);
 
   await page.getByRole('button', { name: 'Assign a copy' }).click();

@@ -54,6 +54,10 @@ export async function disableModules(admin: ApiClient) {
   await admin.patch('/organisation', { version, modules: [] });
 }
 
+export function createSite(admin: ApiClient, values = {}) {
+  return admin.post('/sites', { name: 'Harbour depot', timezone: 'Europe/Berlin', ...SITE_COORDINATES, ...values });
+}
+
 /** A site whose checkpoints are all at SITE_COORDINATES, and a route through them. */
 export async function createSiteWithRoute(
   admin: ApiClient,
@@ -63,12 +67,7 @@ export async function createSiteWithRoute(
     checkpointNames = ['North gate', 'Loading dock', 'Server room'],
   } = {},
 ) {
-  const site = await admin.post('/sites', {
-    name: 'Harbour depot',
-    timezone: 'Europe/Berlin',
-    ...SITE_COORDINATES,
-    ...siteValues,
-  });
+  const site = await createSite(admin, siteValues);
   const checkpoints = [];
   for (const name of checkpointNames) {
     const tags = { qrValue: randomUUID(), nfcUid: `04${randomUUID().slice(-12)}` };
@@ -112,6 +111,10 @@ export async function createAgency(server: TestServer, { shift: shiftValues = {}
     return admin.post('/shifts', { ...defaults, plannedStart, ...values });
   }
 
+  function createTask(values = {}) {
+    return admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock the gate', ...values });
+  }
+
   return {
     admin,
     supervisor,
@@ -122,5 +125,6 @@ export async function createAgency(server: TestServer, { shift: shiftValues = {}
     route,
     shift: await createShift(shiftValues),
     createShift,
+    createTask,
   };
 }

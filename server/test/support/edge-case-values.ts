@@ -73,11 +73,11 @@ function generateTypedValues(schema) {
     case 'object':
       return generateFieldOverrides(schema.properties);
     case 'string': {
-      const accepts = (example) => schema.pattern !== undefined && new RegExp(schema.pattern).test(example);
-      if (accepts('record_id')) return fc.oneof(fc.uuid(), edgeCaseText);
-      if (accepts('2027-01-01T00:00Z')) return edgeCaseInstant;
-      if (accepts('2027-01-01')) return edgeCaseDate;
-      return accepts('00:00') ? edgeCaseTime : edgeCaseText;
+      const matchesPattern = (example) => schema.pattern !== undefined && new RegExp(schema.pattern).test(example);
+      if (matchesPattern('record_id')) return fc.oneof(fc.uuid(), edgeCaseText);
+      if (matchesPattern('2027-01-01T00:00Z')) return edgeCaseInstant;
+      if (matchesPattern('2027-01-01')) return edgeCaseDate;
+      return matchesPattern('00:00') ? edgeCaseTime : edgeCaseText;
     }
     default:
       return edgeCaseJson;

@@ -8,10 +8,6 @@ export async function sendImport(client: ApiClient, path: string, content: strin
   return { status, ...body };
 }
 
-export async function listItems(client: ApiClient, path: string) {
-  return (await client.get(path)).items;
-}
-
 /** The rows of an export as objects, keyed by header. */
 export async function readExport(client: ApiClient, path: string) {
   return parseCsv(await client.get(`/exports/${path}`));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { addMinutes } from '@patrol/domain/rules/time';
 
 export function buildOperation(type, payload) {
@@ -34,6 +35,15 @@ export function buildEvent(shift, values = {}) {
     ...content,
     ...values,
   });
+}
+
+/** Like buildEvent, with the keys under which its photos can be uploaded. */
+export function buildEventWithPhotoKeys(shift, values = {}, photoCount = 1) {
+  const event = buildEvent(shift, values);
+  const photoKeys = Array.from({ length: photoCount }, (_, index) =>
+    buildEventPhotoKey(shift.orgId, event.id, index + 1),
+  );
+  return { ...event, payload: { ...event.payload, photoKeys } };
 }
 
 /** An End at the planned time. */

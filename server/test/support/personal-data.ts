@@ -1,6 +1,5 @@
-import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { createAgency } from './agency.ts';
-import { buildEnd, buildEvent, buildOperation, buildPass, buildStart } from './operations.ts';
+import { buildEnd, buildEvent, buildEventWithPhotoKeys, buildOperation, buildPass, buildStart } from './operations.ts';
 import { createImage } from './photos.ts';
 import type { TestServer } from './test-server.ts';
 
@@ -10,14 +9,12 @@ export const GUARD_LOCATION = { lat: 52.5218437, lng: 13.4050981 };
 /** An agency whose guard has worked a shift with one located record of every kind, and one that was rejected. */
 export async function createWorkedShift(server: TestServer) {
   const agency = await createAgency(server);
-  const { admin, guard, site, shift, checkpoints } = agency;
-  const task = await admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Lock the gate' });
-  const incident = buildEvent(shift, { text: 'Vera Visitor left the gate open', ...GUARD_LOCATION });
+  const { guard, site, shift, checkpoints, createTask } = agency;
+  const task = await createTask();
+  const incident = buildEventWithPhotoKeys(shift, { text: 'Vera Visitor left the gate open', ...GUARD_LOCATION });
   const visitValues = { type: 'visit', visitorName: 'Vera Visitor', text: 'Plate HH-VV 77', ...GUARD_LOCATION };
-  const visit = buildEvent(shift, visitValues);
-  const [incidentPhotoKey, visitPhotoKey] = [incident, visit].map(({ id }) => buildEventPhotoKey(site.orgId, id, 1));
-  incident.payload.photoKeys = [incidentPhotoKey];
-  visit.payload.photoKeys = [visitPhotoKey];
+  const visit = buildEventWithPhotoKeys(shift, visitValues);
+  const [incidentPhotoKey, visitPhotoKey] = [incident, visit].map(({ payload }) => payload.photoKeys[0]);
 
   const action = { shiftId: shift.id, occurredAt: visit.payload.createdAt, ...GUARD_LOCATION };
   const operations = [

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { addDays } from '@patrol/domain/rules/time';
 import { createAgency, createUser } from './agency.ts';
-import { buildEvent, buildOperation, buildPass, buildSos, buildStart } from './operations.ts';
+import { buildEvent, buildEventWithPhotoKeys, buildOperation, buildPass, buildSos, buildStart } from './operations.ts';
 import { createImage } from './photos.ts';
 import type { TestServer } from './test-server.ts';
 
@@ -21,9 +20,7 @@ export async function createPopulatedAgency(server: TestServer) {
   }
 
   function storeEventWithPhotoKey() {
-    const event = buildEvent(shift, { severity: 3 });
-    event.payload.photoKeys = [buildEventPhotoKey(site.orgId, event.id, 1)];
-    return storeOperation(event);
+    return storeOperation(buildEventWithPhotoKeys(shift, { severity: 3 }));
   }
 
   const shiftAction = { shiftId: shift.id, occurredAt: now };
@@ -56,7 +53,7 @@ export async function createPopulatedAgency(server: TestServer) {
     visit: await storeOperation(buildEvent(shift, { type: 'visit', visitorName: 'Vera Visitor', text: 'Delivery' })),
     message: await storeOperation(buildOperation('createMessage', { ...shiftAction, sentAt: now, body: 'All quiet' })),
     alert: await raiseSosAlert(),
-    task: await admin.post('/tasks', { siteId, assigneeId: guardId, title: 'Lock the gate' }),
+    task: await agency.createTask(),
     asset: await admin.post('/assets', { siteId, name: 'Master key' }),
     chip: await admin.post('/access-chips', { code: randomUUID(), holderId: guardId, siteIds: [siteId] }),
     device: await guard.post('/devices', { label: 'Gatehouse phone', platform: 'android', pushId: randomUUID() }),

@@ -1,10 +1,6 @@
 import { buildEnd, buildEvent, buildOperation, buildPass, buildSos, buildStart } from './operations.ts';
 import type { PopulatedAgency } from './populated-agency.ts';
 
-export function createTask({ admin, site, guard }: PopulatedAgency) {
-  return admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'New task' });
-}
-
 export function createPlannedShift({ createShift, getUnplannedInstant }: PopulatedAgency) {
   return createShift({ plannedStart: getUnplannedInstant() });
 }
@@ -27,8 +23,8 @@ export const VALID_PAYLOADS: Record<string, (agency: PopulatedAgency) => unknown
     const visit = await storeOperation(buildEvent(shift, { type: 'visit', visitorName: 'New Visitor', text: '' }));
     return { ...shiftAction, eventId: visit.id };
   },
-  completeTask: async (agency) => ({ taskId: (await createTask(agency)).id, occurredAt: agency.now }),
-  declineTask: async (agency) => ({ taskId: (await createTask(agency)).id, occurredAt: agency.now, reason: 'No key' }),
+  completeTask: async ({ createTask, now }) => ({ taskId: (await createTask()).id, occurredAt: now }),
+  declineTask: async ({ createTask, now }) => ({ taskId: (await createTask()).id, occurredAt: now, reason: 'No key' }),
   createMessage: ({ shift, now }) => ({ shiftId: shift.id, body: 'New message', sentAt: now }),
   async readMessages({ supervisor, shift, now }) {
     const { id, payload } = buildOperation('createMessage', { shiftId: shift.id, body: 'Report back', sentAt: now });

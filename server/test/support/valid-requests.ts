@@ -30,7 +30,7 @@ const NEW_RECORDS: Record<string, (agency: PopulatedAgency) => object> = {
 /** Each collection has at least one of these fields, and ignores the others. */
 const EDIT = { version: 1, name: 'Edited', title: 'Edited', label: 'Edited', status: 'lost', routeId: null };
 
-function addressRecord({ id }, body?: object) {
+function buildRecordRequest({ id }, body?: object) {
   return { params: { id }, body };
 }
 
@@ -49,44 +49,45 @@ async function getOwnVersion(caller: ApiClient | null, path: string) {
 
 const COLLECTION_REQUESTS = Object.keys(NEW_RECORDS).flatMap((name): [string, BuildRequest][] => [
   [`POST /${name}`, (agency) => ({ body: NEW_RECORDS[name](agency) })],
-  [`PATCH /${name}/{id}`, async (agency) => addressRecord(await createRecord(agency, name), EDIT)],
-  [`DELETE /${name}/{id}`, async (agency) => addressRecord(await createRecord(agency, name))],
+  [`PATCH /${name}/{id}`, async (agency) => buildRecordRequest(await createRecord(agency, name), EDIT)],
+  [`DELETE /${name}/{id}`, async (agency) => buildRecordRequest(await createRecord(agency, name))],
 ]);
 
 const READ_REQUESTS: Record<string, BuildRequest> = {
-  'GET /access-chips/{id}': ({ chip }) => addressRecord(chip),
-  'GET /alerts/{id}': ({ alert }) => addressRecord(alert),
-  'GET /assets/{id}': ({ asset }) => addressRecord(asset),
-  'GET /audit-entries/{id}': async ({ admin }) => addressRecord((await admin.get('/audit-entries?limit=1')).items[0]),
-  'GET /checkpoints/{id}': ({ checkpoints }) => addressRecord(checkpoints[0]),
-  'GET /clients/{id}': ({ client }) => addressRecord(client),
+  'GET /access-chips/{id}': ({ chip }) => buildRecordRequest(chip),
+  'GET /alerts/{id}': ({ alert }) => buildRecordRequest(alert),
+  'GET /assets/{id}': ({ asset }) => buildRecordRequest(asset),
+  'GET /audit-entries/{id}': async ({ admin }) =>
+    buildRecordRequest((await admin.get('/audit-entries?limit=1')).items[0]),
+  'GET /checkpoints/{id}': ({ checkpoints }) => buildRecordRequest(checkpoints[0]),
+  'GET /clients/{id}': ({ client }) => buildRecordRequest(client),
   'GET /data-subjects': () => ({ query: { search: 'a' } }),
-  'GET /data-subjects/users/{id}': ({ guard }) => addressRecord(guard.user),
-  'GET /data-subjects/users/{id}/export': ({ guard }) => addressRecord(guard.user),
-  'GET /data-subjects/visitors/{id}': ({ visit }) => addressRecord(visit),
-  'GET /data-subjects/visitors/{id}/export': ({ visit }) => addressRecord(visit),
-  'GET /devices/{id}': ({ device }) => addressRecord(device),
-  'GET /events/{id}': ({ incident }) => addressRecord(incident),
+  'GET /data-subjects/users/{id}': ({ guard }) => buildRecordRequest(guard.user),
+  'GET /data-subjects/users/{id}/export': ({ guard }) => buildRecordRequest(guard.user),
+  'GET /data-subjects/visitors/{id}': ({ visit }) => buildRecordRequest(visit),
+  'GET /data-subjects/visitors/{id}/export': ({ visit }) => buildRecordRequest(visit),
+  'GET /devices/{id}': ({ device }) => buildRecordRequest(device),
+  'GET /events/{id}': ({ incident }) => buildRecordRequest(incident),
   'GET /imports/{collection}/template': () => ({ params: { collection: 'sites' } }),
   'GET /media-links': ({ incident }) => ({ query: { key: incident.photoKeys[0] } }),
   'GET /media/{*}': ({ incident }) => ({ params: { '*': incident.photoKeys[0] } }),
-  'GET /message-threads/{id}': ({ shift }) => addressRecord(shift),
-  'GET /messages/{id}': ({ message }) => addressRecord(message),
-  'GET /passes/{id}': ({ pass }) => addressRecord(pass),
-  'GET /report-shares/{id}': ({ share }) => addressRecord(share),
-  'GET /report-shares/{id}/report': ({ share }) => addressRecord(share),
+  'GET /message-threads/{id}': ({ shift }) => buildRecordRequest(shift),
+  'GET /messages/{id}': ({ message }) => buildRecordRequest(message),
+  'GET /passes/{id}': ({ pass }) => buildRecordRequest(pass),
+  'GET /report-shares/{id}': ({ share }) => buildRecordRequest(share),
+  'GET /report-shares/{id}/report': ({ share }) => buildRecordRequest(share),
   'GET /reports/{type}': ({ period }) => ({ params: { type: 'compliance' }, query: period }),
-  'GET /reports/events/{id}': ({ incident }) => addressRecord(incident),
-  'GET /reports/shifts/{id}': ({ shift }) => addressRecord(shift),
+  'GET /reports/events/{id}': ({ incident }) => buildRecordRequest(incident),
+  'GET /reports/shifts/{id}': ({ shift }) => buildRecordRequest(shift),
   'GET /roster': ({ now, site }) => ({ query: { week: toLocalDateTime(now, site.timezone).date } }),
-  'GET /routes/{id}': ({ route }) => addressRecord(route),
-  'GET /shift-activity/{id}': ({ shift }) => addressRecord(shift),
-  'GET /shifts/{id}': ({ shift }) => addressRecord(shift),
-  'GET /sites/{id}': ({ site }) => addressRecord(site),
-  'GET /sites/{id}/instruction-confirmations': ({ site }) => addressRecord(site),
-  'GET /sites/{id}/labels': ({ site }) => addressRecord(site),
-  'GET /tasks/{id}': ({ task }) => addressRecord(task),
-  'GET /users/{id}': ({ guard }) => addressRecord(guard.user),
+  'GET /routes/{id}': ({ route }) => buildRecordRequest(route),
+  'GET /shift-activity/{id}': ({ shift }) => buildRecordRequest(shift),
+  'GET /shifts/{id}': ({ shift }) => buildRecordRequest(shift),
+  'GET /sites/{id}': ({ site }) => buildRecordRequest(site),
+  'GET /sites/{id}/instruction-confirmations': ({ site }) => buildRecordRequest(site),
+  'GET /sites/{id}/labels': ({ site }) => buildRecordRequest(site),
+  'GET /tasks/{id}': ({ task }) => buildRecordRequest(task),
+  'GET /users/{id}': ({ guard }) => buildRecordRequest(guard.user),
 };
 
 const AUTH_REQUESTS: Record<string, BuildRequest> = {
@@ -102,14 +103,14 @@ const AUTH_REQUESTS: Record<string, BuildRequest> = {
 };
 
 const WRITE_REQUESTS: Record<string, BuildRequest> = {
-  'POST /alerts/{id}/acknowledge': async ({ raiseSosAlert }) => addressRecord(await raiseSosAlert()),
-  'POST /alerts/{id}/resolve': async ({ raiseSosAlert }) => addressRecord(await raiseSosAlert(), { note: 'Safe' }),
+  'POST /alerts/{id}/acknowledge': async ({ raiseSosAlert }) => buildRecordRequest(await raiseSosAlert()),
+  'POST /alerts/{id}/resolve': async ({ raiseSosAlert }) => buildRecordRequest(await raiseSosAlert(), { note: 'Safe' }),
   'DELETE /data-subjects/users/{id}': async (agency) => {
     const { id } = await createRecord(agency, 'users');
-    return addressRecord(await agency.admin.patch(`/users/${id}`, { version: 1, active: false }));
+    return buildRecordRequest(await agency.admin.patch(`/users/${id}`, { version: 1, active: false }));
   },
   'DELETE /data-subjects/visitors/{id}': async (agency) =>
-    addressRecord({ id: (await VALID_PAYLOADS.checkOutVisit(agency)).eventId }),
+    buildRecordRequest({ id: (await VALID_PAYLOADS.checkOutVisit(agency)).eventId }),
   // Only an admin may add a device without registering it for push.
   'POST /devices': (agency, caller) => ({
     body: { ...NEW_RECORDS.devices(agency), pushId: caller?.user.role === 'admin' ? null : randomUUID() },
@@ -117,8 +118,9 @@ const WRITE_REQUESTS: Record<string, BuildRequest> = {
   'POST /events': (agency) => ({
     body: { id: randomUUID(), siteId: agency.site.id, ...VALID_PAYLOADS.createEvent(agency) },
   }),
-  'PATCH /events/{id}': async (agency) => addressRecord(await agency.storeEventWithPhotoKey(), { status: 'closed' }),
-  'POST /events/{id}/notes': ({ incident }) => addressRecord(incident, { note: 'Police called' }),
+  'PATCH /events/{id}': async (agency) =>
+    buildRecordRequest(await agency.storeEventWithPhotoKey(), { status: 'closed' }),
+  'POST /events/{id}/notes': ({ incident }) => buildRecordRequest(incident, { note: 'Police called' }),
   'POST /imports/{collection}': ({ site }) => ({
     params: { collection: 'checkpoints' },
     query: { siteId: site.id },
@@ -140,7 +142,7 @@ const WRITE_REQUESTS: Record<string, BuildRequest> = {
   'PATCH /profile': () => ({ body: { language: 'en' } }),
   'POST /report-shares': ({ shareInput }) => ({ body: shareInput }),
   'DELETE /report-shares/{id}': async ({ admin, shareInput }) =>
-    addressRecord(await admin.post('/report-shares', shareInput)),
+    buildRecordRequest(await admin.post('/report-shares', shareInput)),
   'POST /report-shares/verify': async ({ admin, share }) => ({ body: await admin.get(`/media/${share.fileKey}`) }),
   'PATCH /retention': async (_agency, caller) => {
     const periods = { coordinateMonths: 12, visitorNameMonths: 12, eventMonths: 12 };
@@ -151,10 +153,10 @@ const WRITE_REQUESTS: Record<string, BuildRequest> = {
     const pattern = { date, untilDate: date, startTime: '08:00', endTime: '16:00', weekdays: [1, 2, 3, 4, 5, 6, 7] };
     return { body: { siteId: site.id, guardId: guard.user.id, ...pattern } };
   },
-  'POST /shifts/{id}/cancel': async (agency) => addressRecord(await createPlannedShift(agency), {}),
+  'POST /shifts/{id}/cancel': async (agency) => buildRecordRequest(await createPlannedShift(agency), {}),
   'POST /shifts/{id}/correct': ({ shift }) =>
-    addressRecord(shift, { actualStart: shift.plannedStart, reason: 'Phone was lost' }),
-  'POST /users/{id}/invitation': async (agency) => addressRecord(await createRecord(agency, 'users')),
+    buildRecordRequest(shift, { actualStart: shift.plannedStart, reason: 'Phone was lost' }),
+  'POST /users/{id}/invitation': async (agency) => buildRecordRequest(await createRecord(agency, 'users')),
   'POST /sync': ({ now }) => ({ body: { deviceSentAt: now, operations: [] } }),
 };
 
