@@ -2,7 +2,7 @@ import { addSeconds } from '@patrol/domain/rules/time';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAgency } from './support/agency.ts';
 import { getTimeAt } from './support/alerts.ts';
-import { buildEnd, buildOperation, buildPass, buildStart } from './support/operations.ts';
+import { buildEnd, buildOperation, buildPass, buildSos, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -206,10 +206,43 @@ describe('the auto-end job', () => {
     expect(await getShift()).toMatchObject({ actualEnd: getTimeAt(450), flags: ['auto_ended'] });
   });
 
+  test('moves the end to a later message that waited offline', async () => {
+    const { guard, shift, getShift } = await createShiftWithoutEnd(100);
+    await runJobsAt(getTimeAt(600));
+    const message = { shiftId: shift.id, body: 'All quiet', sentAt: getTimeAt(450) };
+    await guard.storeOperations(buildOperation('createMessage', message));
+
+    await runJobsAt(getTimeAt(601));
+
+    expect((await getShift()).actualEnd).toBe(getTimeAt(450));
+  });
+
+  test('moves the end to a later task result that waited offline', async () => {
+    const { admin, guard, shift, getShift } = await createShiftWithoutEnd(100);
+    const task = await admin.post('/tasks', { siteId: shift.siteId, assigneeId: guard.user.id, title: 'Lock up' });
+    await runJobsAt(getTimeAt(600));
+    const result = { shiftId: shift.id, taskId: task.id, occurredAt: getTimeAt(450) };
+    await guard.storeOperations(buildOperation('completeTask', result));
+
+    await runJobsAt(getTimeAt(601));
+
+    expect((await getShift()).actualEnd).toBe(getTimeAt(450));
+  });
+
+  test('does not count a message that was sent off duty as the last record', async () => {
+    const { guard, shift, getShift } = await createShiftWithoutEnd();
+    await runJobsAt(getTimeAt(700));
+    const message = { shiftId: shift.id, body: 'I forgot to end my shift', sentAt: getTimeAt(700) };
+
+    await guard.storeOperations(buildOperation('createMessage', message));
+
+    expect((await getShift()).lastRecordAt).toBe(getTimeAt(400));
+  });
+
   test('does not move the end to an SOS that was sent off duty', async () => {
     const { guard, shift, getShift } = await createShiftWithoutEnd();
     await runJobsAt(getTimeAt(700));
-    await guard.syncOperations(buildOperation('triggerSos', { shiftId: shift.id, occurredAt: getTimeAt(700) }));
+    await guard.syncOperations(buildSos(shift, { occurredAt: getTimeAt(700) }));
 
     await runJobsAt(getTimeAt(701));
 

@@ -27,6 +27,12 @@ export function hasScheduleChanged(shift: Shift, { shiftVersion = shift.version 
   return shift.cancelledAt !== null || shiftVersion < shift.version;
 }
 
+/** An automatic end is an estimate, so a record that waited offline can show that the guard worked beyond it. */
+export function isOnDuty(shift: Pick<Shift, 'status' | 'flags' | 'plannedEnd'>, occurredAt: Instant): boolean {
+  if (shift.status === 'active') return true;
+  return shift.flags.includes('auto_ended') && occurredAt <= addMinutes(shift.plannedEnd, AUTO_END_AFTER_MINUTES);
+}
+
 export function setShiftFlag(flags: ShiftFlag[], flag: ShiftFlag, isSet: boolean): ShiftFlag[] {
   const otherFlags = flags.filter((otherFlag) => otherFlag !== flag);
   return isSet ? [...otherFlags, flag] : otherFlags;

@@ -1,3 +1,4 @@
+import { isOnDuty } from '@patrol/domain/rules/shift-status';
 import { getEarlier } from '@patrol/domain/rules/time';
 import type { Operation, Payload } from '@patrol/domain/schemas/sync';
 import type { Caller } from '../../access/caller.ts';
@@ -43,7 +44,7 @@ async function createMessage(
       lng,
     })
     .execute();
-  if (isFromGuard && shift.status === 'active') {
+  if (isFromGuard && isOnDuty(shift, sentAt)) {
     await recordShiftActivity(write, shift, { occurredAt: sentAt, lat, lng });
   }
   await insertAuditEntry(write, { action: 'create', entity: 'message', entityId: id });

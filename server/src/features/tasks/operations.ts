@@ -1,4 +1,5 @@
 import { buildTaskPhotoKey } from '@patrol/domain/rules/media-keys';
+import { isOnDuty } from '@patrol/domain/rules/shift-status';
 import { getTaskResult, type TaskResultOperation } from '@patrol/domain/rules/tasks';
 import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
@@ -62,7 +63,7 @@ async function storeTaskResult(
     .where('orgId', '=', write.orgId)
     .where('id', '=', task.id)
     .execute();
-  if (shift?.status === 'active') await recordShiftActivity(write, shift, payload);
+  if (shift !== null && isOnDuty(shift, payload.occurredAt)) await recordShiftActivity(write, shift, payload);
   const isDeclined = result.status === 'declined';
   await insertAuditEntry(write, { action: isDeclined ? 'decline' : 'complete', entity: 'task', entityId: task.id });
   publishTaskChange(write, task);
