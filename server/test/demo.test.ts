@@ -19,21 +19,31 @@ async function signIn(email) {
 
 const admin = await signIn(DEMO_EMAILS.admin);
 
-test('the demo has patrols from four weeks ago', async () => {
-  const date = addDays(server.clock.getNow(), -28).slice(0, 10);
+const pastDate = addDays(server.clock.getNow(), -28).slice(0, 10);
 
-  const { totals } = await admin.get(`/reports/compliance?from=${date}&to=${date}`);
+async function getPastPass() {
+  const [shift] = (await admin.get(`/shifts?date=${pastDate}`)).items;
+  return (await admin.get(`/passes?shiftId=${shift.id}`)).items[0];
+}
+
+test('the demo has patrols from four weeks ago', async () => {
+  const { totals } = await admin.get(`/reports/compliance?from=${pastDate}&to=${pastDate}`);
 
   expect(totals.onTimeCount).toBeGreaterThan(0);
 });
 
 test("a past shift's passes were received when they were scanned", async () => {
-  const date = addDays(server.clock.getNow(), -28).slice(0, 10);
-  const [shift] = (await admin.get(`/shifts?date=${date}`)).items;
-
-  const [pass] = (await admin.get(`/passes?shiftId=${shift.id}`)).items;
+  const pass = await getPastPass();
 
   expect(pass.syncedAt).toBe(pass.scannedAt);
+});
+
+test('the audit entry of a past pass is found by the id of the pass', async () => {
+  const pass = await getPastPass();
+
+  const { items } = await admin.get(`/audit-entries?entityId=${pass.id}`);
+
+  expect(items).toMatchObject([{ at: pass.scannedAt }]);
 });
 
 test.each([
@@ -41,6 +51,7 @@ test.each([
   '/alerts?status=open',
   '/events?status=open&isUrgent=true',
   '/events?type=visit',
+  '/shifts?status=missed',
   '/tasks?status=assigned',
   '/tasks?status=done',
   '/tasks?status=declined',

@@ -23,9 +23,9 @@ export async function prepareDemo(context: ServerContext, api: DemoApi): Promise
     const agency = await createDemoAgency(context, api);
     await planRoster(database, api);
     await advancePatrols(database, api);
-    // The report that addScenarios shares has to count the missed shifts.
-    for (const job of SHIFT_SCHEDULED_JOBS) await job.run(context);
     await addScenarios({ ...agency, context, api });
+    // Otherwise the missed shift of the scenarios would stay planned until the first tick of the schedule.
+    for (const job of SHIFT_SCHEDULED_JOBS) await job.run(context);
   } else {
     await planRoster(database, api).catch(printDemoError);
     await advancePatrols(database, api).catch(printDemoError);

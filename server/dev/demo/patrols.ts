@@ -3,6 +3,7 @@ import { addMinutes } from '@patrol/domain/rules/time';
 import type { Shift } from '@patrol/domain/schemas/shifts';
 import type { User } from '@patrol/domain/schemas/users';
 import type { Database } from '../../src/database/connection.ts';
+import { joinById } from '../../src/database/joins.ts';
 import { getDemoUser, listSimulatedGuards } from './accounts.ts';
 import type { DemoApi } from './demo-api.ts';
 import { OPEN_DOOR_JPEG } from './photo.ts';
@@ -35,6 +36,16 @@ async function sendOperations(api: DemoApi, guard: User, supervisor: User, opera
 
 /** A phone with signal sends each pass at once, but the demo batches them so that it starts quickly. */
 async function backdatePassReceipts(database: Database, { id, orgId }: Shift): Promise<void> {
+  // The audit entry of a pass is found by the pass's syncedAt, so the two have to move together.
+  await database
+    .updateTable('auditEntries')
+    .from('passes')
+    .set((builder) => ({ at: builder.ref('scannedAt') }))
+    .where(joinById('passes', 'auditEntries.entityId'))
+    .whereRef('at', '=', 'syncedAt')
+    .where('passes.orgId', '=', orgId)
+    .where('shiftId', '=', id)
+    .execute();
   await database
     .updateTable('passes')
     .set((builder) => ({ syncedAt: builder.ref('scannedAt') }))
