@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv4 } from 'node:net';
 import * as v from 'valibot';
 
 /** A mistake that the operator can fix. Entry points print its message without a stack trace. */
@@ -12,15 +12,23 @@ function isSecureUrl(text: string): boolean {
   return url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK_HOSTNAME.test(url.hostname));
 }
 
+/** A named range, an IP address, or an IP address with a prefix length or a netmask. Fastify rejects the length 0. */
+function isIpRange(range: string): boolean {
+  if (NAMED_IP_RANGES.includes(range)) return true;
+  const [address = '', mask] = range.split('/');
+  if (isIP(address) === 0) return false;
+  if (mask === undefined || isIPv4(mask)) return true;
+  return Number(mask) >= 1 && Number(mask) <= (isIPv4(address) ? 32 : 128);
+}
+
 function isIpRangeList(text: string): boolean {
-  const addresses = text.split(',').map((range) => range.trim().replace(/\/[\d.]+$/, ''));
-  return text === '' || addresses.every((address) => isIP(address) !== 0 || NAMED_IP_RANGES.includes(address));
+  return text === '' || text.split(',').every((range) => isIpRange(range.trim()));
 }
 
 const SecureUrlSchema = v.pipe(v.string(), v.check(isSecureUrl, 'must be an https URL or a loopback URL'));
 const IpRangeListSchema = v.pipe(
   v.string(),
-  v.check(isIpRangeList, 'must be IP addresses or ranges, separated by commas'),
+  v.check(isIpRangeList, 'must be IP addresses or ranges other than /0, separated by commas'),
 );
 
 const SettingsSchema = v.object(

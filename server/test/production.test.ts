@@ -34,6 +34,7 @@ describe('start-up', () => {
     ['SECRET_KEY', undefined],
     ['PUBLIC_URL', 'http://patrol.example.com'],
     ['TRUSTED_PROXIES', 'nginx'],
+    ['TRUSTED_PROXIES', '0.0.0.0/0'],
     ['PORT', new URL(server.url).port],
     ['MEDIA_DIRECTORY', import.meta.filename],
     ['DATABASE_URL', `${server.environment.DATABASE_URL}_missing`],
