@@ -13,7 +13,7 @@ import { openSession } from './sessions.ts';
 import { clearAttempts, countAttempt } from './throttle.ts';
 
 // Both limits are per email, so one guard's typing errors never lock out a site that shares an IP address.
-// The lower one keeps a single stranger from locking the owner out.
+// The lower one keeps a single attacker from locking the owner out.
 const MAX_LOGINS_PER_EMAIL_AND_IP = 10;
 const MAX_LOGINS_PER_EMAIL = 50;
 const MAX_RESETS_PER_EMAIL = 5;
