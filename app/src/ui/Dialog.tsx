@@ -1,8 +1,9 @@
 import { type PropsWithChildren, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '../i18n/use-translate.ts';
 import { ButtonRow, IconButton } from './Button.tsx';
+import { KeyboardSafeView } from './KeyboardSafeView.tsx';
 import { Column, Row } from './Layout.tsx';
 import { HeaderActionContext, ScreenModal } from './ScreenModal.tsx';
 import { Text } from './Text.tsx';
@@ -66,13 +67,13 @@ export function Dialog(props: PropsWithChildren<DialogProps>) {
   };
   return (
     <ScreenModal label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+      <KeyboardSafeView style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <View style={[styles.dialog, margins, { backgroundColor: colors.surface, borderColor: colors.border }]}>
           <DialogContent {...props} />
         </View>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.headerAction, { top: insets.top, right: insets.right }]}>{headerAction}</View>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </ScreenModal>
   );
 }

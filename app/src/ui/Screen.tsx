@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { createContext, type PropsWithChildren, type ReactNode, use, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardSafeView } from './KeyboardSafeView.tsx';
 import { Column } from './Layout.tsx';
 import { SPACING, useAppTheme } from './theme.ts';
 
@@ -34,7 +35,7 @@ export function ScreenBody({ footer, isScrollable = true, isFullWidth, children 
   };
   const widthStyle = !isFullWidth && styles.readable;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
+    <KeyboardSafeView topOffset={headerHeight} style={styles.fill}>
       <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
@@ -53,7 +54,7 @@ export function ScreenBody({ footer, isScrollable = true, isFullWidth, children 
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 
