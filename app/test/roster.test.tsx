@@ -75,6 +75,18 @@ test('a weekly repeat plans the chosen days for four weeks', async () => {
   expect(await listWeek('2027-03-29')).toEqual(['2027-03-29 08:30–16:30', '2027-04-02 08:30–16:30']);
 });
 
+test('picking the same site again keeps the chosen route', async () => {
+  const { openScreen } = await createRosterAgency();
+  await openScreen('/roster/new');
+  await pressButton(/^Route: /);
+  await pressButton('No route (fixed post)', 'radio');
+
+  await pressButton('Site: Harbour depot');
+  await pressButton('Harbour depot', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Route: No route (fixed post)' })).toBeOnTheScreen();
+});
+
 test('the plan form names the shift that a new one would overlap', async () => {
   const { guard, openScreen } = await createRosterAgency();
   await openScreen(`/roster/new?date=2027-03-01&guardId=${guard.user.id}`);

@@ -31,7 +31,6 @@ export function RouteForm({ route }: { route: Route | undefined }) {
   const { siteId, maxMinutes, repeatEveryMinutes } = form.values;
 
   function selectSite(selectedSiteId: string | null): void {
-    if (selectedSiteId === siteId) return;
     form.setFieldValue('siteId', selectedSiteId);
     form.setFieldValue('checkpointIds', []);
   }

@@ -41,7 +41,8 @@ export function SelectInput<Value extends string | number>({
 
   function selectValue(selectedValue: Value | null) {
     setIsOpen(false);
-    onChange(selectedValue);
+    // A handler may reset the fields that depend on this one.
+    if (selectedValue !== value) onChange(selectedValue);
   }
 
   return (
