@@ -1,6 +1,6 @@
 import { addMinutes } from '@patrol/domain/rules/time';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildPass, buildStart } from '../../server/test/support/operations.ts';
+import { buildPass, buildSos, buildStart } from '../../server/test/support/operations.ts';
 import { pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchAppAs } from './support/portal-actions.ts';
@@ -54,6 +54,17 @@ test('an entry leads to the history of its record', async () => {
   await pressButton('History of this record');
 
   await waitFor(() => expect(screen.getAllByText(/^Ada Admin /)).toHaveLength(2));
+});
+
+test('an entry about an alert opens that alert', async () => {
+  const { admin, guard, shift } = await backend.createAgency(backend.server);
+  await guard.syncOperations(buildSos(shift));
+  await launchAppAs(backend, admin, '/activity-log');
+
+  await pressText(/an alert at Harbour depot/);
+  await pressButton('Open the record');
+
+  expect(await screen.findByRole('button', { name: 'Resolve' })).toBeOnTheScreen();
 });
 
 test('a date range before the first entry matches nothing', async () => {

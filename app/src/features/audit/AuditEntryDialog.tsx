@@ -12,6 +12,7 @@ import { useAuditFilters } from './use-audit-filters.ts';
 
 const LIST_PATHS: Partial<Record<AuditEntity, string>> = {
   accessChip: '/access-chips',
+  alert: '/alerts',
   asset: ASSETS.basePath,
   checkpoint: '/checkpoints',
   client: '/clients',
