@@ -30,6 +30,14 @@ test('a report names agency, client, site, period, time zone, target and page', 
   );
 });
 
+test('a report writes the time zone without underscores', async () => {
+  const { admin } = await createReportAgency(server, { site: { timezone: 'America/New_York' } });
+
+  const text = await readPdfText(await admin.get(getReportPath('compliance', { format: 'pdf' })));
+
+  expect(text).toContain('Time zone America/New York');
+});
+
 test.each(REPORT_TYPES)("an empty %s report says so in the caller's language", async (type) => {
   const germanAdmin = await createUser(server, await createAdmin(server), { role: 'admin', language: 'de' });
 

@@ -19,6 +19,10 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
+export function formatTimeZone(timezone: string): string {
+  return timezone.replaceAll('_', ' ');
+}
+
 function createFormatter(language: Language) {
   const { locale } = CATALOGUES[language];
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });

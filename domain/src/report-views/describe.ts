@@ -1,5 +1,5 @@
 import { describeDuration, describePassFlag } from '../locales/describe.ts';
-import { NO_VALUE } from '../locales/format.ts';
+import { formatTimeZone, NO_VALUE } from '../locales/format.ts';
 import type { Period } from '../rules/report-periods.ts';
 import type { AttendanceReport, ComplianceReport, FlaggedPass, Report, ReportHeader } from '../schemas/reports.ts';
 import type { Fact, Localiser, ReportTable } from './view.ts';
@@ -57,7 +57,7 @@ export function describeFlaggedPass({ t }: Localiser, pass: FlaggedPass): string
 export function getReportFacts(localiser: Localiser, report: ReportHeader): Fact[] {
   const { t } = localiser;
   const siteNames = report.sites.map((site) => site.name);
-  const timezones = new Set(report.sites.map((site) => site.timezone));
+  const timezones = new Set(report.sites.map((site) => formatTimeZone(site.timezone)));
   return [
     { label: t('common.client'), value: report.clientName ?? '' },
     { label: t(siteNames.length === 1 ? 'common.site' : 'reports.sites'), value: describeSites(localiser, siteNames) },

@@ -1,8 +1,8 @@
 import { describeDuration } from '@patrol/domain/locales/describe';
+import { formatTimeZone } from '@patrol/domain/locales/format';
 import { findLengthError, getPlannedMinutes, isOvernight, toPlannedTimes } from '@patrol/domain/rules/roster';
 import { WallClockTimesSchema } from '@patrol/domain/schemas/roster';
 import * as v from 'valibot';
-import { formatTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { DateInput } from '../../ui/inputs/DateInput.tsx';
 import { TimeInput } from '../../ui/inputs/TimeInput.tsx';

@@ -1,9 +1,9 @@
+import { formatTimeZone } from '@patrol/domain/locales/format';
 import { AssetSchema } from '@patrol/domain/schemas/assets';
 import { type Checkpoint, CheckpointSchema } from '@patrol/domain/schemas/checkpoints';
 import { ClientSchema } from '@patrol/domain/schemas/clients';
 import { RouteSchema } from '@patrol/domain/schemas/routes';
 import type { Site } from '@patrol/domain/schemas/sites';
-import { formatTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
 import { DetailRow } from '../../ui/DetailRow.tsx';

@@ -1,5 +1,5 @@
+import { formatTimeZone } from '@patrol/domain/locales/format';
 import { SiteListItemSchema, SiteSchema } from '@patrol/domain/schemas/sites';
-import { formatTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { RecordList } from '../../ui/RecordList.tsx';

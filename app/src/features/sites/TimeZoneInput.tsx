@@ -1,5 +1,5 @@
+import { formatTimeZone } from '@patrol/domain/locales/format';
 import { TimeZoneListSchema } from '@patrol/domain/schemas/sites';
-import { formatTimeZone } from '../../i18n/time-zone.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApiQuery } from '../../queries/use-queries.ts';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';

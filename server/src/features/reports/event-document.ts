@@ -1,5 +1,5 @@
 import { describeEventCategory } from '@patrol/domain/locales/describe';
-import { formatCoordinates, NO_VALUE } from '@patrol/domain/locales/format';
+import { formatCoordinates, formatTimeZone, NO_VALUE } from '@patrol/domain/locales/format';
 import { createTable } from '@patrol/domain/report-views/columns';
 import { describeMinutes } from '@patrol/domain/report-views/describe';
 import { describeEventTitle } from '@patrol/domain/report-views/incidents';
@@ -43,7 +43,7 @@ function getEventFacts(localiser: Localiser, event: EventDetail): Fact[] {
       label: t('reports.pdf.location'),
       value: hasCoordinates(event) ? formatCoordinates(event) : NO_VALUE,
     },
-    { label: t('reports.timezone'), value: event.timezone },
+    { label: t('reports.timezone'), value: formatTimeZone(event.timezone) },
   ];
 }
 

@@ -1,4 +1,4 @@
-import { NO_VALUE } from '@patrol/domain/locales/format';
+import { formatTimeZone, NO_VALUE } from '@patrol/domain/locales/format';
 import { describeActualTimes, describeAttendance } from '@patrol/domain/report-views/attendance';
 import { createExplanationColumn, createTable, createTimeColumn } from '@patrol/domain/report-views/columns';
 import { createSummaryMetrics } from '@patrol/domain/report-views/compliance';
@@ -43,7 +43,7 @@ function getShiftFacts(localiser: Localiser, shift: ShiftDetail): Fact[] {
     { label: t('reports.planned'), value: formatTimeRange(shift.plannedStart, shift.plannedEnd, shift.timezone) },
     { label: t('reports.worked'), value: describeActualTimes(localiser, shift) },
     { label: t('reports.hours'), value: formatNumber(getShiftAttendance(shift).workedHours) },
-    { label: t('reports.timezone'), value: shift.timezone },
+    { label: t('reports.timezone'), value: formatTimeZone(shift.timezone) },
   ];
 }
 
