@@ -43,7 +43,7 @@ export interface ReportColumn<Row> {
   /** The column's share of the table's width. */
   flex: number;
   getText(row: Row): string;
-  /** A second, quieter line. */
+  /** A second line, in the caption style. */
   getDetail?(row: Row): string | undefined;
   getTone?(row: Row): ReportTone | undefined;
 }

@@ -1,8 +1,10 @@
+import { describePeriod } from '@patrol/domain/report-views/describe';
 import type { DataSubjectDetail } from '@patrol/domain/schemas/privacy';
 import { router } from 'expo-router';
 import { LONG_REQUEST_TIMEOUT_MS } from '../../api/api-client.ts';
 import { readNoContent } from '../../api/http-client.ts';
-import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
 import { useApi } from '../../queries/use-queries.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
@@ -15,8 +17,8 @@ import { useToast } from '../../ui/ToastProvider.tsx';
 import { useConfirmedAction } from '../../ui/use-confirmed-action.ts';
 
 function RemainingShares({ shares }: { shares: DataSubjectDetail['reportShares'] }) {
-  const t = useTranslate();
-  const { formatCalendarDate } = useFormatter();
+  const localiser = useLocaliser();
+  const { t } = localiser;
   if (shares.length === 0) return <Text variant="caption">{t('privacy.subject.noShares')}</Text>;
   return (
     <>
@@ -27,7 +29,7 @@ function RemainingShares({ shares }: { shares: DataSubjectDetail['reportShares']
             key={id}
             icon="file-document-outline"
             title={clientName}
-            subtitle={`${formatCalendarDate(from)} – ${formatCalendarDate(to)}`}
+            subtitle={describePeriod(localiser, { from, to })}
             onPress={() => router.push(`/shared-reports/${id}`)}
           />
         ))}

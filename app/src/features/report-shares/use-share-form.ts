@@ -3,7 +3,7 @@ import {
   type ReportShareInput,
   ReportShareInputSchema,
 } from '@patrol/domain/schemas/report-shares';
-import { type Site } from '@patrol/domain/schemas/sites';
+import type { Site } from '@patrol/domain/schemas/sites';
 import { router } from 'expo-router';
 import { LONG_REQUEST_TIMEOUT_MS } from '../../api/api-client.ts';
 import { readJson } from '../../api/http-client.ts';

@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text.tsx';
 import { useFontScale } from '../../ui/use-has-large-text.ts';
 import { useMeasuredWidth } from '../../ui/use-measured-width.ts';
 import { Pager } from './Pager.tsx';
-import { CardCells, getColumnStyle, TableCells } from './ReportRow.tsx';
+import { CardCells, getColumnStyle, TableCells } from './ReportCells.tsx';
 
 /** The width that one unit of a column's `flex` needs. */
 const MIN_WIDTH_PER_FLEX = 62;

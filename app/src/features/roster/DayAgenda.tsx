@@ -14,6 +14,7 @@ import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { ShiftStatusChip } from '../patrol/StateChips.tsx';
 import { DayStrip } from './DayStrip.tsx';
 import { MoreUnassignedButton } from './MoreUnassignedButton.tsx';
+import { showUnassignedShifts } from './roster-navigation.ts';
 import { countUnassignedShifts, type RosterRow, sumPlannedMinutes } from './roster-rows.ts';
 import { RosterList } from './RosterList.tsx';
 import { RosterToolbar } from './RosterToolbar.tsx';
@@ -73,7 +74,7 @@ function AgendaGroup({ row, view, date, unassignedCount }: AgendaGroupProps) {
 
 export function DayAgenda({ roster }: { roster: Roster }) {
   const t = useTranslate();
-  const { view, date, unassigned, setFilters } = useRosterFilters();
+  const { view, date, unassigned } = useRosterFilters();
   const unassignedCount = countUnassignedShifts(roster.summary, date);
   // With large text, a pinned date selector would cover most of the screen.
   const isPinned = !useHasLargeText();
@@ -92,7 +93,7 @@ export function DayAgenda({ roster }: { roster: Roster }) {
           <Button
             icon={UNASSIGNED_APPEARANCE.icon}
             label={t('roster.showUnassigned', { count: unassignedCount })}
-            onPress={() => setFilters({ unassigned: 'true' })}
+            onPress={showUnassignedShifts}
           />
         )}
       </Column>

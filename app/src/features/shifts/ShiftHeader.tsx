@@ -1,10 +1,12 @@
 import { describeAge, describeDuration } from '@patrol/domain/locales/describe';
+import { describeActualTimes } from '@patrol/domain/report-views/attendance';
 import { toLocalDateTime } from '@patrol/domain/rules/site-time';
 import { getMinutesBetween } from '@patrol/domain/rules/time';
 import type { ShiftDetail, ShiftFlag } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
+import { useLocaliser } from '../../i18n/use-localiser.ts';
+import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { DetailHeading } from '../../ui/DetailHeading.tsx';
@@ -20,9 +22,9 @@ import { ShiftStatusChip } from '../patrol/StateChips.tsx';
 import { ShiftActions } from '../roster/ShiftActions.tsx';
 
 function ShiftFields({ shift }: { shift: ShiftDetail }) {
-  const t = useTranslate();
+  const localiser = useLocaliser();
+  const { t, formatDate, formatTimeRange } = localiser;
   const now = useNow();
-  const { formatDate, formatTime, formatTimeRange } = useFormatter();
   const { plannedStart, plannedEnd, actualStart, actualEnd, lastContactAt, timezone } = shift;
   return (
     <Column gap="xs">
@@ -31,13 +33,7 @@ function ShiftFields({ shift }: { shift: ShiftDetail }) {
       <DetailRow label={t('common.route')}>{shift.routeName ?? t('dashboard.noRoute')}</DetailRow>
       <DetailRow label={t('shifts.date')}>{formatDate(plannedStart, timezone)}</DetailRow>
       <DetailRow label={t('shifts.planned')}>{formatTimeRange(plannedStart, plannedEnd, timezone)}</DetailRow>
-      {actualStart !== null && (
-        <DetailRow label={t('shifts.actual')}>
-          {actualEnd === null
-            ? t('shifts.since', { time: formatTime(actualStart, timezone) })
-            : formatTimeRange(actualStart, actualEnd, timezone)}
-        </DetailRow>
-      )}
+      <DetailRow label={t('shifts.actual')}>{actualStart && describeActualTimes(localiser, shift)}</DetailRow>
       <DetailRow label={t('shifts.duration')}>
         {actualStart && actualEnd && describeDuration(t, getMinutesBetween(actualStart, actualEnd))}
       </DetailRow>

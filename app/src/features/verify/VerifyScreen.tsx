@@ -9,9 +9,9 @@ import { AppError } from '../../app-error.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { PublicScreen } from '../../ui/PublicScreen.tsx';
 import { useSessionManager } from '../auth/use-session.ts';
 
 const PDF_MIME_TYPE = 'application/pdf';

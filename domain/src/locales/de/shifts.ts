@@ -9,7 +9,6 @@ export const shifts: typeof english = {
   planned: 'Geplant',
   actual: 'Tatsächlich',
   duration: 'Dauer',
-  since: 'Seit {{time}}',
   lastSeen: 'Letzter Kontakt',
   received: 'Empfangen',
   cancelReason: 'Grund der Absage',

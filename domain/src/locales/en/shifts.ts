@@ -7,7 +7,6 @@ export const shifts = {
   planned: 'Planned',
   actual: 'Actual',
   duration: 'Duration',
-  since: 'Since {{time}}',
   lastSeen: 'Last seen',
   received: 'Received',
   cancelReason: 'Cancelled because',
