@@ -3,6 +3,7 @@ import { createUser } from './support/agency.ts';
 import { createAlertScenario, getTimeAt } from './support/alerts.ts';
 import { buildEnd, buildOperation, buildStart } from './support/operations.ts';
 import { setUpServer } from './support/set-up-server.ts';
+import { openStream } from './support/stream.ts';
 
 const server = await setUpServer();
 
@@ -60,6 +61,17 @@ test('the next guard at the site gets the handover note', async () => {
   const { nextGuard, createShift } = await endShiftWithNote();
   await createShift({ guardId: nextGuard.user.id });
   expect(await getHandovers(nextGuard)).toMatchObject([{ guardName: 'Gina Guard', note: 'Gate 2 does not lock' }]);
+});
+
+test('a handover note notifies the next guard’s open app', async () => {
+  const { admin, guard, site, shift, createShift } = await createAlertScenario(server);
+  const nextGuard = await createUser(server, admin);
+  await createShift({ guardId: nextGuard.user.id, plannedStart: shift.plannedEnd });
+  const stream = await openStream(server.url, nextGuard);
+
+  await guard.syncOperations(buildEnd(shift, { handoverNote: 'Gate 2 does not lock' }));
+
+  await expect.poll(() => stream.events).toContainEqual({ topic: 'sites', ids: [site.id] });
 });
 
 test('a guard without a shift at the site does not get the handover note', async () => {

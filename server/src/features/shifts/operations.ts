@@ -14,6 +14,7 @@ import { joinById } from '../../database/joins.ts';
 import type { Write } from '../../database/write.ts';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
 import { insertAuditEntry } from '../audit/entries.ts';
+import { publishSiteChange } from '../sites/queries.ts';
 import type { OperationSource } from '../sync/operation.ts';
 import { recomputeProgress } from './progress.ts';
 import { assertShiftStarted, lockAccessibleShift, recordShiftActivity, updateShiftState } from './state.ts';
@@ -87,7 +88,10 @@ async function endShift(write: Write, source: OperationSource, { payload }: Oper
     await updateShiftState(write, shift, { ...change, flags, endLat: payload.lat, endLng: payload.lng });
     await recomputeProgress(write, shift.id);
   }
-  if (payload.handoverNote) await updateShiftState(write, shift, { handoverNote: payload.handoverNote });
+  if (payload.handoverNote) {
+    await updateShiftState(write, shift, { handoverNote: payload.handoverNote });
+    await publishSiteChange(write, shift.siteId);
+  }
   await recordShiftActivity(write, shift, payload);
   await insertAuditEntry(write, { action: 'end', entity: 'shift', entityId: shift.id });
 }

@@ -55,7 +55,7 @@ export function matchSiteRecords(
   return sql`${matchScope(caller, table)} and ${sql.ref(`${table}.deletedAt`)} is null and ${filters}`;
 }
 
-/** Refreshes the portal and the phones of the guards who work at the site within a day, so that a replaced tag scans at once. */
+/** Refreshes the portal and the phones of the guards who work at the site within a day. */
 export async function publishSiteChange(write: Write, siteId: string): Promise<void> {
   const shifts = await write.transaction
     .selectFrom('shifts')
