@@ -110,6 +110,15 @@ test('an active shift is listed but not counted', async () => {
   expect(report).toMatchObject({ rows: [{ isCounted: true }, { isCounted: false }], totals: { expectedCount: 3 } });
 });
 
+test('a shift that is not counted yet has no compliance of its own', async () => {
+  const agency = await createReportAgency(server);
+  await agency.guard.storeOperations(buildStart(await createNightShift(agency, { date: TWO_DAYS.to })));
+
+  const { rows } = await agency.admin.get(getReportPath('compliance', TWO_DAYS));
+
+  expect(rows[1]).toMatchObject({ status: 'active', compliancePercent: null });
+});
+
 test('a missed shift contributes its full expected count', async () => {
   const agency = await createReportAgency(server);
   await createNightShift(agency, { date: TWO_DAYS.to });

@@ -49,7 +49,7 @@ export const reports: typeof english = {
 
   shifts: 'Schichten',
   shiftCounts:
-    'Gewertete Schichten: {{counted, number}}. Noch nicht gewertet: {{uncounted, number}}. Abgesagt: {{cancelled, number}}.',
+    'Gewertete Schichten: {{counted, number}}. Noch nicht gewertet: {{uncounted, number}}. Abgesagt oder umbesetzt: {{cancelled, number}}.',
   notCounted: 'Zählt noch nicht',
   unassigned: 'Unbesetzt',
   planned: 'Geplant',

@@ -45,7 +45,7 @@ export const reports = {
 
   shifts: 'Shifts',
   shiftCounts:
-    'Shifts counted: {{counted, number}}. Not counted yet: {{uncounted, number}}. Cancelled: {{cancelled, number}}.',
+    'Shifts counted: {{counted, number}}. Not counted yet: {{uncounted, number}}. Cancelled or reassigned: {{cancelled, number}}.',
   notCounted: 'Not counted yet',
   unassigned: 'Unassigned',
   planned: 'Planned',

@@ -17,14 +17,18 @@ import type { RowCollector } from './row-collector.ts';
 type ComplianceRow = ReportRow<'compliance'>;
 
 function createRow(source: ReportSource, shift: ComplianceShift): ComplianceRow {
+  const isCounted = isCountedForCompliance(shift);
+  const summary = summariseStates(shift.statesByRound, shift.flaggedCount);
   return {
     ...getRowFields(source, shift, shift.plannedStart),
     plannedStart: shift.plannedStart,
     plannedEnd: shift.plannedEnd,
     status: shift.status,
-    isCounted: isCountedForCompliance(shift),
+    isCounted,
     routeName: shift.routeName,
-    ...summariseStates(shift.statesByRound, shift.flaggedCount),
+    ...summary,
+    // Scans that are not due yet would read as a failure.
+    compliancePercent: isCounted ? summary.compliancePercent : null,
   };
 }
 
