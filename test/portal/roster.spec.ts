@@ -49,6 +49,32 @@ test('an empty cell of the week grid plans a shift for its guard and day', async
   await expect(page.getByText('16 h', { exact: true })).toBeVisible();
 });
 
+test('an hour typed without minutes plans the full hour', async ({ page, server }) => {
+  const { supervisor } = await createRosterAgency(server);
+  await signIn(page, supervisor, '/roster/new?date=2027-03-03');
+
+  await page.getByLabel('Start', { exact: true }).fill('22');
+  await page.getByLabel('End', { exact: true }).fill('6');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('button', { name: '22:00–06:00 Unassigned' })).toBeVisible();
+});
+
+test('planning a shift in another week moves the roster there and keeps its view', async ({ page, server }) => {
+  const { supervisor } = await createRosterAgency(server);
+  await signIn(page, supervisor, '/roster?date=2027-03-01&view=guard');
+  await page.getByRole('button', { name: /^Plan shift: Gina Guard, Wed,? 3 Mar/ }).click();
+  await page.getByLabel('Start', { exact: true }).fill('2200');
+  await page.getByLabel('End', { exact: true }).fill('0600');
+
+  await page.getByRole('button', { name: 'Date: 3 Mar 2027' }).click();
+  await page.getByRole('button', { name: '17', exact: true }).click();
+  await page.getByRole('button', { name: 'Plan shift', exact: true }).click();
+
+  await expect(page.getByText('Week of 15 Mar 2027')).toBeVisible();
+  await expect(page.getByRole('button', { name: '22:00–06:00 Harbour depot' })).toBeVisible();
+});
+
 test('an imported shift without a guard appears in the week grid as unassigned', async ({ page, server }) => {
   const { admin } = await createRosterAgency(server);
   const buffer = Buffer.from('Site;Date;Start;End\r\nHarbour depot;02.03.2027;08:00;16:00');

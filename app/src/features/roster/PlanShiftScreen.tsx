@@ -13,12 +13,12 @@ import { DateInput } from '../../ui/inputs/DateInput.tsx';
 import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
-import { navigateBack } from '../../ui/record-navigation.ts';
 import { useScreenTitle } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { GuardInput } from './GuardInput.tsx';
 import { NoSitesState } from './NoSitesState.tsx';
+import { useClosePlanForm } from './roster-navigation.ts';
 import { ShiftTimeFields } from './ShiftTimeFields.tsx';
 import { usePlanForm } from './use-plan-form.ts';
 import { useRosterFilters } from './use-roster-filters.ts';
@@ -35,6 +35,7 @@ function PlanShiftForm({ sites, routes }: { sites: Site[]; routes: Route[] }) {
   const t = useTranslate();
   const api = useApi();
   const showToast = useToast();
+  const closePlanForm = useClosePlanForm();
   const parameters = useRosterFilters();
   const defaultSiteId = sites.length === 1 ? sites[0]?.id : sites.find(({ id }) => id === parameters.siteId)?.id;
   const getSiteRoutes = (siteId?: string | null) => routes.filter((route) => route.siteId === siteId);
@@ -60,7 +61,7 @@ function PlanShiftForm({ sites, routes }: { sites: Site[]; routes: Route[] }) {
     },
     async onSubmit(plan) {
       showToast(t('roster.shiftsPlanned', { count: await createShifts(plan) }));
-      navigateBack(`/roster?date=${plan.date}`);
+      closePlanForm(plan.date);
     },
   });
   const { values, bindField, setFieldValue } = form;

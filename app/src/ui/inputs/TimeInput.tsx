@@ -14,11 +14,22 @@ function formatTypedTime(text: string): string {
   return digits.length > 2 ? `${digits.slice(0, 2)}:${digits.slice(2)}` : digits;
 }
 
+/** An hour without minutes is the full hour: 06 stands for 06:00. */
+function completeTime(text: string): string {
+  return text.length === 2 ? `${text}:00` : text;
+}
+
 /** `value` is HH:MM once it is complete. It can be typed or picked from a clock. */
 export function TimeInput({ value, onChange, ...props }: TextInputProps) {
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
+  const [typedText, setTypedText] = useState('');
   const [hours = 0, minutes = 0] = (value ?? '').split(':').map(Number);
+
+  function changeText(text: string) {
+    setTypedText(text);
+    onChange(completeTime(text));
+  }
 
   function selectTime(time: { hours: number; minutes: number }) {
     setIsOpen(false);
@@ -32,8 +43,9 @@ export function TimeInput({ value, onChange, ...props }: TextInputProps) {
         keyboardType="number-pad"
         placeholder="--:--"
         selectTextOnFocus
-        value={value}
-        onChange={(text) => onChange(formatTypedTime(text))}
+        value={completeTime(typedText) === value ? typedText : value}
+        onChange={(text) => changeText(formatTypedTime(text))}
+        onBlur={() => setTypedText('')}
         trailing={
           <IconButton
             icon="clock-outline"
