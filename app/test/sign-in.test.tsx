@@ -98,6 +98,14 @@ test('a password that was set from an invitation link signs in', async () => {
   expect(await screen.findByText('No shifts in the next 7 days')).toBeOnTheScreen();
 });
 
+test('the screen of a used invitation link leads to sign-in', async () => {
+  await launchApp(createPhone(backend), { url: '/set-password?code=used' });
+
+  await pressButton('Back to sign-in');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 test('a new link works while the screen of an expired link is still open', async () => {
   const { url } = await inviteGuard();
   await launchApp(createPhone(backend), { url: '/set-password?code=expired' });

@@ -47,6 +47,7 @@ function SetPasswordForm({ code }: { code: string }) {
         onPress={form.submitForm}
       />
       <Button variant="text" label={t('auth.requestNewLink')} onPress={() => router.push('/reset-password')} />
+      <Button variant="text" label={t('auth.backToSignIn')} onPress={returnToSignIn} />
     </PublicScreen>
   );
 }
