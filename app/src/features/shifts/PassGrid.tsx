@@ -166,7 +166,7 @@ export function PassGrid({ shift, checkpoints, passes, onSelectPasses }: PassGri
 const styles = StyleSheet.create({
   cell: { justifyContent: 'center', paddingHorizontal: SPACING.sm, borderBottomWidth: 1, borderRightWidth: 1 },
   nameCell: { paddingLeft: SPACING.lg },
-  nameColumn: { width: '38%', maxWidth: 160 },
+  nameColumn: { width: '45%', maxWidth: 160 },
   // Hides the last column's border under the panel's.
   scrollView: { marginRight: -1 },
   rounds: { flexGrow: 1 },
