@@ -1,6 +1,10 @@
-import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildEvent, buildOperation, buildStart } from '../../server/test/support/operations.ts';
+import {
+  buildEvent,
+  buildEventWithPhotoKeys,
+  buildOperation,
+  buildStart,
+} from '../../server/test/support/operations.ts';
 import { JPEG_BYTES } from './fakes/jpeg.ts';
 import { dropResponse } from './fakes/network.ts';
 import { fillField, pressButton } from './support/actions.ts';
@@ -12,12 +16,8 @@ const backend = setUpBackend();
 /** Opens the portal as the supervisor of one incident whose photo is not uploaded yet. The default URL is its detail. */
 async function launchWithIncident(url?: string) {
   const agency = await backend.createAgency(backend.server);
-  const { id, payload } = buildEvent(agency.shift);
-  const event = await agency.guard.post('/events', {
-    id,
-    ...payload,
-    photoKeys: [buildEventPhotoKey(agency.site.orgId, id, 1)],
-  });
+  const { id, payload } = buildEventWithPhotoKeys(agency.shift);
+  const event = await agency.guard.post('/events', { id, ...payload });
   const phone = await launchAppAs(backend, agency.supervisor, url ?? `/events/${id}`);
   await screen.findByText('Gate left open');
   return { ...agency, event, phone };

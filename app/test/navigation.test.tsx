@@ -1,13 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { openTab, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchPortal } from './support/portal-actions.ts';
+import { setWindowDimensions } from './support/window.ts';
 
 const backend = setUpBackend();
-
-const PHONE_WINDOW = Dimensions.get('window');
-beforeEach(() => Dimensions.set({ window: PHONE_WINDOW }));
 
 test('More lists only the sections that have no tab', async () => {
   await launchPortal(backend, 'supervisor', '/dashboard');
@@ -28,7 +26,7 @@ test('a shift that is opened from the Dashboard leaves that tab selected', async
 });
 
 test('a tablet as wide as a desktop has sidebar links of touch size', async () => {
-  Dimensions.set({ window: { ...PHONE_WINDOW, width: 1366 } });
+  setWindowDimensions({ width: 1366 });
 
   await launchPortal(backend, 'supervisor', '/settings');
 
@@ -36,7 +34,7 @@ test('a tablet as wide as a desktop has sidebar links of touch size', async () =
 });
 
 test('on a tablet, a record opens beside its list', async () => {
-  Dimensions.set({ window: { ...PHONE_WINDOW, width: 820, fontScale: 1 } });
+  setWindowDimensions({ width: 820, fontScale: 1 });
   await launchPortal(backend, 'admin', '/checkpoints');
 
   await pressText('North gate');

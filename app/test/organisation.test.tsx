@@ -76,7 +76,7 @@ test("a step of a new organisation's checklist opens its form", async () => {
 
 test("the checklist's checkpoint form starts with the only site", async () => {
   const admin = await backend.createAdmin(backend.server);
-  await admin.post('/sites', { name: 'Harbour depot', timezone: 'Europe/Berlin', ...backend.SITE_COORDINATES });
+  await backend.createSite(admin, { name: 'Harbour depot' });
   await launchAppAs(backend, admin, '/dashboard');
 
   await pressText('Add its checkpoints');

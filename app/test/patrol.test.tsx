@@ -6,6 +6,7 @@ import {
   fillField,
   launchGuardApp,
   launchOnDuty,
+  launchRouteRun,
   pressButton,
   scanCheckpoint,
   scanQrCode,
@@ -17,8 +18,7 @@ import { launchApp, type Phone } from './support/phone.tsx';
 const backend = setUpBackend();
 
 async function openRouteRun(agencyOptions = {}) {
-  const scenario = await launchOnDuty(backend, agencyOptions);
-  await pressButton('Scan checkpoints');
+  const scenario = await launchRouteRun(backend, agencyOptions);
   const getPasses = async () => (await scenario.admin.get(`/passes?shiftId=${scenario.shift.id}`)).items;
   const getShift = () => scenario.admin.get(`/shifts/${scenario.shift.id}`);
   return { ...scenario, getPasses, getShift };
@@ -34,6 +34,7 @@ async function endShift() {
 async function endShiftAutomatically(phone: Phone, shift) {
   backend.server.clock.setTime(addMinutes(shift.plannedEnd, AUTO_END_AFTER_MINUTES));
   await backend.server.runScheduledJobs();
+  // The connectivity event starts a sync.
   phone.network.goOnline();
   // Shift Home is mounted below the open screen.
   await screen.findByText('Ended', { includeHiddenElements: true });
@@ -232,8 +233,7 @@ describe('a manual pass form with a typed reason', () => {
     await pressButton('Confirm by hand');
     await fillField('Reason', 'Tag painted over');
 
-    await waitFor(() => expect(phone.nfcReader.isReading()).toBe(true));
-    phone.nfcReader.finishRead({ type: 'tag', uid: checkpoints[1].nfcUid, isMifareClassic: false });
+    await tapNfcTag(phone, checkpoints[1].nfcUid);
 
     await screen.findByText('Scan saved');
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Tag painted over');

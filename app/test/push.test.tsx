@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getPushPath } from '../src/features/push/push-paths.ts';
-import { fillField, fireTimer, launchOnDuty, openTab, pressButton } from './support/actions.ts';
+import { fillField, fireTimer, launchOnDuty, launchRouteRun, openTab, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp, terminateApp } from './support/phone.tsx';
 
@@ -26,13 +26,6 @@ async function launchByTap(phone, user, data) {
   await terminateApp();
   phone.pushNotifications.tapNotification(data);
   await launchApp(phone);
-}
-
-async function openRouteRun() {
-  const scenario = await launchOnDuty(backend);
-  await pressButton('Scan checkpoints');
-  await screen.findByRole('button', { name: 'Scan QR code' });
-  return scenario;
 }
 
 test('the phone registers once the user allows notifications', async () => {
@@ -90,8 +83,8 @@ test("a client viewer's sign-in stops the pushes to the phone", async () => {
 });
 
 test("a tap that starts the guard's app opens the task", async () => {
-  const { phone, admin, guard, site } = await createPushPhone();
-  const task = await admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Check the boiler' });
+  const { phone, guard, createTask } = await createPushPhone();
+  const task = await createTask();
 
   await launchByTap(phone, guard, { taskId: task.id });
 
@@ -117,7 +110,7 @@ test("a tap while the app runs opens the guard's thread", async () => {
 });
 
 test('a tap on a reminder during a round returns to Shift Home instead of stacking another', async () => {
-  const { phone, shift } = await openRouteRun();
+  const { phone, shift } = await launchRouteRun(backend);
 
   phone.pushNotifications.tapNotification({ shiftId: shift.id });
 
@@ -126,7 +119,7 @@ test('a tap on a reminder during a round returns to Shift Home instead of stacki
 });
 
 test("a tap during a round opens the guard's thread", async () => {
-  const { phone, shift } = await openRouteRun();
+  const { phone, shift } = await launchRouteRun(backend);
 
   phone.pushNotifications.tapNotification({ threadId: shift.id });
 
@@ -134,8 +127,8 @@ test("a tap during a round opens the guard's thread", async () => {
 });
 
 test('going back from a task that a tap opened during a round returns to the round', async () => {
-  const { phone, admin, guard, site } = await openRouteRun();
-  const task = await admin.post('/tasks', { siteId: site.id, assigneeId: guard.user.id, title: 'Check the boiler' });
+  const { phone, createTask } = await launchRouteRun(backend);
+  const task = await createTask();
 
   phone.pushNotifications.tapNotification({ taskId: task.id });
   await screen.findByRole('button', { name: 'Mark done' });
@@ -145,7 +138,7 @@ test('going back from a task that a tap opened during a round returns to the rou
 });
 
 test('a tap while the QR scanner is open returns to Shift Home', async () => {
-  const { phone, shift } = await openRouteRun();
+  const { phone, shift } = await launchRouteRun(backend);
   await pressButton('Scan QR code');
   await screen.findByTestId('qr-scanner');
 

@@ -136,7 +136,7 @@ test('sharing leads an admin to the sites if none has a client', async () => {
   expect(await screen.findByText(site.name)).toBeOnTheScreen();
 });
 
-test('a viewer opens a share from the list and cannot revoke it', async () => {
+test('a viewer opens a share from the list', async () => {
   const { phone, viewer, createShare } = await createScenario();
   await createShare();
   await launchApp(phone, { signedInAs: viewer });
@@ -144,6 +144,14 @@ test('a viewer opens a share from the list and cannot revoke it', async () => {
   await pressText('Patrol compliance');
 
   await expectMetric('Compliance', '67%');
+});
+
+test('a viewer cannot revoke a share', async () => {
+  const { phone, viewer, createShare } = await createScenario();
+
+  await launchApp(phone, { signedInAs: viewer, url: `/shared-reports/${(await createShare()).id}` });
+
+  await screen.findByText(/^Issued by Nordwacht/);
   expect(screen.queryByRole('button', { name: 'Revoke' })).not.toBeOnTheScreen();
 });
 

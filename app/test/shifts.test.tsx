@@ -1,6 +1,5 @@
 import { addDays, addMinutes } from '@patrol/domain/rules/time';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import {
   buildEnd,
   buildEvent,
@@ -12,11 +11,9 @@ import {
 import { pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchAppAs, launchPortal } from './support/portal-actions.ts';
+import { setWindowDimensions } from './support/window.ts';
 
 const backend = setUpBackend();
-
-const PHONE_WINDOW = Dimensions.get('window');
-beforeEach(() => Dimensions.set({ window: PHONE_WINDOW }));
 
 /** Opens the detail of a past shift from 00:30 to 08:30 site time, after its guard has sent the operations. */
 async function openShiftDetail(buildOperations = (_agency) => []) {
@@ -84,7 +81,7 @@ test('the grid names the state of each checkpoint', async () => {
 });
 
 test('with normal text the name of a checkpoint is outside its cells', async () => {
-  Dimensions.set({ window: { ...PHONE_WINDOW, fontScale: 1 } });
+  setWindowDimensions({ fontScale: 1 });
 
   await openShiftDetail(buildPatrol);
 
@@ -93,7 +90,7 @@ test('with normal text the name of a checkpoint is outside its cells', async () 
 });
 
 test('with large text a cell shows the name of its checkpoint', async () => {
-  Dimensions.set({ window: { ...PHONE_WINDOW, fontScale: 2 } });
+  setWindowDimensions({ fontScale: 2 });
 
   await openShiftDetail(buildPatrol);
 

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 import type { MapViewProps } from '../../src/adapters/maps.ts';
 
-/** Renders every marker. A test fires `pressMap`, `userMove` or `zoomChange` on the element with the test id `map`. */
+/** Renders every marker. A test fires the map's events, such as `userMove`, on the element with the test id `map`. */
 function MapView({ markers, fallback: _fallback, ...props }: MapViewProps) {
   return (
     <View testID="map" {...props}>

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import type { Backend } from './backend.ts';
 import { createPhone, launchApp, type Phone } from './phone.tsx';
 
@@ -38,7 +37,7 @@ export async function scanCheckpoint({ qrValue, name }) {
 }
 
 export async function tapNfcTag(phone: Phone, uid: string, { isMifareClassic = false } = {}) {
-  if (Platform.OS === 'ios') await pressButton('Scan NFC tag');
+  if (!phone.nfcReader.canListenContinuously) await pressButton('Scan NFC tag');
   await waitFor(() => expect(phone.nfcReader.isReading()).toBe(true));
   phone.nfcReader.finishRead({ type: 'tag', uid, isMifareClassic });
 }
@@ -58,5 +57,13 @@ export async function launchOnDuty(backend: Backend, agencyOptions = {}) {
   await pressButton('Start shift');
   await screen.findByText('On duty');
   await screen.findByText('Everything sent');
+  return scenario;
+}
+
+/** Like launchOnDuty, with Route Run open. */
+export async function launchRouteRun(backend: Backend, agencyOptions = {}) {
+  const scenario = await launchOnDuty(backend, agencyOptions);
+  await pressButton('Scan checkpoints');
+  await screen.findByRole('button', { name: 'Scan QR code' });
   return scenario;
 }
