@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressText, scanQrCode, tapNfcTag } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
-import { saveForm } from './support/portal-actions.ts';
+import { launchAppAs, saveForm } from './support/portal-actions.ts';
 
 const backend = setUpBackend();
 
@@ -83,6 +83,19 @@ test('scanning an existing QR code keeps what was typed', async () => {
   await screen.findByText('Your location was filled in.');
 
   expect(await saveCheckpoint()).toMatchObject({ name: 'Main gate', qrValue: 'LEGACY-0017' });
+});
+
+test('closing an edited checkpoint while the camera is open asks before it discards the edit', async () => {
+  const { admin, checkpoints } = await backend.createAgency(backend.server);
+  await launchAppAs(backend, admin, `/checkpoints?id=${checkpoints[0].id}`);
+  const closeRecordButton = await screen.findByRole('button', { name: 'Close' });
+  await fillField('Name', 'Main gate');
+  await pressButton('Scan QR code');
+  await screen.findByTestId('qr-scanner');
+
+  await fireEvent.press(closeRecordButton);
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('a denied location permission leads to the system settings', async () => {

@@ -6,10 +6,11 @@ import {
   DEFAULT_TOLERANCE_M,
 } from '@patrol/domain/schemas/checkpoints';
 import { SiteSchema } from '@patrol/domain/schemas/sites';
-import { useState } from 'react';
+import { type ComponentProps, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
+import { useUnsavedChangesFlag } from '../../ui/forms/UnsavedChangesProvider.tsx';
 import { NumberInput } from '../../ui/inputs/NumberInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -30,6 +31,15 @@ import { TagFields } from './TagFields.tsx';
 
 /** A tag that is registered farther from its site is being prepared elsewhere, such as in the office. */
 const MAX_SITE_DISTANCE_M = 2_000;
+
+/** The camera replaces the form's body, which is what otherwise reports unsaved changes. */
+function FormQrScanView({
+  hasUnsavedChanges,
+  ...props
+}: ComponentProps<typeof QrScanView> & { hasUnsavedChanges: boolean }) {
+  useUnsavedChangesFlag(hasUnsavedChanges);
+  return <QrScanView {...props} />;
+}
 
 export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefined }) {
   const t = useTranslate();
@@ -80,7 +90,8 @@ export function CheckpointForm({ checkpoint }: { checkpoint: Checkpoint | undefi
 
   if (isCameraOpen) {
     return (
-      <QrScanView
+      <FormQrScanView
+        hasUnsavedChanges={form.hasUnsavedChanges}
         torch={torch}
         onScan={(value) => void registerTag('qrValue', value)}
         onClose={() => setIsCameraOpen(false)}

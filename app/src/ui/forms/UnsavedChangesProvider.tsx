@@ -33,12 +33,9 @@ export function useDiscardConfirmation(): (leaveForm: () => void) => void {
   };
 }
 
-/** Makes leaving the screen ask first while `hasUnsavedChanges` is true. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+/** Makes useDiscardConfirmation ask while `hasUnsavedChanges` is true. */
+export function useUnsavedChangesFlag(hasUnsavedChanges: boolean): void {
   const { setValue } = useUnsavedChanges();
-  const runAfterDiscard = useDiscardConfirmation();
-  const [isDiscarded, setIsDiscarded] = useState(false);
-
   // On a phone a covered form stays mounted, and reports its changes again when the user returns to it.
   useFocusEffect(
     useCallback(() => {
@@ -46,7 +43,13 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
       return () => setValue(false);
     }, [hasUnsavedChanges, setValue]),
   );
+}
 
+/** Makes leaving the screen ask first while `hasUnsavedChanges` is true, going back included. */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+  const runAfterDiscard = useDiscardConfirmation();
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  useUnsavedChangesFlag(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges && !isDiscarded, ({ repeat }) =>
     runAfterDiscard(() => {
       setIsDiscarded(true);
