@@ -102,3 +102,17 @@ test('deleting a record with unsaved edits asks only once', async ({ page, serve
   await expect(page).toHaveURL(/\/clients$/);
   await expect(getButton(page, 'Add first client')).toBeVisible();
 });
+
+test('the error of a field at the lower edge of a form scrolls into view', async ({ page, server }) => {
+  await signIn(page, await createAdmin(server), '/sites/new');
+  await getField(page, 'Name').fill('Harbour depot');
+  await getField(page, 'Latitude').fill('38.7');
+  await getField(page, 'Longitude').fill('-9.1');
+  await getField(page, 'Emergency number').fill('none');
+  // Only the input has a scroll margin, so its box can be placed at the very edge.
+  await getField(page, 'Emergency number').evaluate((input) => input.parentElement.scrollIntoView({ block: 'end' }));
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText(/^Enter a phone number/)).toBeInViewport();
+});

@@ -8,6 +8,12 @@
   outline-offset: -2px;
 }
 
+/* A field that takes the focus scrolls into view with its label and its error. */
+input,
+textarea {
+  scroll-margin-block: 32px 48px;
+}
+
 /* MapLibre's controls have only a light style. */
 @media (prefers-color-scheme: dark) {
   .maplibregl-ctrl {
