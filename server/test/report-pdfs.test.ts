@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { buildEventPhotoKey } from '@patrol/domain/rules/media-keys';
 import { REPORT_TYPES } from '@patrol/domain/schemas/reports';
 import { extractImages } from 'unpdf';
 import { expect, test } from 'vitest';
-import { createAdmin, createAgency, createUser } from './support/agency.ts';
-import { buildEvent, buildPass } from './support/operations.ts';
+import { createAdmin, createAgency, createSite, createUser } from './support/agency.ts';
+import { buildEvent, buildEventWithPhotoKeys, buildPass } from './support/operations.ts';
 import { createImage } from './support/photos.ts';
 import { readPdfText } from './support/report-files.ts';
 import { createReportAgency, getReportPath } from './support/reports.ts';
@@ -13,11 +12,9 @@ import { setUpServer } from './support/set-up-server.ts';
 const server = await setUpServer();
 
 async function reportEventWithPhoto({ guard, shift }) {
-  const event = buildEvent(shift);
-  const photoKey = buildEventPhotoKey(guard.user.orgId, event.id, 1);
-  event.payload.photoKeys = [photoKey];
+  const event = buildEventWithPhotoKeys(shift);
   await guard.syncOperations(event);
-  return photoKey;
+  return event.payload.photoKeys[0];
 }
 
 test('a report names agency, client, site, period, time zone, target and page', async () => {
@@ -151,7 +148,7 @@ test('the label sheet has a label for each active checkpoint with a QR code, by 
 
 test('a site without QR codes has no label sheet', async () => {
   const admin = await createAdmin(server);
-  const site = await admin.post('/sites', { name: 'Pier', timezone: 'Europe/Berlin', lat: 0, lng: 0 });
+  const site = await createSite(admin);
 
   const response = await admin.request('GET', `/sites/${site.id}/labels`);
 

@@ -218,8 +218,8 @@ describe('the auto-end job', () => {
   });
 
   test('moves the end to a later task result that waited offline', async () => {
-    const { admin, guard, shift, getShift } = await createShiftWithoutEnd(100);
-    const task = await admin.post('/tasks', { siteId: shift.siteId, assigneeId: guard.user.id, title: 'Lock up' });
+    const { guard, shift, createTask, getShift } = await createShiftWithoutEnd(100);
+    const task = await createTask();
     await runJobsAt(getTimeAt(600));
     const result = { shiftId: shift.id, taskId: task.id, occurredAt: getTimeAt(450) };
     await guard.storeOperations(buildOperation('completeTask', result));
