@@ -9,7 +9,7 @@ import type { Localiser, ReportColumn, ReportTable, ReportView } from './view.ts
 type IncidentRow = ReportRow<'incidents'>;
 
 const SEVERITY_TONES = { 1: 'info', 2: 'warning', 3: 'danger' } as const;
-const EVENT_STATUS_TONES = { open: 'danger', acknowledged: 'warning', closed: 'success' } as const;
+const EVENT_STATUS_TONES = { open: 'warning', acknowledged: 'info', closed: 'success' } as const;
 
 export function describeEventTitle({ t }: Localiser, event: Pick<IncidentRow, 'type' | 'number'>): string {
   return t('reports.eventTitle', { type: t(`common.eventType.${event.type}`), number: event.number });

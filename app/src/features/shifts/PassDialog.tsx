@@ -30,7 +30,7 @@ function PassFields({ pass, timezone }: { pass: Pass; timezone: string }) {
       )}
       {accuracyM !== null && (
         <DetailRow label={t('shifts.pass.accuracy')}>
-          {t('shifts.pass.accuracyValue', { accuracy: Math.round(accuracyM) })}
+          {t('shifts.pass.accuracyValue', { accuracy: Math.ceil(accuracyM) })}
         </DetailRow>
       )}
       {pass.flags.map((flag) => (

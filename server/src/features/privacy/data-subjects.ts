@@ -4,6 +4,7 @@ import type { Caller } from '../../access/caller.ts';
 import { matchScope } from '../../access/scope.ts';
 import { matchSearch } from '../../database/conditions.ts';
 import type { Database } from '../../database/connection.ts';
+import { getNameSortKey } from '../../database/pagination.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { matchNameOrEmail } from '../users/queries.ts';
 
@@ -47,7 +48,7 @@ function toVisitorSubject({ id, name }: { id: string; name: string }): DataSubje
 export async function searchDataSubjects(database: Database, caller: Caller, search: string): Promise<DataSubject[]> {
   const users = await selectUnerasedUsers(database, caller)
     .where(matchNameOrEmail(search))
-    .orderBy('name')
+    .orderBy(getNameSortKey(sql.ref('name')))
     .limit(MAX_MATCHES_PER_TYPE)
     .execute();
   const visitors = await database
@@ -56,7 +57,7 @@ export async function searchDataSubjects(database: Database, caller: Caller, sea
     .where(matchScope(caller, 'events'))
     .where(matchSearch(search, ['visitorName']))
     .groupBy(sql`lower(visitor_name)`)
-    .orderBy('name')
+    .orderBy(getNameSortKey(sql`lower(visitor_name)`))
     .limit(MAX_MATCHES_PER_TYPE)
     .execute();
   return [...users.map(toUserSubject), ...visitors.map(toVisitorSubject)];
