@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTranslate } from '../i18n/use-translate.ts';
 import type { PagedQuery } from '../queries/use-queries.ts';
 import { Button } from './Button.tsx';
@@ -34,12 +34,22 @@ interface RecordListProps<Item> {
   onPressItem?(item: Item): void;
 }
 
+/** Widths at which the longest status chip and a long word in a site's name stay on one line. */
+export const MIN_COLUMN_WIDTHS = { status: 128, site: 124 };
+
 const MIN_TABLE_WIDTH = 520;
 const MIN_AVERAGE_COLUMN_WIDTH = 140;
 const LABEL_CHARACTER_WIDTH = 9;
 
-function getColumnStyle<Item>({ label, flex = 1, minWidth = 0 }: ListColumn<Item>) {
-  return { flex, minWidth: Math.max(minWidth, label.length * LABEL_CHARACTER_WIDTH) };
+/** Shrinks a column from its share instead of growing it: unlike CSS, Yoga adds a flex share on top of `minWidth`. */
+function getColumnStyle<Item>(column: ListColumn<Item>, columns: ListColumn<Item>[]): ViewStyle {
+  const totalFlex = columns.reduce((sum, { flex = 1 }) => sum + flex, 0);
+  const { label, flex = 1, minWidth = 0 } = column;
+  return {
+    flexBasis: `${(100 * flex) / totalFlex}%`,
+    flexShrink: 1,
+    minWidth: Math.max(minWidth, label.length * LABEL_CHARACTER_WIDTH),
+  };
 }
 
 function Cell({ value, isTitle }: { value: ReactNode; isTitle: boolean }) {
@@ -54,7 +64,7 @@ function Cell({ value, isTitle }: { value: ReactNode; isTitle: boolean }) {
 
 function TableCells<Item>({ columns, item }: { columns: ListColumn<Item>[]; item: Item }) {
   return columns.map((column, index) => (
-    <View key={column.label} style={getColumnStyle(column)}>
+    <View key={column.label} style={getColumnStyle(column, columns)}>
       <Cell value={column.render(item)} isTitle={index === 0} />
     </View>
   ));
@@ -77,7 +87,7 @@ export function RecordList<Item extends { id: string | number }>(props: RecordLi
       {isTable && Boolean(query.data?.length) && (
         <Row gap="md" style={styles.columnLabels}>
           {columns.map((column) => (
-            <Text key={column.label} variant="label" style={getColumnStyle(column)}>
+            <Text key={column.label} variant="label" style={getColumnStyle(column, columns)}>
               {column.label}
             </Text>
           ))}

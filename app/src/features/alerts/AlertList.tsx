@@ -7,7 +7,7 @@ import { SelectFilter, SiteFilter } from '../../ui/inputs/Filters.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { useRecordNavigation } from '../../ui/record-navigation.ts';
-import { RecordList } from '../../ui/RecordList.tsx';
+import { MIN_COLUMN_WIDTHS, RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { AlertStatusChip } from './AlertStatusChip.tsx';
@@ -53,11 +53,15 @@ export function AlertList() {
     <RecordList
       query={usePagedQuery('/alerts', AlertSchema, filters)}
       columns={[
-        { label: t('safety.alerts.alert'), flex: 1.4, render: (alert) => <AlertTypeLabel alert={alert} /> },
-        { label: t('common.site'), render: ({ siteName }) => siteName },
+        { label: t('safety.alerts.alert'), flex: 1.5, render: (alert) => <AlertTypeLabel alert={alert} /> },
+        { label: t('common.site'), minWidth: MIN_COLUMN_WIDTHS.site, render: ({ siteName }) => siteName },
         { label: t('common.guard'), render: getGuardName },
         { label: t('safety.alerts.raisedAt'), render: formatRaisedAt },
-        { label: t('common.status'), render: ({ status }) => <AlertStatusChip status={status} /> },
+        {
+          label: t('common.status'),
+          minWidth: MIN_COLUMN_WIDTHS.status,
+          render: ({ status }) => <AlertStatusChip status={status} />,
+        },
       ]}
       renderCard={(alert) => (
         <>

@@ -6,7 +6,7 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/record-navigation.ts';
-import { RecordList } from '../../ui/RecordList.tsx';
+import { MIN_COLUMN_WIDTHS, RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { EVENT_TYPE_ICONS } from './appearances.ts';
@@ -55,15 +55,21 @@ export function EventList() {
         {
           label: t('common.site'),
           flex: 1.5,
+          minWidth: MIN_COLUMN_WIDTHS.site,
           render: (event) => <CaptionedValue value={event.siteName} caption={formatEventNumber(event)} />,
         },
         {
           label: t('events.time'),
-          flex: 1.5,
+          flex: 1.8,
           render: (event) => <CaptionedValue value={formatCreation(event)} caption={event.reporterName} />,
         },
         { label: t('events.severity'), flex: 1.2, minWidth: 112, render: (event) => <SeverityChip event={event} /> },
-        { label: t('common.status'), flex: 1.5, minWidth: 128, render: (event) => <EventStatusChip event={event} /> },
+        {
+          label: t('common.status'),
+          flex: 1.5,
+          minWidth: MIN_COLUMN_WIDTHS.status,
+          render: (event) => <EventStatusChip event={event} />,
+        },
       ]}
       renderCard={(event) => (
         <>

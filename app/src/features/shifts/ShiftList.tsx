@@ -9,7 +9,7 @@ import { Column, Row } from '../../ui/Layout.tsx';
 import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { useRecordNavigation } from '../../ui/record-navigation.ts';
-import { RecordList } from '../../ui/RecordList.tsx';
+import { MIN_COLUMN_WIDTHS, RecordList } from '../../ui/RecordList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useNow } from '../../ui/use-now.ts';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
@@ -95,7 +95,12 @@ export function ShiftList() {
         { label: t('common.site'), flex: 3, render: (shift) => shift.siteName },
         { label: t('common.guard'), flex: 3, render: getGuardName },
         { label: t('shifts.planned'), flex: 3, render: formatPlannedTime },
-        { label: t('common.status'), flex: 2, render: (shift) => <ShiftStatusChip shift={shift} /> },
+        {
+          label: t('common.status'),
+          flex: 2,
+          minWidth: MIN_COLUMN_WIDTHS.status,
+          render: (shift) => <ShiftStatusChip shift={shift} />,
+        },
         { label: t('shifts.progress'), flex: 2, render: (shift) => <ShiftResult shift={shift} /> },
       ]}
       renderCard={(shift) => (

@@ -7,7 +7,7 @@ import { ListDetailScreen } from '../../ui/ListDetailScreen.tsx';
 import { ListExportButton } from '../../ui/ListExportButton.tsx';
 import { ListToolbar } from '../../ui/ListToolbar.tsx';
 import { NEW_RECORD_ID, useRecordNavigation } from '../../ui/record-navigation.ts';
-import { RecordList } from '../../ui/RecordList.tsx';
+import { MIN_COLUMN_WIDTHS, RecordList } from '../../ui/RecordList.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { TASKS } from '../records/collections.ts';
 import { RecordLoader } from '../records/RecordLoader.tsx';
@@ -41,12 +41,16 @@ function TaskList() {
       columns={[
         { label: t('tasks.task'), flex: 2, render: (task) => task.title },
         { label: t('common.guard'), render: (task) => task.assigneeName },
-        { label: t('common.site'), render: (task) => task.siteName },
+        { label: t('common.site'), minWidth: MIN_COLUMN_WIDTHS.site, render: (task) => task.siteName },
         {
           label: t('tasks.due'),
           render: ({ dueAt, timezone }) => (dueAt ? formatDateTime(dueAt, timezone) : NO_VALUE),
         },
-        { label: t('common.status'), render: (task) => <TaskStatusChips task={task} /> },
+        {
+          label: t('common.status'),
+          minWidth: MIN_COLUMN_WIDTHS.status,
+          render: (task) => <TaskStatusChips task={task} />,
+        },
       ]}
       renderCard={(task) => <TaskCard task={task} subtitle={`${task.assigneeName} · ${task.siteName}`} />}
       toolbar={toolbar}
