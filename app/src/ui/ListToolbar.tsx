@@ -5,6 +5,7 @@ import { Button, type ButtonProps, ButtonRow } from './Button.tsx';
 import { SearchFilter } from './inputs/Filters.tsx';
 import { Column, Row } from './Layout.tsx';
 import { useIsAtLeast } from './theme.ts';
+import { useHasLargeText } from './use-has-large-text.ts';
 import { useUrlFilters } from './use-url-filters.ts';
 
 interface ListToolbarProps {
@@ -24,7 +25,8 @@ export function ListToolbar(props: PropsWithChildren<ListToolbarProps>) {
   const { filterNames, leading = <SearchFilter />, addAction, secondaryActions, children } = props;
   const t = useTranslate();
   const { id: selectedId } = useLocalSearchParams<{ id?: string }>();
-  const isWide = useIsAtLeast('desktop') && selectedId === undefined;
+  const hasLargeText = useHasLargeText();
+  const isWide = useIsAtLeast('desktop') && selectedId === undefined && !hasLargeText;
   const { isFiltered, setFilters } = useUrlFilters(...filterNames);
   const [isExpanded, setIsExpanded] = useState(false);
 

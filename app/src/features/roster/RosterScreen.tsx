@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { StatusChip } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useIsAtLeast } from '../../ui/theme.ts';
+import { useHasLargeText } from '../../ui/use-has-large-text.ts';
 import { DayAgenda } from './DayAgenda.tsx';
 import { openPlanForm } from './roster-navigation.ts';
 import { countUnassignedShifts } from './roster-rows.ts';
@@ -75,5 +76,6 @@ function DayRoster() {
 }
 
 export function RosterScreen() {
-  return useIsAtLeast('desktop') ? <WeekRoster /> : <DayRoster />;
+  const hasLargeText = useHasLargeText();
+  return useIsAtLeast('desktop') && !hasLargeText ? <WeekRoster /> : <DayRoster />;
 }
