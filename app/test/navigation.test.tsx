@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { openTab, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
@@ -43,7 +43,27 @@ test('on a tablet, a record opens beside its list', async () => {
   expect(screen.getByText('Loading dock')).toBeOnTheScreen();
 });
 
+test('with large text, a wide tablet shows the roster by day', async () => {
+  setWindowDimensions({ width: 1180, fontScale: 2 });
+
+  await launchPortal(backend, 'supervisor', '/roster');
+
+  expect(await screen.findByText(/ h this week$/)).toBeOnTheScreen();
+});
+
 if (Platform.OS === 'android') {
+  test('the back button closes a record that is open beside its list', async () => {
+    setWindowDimensions({ width: 820, fontScale: 1 });
+    await launchPortal(backend, 'admin', '/checkpoints');
+    await pressText('North gate');
+    await screen.findByDisplayValue('North gate');
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    await waitFor(() => expect(screen.queryByDisplayValue('North gate')).not.toBeOnTheScreen());
+    expect(screen.getByText('Loading dock')).toBeOnTheScreen();
+  });
+
   test('the back button leads from another tab to the Dashboard', async () => {
     await launchPortal(backend, 'supervisor', '/dashboard');
     await openTab('Events');

@@ -7,6 +7,7 @@ import { useIsSplitView, useRecordNavigation } from './record-navigation.ts';
 import { useScreenTitle } from './Screen.tsx';
 import { Text } from './Text.tsx';
 import { NO_OUTLINE_STYLE, SPACING, useAppTheme } from './theme.ts';
+import { useAndroidBackButton } from './use-android-back-button.ts';
 import { useEscapeKey } from './use-escape-key.ts';
 
 interface ListDetailScreenProps {
@@ -31,6 +32,8 @@ export function ListDetailScreen({ basePath, listTitle, detailTitle, list, rende
   useEscapeKey(() => {
     if (selectedId !== undefined) closeRecord();
   });
+  // A record that is opened as `?id=` has no entry in the navigation history.
+  useAndroidBackButton(selectedId !== undefined && !isRecordRoute, closeRecord);
 
   // Without this, a keyboard user would tab through the rest of the list to reach the record that they opened.
   const detailRef = useRef<ComponentRef<typeof View>>(null);
@@ -40,7 +43,7 @@ export function ListDetailScreen({ basePath, listTitle, detailTitle, list, rende
 
   return (
     <Row fill gap="none" align="stretch">
-      {isListShown && <View style={styles.list}>{list}</View>}
+      {isListShown && <View style={selectedId === undefined ? styles.fullList : styles.splitList}>{list}</View>}
       {selectedId !== undefined && (
         <View
           ref={detailRef}
@@ -63,8 +66,10 @@ export function ListDetailScreen({ basePath, listTitle, detailTitle, list, rende
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 2, minWidth: 300 },
-  detail: { flex: 3, ...NO_OUTLINE_STYLE },
+  fullList: { flex: 1 },
+  // Not `flex`: unlike CSS, Yoga adds a flex share on top of `minWidth`.
+  splitList: { width: '40%', minWidth: 300 },
+  detail: { flex: 1, ...NO_OUTLINE_STYLE },
   divided: { borderLeftWidth: 1 },
   header: { paddingLeft: SPACING.lg, borderBottomWidth: 1 },
 });
