@@ -7,6 +7,7 @@ import type { Site } from '@patrol/domain/schemas/sites';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { useAllItems, useApiQuery } from '../../queries/use-queries.ts';
 import { DetailRow } from '../../ui/DetailRow.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
@@ -66,13 +67,15 @@ export function SiteDetail({ site }: { site: Site }) {
       </Text>
       {site.archived && <StatusChip icon="archive-outline" tone="warning" label={t('records.archived')} />}
       <Panel>
-        <DetailRow label={t('common.client')}>{client?.name}</DetailRow>
-        <DetailRow label={t('records.timezone')}>{formatTimeZone(site.timezone)}</DetailRow>
-        <DetailRow label={t('records.site.contractTarget')}>{site.contractTargetPercent?.toString()}</DetailRow>
-        <DetailRow label={t('records.site.welfareInterval')}>{site.welfareCheckMinutes?.toString()}</DetailRow>
-        <DetailRow label={t('records.site.allowManualPass')}>
-          {t(site.allowManualPass ? 'common.yes' : 'common.no')}
-        </DetailRow>
+        <Column gap="xs">
+          <DetailRow label={t('common.client')}>{client?.name}</DetailRow>
+          <DetailRow label={t('records.timezone')}>{formatTimeZone(site.timezone)}</DetailRow>
+          <DetailRow label={t('records.site.contractTarget')}>{site.contractTargetPercent?.toString()}</DetailRow>
+          <DetailRow label={t('records.site.welfareInterval')}>{site.welfareCheckMinutes?.toString()}</DetailRow>
+          <DetailRow label={t('records.site.allowManualPass')}>
+            {t(site.allowManualPass ? 'common.yes' : 'common.no')}
+          </DetailRow>
+        </Column>
       </Panel>
       <SiteContactsPanel site={site} />
       {site.instructions !== '' && (

@@ -18,9 +18,11 @@ export function TaskDescription({ task, children }: PropsWithChildren<{ task: Di
       </Column>
       <Panel>
         {task.detail !== '' && <Text selectable>{task.detail}</Text>}
-        <DetailRow label={t('common.site')}>{task.siteName}</DetailRow>
-        {children}
-        <DetailRow label={t('tasks.due')}>{task.dueAt && formatDateTime(task.dueAt, task.timezone)}</DetailRow>
+        <Column gap="xs">
+          <DetailRow label={t('common.site')}>{task.siteName}</DetailRow>
+          {children}
+          <DetailRow label={t('tasks.due')}>{task.dueAt && formatDateTime(task.dueAt, task.timezone)}</DetailRow>
+        </Column>
       </Panel>
     </>
   );
