@@ -7,6 +7,7 @@ import { ReminderScheduler } from '../features/safety/ReminderScheduler.tsx';
 import { SosButton } from '../features/safety/SosButton.tsx';
 import { SosProvider } from '../features/safety/SosProvider.tsx';
 import { ConfirmProvider } from '../ui/ConfirmProvider.tsx';
+import { Column } from '../ui/Layout.tsx';
 import { HeaderActionContext } from '../ui/ScreenModal.tsx';
 import { useIsForeground } from '../ui/use-is-foreground.ts';
 import { SessionGate } from './SessionGate.tsx';
@@ -42,13 +43,15 @@ function GuardStack() {
   return (
     <SosProvider>
       <HeaderActionContext value={<SosButton />}>
-        <Stack
-          screenOptions={{ ...headerOptions, headerRight: () => <SosButton /> }}
-          // A confirmation belongs to its screen, so that it has the SOS button and the SOS screen hides it.
-          screenLayout={({ children }) => <ConfirmProvider>{children}</ConfirmProvider>}
-        >
-          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        </Stack>
+        <Column fill gap="none" role="main">
+          <Stack
+            screenOptions={{ ...headerOptions, headerRight: () => <SosButton /> }}
+            // A confirmation belongs to its screen, so that it has the SOS button and the SOS screen hides it.
+            screenLayout={({ children }) => <ConfirmProvider>{children}</ConfirmProvider>}
+          >
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          </Stack>
+        </Column>
       </HeaderActionContext>
       <ReminderScheduler />
     </SosProvider>

@@ -31,5 +31,5 @@ export function TabContent({ item, isActive, badgeCount = 0 }: TabContentProps) 
 
 const styles = StyleSheet.create({
   label: { fontSize: 11 },
-  badge: { position: 'absolute', top: SPACING.xs, left: '55%' },
+  badge: { position: 'absolute', top: SPACING.xs, left: '50%', marginLeft: SPACING.xs },
 });
