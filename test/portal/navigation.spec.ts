@@ -51,6 +51,18 @@ test('on a phone a record that was opened by its URL leads back to its list', as
   await expect(page).toHaveURL('/shifts');
 });
 
+test("the header's back button is labelled in the user's language", async ({ page, server }) => {
+  const { admin } = await createAgency(server);
+  await admin.patch('/profile', { language: 'de' });
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await signIn(page, admin, '/clients');
+  await page.getByText('Hanse Logistics').click();
+
+  await page.getByRole('button', { name: 'Zurück' }).click();
+
+  await expect(page).toHaveURL('/clients');
+});
+
 test("the browser's back button returns to the previous section", async ({ page, server }) => {
   const { supervisor } = await createAgency(server);
   await signIn(page, supervisor);
