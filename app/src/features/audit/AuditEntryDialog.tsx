@@ -5,6 +5,7 @@ import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { DetailRow } from '../../ui/DetailRow.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
+import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { ASSETS } from '../records/collections.ts';
@@ -65,8 +66,10 @@ export function AuditEntryDialog({ entry, onClose }: { entry: AuditEntry; onClos
       <Text>{describeAuditEntry(t, formatter, entry)}</Text>
       {describeAuditChanges(t, formatter, entry).map(({ label, from, to }) => (
         <Panel key={label} title={label}>
-          <DetailRow label={t('audit.before')}>{from}</DetailRow>
-          <DetailRow label={t('audit.after')}>{to}</DetailRow>
+          <Column gap="xs">
+            <DetailRow label={t('audit.before')}>{from}</DetailRow>
+            <DetailRow label={t('audit.after')}>{to}</DetailRow>
+          </Column>
         </Panel>
       ))}
     </Dialog>

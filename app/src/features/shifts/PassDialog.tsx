@@ -13,7 +13,7 @@ function PassFields({ pass, timezone }: { pass: Pass; timezone: string }) {
   const { formatDateTime } = useFormatter();
   const { roundIndex, state, distanceM, accuracyM } = pass;
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       {roundIndex !== null && state !== null && (
         <Row wrap>
           <Text variant="strong">{t('shifts.round', { number: roundIndex + 1 })}</Text>
