@@ -136,8 +136,6 @@ test('a filter narrows the list', async () => {
 async function fillPhonedInForm() {
   const { phone } = await launchWithIncident('/events');
   await pressButton('Record event');
-  await pressButton(/^Site: /);
-  await pressButton('Harbour depot', 'radio');
   await pressButton('Fire', 'radio');
   await fillField('What happened?', 'A neighbour sees smoke');
   return phone;

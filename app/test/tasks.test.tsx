@@ -143,8 +143,6 @@ test('a supervisor assigns the first task', async () => {
 
   await pressButton('Add first task');
   await fillField('What needs doing', 'Lock gate 2');
-  await pressButton('Site: Choose…');
-  await pressButton('Harbour depot', 'radio');
   await pressButton('Guard: Choose…');
   await pressButton('Gina Guard', 'radio');
   await pressButton('Set a due time', 'checkbox');
@@ -152,6 +150,12 @@ test('a supervisor assigns the first task', async () => {
 
   await screen.findByRole('button', { name: 'Edit' });
   expect((await guard.get('/tasks')).items).toMatchObject([{ title: 'Lock gate 2', dueAt: expect.any(String) }]);
+});
+
+test("a new task is at a supervisor's only site", async () => {
+  await launchPortal(backend, 'supervisor', '/tasks/new');
+
+  expect(await screen.findByRole('button', { name: 'Site: Harbour depot' })).toBeOnTheScreen();
 });
 
 test('a supervisor edits a task', async () => {

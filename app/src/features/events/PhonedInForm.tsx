@@ -8,9 +8,9 @@ import { useApi } from '../../queries/use-queries.ts';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { ChipInput } from '../../ui/inputs/ChipInput.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
-import { useUrlFilters } from '../../ui/use-url-filters.ts';
+import { SiteInput } from '../records/SiteInput.tsx';
+import { useDefaultSiteId } from '../records/use-default-site-id.ts';
 import { useEventOptions } from './use-event-options.ts';
 
 export function PhonedInForm() {
@@ -19,7 +19,7 @@ export function PhonedInForm() {
   const options = useEventOptions();
   const { generateId } = useAdapters();
   const [id] = useState(() => generateId());
-  const { siteId } = useUrlFilters('siteId').filters;
+  const siteId = useDefaultSiteId();
   const form = useSchemaForm({
     schema: PhonedInEventSchema,
     defaultValues: { id, siteId, type: 'incident', severity: 1, text: '' },
@@ -35,7 +35,7 @@ export function PhonedInForm() {
   });
   return (
     <FormBody form={form}>
-      <RecordInput label={t('common.site')} path="/sites" {...form.bindField('siteId')} />
+      <SiteInput {...form.bindField('siteId')} />
       <ChipInput {...options.type} {...form.bindField('type')} />
       <ChipInput {...options.category} {...form.bindField('category')} />
       <ChipInput {...options.severity} {...form.bindField('severity')} />

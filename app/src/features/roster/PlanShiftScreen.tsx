@@ -10,12 +10,12 @@ import { useAllItems, useApi } from '../../queries/use-queries.ts';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
 import { DateInput } from '../../ui/inputs/DateInput.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { SelectInput } from '../../ui/inputs/SelectInput.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { useScreenTitle } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
+import { SiteInput } from '../records/SiteInput.tsx';
 import { GuardInput } from './GuardInput.tsx';
 import { NoSitesState } from './NoSitesState.tsx';
 import { useClosePlanForm } from './roster-navigation.ts';
@@ -85,7 +85,7 @@ function PlanShiftForm({ sites, routes }: { sites: Site[]; routes: Route[] }) {
       submitLabel={shiftCount > 1 ? t('roster.planShifts', { count: shiftCount }) : t('roster.planShift')}
     >
       <Panel title={t('roster.where')}>
-        <RecordInput path="/sites" label={t('common.site')} {...bindField('siteId')} onChange={selectSite} />
+        <SiteInput {...bindField('siteId')} onChange={selectSite} />
         <SelectInput
           label={t('common.route')}
           nullLabel={t('roster.noRoute')}

@@ -8,10 +8,10 @@ import { Button } from '../../ui/Button.tsx';
 import { FormBody } from '../../ui/forms/FormBody.tsx';
 import { CheckboxInput } from '../../ui/inputs/CheckboxInput.tsx';
 import { InstantInput } from '../../ui/inputs/InstantInput.tsx';
-import { RecordInput } from '../../ui/inputs/RecordInput.tsx';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
 import { useToast } from '../../ui/ToastProvider.tsx';
 import { getApiPath, TASKS } from '../records/collections.ts';
+import { SiteInput } from '../records/SiteInput.tsx';
 import { useRecordEditor } from '../records/use-record-editor.ts';
 import { AssigneeInput } from './AssigneeInput.tsx';
 
@@ -55,7 +55,7 @@ export function TaskForm({ editedTask, initialValues, onSaved, onCancel }: TaskF
     >
       <TextInput label={t('tasks.title')} {...form.bindField('title')} />
       <TextInput label={t('tasks.detail')} multiline {...form.bindField('detail')} />
-      <RecordInput label={t('common.site')} path="/sites" isDisabled={isEditing} {...form.bindField('siteId')} />
+      <SiteInput isDisabled={isEditing} {...form.bindField('siteId')} />
       <AssigneeInput
         label={t('common.guard')}
         siteId={siteId}

@@ -11,6 +11,7 @@ import { MIN_COLUMN_WIDTHS, RecordList } from '../../ui/RecordList.tsx';
 import { useUrlFilters } from '../../ui/use-url-filters.ts';
 import { TASKS } from '../records/collections.ts';
 import { RecordLoader } from '../records/RecordLoader.tsx';
+import { useDefaultSiteId } from '../records/use-default-site-id.ts';
 import { TaskCard } from './TaskCard.tsx';
 import { TaskDetail } from './TaskDetail.tsx';
 import { TaskForm } from './TaskForm.tsx';
@@ -69,8 +70,8 @@ function TaskList() {
 
 function NewTaskForm() {
   const { openRecord } = useRecordNavigation('/tasks');
-  const { filters } = useUrlFilters('siteId');
-  return <TaskForm initialValues={filters} onSaved={openRecord} />;
+  const siteId = useDefaultSiteId();
+  return <TaskForm initialValues={{ siteId }} onSaved={openRecord} />;
 }
 
 export function TasksScreen() {
