@@ -110,6 +110,25 @@ test('a printed shift lists each expected pass with its state', async () => {
   expect(text).toContain('1 Loading dock 19:00 18:01 QR code Passed 1 Server room 19:00 – – Missed');
 });
 
+test('a printed shift that has not started has no compliance', async () => {
+  const { supervisor, shift } = await createAgency(server);
+
+  const text = await readPdfText(await supervisor.get(`/reports/shifts/${shift.id}`));
+
+  expect(text).toContain('North gate');
+  expect(text).not.toMatch(/compliance/i);
+});
+
+test('a printed cancelled shift lists no checkpoint', async () => {
+  const { supervisor, shift } = await createAgency(server);
+  await supervisor.post(`/shifts/${shift.id}/cancel`, {});
+
+  const text = await readPdfText(await supervisor.get(`/reports/shifts/${shift.id}`));
+
+  expect(text).toContain('Cancelled');
+  expect(text).not.toContain('North gate');
+});
+
 test('a printed event has its text and its timeline', async () => {
   const { supervisor, guard, shift } = await createReportAgency(server);
   const event = buildEvent(shift, { text: 'Gate at Café Łódź left open' });

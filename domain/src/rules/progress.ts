@@ -137,6 +137,11 @@ export function summariseStates(statesByRound: CheckpointState[][], flaggedCount
   };
 }
 
+/** False for a planned or cancelled shift, whose 0 % would read as a failure. */
+export function hasPatrolResult({ status, cancelledAt }: Pick<Shift, 'status' | 'cancelledAt'>): boolean {
+  return status !== 'planned' && cancelledAt === null;
+}
+
 export function getShiftSummary(shift: PatrolShift & ShiftProgress, now: Instant): ShiftSummary {
   return summariseStates(getCheckpointStates(shift, now), shift.flaggedCount);
 }

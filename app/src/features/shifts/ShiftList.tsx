@@ -1,3 +1,4 @@
+import { hasPatrolResult } from '@patrol/domain/rules/progress';
 import { addMinutes, type Instant } from '@patrol/domain/rules/time';
 import { SHIFT_STATUSES, type ShiftDetail, ShiftDetailSchema } from '@patrol/domain/schemas/shifts';
 import { router } from 'expo-router';
@@ -65,10 +66,11 @@ function ShiftToolbar() {
   );
 }
 
-function ShiftResult({ shift: { status, cancelledAt, summary } }: { shift: ShiftDetail }) {
+function ShiftResult({ shift }: { shift: ShiftDetail }) {
   const t = useTranslate();
   const { formatPercent } = useFormatter();
-  if (status === 'planned' || cancelledAt !== null) return null;
+  const { summary } = shift;
+  if (!hasPatrolResult(shift)) return null;
   return (
     <Row wrap>
       <Text variant="readout">{formatPercent(summary.progressPercent)}</Text>

@@ -1,12 +1,14 @@
+import { hasPatrolResult } from '@patrol/domain/rules/progress';
 import type { ShiftDetail } from '@patrol/domain/schemas/shifts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { MetricTiles } from '../../ui/MetricTiles.tsx';
 
-export function ShiftMetrics({ shift: { status, cancelledAt, summary } }: { shift: ShiftDetail }) {
+export function ShiftMetrics({ shift }: { shift: ShiftDetail }) {
   const t = useTranslate();
   const { formatNumber, formatPercent } = useFormatter();
+  const { summary } = shift;
   const { expectedCount, onTimeCount, lateCount, missedCount, flaggedCount } = summary;
-  if (status === 'planned' || cancelledAt !== null || expectedCount === 0) return null;
+  if (!hasPatrolResult(shift) || expectedCount === 0) return null;
   return (
     <MetricTiles
       metrics={[

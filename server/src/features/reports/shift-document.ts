@@ -10,7 +10,7 @@ import {
 } from '@patrol/domain/report-views/incidents';
 import type { Fact, Localiser, ReportTable } from '@patrol/domain/report-views/view';
 import { createCheckOutColumn, createVisitorColumn } from '@patrol/domain/report-views/visitors';
-import { getCheckpointStates, getShiftRounds } from '@patrol/domain/rules/progress';
+import { getCheckpointStates, getShiftRounds, hasPatrolResult } from '@patrol/domain/rules/progress';
 import { getShiftAttendance } from '@patrol/domain/rules/report-totals';
 import type { FieldEvent } from '@patrol/domain/schemas/events';
 import type { Pass } from '@patrol/domain/schemas/passes';
@@ -141,6 +141,7 @@ function createVisitTable(localiser: Localiser, events: FieldEvent[]): ReportTab
 export function createShiftDocument(localiser: Localiser, input: ShiftDocumentInput): TDocumentDefinitions {
   const { t, formatDate } = localiser;
   const { shift, events, photos } = input;
+  const hasMetrics = shift.routePlan !== null && hasPatrolResult(shift);
   return createDocument(localiser, {
     organisationName: input.organisationName,
     generatedAt: input.generatedAt,
@@ -149,7 +150,7 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
     timezone: shift.timezone,
     facts: getShiftFacts(localiser, shift),
     content: [
-      shift.routePlan === null ? [] : drawMetrics(createSummaryMetrics(localiser, shift.summary)),
+      hasMetrics ? drawMetrics(createSummaryMetrics(localiser, shift.summary)) : [],
       drawParagraph(
         t('reports.pdf.notes'),
         describeAttendance(localiser, { ...shift, ...getShiftAttendance(shift) }).join('\n'),
@@ -158,7 +159,7 @@ export function createShiftDocument(localiser: Localiser, input: ShiftDocumentIn
       drawTable(localiser, createIncidentTable(localiser, events)),
       drawTable(localiser, createVisitTable(localiser, events)),
       drawTable(localiser, createFlagTable(localiser, input)),
-      drawTable(localiser, createRoundTable(localiser, input)),
+      shift.cancelledAt !== null ? [] : drawTable(localiser, createRoundTable(localiser, input)),
       drawPhotos(localiser, events, photos),
     ],
   });
