@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { openTab, pressText } from './support/actions.ts';
+import { openTab, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { launchPortal } from './support/portal-actions.ts';
 import { setWindowDimensions } from './support/window.ts';
@@ -62,6 +62,18 @@ if (Platform.OS === 'android') {
 
     await waitFor(() => expect(screen.queryByDisplayValue('North gate')).not.toBeOnTheScreen());
     expect(screen.getByText('Loading dock')).toBeOnTheScreen();
+  });
+
+  test('the back button closes only the camera of a record that is open beside its list', async () => {
+    setWindowDimensions({ width: 820, fontScale: 1 });
+    await launchPortal(backend, 'admin', '/checkpoints');
+    await pressText('North gate');
+    await pressButton('Scan QR code');
+    await screen.findByTestId('qr-scanner');
+
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByDisplayValue('North gate')).toBeOnTheScreen();
   });
 
   test('the back button leads from another tab to the Dashboard', async () => {

@@ -1,5 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { type Confirmation, useConfirm } from '../../ui/ConfirmProvider.tsx';
+import { useAndroidBackButton } from '../../ui/use-android-back-button.ts';
 
 /**
  * For a view in place of its screen's body: going back calls `onClose` instead of leaving the screen, after
@@ -18,5 +19,7 @@ export function useCloseOnBack(onClose: () => void, confirmation?: Confirmation)
     // A tap on a notification dispatches POP_TO, which has to reach its screen.
     if ((await closeView()) && data.action.type === 'POP_TO') repeat();
   });
+  // Beside a list, the back button would close the whole record without a navigation.
+  useAndroidBackButton(true, () => void closeView());
   return closeView;
 }
