@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createSite } from '../../server/test/support/agency.ts';
+import { createAgency, createSite } from '../../server/test/support/agency.ts';
 import { createRosterAgency } from '../../server/test/support/roster.ts';
 import { chooseFile, signIn } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
@@ -87,4 +87,17 @@ test('an imported shift without a guard appears in the week grid as unassigned',
   await page.goBack();
 
   await expect(page.getByRole('button', { name: '08:00–16:00 Unassigned' })).toBeVisible();
+});
+
+test('a dialog that is taller than the window shows why its save failed', async ({ page, server }) => {
+  const { admin, shift } = await createAgency(server);
+  await page.setViewportSize({ width: 360, height: 480 });
+  await signIn(page, admin, `/shifts/${shift.id}`);
+  await page.getByRole('button', { name: 'Change shift' }).click();
+  await page.getByLabel('End', { exact: true }).fill('21:00');
+  await page.route('**/api/shifts/*', (route) => route.abort());
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeInViewport({ ratio: 1 });
 });

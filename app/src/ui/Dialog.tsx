@@ -14,12 +14,15 @@ interface DialogProps {
   title: string;
   /** Also called for Escape and the Android back button. */
   onClose(): void;
+  /** Stays visible below the content, however far that is scrolled. */
+  banner?: ReactNode;
   actions?: ReactNode;
   /** Set it to false if the content is a list that scrolls by itself. */
   isScrollable?: boolean;
 }
 
-function DialogContent({ title, onClose, actions, isScrollable = true, children }: PropsWithChildren<DialogProps>) {
+function DialogContent(props: PropsWithChildren<DialogProps>) {
+  const { title, onClose, banner, actions, isScrollable = true, children } = props;
   const t = useTranslate();
   // With large text and the keyboard open, a pinned header and footer would leave no room between them.
   const isPinned = !useHasLargeText() || !isScrollable;
@@ -50,6 +53,7 @@ function DialogContent({ title, onClose, actions, isScrollable = true, children 
       ) : (
         children
       )}
+      {banner ? <View style={styles.banner}>{banner}</View> : null}
       {isPinned && footer}
     </>
   );
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
   title: { minWidth: 0, paddingVertical: SPACING.sm },
   headerAction: { position: 'absolute', marginTop: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  banner: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   actions: { paddingTop: SPACING.sm },
 });

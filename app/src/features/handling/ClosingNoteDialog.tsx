@@ -2,7 +2,6 @@ import { defaultToNull, TextSchema } from '@patrol/domain/schemas/primitives';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { FormDialog } from '../../ui/forms/FormDialog.tsx';
 import { useSchemaForm } from '../../ui/forms/use-schema-form.ts';
 import { TextInput } from '../../ui/inputs/TextInput.tsx';
@@ -33,10 +32,10 @@ export function ClosingNoteDialog(props: ClosingNoteDialogProps) {
       else setConflictMessage(message);
     },
   });
+  const submitError = form.submitError ?? conflictMessage;
   return (
-    <FormDialog title={title} form={form} submitLabel={submitLabel} onClose={onClose}>
+    <FormDialog title={title} form={{ ...form, submitError }} submitLabel={submitLabel} onClose={onClose}>
       <TextInput label={noteLabel} hint={noteHint} multiline autoFocus {...form.bindField('note')} />
-      {conflictMessage !== undefined && <Banner tone="warning" message={conflictMessage} />}
     </FormDialog>
   );
 }

@@ -27,26 +27,33 @@ export function FormDialog({
 }: PropsWithChildren<FormDialogProps>) {
   const t = useTranslate();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function submitForm(): Promise<void> {
+    setIsConfirmingDiscard(false);
+    return form.submitForm();
+  }
+
+  const discardBanner = isConfirmingDiscard && (
+    <Banner
+      tone="warning"
+      message={t('common.discardTitle')}
+      action={{ label: t('common.discard'), onPress: onClose }}
+    />
+  );
+  const errorBanner = form.submitError && <SubmitErrorBanner form={form} />;
   return (
     <Dialog
       title={title}
       onClose={form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
+      banner={discardBanner || errorBanner}
       actions={
         <>
           <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-          <Button variant={submitVariant} label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
+          <Button variant={submitVariant} label={submitLabel} isBusy={form.isSubmitting} onPress={submitForm} />
         </>
       }
     >
-      {isConfirmingDiscard && (
-        <Banner
-          tone="warning"
-          message={t('common.discardTitle')}
-          action={{ label: t('common.discard'), onPress: onClose }}
-        />
-      )}
       {children}
-      <SubmitErrorBanner form={form} />
     </Dialog>
   );
 }
