@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createAdmin, createAgency } from '../../server/test/support/agency.ts';
+import { createAdmin, createAgency, createUser } from '../../server/test/support/agency.ts';
 import { signIn } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
 
@@ -70,6 +70,20 @@ test('a long list of options opens with its search field focused', async ({ page
   await signIn(page, await createAdmin(server), '/activity-log');
 
   await page.getByRole('button', { name: 'Action: All' }).press('Enter');
+
+  await expect(page.getByRole('dialog').getByLabel('Search')).toBeFocused();
+});
+
+test('a long list of options gets the focus above another dialog too', async ({ page, server }) => {
+  const { admin, shift } = await createAgency(server);
+  for (let index = 0; index < 8; index += 1) await createUser(server, admin, { name: `Guard ${index}` });
+  await signIn(page, admin, `/shifts/${shift.id}`);
+  await page.getByRole('button', { name: 'Reassign' }).click();
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Guard: / })
+    .press('Enter');
 
   await expect(page.getByRole('dialog').getByLabel('Search')).toBeFocused();
 });

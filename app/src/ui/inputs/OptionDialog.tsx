@@ -60,7 +60,10 @@ export function OptionDialog<Value>({
   // A smaller device has an on-screen keyboard, which would cover the options. `autoFocus` would take the focus
   // before the modal has recorded which element to return it to.
   useEffect(() => {
-    if (isDesktop && isSearchable) searchRef.current?.focus();
+    if (!isDesktop || !isSearchable) return;
+    // Until the next frame, a dialog below this one still traps the focus.
+    const frameId = requestAnimationFrame(() => searchRef.current?.focus());
+    return () => cancelAnimationFrame(frameId);
   }, [isDesktop, isSearchable]);
 
   function renderOption({ item }: { item: Option<Value> }) {
