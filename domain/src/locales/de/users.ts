@@ -26,7 +26,8 @@ export const users: typeof english = {
     client: 'Liest nur die Berichte, die mit einem Kunden geteilt wurden.',
   },
   sitesHint: {
-    guard: 'Lassen Sie das Feld leer, wenn die Person in jedem Objekt eingeplant werden kann.',
+    guard:
+      'Die Einsatzleitung dieser Objekte kann die Person einplanen. Bleibt das Feld leer, kann es jede Einsatzleitung.',
     supervisor: 'Ohne Objekte sieht diese Person nichts.',
   },
   status: {

@@ -66,7 +66,8 @@ export const roster = {
   corrected: 'Times corrected',
   delete: 'Delete shift',
   deleteTitle: 'Delete this shift?',
-  deleteMessage: 'It disappears from the roster and from reports. To keep a trace of it, cancel it instead.',
+  deleteMessage:
+    'It disappears from the roster and from reports. To keep a trace of it, go back and choose “Cancel shift”.',
   deleted: 'Shift deleted',
   overlapAtSite: 'This guard already has a shift at {{site}}: {{times}}.',
   overlapElsewhere: 'This guard already has a shift at another site: {{times}}.',

@@ -24,7 +24,7 @@ export const users = {
     client: 'Reads only the reports shared with one client.',
   },
   sitesHint: {
-    guard: 'Leave this empty if the guard can be planned at any site.',
+    guard: 'The supervisors of these sites can plan this guard. Leave it empty for all supervisors.',
     supervisor: 'A supervisor without sites sees nothing.',
   },
   status: {
