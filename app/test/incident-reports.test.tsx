@@ -134,6 +134,40 @@ test('End is rejected while a draft is open', async () => {
   expect(await screen.findByText('Send or discard your unfinished reports first.')).toBeOnTheScreen();
 });
 
+test('End no longer asks for drafts once the last one is sent', async () => {
+  await launchOnDuty(backend);
+  await draftIncident();
+  router.back();
+  await pressButton('End shift');
+  await pressButton('End shift now');
+
+  await pressButton('Continue');
+  await pressButton('Send report');
+
+  await screen.findByRole('button', { name: 'End shift now' });
+  expect(screen.queryByText('Send or discard your unfinished reports first.')).not.toBeOnTheScreen();
+});
+
+test('a double tap on the previous screen cannot reach End shift now', async () => {
+  const { phone } = await launchOnDuty(backend);
+  phone.clock.disableRealTimers();
+
+  await pressButton('End shift');
+
+  expect(await screen.findByRole('button', { name: 'End shift now' })).toBeDisabled();
+});
+
+test('the camera stays open for the duration of a double tap', async () => {
+  const { phone } = await launchOnDuty(backend);
+  await draftIncident();
+  await pressButton('Add photo');
+  phone.clock.disableRealTimers();
+
+  await pressButton('Take photo');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeBusy();
+});
+
 test('discarding a draft deletes its photos', async () => {
   const { phone } = await launchOnDuty(backend);
   await draftIncident();

@@ -7,6 +7,7 @@ const MAX_REAL_TIME_DELAY_MS = 500;
 export function createFakeDeviceClock(getServerTime: GetNow) {
   const timers = new Set<{ delayMs: number; fireTimer(): void; cancelTimer(): void }>();
   let skewMinutes = 0;
+  let maxRealTimeDelayMs = MAX_REAL_TIME_DELAY_MS;
   return {
     getNow: () => addSeconds(getServerTime(), skewMinutes * 60),
     startTimer(callback: () => void, delayMs: number) {
@@ -21,12 +22,16 @@ export function createFakeDeviceClock(getServerTime: GetNow) {
           callback();
         },
       };
-      const timeout = delayMs <= MAX_REAL_TIME_DELAY_MS ? setTimeout(timer.fireTimer, delayMs).unref() : undefined;
+      const timeout = delayMs <= maxRealTimeDelayMs ? setTimeout(timer.fireTimer, delayMs).unref() : undefined;
       timers.add(timer);
       return timer.cancelTimer;
     },
     setSkewMinutes(minutes: number) {
       skewMinutes = minutes;
+    },
+    /** Short timers that start afterwards also fire only through `fireTimers`. */
+    disableRealTimers() {
+      maxRealTimeDelayMs = 0;
     },
     getPendingDelaysMs: () => [...timers].map(({ delayMs }) => delayMs),
     /** Fires the pending timers that were started with exactly `delayMs`. */

@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { useAdapters } from '../../adapters/adapters.ts';
-import { AppError } from '../../app-error.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { NO_LOCATION } from '../../sync/guard-client.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -32,6 +31,7 @@ function EndShiftForm({ shift }: { shift: Shift }) {
   const draftCount = useOpenDraftCount();
   const now = useNow();
   const [openedAt] = useState(now);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const wasEndedRemotely = shift.flags.includes('auto_ended') || shift.isEndCorrected;
   const shiftProgress = useShiftProgress(shift);
   const { expectedCount, missedCount } = getShiftSummary({ ...shiftProgress, status: 'ended' }, now);
@@ -41,7 +41,6 @@ function EndShiftForm({ shift }: { shift: Shift }) {
     schema: EndFormSchema,
     defaultValues: { handoverNote: '' },
     async onSubmit({ handoverNote }) {
-      if (draftCount > 0) throw new AppError('open_drafts', `draftCount is ${draftCount}`);
       const end = { shiftId: shift.id, handoverNote: handoverNote || null };
       // This End replaces an automatic one, and the form may have been open for hours since the guard left the site.
       if (wasEndedRemotely) await client.enqueueOperation('endShift', { ...end, occurredAt: openedAt, ...NO_LOCATION });
@@ -51,8 +50,14 @@ function EndShiftForm({ shift }: { shift: Shift }) {
     },
   });
 
+  async function submitForm(): Promise<void> {
+    setWasSubmitted(true);
+    if (draftCount === 0) await form.submitForm();
+  }
+
+  const submitError = wasSubmitted && draftCount > 0 ? t('errors.open_drafts') : form.submitError;
   return (
-    <FormBody form={form} submitLabel={t('guard.end.confirm')} isLarge>
+    <FormBody form={{ ...form, submitForm, submitError }} submitLabel={t('guard.end.confirm')} isLarge>
       <Text variant="title">{shift.siteName}</Text>
       {wasEndedRemotely && (
         <Banner tone="info" message={t('guard.end.alreadyEnded', { time: formatTime(openedAt, shift.timezone) })} />

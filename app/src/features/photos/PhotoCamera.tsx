@@ -6,6 +6,7 @@ import type { ViewfinderHandle } from '../../adapters/photo-capture.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { DOUBLE_TAP_MS } from '../../ui/double-tap.ts';
 import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ShortcutRow } from '../../ui/ShortcutRow.tsx';
@@ -36,7 +37,7 @@ function ProblemPanel({ problem: { title, hint } }: { problem: CameraProblem }) 
 
 export function PhotoCamera({ torch, onCapture, onClose }: PhotoCameraProps) {
   const t = useTranslate();
-  const { photoCapture, photoStorage, generateId } = useAdapters();
+  const { photoCapture, photoStorage, generateId, clock } = useAdapters();
   const { isUsable, problem, reportFailure } = useCamera('photo');
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isReady, setIsReady] = useState(false);
@@ -44,7 +45,10 @@ export function PhotoCamera({ torch, onCapture, onClose }: PhotoCameraProps) {
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
 
   const [takePhoto, isTakingPhoto] = useAction(async () => {
+    // The camera stays open during a double tap, because the form's submit button is beneath the shutter.
+    const doubleTapEnd = new Promise<void>((resolve) => clock.startTimer(resolve, DOUBLE_TAP_MS));
     const bytes = await viewfinderRef.current?.takePhoto().catch(() => undefined);
+    await doubleTapEnd;
     if (bytes === undefined) return setErrorCode('photo_capture_failed');
     const photoId = generateId();
     await photoStorage.storePhoto(photoId, bytes).then(

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Button, ButtonRow } from '../Button.tsx';
+import { Button, type ButtonProps, ButtonRow } from '../Button.tsx';
+import { useIsInDoubleTapWindow } from '../double-tap.ts';
 import { ScreenBody } from '../Screen.tsx';
 import { SubmitErrorBanner } from './SubmitErrorBanner.tsx';
 import { useUnsavedChangesGuard } from './UnsavedChangesProvider.tsx';
@@ -15,30 +16,31 @@ interface FormBodyProps {
   isLarge?: boolean;
 }
 
+function LargeSubmitButton(props: ButtonProps) {
+  return <Button {...props} isLarge isInert={useIsInDoubleTapWindow()} />;
+}
+
 /** A ScreenBody for a form: the fields scroll, and the error and the submit button stay in view. */
 export function FormBody({ form, submitLabel, secondaryActions, isLarge, children }: PropsWithChildren<FormBodyProps>) {
   const t = useTranslate();
   useUnsavedChangesGuard(form.hasUnsavedChanges);
-  const submitButton = (
-    <Button
-      variant="primary"
-      label={submitLabel ?? t('common.save')}
-      isLarge={isLarge}
-      isBusy={form.isSubmitting}
-      onPress={form.submitForm}
-    />
-  );
+  const submitProps: ButtonProps = {
+    variant: 'primary',
+    label: submitLabel ?? t('common.save'),
+    isBusy: form.isSubmitting,
+    onPress: form.submitForm,
+  };
   return (
     <ScreenBody
       footer={
         <>
           <SubmitErrorBanner form={form} />
           {isLarge ? (
-            submitButton
+            <LargeSubmitButton {...submitProps} />
           ) : (
             <ButtonRow justify="flex-end">
               {secondaryActions}
-              {submitButton}
+              <Button {...submitProps} />
             </ButtonRow>
           )}
         </>
