@@ -47,10 +47,10 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  // Below the header, where it covers neither the SOS button nor the main action.
+  // Covers neither the SOS button, the sync badge below it, nor the main action.
   overlay: {
     position: 'absolute',
-    top: 68,
+    top: 116,
     left: SPACING.lg,
     right: SPACING.lg,
     alignItems: 'center',
