@@ -51,6 +51,18 @@ test('opening the shift asks before it discards a typed note', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('Cancel in the discard question of a dialog keeps the typed text', async () => {
+  await launchWithIncident();
+  await pressButton('Close event');
+  await fillField('Outcome', 'Locked again');
+  await pressButton('Close');
+  await screen.findByText('Discard your changes?');
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByDisplayValue('Locked again')).toBeVisible();
+});
+
 test('closing records the outcome', async () => {
   await launchWithIncident();
 

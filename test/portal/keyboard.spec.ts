@@ -83,7 +83,7 @@ test('a long list of options gets the focus above another dialog too', async ({ 
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Guard: / })
-    .press('Enter');
+    .click();
 
   await expect(page.getByRole('dialog').getByLabel('Search')).toBeFocused();
 });

@@ -1,8 +1,10 @@
 import { type PropsWithChildren, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
-import { Banner } from '../Banner.tsx';
 import { Button, type ButtonProps } from '../Button.tsx';
-import { Dialog } from '../Dialog.tsx';
+import { Dialog, type DialogProps } from '../Dialog.tsx';
+import { Column } from '../Layout.tsx';
+import { Text } from '../Text.tsx';
 import { SubmitErrorBanner } from './SubmitErrorBanner.tsx';
 import type { FormStatus } from './use-schema-form.ts';
 
@@ -27,33 +29,38 @@ export function FormDialog({
 }: PropsWithChildren<FormDialogProps>) {
   const t = useTranslate();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const returnToForm = () => setIsConfirmingDiscard(false);
 
-  function submitForm(): Promise<void> {
-    setIsConfirmingDiscard(false);
-    return form.submitForm();
-  }
-
-  const discardBanner = isConfirmingDiscard && (
-    <Banner
-      tone="warning"
-      message={t('common.discardTitle')}
-      action={{ label: t('common.discard'), onPress: onClose }}
-    />
-  );
-  const errorBanner = form.submitError && <SubmitErrorBanner form={form} />;
+  const formProps: DialogProps = {
+    title,
+    onClose: form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose,
+    banner: <SubmitErrorBanner form={form} />,
+    actions: (
+      <>
+        <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+        <Button variant={submitVariant} label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      </>
+    ),
+  };
+  // The question takes the place of the form, because iOS does not show ConfirmProvider's modal above this one.
+  const questionProps: DialogProps = {
+    title: t('common.discardTitle'),
+    onClose: returnToForm,
+    actions: (
+      <>
+        <Button label={t('common.cancel')} onPress={returnToForm} />
+        <Button variant="alarm" label={t('common.discard')} onPress={onClose} />
+      </>
+    ),
+  };
   return (
-    <Dialog
-      title={title}
-      onClose={form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
-      banner={discardBanner || errorBanner}
-      actions={
-        <>
-          <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-          <Button variant={submitVariant} label={submitLabel} isBusy={form.isSubmitting} onPress={submitForm} />
-        </>
-      }
-    >
-      {children}
+    <Dialog {...(isConfirmingDiscard ? questionProps : formProps)}>
+      {isConfirmingDiscard && <Text role="alert">{t('common.discardMessage')}</Text>}
+      <Column gap="lg" style={isConfirmingDiscard && styles.hidden}>
+        {children}
+      </Column>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -53,18 +53,16 @@ export function OptionDialog<Value>({
   const isDesktop = useIsAtLeast('desktop');
   const searchRef = useRef<TextInputHandle>(null);
   const [search, setSearch] = useState('');
+  const [isShown, setIsShown] = useState(false);
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   const emptyTitle = t(options.length === 0 ? 'common.noOptions' : 'common.noMatches');
   const matchingOptions = options.filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
 
   // A smaller device has an on-screen keyboard, which would cover the options. `autoFocus` would take the focus
-  // before the modal has recorded which element to return it to.
+  // before the modal has recorded which element to return it to, and while a dialog below still traps it.
   useEffect(() => {
-    if (!isDesktop || !isSearchable) return;
-    // Until the next frame, a dialog below this one still traps the focus.
-    const frameId = requestAnimationFrame(() => searchRef.current?.focus());
-    return () => cancelAnimationFrame(frameId);
-  }, [isDesktop, isSearchable]);
+    if (isShown && isDesktop && isSearchable) searchRef.current?.focus();
+  }, [isShown, isDesktop, isSearchable]);
 
   function renderOption({ item }: { item: Option<Value> }) {
     const isSelected = selectedValues.includes(item.value);
@@ -90,6 +88,7 @@ export function OptionDialog<Value>({
   return (
     <Dialog
       title={title}
+      onShow={() => setIsShown(true)}
       onClose={onClose}
       isScrollable={false}
       actions={role === 'checkbox' && <Button variant="primary" label={t('common.done')} onPress={onClose} />}
