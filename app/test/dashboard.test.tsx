@@ -161,3 +161,12 @@ test('the urgent bar opens its event and is hidden there', async () => {
   expect(await screen.findByText('Gate left open')).toBeOnTheScreen();
   expect(screen.queryByText('Urgent event · Harbour depot')).not.toBeOnTheScreen();
 });
+
+test('a supervisor without a site is told why the Dashboard is empty', async () => {
+  const { admin } = await backend.createAgency(backend.server);
+  const supervisor = await backend.createUser(backend.server, admin, { role: 'supervisor' });
+
+  await launchAppAs(backend, supervisor, '/dashboard');
+
+  expect(await screen.findByText(/^No site is assigned to you/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { usePolledQuery } from '../../queries/use-polled-query.ts';
 import { useApiQuery } from '../../queries/use-queries.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -11,6 +12,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { QueryView } from '../../ui/States.tsx';
 import { useIsAtLeast } from '../../ui/theme.ts';
 import { useNow } from '../../ui/use-now.ts';
+import { useProfile } from '../auth/use-session.ts';
 import { SetupChecklist } from '../organisation/SetupChecklist.tsx';
 import { NotificationPrompt } from '../push/NotificationPrompt.tsx';
 import { CountStrip } from './CountStrip.tsx';
@@ -96,8 +98,10 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
 export function DashboardScreen() {
   const t = useTranslate();
   const query = usePolledQuery(useApiQuery('/dashboard', DashboardSchema));
+  const isUnassigned = useProfile().user.role === 'supervisor' && query.data?.sites.totalCount === 0;
   return (
     <Screen title={t('navigation.dashboard')} isFullWidth>
+      {isUnassigned && <Banner tone="warning" message={t('dashboard.noAssignedSite')} />}
       <QueryView query={query}>{(dashboard) => <DashboardPanels dashboard={dashboard} />}</QueryView>
     </Screen>
   );

@@ -33,6 +33,8 @@ export const dashboard: typeof english = {
   noRoute: 'Fester Posten ohne Route',
   lastSeen: 'Kontakt {{age}}',
   flaggedCount: '{{count}} auffällig',
+  noAssignedSite:
+    'Ihnen ist kein Objekt zugewiesen, daher erhalten Sie keine Warnungen. Wenden Sie sich an die Administration.',
   dueShifts: 'Anstehende Schichten',
   unassignedShifts: 'Unbesetzt, nächste 48 Std.',
   startsIn: 'In {{duration}}',

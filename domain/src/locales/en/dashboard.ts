@@ -31,6 +31,7 @@ export const dashboard = {
   noRoute: 'Fixed post, no route',
   lastSeen: 'Seen {{age}}',
   flaggedCount: '{{count}} flagged',
+  noAssignedSite: 'No site is assigned to you, so you get no alerts. Ask your administrator.',
   dueShifts: 'Due to start',
   unassignedShifts: 'Unassigned, next 48 h',
   startsIn: 'In {{duration}}',
