@@ -2,10 +2,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useAdapters } from '../adapters/adapters.ts';
 
-/** A guard's main buttons all have one position, so the second tap of a double tap would press the next one. */
+/** For this long, a tap may be the second of a double tap that was meant for the previous view. */
 export const DOUBLE_TAP_MS = 500;
 
-/** False from DOUBLE_TAP_MS after the screen got the focus until it loses it. */
+/** True until DOUBLE_TAP_MS after the caller has mounted, or after its screen has got the focus again. */
 export function useIsInDoubleTapWindow(): boolean {
   const { clock } = useAdapters();
   const [isInWindow, setIsInWindow] = useState(true);
