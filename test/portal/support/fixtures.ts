@@ -2,7 +2,7 @@ import path from 'node:path';
 import { test as baseTest, type Page } from '@playwright/test';
 import { startTestServer, type TestServer } from '../../../server/test/support/test-server.ts';
 
-const portalDirectory = process.env.PORTAL_DIRECTORY ?? path.join(import.meta.dirname, '../../../app/dist');
+const portalDirectory = path.join(import.meta.dirname, '../../../app/dist');
 
 /** Each worker has a real server that serves the production web build. */
 export const test = baseTest.extend<{ secondUserPage: Page }, { server: TestServer }>({
