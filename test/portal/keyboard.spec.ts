@@ -66,6 +66,19 @@ test('Escape in a dialog leaves the record behind it open', async ({ page, serve
   await expect(timezoneField).toBeFocused();
 });
 
+test("typing after Cancel in a dialog's discard question does not discard the text", async ({ page, server }) => {
+  const { admin, shift } = await createAgency(server);
+  await signIn(page, admin, `/shifts/${shift.id}`);
+  await page.getByRole('button', { name: 'Cancel shift' }).click();
+  await page.getByRole('dialog').getByLabel('Reason').fill('Site closed');
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Cancel', exact: true }).click();
+
+  await page.keyboard.press('Space');
+
+  await expect(page.getByLabel('Reason')).toHaveValue('Site closed');
+});
+
 test('a long list of options opens with its search field focused', async ({ page, server }) => {
   await signIn(page, await createAdmin(server), '/activity-log');
 

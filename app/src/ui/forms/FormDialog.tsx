@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useState } from 'react';
+import { Fragment, type PropsWithChildren, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button, type ButtonProps } from '../Button.tsx';
@@ -31,15 +31,16 @@ export function FormDialog({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const returnToForm = () => setIsConfirmingDiscard(false);
 
+  // The keys keep the focus from staying on a button whose meaning changes.
   const formProps: DialogProps = {
     title,
     onClose: form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose,
     banner: <SubmitErrorBanner form={form} />,
     actions: (
-      <>
+      <Fragment key="form">
         <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
         <Button variant={submitVariant} label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
-      </>
+      </Fragment>
     ),
   };
   // The question takes the place of the form, because iOS does not show ConfirmProvider's modal above this one.
@@ -47,10 +48,10 @@ export function FormDialog({
     title: t('common.discardTitle'),
     onClose: returnToForm,
     actions: (
-      <>
+      <Fragment key="question">
         <Button label={t('common.cancel')} onPress={returnToForm} />
         <Button variant="alarm" label={t('common.discard')} onPress={onClose} />
-      </>
+      </Fragment>
     ),
   };
   return (
