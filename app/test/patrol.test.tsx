@@ -270,3 +270,13 @@ test('scenario 13: a scan that cannot be written is shown as a failure and stays
   expect(await screen.findByText('Scan not saved')).toBeOnTheScreen();
   expect(screen.getByText('0/3')).toBeOnTheScreen();
 });
+
+test("a double tap on Scan QR code cannot reach the camera's Close button", async () => {
+  const { phone } = await launchRouteRun(backend);
+  phone.clock.disableRealTimers();
+
+  await pressButton('Scan QR code');
+
+  await screen.findByTestId('qr-scanner');
+  expect(screen.getByRole('button', { name: 'Close' })).toBeDisabled();
+});
