@@ -14,6 +14,8 @@ export const TARGET_SIZE = 48;
 export const PRIMARY_TARGET_SIZE = 64;
 /** iOS offers more than 300 %, at which one word is wider than the screen. */
 export const MAX_FONT_SCALE = 2;
+/** For text that does not scroll, which would otherwise leave the page no room. */
+export const MAX_PINNED_FONT_SCALE = 1.25;
 export const PRESSED_STYLE = { opacity: 0.65 };
 /** Removes a browser's focus ring, whose `auto` style ignores the width. */
 export const NO_OUTLINE_STYLE = { outlineStyle: 'solid', outlineWidth: 0 } as const;

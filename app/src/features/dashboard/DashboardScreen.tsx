@@ -98,10 +98,10 @@ function DashboardPanels({ dashboard }: { dashboard: Dashboard }) {
 export function DashboardScreen() {
   const t = useTranslate();
   const query = usePolledQuery(useApiQuery('/dashboard', DashboardSchema));
-  const isUnassigned = useProfile().user.role === 'supervisor' && query.data?.sites.totalCount === 0;
+  const hasNoAssignedSite = useProfile().user.role === 'supervisor' && query.data?.sites.totalCount === 0;
   return (
     <Screen title={t('navigation.dashboard')} isFullWidth>
-      {isUnassigned && <Banner tone="warning" message={t('dashboard.noAssignedSite')} />}
+      {hasNoAssignedSite && <Banner tone="warning" message={t('dashboard.noAssignedSite')} />}
       <QueryView query={query}>{(dashboard) => <DashboardPanels dashboard={dashboard} />}</QueryView>
     </Screen>
   );

@@ -8,12 +8,16 @@ import { useOpenPage } from '../../ui/forms/use-open-page.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/Layout.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { PRESSED_STYLE, SPACING, TARGET_SIZE, useAppTheme, useIsAtLeast } from '../../ui/theme.ts';
+import {
+  MAX_PINNED_FONT_SCALE,
+  PRESSED_STYLE,
+  SPACING,
+  TARGET_SIZE,
+  useAppTheme,
+  useIsAtLeast,
+} from '../../ui/theme.ts';
 import { ATTENTION_APPEARANCES } from './appearances.ts';
 import { useAlarmSignal } from './use-alarm-signal.ts';
-
-/** The bar does not scroll, so larger text would take the screen from the page. */
-const MAX_FONT_SCALE = 1.3;
 
 /** Signals unacknowledged urgent records, and leads to the first one whose detail is not open. */
 export function UrgentBar() {
@@ -36,7 +40,7 @@ export function UrgentBar() {
   const textProps = {
     variant: isTablet ? 'strong' : 'captionStrong',
     color: 'onAlarm',
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE,
   } as const;
   return (
     <Pressable

@@ -52,7 +52,7 @@ export function ManualPassForm({ round, outcomeCard, onSubmit, onClose }: Manual
   const footer = (
     <>
       {outcomeCard}
-      <SubmitErrorBanner form={form} />
+      <SubmitErrorBanner form={form} isPinned />
       <Button
         variant="primary"
         isLarge

@@ -5,7 +5,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/Layout.tsx';
 import type { StatusAppearance } from '../../ui/StatusChip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { RADIUS, useAppTheme } from '../../ui/theme.ts';
+import { MAX_PINNED_FONT_SCALE, RADIUS, useAppTheme } from '../../ui/theme.ts';
 import type { ScanOutcome } from './use-scan-recorder.ts';
 
 const APPEARANCES: Record<ScanOutcome['type'], StatusAppearance> = {
@@ -15,9 +15,6 @@ const APPEARANCES: Record<ScanOutcome['type'], StatusAppearance> = {
   saveFailed: { icon: 'content-save-off', tone: 'danger' },
   readFailed: { icon: 'nfc-variant-off', tone: 'danger' },
 };
-
-/** The card is in a footer, which does not scroll. */
-const MAX_FONT_SCALE = 1.25;
 
 export function ScanOutcomeCard({ shift, outcome }: { shift: Shift; outcome: ScanOutcome }) {
   const t = useTranslate();
@@ -39,10 +36,10 @@ export function ScanOutcomeCard({ shift, outcome }: { shift: Shift; outcome: Sca
     >
       <Icon name={icon} color="surface" size={52} />
       <Column fill gap="none">
-        <Text variant="title" color="surface" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="title" color="surface" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {t(`guard.scan.outcome.${outcome.type}`)}
         </Text>
-        <Text color="surface" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text color="surface" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {t(`guard.scan.outcomeDetail.${outcome.type}`, values)}
         </Text>
       </Column>

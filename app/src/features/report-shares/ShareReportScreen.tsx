@@ -48,7 +48,7 @@ function ShareForm({ sites }: { sites: Site[] }) {
   const PickerLayout = isDesktop ? Row : Column;
   const footer = (
     <>
-      <SubmitErrorBanner form={form} />
+      <SubmitErrorBanner form={form} isPinned />
       <ButtonRow justify="flex-end">
         <Button
           variant="primary"

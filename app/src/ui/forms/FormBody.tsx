@@ -34,7 +34,7 @@ export function FormBody({ form, submitLabel, secondaryActions, isLarge, childre
     <ScreenBody
       footer={
         <>
-          <SubmitErrorBanner form={form} />
+          <SubmitErrorBanner form={form} isPinned />
           {isLarge ? (
             <LargeSubmitButton {...submitProps} />
           ) : (
