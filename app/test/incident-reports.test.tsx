@@ -168,6 +168,16 @@ test('the camera stays open for the duration of a double tap', async () => {
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeBusy();
 });
 
+test('a double tap on Discard draft cannot confirm its own question', async () => {
+  const { phone } = await launchOnDuty(backend);
+  await draftIncident();
+  phone.clock.disableRealTimers();
+
+  await pressButton('Discard draft');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeDisabled();
+});
+
 test('discarding a draft deletes its photos', async () => {
   const { phone } = await launchOnDuty(backend);
   await draftIncident();

@@ -3,6 +3,7 @@ import { useTranslate } from '../i18n/use-translate.ts';
 import { useRequiredContext } from '../use-required-context.ts';
 import { Button } from './Button.tsx';
 import { Dialog } from './Dialog.tsx';
+import { DoubleTapSafeButton } from './DoubleTapSafeButton.tsx';
 import { Text } from './Text.tsx';
 
 export interface Confirmation {
@@ -44,7 +45,7 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
           actions={
             <>
               <Button label={t('common.cancel')} onPress={() => closeDialog(false)} />
-              <Button
+              <DoubleTapSafeButton
                 variant={request.isDestructive ? 'alarm' : 'primary'}
                 label={request.confirmLabel}
                 onPress={() => closeDialog(true)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button, type ButtonProps } from '../../ui/Button.tsx';
-import { useIsInDoubleTapWindow } from '../../ui/double-tap.ts';
+import { DoubleTapSafeButton } from '../../ui/DoubleTapSafeButton.tsx';
 import { Column } from '../../ui/Layout.tsx';
 import { ScreenBody } from '../../ui/Screen.tsx';
 import { ShortcutRow } from '../../ui/ShortcutRow.tsx';
@@ -31,7 +31,6 @@ export function QrScanView({ torch, onScan, onClose, fallbackAction }: QrScanVie
   const { QrScanner } = useAdapters().camera;
   const isFocused = useIsFocused();
   const { isUsable, problem, reportFailure } = useCamera('scan');
-  const isInDoubleTapWindow = useIsInDoubleTapWindow();
   useCloseOnBack(onClose);
 
   const closeAction: ButtonProps = { icon: 'close', label: t('common.close'), onPress: onClose };
@@ -47,7 +46,7 @@ export function QrScanView({ torch, onScan, onClose, fallbackAction }: QrScanVie
 
   const footer = (
     <ShortcutRow {...torch.action}>
-      <Button isLarge isInert={isInDoubleTapWindow} {...closeAction} />
+      <DoubleTapSafeButton isLarge {...closeAction} />
     </ShortcutRow>
   );
   return (

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button, type ButtonProps, ButtonRow } from '../Button.tsx';
-import { useIsInDoubleTapWindow } from '../double-tap.ts';
+import { DoubleTapSafeButton } from '../DoubleTapSafeButton.tsx';
 import { ScreenBody } from '../Screen.tsx';
 import { SubmitErrorBanner } from './SubmitErrorBanner.tsx';
 import { useUnsavedChangesGuard } from './UnsavedChangesProvider.tsx';
@@ -14,10 +14,6 @@ interface FormBodyProps {
   secondaryActions?: ReactNode;
   /** A full-width, 64 dp submit button, for a guard's screen. */
   isLarge?: boolean;
-}
-
-function LargeSubmitButton(props: ButtonProps) {
-  return <Button {...props} isLarge isInert={useIsInDoubleTapWindow()} />;
 }
 
 /** A ScreenBody for a form: the fields scroll, and the error and the submit button stay in view. */
@@ -36,7 +32,7 @@ export function FormBody({ form, submitLabel, secondaryActions, isLarge, childre
         <>
           <SubmitErrorBanner form={form} isPinned />
           {isLarge ? (
-            <LargeSubmitButton {...submitProps} />
+            <DoubleTapSafeButton isLarge {...submitProps} />
           ) : (
             <ButtonRow justify="flex-end">
               {secondaryActions}

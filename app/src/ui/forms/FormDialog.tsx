@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Button, type ButtonProps } from '../Button.tsx';
 import { Dialog, type DialogProps } from '../Dialog.tsx';
+import { DoubleTapSafeButton } from '../DoubleTapSafeButton.tsx';
 import { Column } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
 import { SubmitErrorBanner } from './SubmitErrorBanner.tsx';
@@ -39,7 +40,12 @@ export function FormDialog({
     actions: (
       <Fragment key="form">
         <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-        <Button variant={submitVariant} label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
+        <DoubleTapSafeButton
+          variant={submitVariant}
+          label={submitLabel}
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
       </Fragment>
     ),
   };
@@ -50,7 +56,7 @@ export function FormDialog({
     actions: (
       <Fragment key="question">
         <Button label={t('common.cancel')} onPress={returnToForm} />
-        <Button variant="alarm" label={t('common.discard')} onPress={onClose} />
+        <DoubleTapSafeButton variant="alarm" label={t('common.discard')} onPress={onClose} />
       </Fragment>
     ),
   };
