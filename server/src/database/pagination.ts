@@ -55,10 +55,11 @@ export function limitToPage<Schema, Table extends keyof Schema, Row>(
 
   const cursorValues = decodeCursor(cursor, columns.length);
   const cursorKeys = columns.map(({ field }, index) => getSortKey(field, sql.val(cursorValues[index])));
-  // The second condition implies the first, but it cannot use an index if it spans two tables.
-  return pageQuery
-    .where(sql`${rowKeys[0]}`, direction === 'asc' ? '>=' : '<=', cursorKeys[0])
-    .where(sql`(${sql.join(rowKeys)})`, direction === 'asc' ? '>' : '<', sql`(${sql.join(cursorKeys)})`);
+  if (sortOrder.thenBySite) {
+    // The comparison below implies this one, but it spans two tables and so cannot use an index.
+    pageQuery = pageQuery.where(sql`${rowKeys[0]}`, direction === 'asc' ? '>=' : '<=', cursorKeys[0]);
+  }
+  return pageQuery.where(sql`(${sql.join(rowKeys)})`, direction === 'asc' ? '>' : '<', sql`(${sql.join(cursorKeys)})`);
 }
 
 function encodeCursor<Row>(row: Record<string, unknown>, sortOrder: SortOrder<Row>): string {

@@ -38,7 +38,8 @@ function selectShiftsInPeriod({ transaction, caller, header, sites }: ReportSour
 }
 
 export function selectReportShifts(source: ReportSource) {
-  const sortedSiteIds = source.sites.map(({ id }) => id);
+  // Per row, a lookup in an object costs far less than a sort key of the name or a search in an array.
+  const siteIndexesById = Object.fromEntries(source.sites.map(({ id }, index) => [id, index]));
   return selectShiftsInPeriod(source)
     .select(['id', 'siteId', 'siteName', 'timezone', 'guardName', 'status', 'flags', 'flaggedCount'])
     .select(({ ref }) => [
@@ -49,7 +50,7 @@ export function selectReportShifts(source: ReportSource) {
     ])
     .where('cancelledAt', 'is', null)
     .orderBy('shiftDetails.plannedStart')
-    .orderBy(sql`array_position(${sortedSiteIds}, site_id)`)
+    .orderBy(sql`(${siteIndexesById}::jsonb -> site_id)::integer`)
     .orderBy('id');
 }
 
