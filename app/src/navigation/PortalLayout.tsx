@@ -39,7 +39,9 @@ function LiveStatus() {
   return (
     <>
       <UrgentBar />
-      {!isConnected && <Banner tone="warning" icon="lan-disconnect" message={t('navigation.connectionLost')} />}
+      {!isConnected && (
+        <Banner isPinned tone="warning" icon="lan-disconnect" message={t('navigation.connectionLost')} />
+      )}
     </>
   );
 }

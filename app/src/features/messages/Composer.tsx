@@ -69,7 +69,7 @@ export function Composer({ confirmsDiscard, onSend }: ComposerProps) {
 
   return (
     <>
-      {errorCode !== null && <Banner tone="danger" message={describeErrorCode(t, errorCode)} />}
+      {errorCode !== null && <Banner isPinned tone="danger" message={describeErrorCode(t, errorCode)} />}
       <Row align="flex-end">
         <TextInput
           label={t('messages.message')}

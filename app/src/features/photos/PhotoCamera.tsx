@@ -78,7 +78,7 @@ export function PhotoCamera({ torch, onCapture, onClose }: PhotoCameraProps) {
 
   const footer = (
     <>
-      {errorCode && <Banner tone="danger" message={t(`errors.${errorCode}`)} />}
+      {errorCode && <Banner isPinned tone="danger" message={t(`errors.${errorCode}`)} />}
       <ShortcutRow {...torch.action}>
         <Button
           isLarge

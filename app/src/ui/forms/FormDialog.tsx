@@ -39,7 +39,7 @@ export function FormDialog({
     banner: <SubmitErrorBanner form={form} />,
     actions: (
       <Fragment key="form">
-        <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+        <DoubleTapSafeButton label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
         <DoubleTapSafeButton
           variant={submitVariant}
           label={submitLabel}
