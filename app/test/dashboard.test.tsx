@@ -170,3 +170,19 @@ test('a supervisor without a site is told why the Dashboard is empty', async () 
 
   expect(await screen.findByText(/^No site is assigned to you/)).toBeOnTheScreen();
 });
+
+test('a double tap on Acknowledge cannot reach the next urgent event', async () => {
+  const { guard, supervisor, shift } = await backend.createAgency(backend.server);
+  await guard.storeOperations(
+    buildStart(shift),
+    buildEvent(shift, { severity: 3 }),
+    buildEvent(shift, { severity: 3 }),
+  );
+  const phone = await launchAppAs(backend, supervisor, '/dashboard');
+  const [firstButton, secondButton] = await screen.findAllByRole('button', { name: 'Acknowledge' });
+  phone.clock.disableRealTimers();
+
+  await fireEvent.press(firstButton);
+
+  await waitFor(() => expect(secondButton).toBeDisabled());
+});

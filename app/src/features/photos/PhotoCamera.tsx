@@ -6,7 +6,7 @@ import type { ViewfinderHandle } from '../../adapters/photo-capture.ts';
 import { useTranslate } from '../../i18n/use-translate.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { DOUBLE_TAP_MS } from '../../ui/double-tap.ts';
+import { waitForDoubleTapEnd } from '../../ui/double-tap.ts';
 import { Column } from '../../ui/Layout.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { ShortcutRow } from '../../ui/ShortcutRow.tsx';
@@ -46,7 +46,7 @@ export function PhotoCamera({ torch, onCapture, onClose }: PhotoCameraProps) {
 
   const [takePhoto, isTakingPhoto] = useAction(async () => {
     // The camera stays open during a double tap, because the form's submit button is beneath the shutter.
-    const doubleTapEnd = new Promise<void>((resolve) => clock.startTimer(resolve, DOUBLE_TAP_MS));
+    const doubleTapEnd = waitForDoubleTapEnd(clock);
     const bytes = await viewfinderRef.current?.takePhoto().catch(() => undefined);
     await doubleTapEnd;
     if (bytes === undefined) return setErrorCode('photo_capture_failed');
