@@ -175,7 +175,8 @@ test('Route Run closes when the shift ends automatically', async () => {
 describe('an End form that is open when the shift ends automatically', () => {
   async function submitEndAfterAutomaticEnd() {
     const { admin, phone, shift } = await launchOnDuty(backend);
-    const openedAt = addMinutes(shift.plannedEnd, 5);
+    // At plannedEnd, End shift and Scan checkpoints would swap their buttons, possibly between query and press.
+    const openedAt = addMinutes(shift.plannedStart, 30);
     backend.server.clock.setTime(openedAt);
     await pressButton('End shift');
     await fillField('Handover note', 'Gate 2 does not lock');
