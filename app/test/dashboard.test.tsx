@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildEvent, buildPass, buildSos, buildStart } from '../../server/test/support/operations.ts';
-import { pressButton, pressText } from './support/actions.ts';
+import { fireTimer, pressButton, pressText } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
 import { createPhone, launchApp } from './support/phone.tsx';
 import { launchAppAs, launchPortal } from './support/portal-actions.ts';
@@ -171,18 +171,33 @@ test('a supervisor without a site is told why the Dashboard is empty', async () 
   expect(await screen.findByText(/^No site is assigned to you/)).toBeOnTheScreen();
 });
 
-test('a double tap on Acknowledge cannot reach the next urgent event', async () => {
-  const { guard, supervisor, shift } = await backend.createAgency(backend.server);
-  await guard.storeOperations(
-    buildStart(shift),
-    buildEvent(shift, { severity: 3 }),
-    buildEvent(shift, { severity: 3 }),
-  );
-  const phone = await launchAppAs(backend, supervisor, '/dashboard');
-  const [firstButton, secondButton] = await screen.findAllByRole('button', { name: 'Acknowledge' });
-  phone.clock.disableRealTimers();
+describe('after Acknowledge on one of two urgent events', () => {
+  async function pressFirstAcknowledgeButton() {
+    const { guard, supervisor, shift } = await backend.createAgency(backend.server);
+    const buildUrgentEvent = () => buildEvent(shift, { severity: 3 });
+    await guard.storeOperations(buildStart(shift), buildUrgentEvent(), buildUrgentEvent());
+    const phone = await launchAppAs(backend, supervisor, '/dashboard');
+    const [firstButton, secondButton] = await screen.findAllByRole('button', { name: 'Acknowledge' });
+    phone.clock.disableRealTimers();
+    phone.network.interceptRequests(({ options, forwardRequest }) =>
+      options.method === 'PATCH' ? new Promise(() => undefined) : forwardRequest(),
+    );
+    await fireEvent.press(firstButton);
+    return { phone, secondButton };
+  }
 
-  await fireEvent.press(firstButton);
+  test('a double tap cannot reach the other', async () => {
+    const { secondButton } = await pressFirstAcknowledgeButton();
 
-  await waitFor(() => expect(secondButton).toBeDisabled());
+    await waitFor(() => expect(secondButton).toBeDisabled());
+  });
+
+  test('a slow request does not block the other', async () => {
+    const { phone, secondButton } = await pressFirstAcknowledgeButton();
+    await waitFor(() => expect(secondButton).toBeDisabled());
+
+    await fireTimer(phone, 500);
+
+    await waitFor(() => expect(secondButton).toBeEnabled());
+  });
 });

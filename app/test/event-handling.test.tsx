@@ -63,6 +63,15 @@ test('Cancel in the discard question of a dialog keeps the typed text', async ()
   expect(await screen.findByDisplayValue('Locked again')).toBeVisible();
 });
 
+test("a double tap cannot reach a dialog's Cancel button", async () => {
+  const { phone } = await launchWithIncident();
+  phone.clock.disableRealTimers();
+
+  await pressButton('Close event');
+
+  expect(await screen.findByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
 test('closing records the outcome', async () => {
   await launchWithIncident();
 

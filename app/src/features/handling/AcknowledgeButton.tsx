@@ -7,22 +7,31 @@ import { useToast } from '../../ui/ToastProvider.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { catchConflict } from './conflict.ts';
 
-const MUTATION_KEY = ['acknowledge'];
+const MUTATION_KEY = ['acknowledgeDoubleTapWindow'];
 
-/** One record is acknowledged at a time, because a double tap would reach the row that moves up in its place. */
+/**
+ * All Acknowledge buttons share one window, because a second tap would reach the row that moves up.
+ * It is a mutation, whose state outlives the pressed button and is visible to the others.
+ */
+function useSharedDoubleTapWindow() {
+  const { clock } = useAdapters();
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: () => waitForDoubleTapEnd(clock),
+    networkMode: 'always',
+    // It holds no data, so it needs no garbage collection timer.
+    gcTime: Infinity,
+  });
+  return { startWindow: mutate, isInWindow: useIsMutating({ mutationKey: MUTATION_KEY }) > 0 };
+}
+
 export function AcknowledgeButton({ sendRequest, isPrimary }: { sendRequest(): Promise<unknown>; isPrimary: boolean }) {
   const t = useTranslate();
   const showToast = useToast();
-  const { clock } = useAdapters();
-  const { mutateAsync } = useMutation({
-    mutationKey: MUTATION_KEY,
-    mutationFn: () => Promise.all([sendRequest(), waitForDoubleTapEnd(clock)]),
-    networkMode: 'always',
-    gcTime: Infinity,
-  });
-  const isAnyPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const { startWindow, isInWindow } = useSharedDoubleTapWindow();
   const [acknowledgeRecord, isBusy] = useAction(async () => {
-    const conflictMessage = await catchConflict(t, mutateAsync());
+    startWindow();
+    const conflictMessage = await catchConflict(t, sendRequest());
     if (conflictMessage !== undefined) showToast(conflictMessage, 'warning');
   });
   return (
@@ -30,7 +39,7 @@ export function AcknowledgeButton({ sendRequest, isPrimary }: { sendRequest(): P
       variant={isPrimary ? 'primary' : 'secondary'}
       label={t('handling.acknowledge')}
       isBusy={isBusy}
-      isInert={isAnyPending}
+      isInert={isInWindow}
       onPress={acknowledgeRecord}
     />
   );
