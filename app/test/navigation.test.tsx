@@ -46,7 +46,7 @@ test('on a tablet, a record opens beside its list', async () => {
 test('with large text, a wide tablet shows the roster by day', async () => {
   setWindowDimensions({ width: 1180, fontScale: 2 });
 
-  await launchPortal(backend, 'supervisor', '/roster');
+  await launchPortal(backend, 'supervisor', `/roster?date=${backend.server.clock.getNow().slice(0, 10)}`);
 
   expect(await screen.findByText(/ h this week$/)).toBeOnTheScreen();
 });
