@@ -122,6 +122,17 @@ test('an SOS can be sent without a long press', async () => {
   expect(await screen.findByText(RECEIVED_TEXT)).toBeOnTheScreen();
 });
 
+test('a double tap on Send SOS now cannot send a second SOS', async () => {
+  const { phone } = await launchGuardApp(backend);
+  await fireEvent.press(await findSosButton());
+  phone.clock.disableRealTimers();
+
+  await pressButton('Send SOS now');
+
+  await screen.findByText(RECEIVED_TEXT);
+  expect(screen.getByRole('button', { name: 'Send another SOS' })).toBeDisabled();
+});
+
 test('an SOS made offline is shown as not sent until the server has it, across a restart', async () => {
   const { phone } = await launchOnDuty(backend);
   phone.network.goOffline();

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { useAdapters } from '../../adapters/adapters.ts';
 import { useFormatter, useTranslate } from '../../i18n/use-translate.ts';
 import { Button } from '../../ui/Button.tsx';
+import { waitForDoubleTapEnd } from '../../ui/double-tap.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Column } from '../../ui/Layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -43,10 +45,12 @@ function SosStatusCard({ status, timezone }: { status: SosStatus; timezone?: str
 
 export function SosScreen() {
   const t = useTranslate();
+  const { clock } = useAdapters();
   const callPhone = usePhoneCall();
   const { status, triggerSos } = useSos();
   const site = useShiftSite(getSosShift(useLocalShifts(), useNow()));
-  const [sendSos, isSending] = useAction(triggerSos);
+  // An SOS is stored faster than a double tap ends, and the second tap would send another.
+  const [sendSos, isSending] = useAction(() => Promise.all([triggerSos(), waitForDoubleTapEnd(clock)]));
   useLocationWatch();
 
   const phone = site?.emergencyPhone ?? PUBLIC_EMERGENCY_PHONE;
