@@ -90,7 +90,9 @@ test('acceptance 9: a client sees only the report that was shared with it, read-
   await shareRows.click();
 
   await expect(page.getByRole('group', { name: 'Compliance' })).toContainText('67%');
-  await expect(page.getByRole('main').getByRole('button')).toHaveText([/Export CSV/, /Download PDF/]);
+  const buttons = await page.getByRole('main').getByRole('button').all();
+  const buttonLabels = await Promise.all(buttons.map((button) => button.getAttribute('aria-label')));
+  expect(buttonLabels).toEqual(['Back', 'Export CSV', 'Download PDF']);
 });
 
 test('acceptance 10: the exported CSV has one row per shift with the KPI columns', async ({ page, server }) => {
