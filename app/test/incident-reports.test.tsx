@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { registerPushDevice } from '../../server/test/support/push.ts';
 import { fillField, launchOnDuty, openTab, pressButton, scanCheckpoint } from './support/actions.ts';
@@ -36,7 +36,7 @@ test('acceptance 4: two scans and an incident made offline sync once with their 
   phone.network.goOffline();
   await pressButton('Scan checkpoints');
   for (const checkpoint of checkpoints.slice(0, 2)) await scanCheckpoint(checkpoint);
-  router.back();
+  await act(() => router.back());
   await draftIncident();
   await sendReport();
   await screen.findByText(/3 waiting to send/);
@@ -126,7 +126,7 @@ test('a missing category is reported at its field and above the submit button', 
 test('End is rejected while a draft is open', async () => {
   await launchOnDuty(backend);
   await draftIncident();
-  router.back();
+  await act(() => router.back());
   await pressButton('End shift');
 
   await pressButton('End shift now');
@@ -137,7 +137,7 @@ test('End is rejected while a draft is open', async () => {
 test('End no longer asks for drafts once the last one is sent', async () => {
   await launchOnDuty(backend);
   await draftIncident();
-  router.back();
+  await act(() => router.back());
   await pressButton('End shift');
   await pressButton('End shift now');
 

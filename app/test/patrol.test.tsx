@@ -25,7 +25,7 @@ async function openRouteRun(agencyOptions = {}) {
 }
 
 async function endShift() {
-  router.back();
+  await act(() => router.back());
   await pressButton('End shift');
   await pressButton('End shift now');
   await screen.findByText('Shift ended');

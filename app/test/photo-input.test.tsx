@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { launchOnDuty, pressButton } from './support/actions.ts';
 import { setUpBackend } from './support/backend.ts';
@@ -69,7 +69,7 @@ test('a rejected photo is listed with its reason', async () => {
   await takePhoto();
   await sendReport();
 
-  router.push('/guard/needs-attention');
+  await act(() => router.push('/guard/needs-attention'));
 
   expect(await screen.findByText('The file is not a readable JPEG, PNG or WebP image.')).toBeOnTheScreen();
 });

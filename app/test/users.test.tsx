@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { PASSWORD } from '../../server/test/support/api-client.ts';
 import { fillField, launchGuardApp, openTab, pressButton, pressText } from './support/actions.ts';
@@ -97,7 +97,7 @@ test('the first client can be added while inviting a client viewer', async () =>
 test('a form that was covered by another one still asks before it discards an edit', async () => {
   await addClientFromInvitation();
 
-  router.back();
+  await act(() => router.back());
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
